@@ -1,0 +1,6 @@
+module.exports = {
+  name: 'Parafa',
+  slug: 'parafa',
+  scheme: 'app.parafa.mobile',
+  platforms: ['ios', 'android'],
+};

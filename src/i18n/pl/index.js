@@ -1,0 +1,29 @@
+import attachments from './attachments.json';
+import auth from './auth.json';
+import comments from './comments.json';
+import common from './common.json';
+import companies from './companies.json';
+import documents from './documents.json';
+import errors from './errors.json';
+import home from './home.json';
+import more from './more.json';
+import navigation from './navigation.json';
+import settings from './settings.json';
+import users from './users.json';
+import workflow from './workflow.json';
+
+export const pl = {
+  attachments,
+  auth,
+  comments,
+  common,
+  companies,
+  documents,
+  errors,
+  home,
+  more,
+  navigation,
+  settings,
+  users,
+  workflow,
+};

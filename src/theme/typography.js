@@ -1,0 +1,5 @@
+export const FONT_FAMILIES = {
+  regular: 'Inter-Regular',
+  semibold: 'Inter-SemiBold',
+  bold: 'Inter-Bold',
+};
