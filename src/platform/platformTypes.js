@@ -26,7 +26,8 @@
 
 /**
  * @typedef {object} Config
- * @property {string} apiBaseUrl The default server, without a trailing slash.
+ * @property {string | null} apiBaseUrl The default server, without a trailing slash. Null in a
+ *   build that has none, where users type `workspace@host`.
  * @property {boolean} isHttpAllowed False in a release build.
  * @property {string} appVersion
  */
@@ -38,6 +39,8 @@
  */
 
 /**
+ * A key consists of letters, digits, `.`, `-` and `_`.
+ *
  * @typedef {object} SecureStore
  * @property {(key: string) => Promise<string | null>} getItem
  * @property {(key: string, value: string) => Promise<void>} setItem
@@ -80,7 +83,8 @@
  */
 
 /**
- * A directory tree addressed by relative paths with `/` separators.
+ * A directory tree addressed by relative paths with `/` separators; `''` is its root. A file name
+ * may be simplified on disk, so each file gets its own directory: `<fileKey>/<fileName>`.
  *
  * @typedef {object} FileStore
  * @property {(path: string, sourceUri: string) => Promise<string>} copyFile Returns the copy's URI.
@@ -94,7 +98,8 @@
  * @property {FileStore} outbox Durable: attachments that wait for their upload.
  * @property {FileStore} downloads Purgeable by the system.
  * @property {(file: LocalFile, fields: Record<string, string>) => Promise<unknown>} createUploadBody
- *   Returns the multipart body for axios: `fields` first, then `file`.
+ *   Returns the multipart body for axios: `fields` first, then `file`. Rejects when the file is
+ *   missing. React Native percent-encodes the part's file name, so send the name in `fields` too.
  */
 
 /**
@@ -116,7 +121,7 @@
 
 /**
  * @typedef {object} Sharing
- * @property {(file: LocalFile) => Promise<void>} shareFile
+ * @property {(file: LocalFile) => Promise<void>} shareFile The recipient sees the name in `uri`.
  */
 
 /**
@@ -133,7 +138,10 @@
  * @typedef {object} DateTimePickerProps
  * @property {'date' | 'time'} mode
  * @property {Date} value
- * @property {(value: Date) => void} onConfirm
+ * @property {string} locale The app's language, such as `pl`.
+ * @property {{ confirm: string, cancel: string }} labels
+ * @property {{ surface: string, accent: string, scrim: string }} colors
+ * @property {(value: Date) => void} onConfirm Only the part that `mode` names is meaningful.
  * @property {() => void} onCancel
  */
 
