@@ -1,8 +1,9 @@
 import { ActivityIndicator, Pressable } from 'react-native';
 
-import { useTheme } from '../theme/ThemeProvider';
+import { useIsInButtonRow } from './ButtonRow';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useTheme } from '../theme/ThemeProvider';
 
 const VARIANTS = {
   primary: { fillClass: 'bg-button', color: 'button-label' },
@@ -23,7 +24,8 @@ export function Button({
 }) {
   const { colors } = useTheme();
   const { fillClass, color } = VARIANTS[variant];
-  const stateClass = isDisabled ? 'opacity-40' : 'active:opacity-70';
+  const stateClass = isDisabled ? 'opacity-40' : '';
+  const widthClass = useIsInButtonRow() ? 'min-w-[28%] max-w-full grow' : '';
 
   return (
     <Pressable
@@ -32,7 +34,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}
-      className={`min-h-[50px] flex-row items-center justify-center gap-2 rounded-full px-4 py-2 ${fillClass} ${stateClass} ${className}`}
+      className={`min-h-[50px] flex-row items-center justify-center gap-2 rounded-full px-4 py-2 active:opacity-70 ${fillClass} ${stateClass} ${widthClass} ${className}`}
     >
       {isBusy && <ActivityIndicator color={colors[color]} />}
       {icon && !isBusy && <Icon name={icon} size={18} color={color} />}

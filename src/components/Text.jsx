@@ -11,6 +11,7 @@ const VARIANT_CLASSES = {
   small: 'font-regular text-small',
   smallStrong: 'font-semibold text-small',
   caption: 'font-semibold text-caption',
+  tab: 'font-semibold text-overline',
   overline: 'font-semibold text-overline uppercase tracking-[0.7px]',
 };
 

@@ -8,3 +8,10 @@ export const TONES = {
   danger: { fillClass: 'bg-danger-soft', color: 'danger' },
   overdue: { fillClass: 'bg-danger', color: 'on-solid' },
 };
+
+export const TONE_ICONS = {
+  danger: 'alert-circle',
+  warning: 'warning',
+  info: 'information-circle',
+  success: 'checkmark-circle',
+};

@@ -1,0 +1,43 @@
+import { Pressable, View } from 'react-native';
+
+import { Text } from './Text';
+import { SHADOWS } from '../theme/shadows';
+
+function Segment({ label, count, isSelected, onPress }) {
+  const text = count ? `${label} · ${count}` : label;
+  return (
+    <Pressable
+      role="tab"
+      aria-label={text}
+      aria-selected={isSelected}
+      onPress={onPress}
+      className="min-h-11 min-w-[22%] shrink grow p-[3px] active:opacity-60"
+    >
+      <View
+        className={`grow justify-center rounded-[10px] px-1.5 py-1 ${isSelected ? 'bg-raised' : ''}`}
+        style={isSelected ? { boxShadow: SHADOWS.raised } : undefined}
+      >
+        <Text variant="smallStrong" color={isSelected ? 'text' : 'muted'} className="text-center">
+          {text}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+/** @param {{ options: { value: string, label: string, count?: number }[] }} props */
+export function SegmentedControl({ options, value, onChange }) {
+  return (
+    <View role="tablist" className="flex-row rounded-input bg-track">
+      {options.map(option => (
+        <Segment
+          key={option.value}
+          label={option.label}
+          count={option.count}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+}

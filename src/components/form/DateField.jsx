@@ -1,0 +1,33 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { useController } from 'react-hook-form';
+
+import { DateTimeButton } from './DateTimeButton';
+import { Field } from './Field';
+
+/** The value is `YYYY-MM-DD` or null. */
+export function DateField({
+  control,
+  name,
+  label,
+  hint,
+  placeholder,
+  isClearable = false,
+  isDisabled,
+}) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Field label={label} hint={hint} error={fieldState.error}>
+      <DateTimeButton
+        mode="date"
+        label={label}
+        placeholder={placeholder}
+        date={field.value ? parseISO(field.value) : null}
+        onPick={date => field.onChange(format(date, 'yyyy-MM-dd'))}
+        onClear={isClearable ? () => field.onChange(null) : undefined}
+        hasError={fieldState.invalid}
+        isDisabled={isDisabled}
+      />
+    </Field>
+  );
+}

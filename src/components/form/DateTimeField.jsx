@@ -1,0 +1,47 @@
+import { parseISO } from 'date-fns/parseISO';
+import { set } from 'date-fns/set';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DateTimeButton } from './DateTimeButton';
+import { Field } from './Field';
+
+function combineDateAndTime(date, time) {
+  const timeParts = { hours: time.getHours(), minutes: time.getMinutes() };
+  return set(date, { ...timeParts, seconds: 0, milliseconds: 0 }).toISOString();
+}
+
+/** The value is an ISO timestamp or null. */
+export function DateTimeField({ control, name, label, hint, isClearable = false, isDisabled }) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name });
+  const date = field.value ? parseISO(field.value) : null;
+  const sharedProps = { date, isDisabled, hasError: fieldState.invalid };
+  return (
+    <Field label={label} hint={hint} error={fieldState.error}>
+      <View className="flex-row gap-2.5">
+        <View className="flex-[3]">
+          <DateTimeButton
+            {...sharedProps}
+            mode="date"
+            label={`${label}: ${t('common.date')}`}
+            placeholder={t('common.date')}
+            onPick={picked => field.onChange(combineDateAndTime(picked, date ?? picked))}
+            onClear={isClearable ? () => field.onChange(null) : undefined}
+          />
+        </View>
+        <View className="flex-[2]">
+          <DateTimeButton
+            {...sharedProps}
+            mode="time"
+            label={`${label}: ${t('common.time')}`}
+            placeholder={t('common.time')}
+            trailingIcon={null}
+            onPick={picked => field.onChange(combineDateAndTime(date ?? picked, picked))}
+          />
+        </View>
+      </View>
+    </Field>
+  );
+}

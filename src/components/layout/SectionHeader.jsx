@@ -1,0 +1,9 @@
+import { Text } from '../Text';
+
+export function SectionHeader({ title, tone = 'neutral' }) {
+  return (
+    <Text variant="overline" role="heading" color={tone === 'danger' ? 'danger' : 'muted'}>
+      {title}
+    </Text>
+  );
+}

@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { RefreshControl } from 'react-native';
+
+import { useTheme } from '../../theme/ThemeProvider';
+
+/** Returns a `refreshControl` element that spins until the promise of `onRefresh` settles. */
+export function useRefreshControl(onRefresh) {
+  const { colors } = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  if (!onRefresh) return undefined;
+
+  async function handleRefresh() {
+    setIsRefreshing(true);
+    try {
+      await onRefresh();
+    } finally {
+      setIsRefreshing(false);
+    }
+  }
+
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
+      tintColor={colors.muted}
+      colors={[colors.accent]}
+      progressBackgroundColor={colors.raised}
+    />
+  );
+}

@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Sheet } from './Sheet';
+import { useCloseThenRun } from './useCloseThenRun';
+import { Button } from '../Button';
+import { DashedButton } from '../DashedButton';
+import { Icon } from '../Icon';
+import { GroupedList } from '../list/GroupedList';
+import { ListRow } from '../list/ListRow';
+import { SearchField } from '../SearchField';
+import { Text } from '../Text';
+
+/**
+ * `getRow(item)` returns `ListRow` props. `createAction` and `clearAction` are `{ label, onPress }`.
+ * They and `onSelect` run after the sheet has closed.
+ */
+export function SearchSheet({
+  query,
+  onQueryChange,
+  placeholder,
+  items,
+  getRow,
+  selectedId,
+  onSelect,
+  onEndReached,
+  isLoadingMore,
+  createAction,
+  clearAction,
+  emptyMessage,
+  onClose,
+  ...sheetProps
+}) {
+  const { t } = useTranslation();
+  const { closeThenRun, onClosed } = useCloseThenRun(onClose);
+
+  const renderItem = ({ item }) => (
+    <ListRow
+      aria-selected={item.id === selectedId}
+      trailing={item.id === selectedId && <Icon name="checkmark-circle" size={22} color="accent" />}
+      {...getRow(item)}
+      onPress={() => closeThenRun(() => onSelect(item))}
+    />
+  );
+  const header = (createAction || clearAction) && (
+    <>
+      {createAction && (
+        <DashedButton
+          label={createAction.label}
+          onPress={() => closeThenRun(createAction.onPress)}
+        />
+      )}
+      {clearAction && (
+        <Button
+          label={clearAction.label}
+          variant="secondary"
+          onPress={() => closeThenRun(clearAction.onPress)}
+        />
+      )}
+    </>
+  );
+  const empty = isLoadingMore ? null : (
+    <Text color="muted" className="px-4 py-6 text-center">
+      {query ? t('common.noMatch.inPicker') : (emptyMessage ?? t('common.noOptions'))}
+    </Text>
+  );
+
+  return (
+    <Sheet {...sheetProps} onClose={onClose} onClosed={onClosed} isFullHeight>
+      <View className="px-4">
+        <SearchField value={query} onChangeText={onQueryChange} placeholder={placeholder} />
+      </View>
+      <GroupedList
+        sections={[{ key: 'results', items }]}
+        renderItem={renderItem}
+        header={header}
+        empty={empty}
+        onEndReached={onEndReached}
+        isLoadingMore={isLoadingMore}
+      />
+    </Sheet>
+  );
+}

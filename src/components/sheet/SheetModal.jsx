@@ -1,0 +1,65 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Modal, Pressable, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SheetPanel } from './SheetPanel';
+import { ThemeRoot } from '../../theme/ThemeProvider';
+
+const TOP_GAP = 24;
+
+/**
+ * `Modal` keeps its content mounted until the dismissal has ended, and calls `onDismiss` on iOS
+ * only. The content's unmount is therefore the signal that works on every platform.
+ */
+function DismissalObserver({ onDismissed }) {
+  const notifyDismissed = useEffectEvent(() => onDismissed?.());
+  useEffect(() => () => notifyDismissed(), []);
+  return null;
+}
+
+export function SheetModal({ isOpen, onClose, onClosed, children, ...panelProps }) {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
+  return (
+    <Modal
+      visible={isOpen}
+      onRequestClose={onClose}
+      animationType="fade"
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
+      <DismissalObserver onDismissed={onClosed} />
+      <GestureHandlerRootView style={{ flex: 1 }}>
+        <ThemeRoot>
+          <View
+            className="flex-1 bg-scrim"
+            style={{ pointerEvents: isOpen ? 'auto' : 'none' }}
+            onAccessibilityEscape={onClose}
+          >
+            <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+              <Pressable
+                role="button"
+                aria-label={t('common.close')}
+                onPress={onClose}
+                className={panelProps.isFullHeight ? '' : 'grow'}
+                style={{ minHeight: top + TOP_GAP }}
+              />
+              <SheetPanel isOpen={isOpen} onClose={onClose} {...panelProps}>
+                {children}
+              </SheetPanel>
+            </KeyboardAvoidingView>
+          </View>
+        </ThemeRoot>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
