@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
+import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
 
 const INPUT_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
@@ -10,7 +11,9 @@ const CONTROL_STYLE = {
   border: 0,
   font: '17px system-ui, sans-serif',
 };
+const BUTTON_STYLE = { ...CONTROL_STYLE, background: 'none' };
 const FORM_STYLE = {
+  background: 'Canvas',
   display: 'grid',
   gridTemplateColumns: '1fr 1fr',
   gap: 12,
@@ -18,8 +21,8 @@ const FORM_STYLE = {
   borderRadius: '24px 24px 0 0',
 };
 
-export function PreviewDateTimePicker({ mode, value, labels, colors, onConfirm, onCancel }) {
-  const buttonStyle = { ...CONTROL_STYLE, background: 'none', color: colors.accent };
+export function PreviewDateTimePicker({ mode, value, onConfirm, onCancel }) {
+  const { t } = useTranslation();
 
   function handleSubmit(event) {
     event.preventDefault();
@@ -28,8 +31,8 @@ export function PreviewDateTimePicker({ mode, value, labels, colors, onConfirm, 
 
   return (
     <Modal transparent onRequestClose={onCancel}>
-      <div style={{ flex: 1, display: 'grid', alignContent: 'end', background: colors.scrim }}>
-        <form onSubmit={handleSubmit} style={{ ...FORM_STYLE, background: colors.surface }}>
+      <div style={{ flex: 1, display: 'grid', alignContent: 'end', background: '#0006' }}>
+        <form onSubmit={handleSubmit} style={FORM_STYLE}>
           <input
             required
             name="value"
@@ -38,11 +41,11 @@ export function PreviewDateTimePicker({ mode, value, labels, colors, onConfirm, 
             defaultValue={format(value, INPUT_FORMATS[mode])}
             style={{ ...CONTROL_STYLE, gridColumn: 'span 2', borderRadius: 12 }}
           />
-          <button type="button" onClick={onCancel} style={buttonStyle}>
-            {labels.cancel}
+          <button type="button" onClick={onCancel} style={BUTTON_STYLE}>
+            {t('common.cancel')}
           </button>
-          <button type="submit" style={{ ...buttonStyle, fontWeight: 600 }}>
-            {labels.confirm}
+          <button type="submit" style={{ ...BUTTON_STYLE, fontWeight: 600 }}>
+            {t('common.done')}
           </button>
         </form>
       </div>

@@ -1,7 +1,6 @@
+import NodeFormData from 'form-data';
 import { Buffer } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
-
-import NodeFormData from 'form-data';
 
 const CACHE_URI = 'file:///cache';
 const DOCUMENT_URI = 'file:///document';

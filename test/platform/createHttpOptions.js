@@ -6,8 +6,9 @@ const sendHttpRequest = nodeAxios.getAdapter('http');
 
 export function createHttpOptions(network) {
   async function sendRequest(config) {
-    if (!network.isOnline())
+    if (!network.isOnline()) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config, {});
+    }
     return sendHttpRequest(config);
   }
 

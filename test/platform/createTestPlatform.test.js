@@ -1,8 +1,7 @@
+import axios from 'axios';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
-
-import axios from 'axios';
 
 import { createTestPlatform } from './createTestPlatform';
 
