@@ -133,14 +133,11 @@
  */
 
 /**
- * Shown while mounted.
+ * Shown while mounted, in the system's colours and the language of the i18next context.
  *
  * @typedef {object} DateTimePickerProps
  * @property {'date' | 'time'} mode
  * @property {Date} value
- * @property {string} locale The app's language, such as `pl`.
- * @property {{ confirm: string, cancel: string }} labels
- * @property {{ surface: string, accent: string, scrim: string }} colors
  * @property {(value: Date) => void} onConfirm Only the part that `mode` names is meaningful.
  * @property {() => void} onCancel
  */

@@ -1,0 +1,10 @@
+import Constants from 'expo-constants';
+
+export function readConfig() {
+  const { extra, version } = Constants.expoConfig;
+  return {
+    apiBaseUrl: extra?.apiBaseUrl ? extra.apiBaseUrl.replace(/\/+$/, '') : null,
+    isHttpAllowed: __DEV__,
+    appVersion: version,
+  };
+}
