@@ -2,6 +2,7 @@ import { Pressable, View } from 'react-native';
 
 import { Text } from './Text';
 import { SHADOWS } from '../theme/shadows';
+import { useTheme } from '../theme/ThemeProvider';
 
 function Segment({ label, count, isSelected, onPress }) {
   const text = count ? `${label} · ${count}` : label;
@@ -27,8 +28,13 @@ function Segment({ label, count, isSelected, onPress }) {
 
 /** @param {{ options: { value: string, label: string, count?: number }[] }} props */
 export function SegmentedControl({ options, value, onChange }) {
+  const { colors } = useTheme();
   return (
-    <View role="tablist" className="flex-row rounded-input bg-track">
+    <View
+      role="tablist"
+      className="flex-row rounded-input"
+      style={{ backgroundColor: colors.track }}
+    >
       {options.map(option => (
         <Segment
           key={option.value}

@@ -3,8 +3,8 @@ import { Text as NativeText } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 
 const VARIANT_CLASSES = {
-  display: 'font-bold text-display',
-  title: 'font-bold text-title',
+  display: 'font-bold text-display tracking-[-0.5px]',
+  title: 'font-bold text-title tracking-[-0.3px]',
   heading: 'font-bold text-heading',
   body: 'font-regular text-body',
   bodyStrong: 'font-semibold text-body',

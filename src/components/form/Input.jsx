@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { TextInput } from 'react-native';
 
 import { InputFrame } from './InputFrame';
+import { NO_OUTLINE } from '../../theme/outline';
 import { useTheme } from '../../theme/ThemeProvider';
 
 /** A framed `TextInput` with no label and no form binding. Other props go to the `TextInput`. */
@@ -24,8 +25,7 @@ export function Input({
         className={`min-w-0 flex-1 px-3.5 py-3 font-regular text-[15px] ${multiline ? 'max-h-48 min-h-24' : 'min-h-[46px]'}`}
         style={{
           color: isDisabled ? colors.muted : colors.text,
-          outlineWidth: 0,
-          outlineStyle: 'solid',
+          ...NO_OUTLINE,
         }}
         placeholderTextColor={colors.muted}
         cursorColor={colors.accent}

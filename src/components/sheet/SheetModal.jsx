@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SheetPanel } from './SheetPanel';
+import { NO_OUTLINE } from '../../theme/outline';
 import { ThemeRoot } from '../../theme/ThemeProvider';
 
 const TOP_GAP = 24;
@@ -51,7 +52,7 @@ export function SheetModal({ isOpen, onClose, onClosed, children, ...panelProps 
                 aria-label={t('common.close')}
                 onPress={onClose}
                 className={panelProps.isFullHeight ? '' : 'grow'}
-                style={{ minHeight: top + TOP_GAP }}
+                style={{ minHeight: top + TOP_GAP, ...NO_OUTLINE }}
               />
               <SheetPanel isOpen={isOpen} onClose={onClose} {...panelProps}>
                 {children}
