@@ -1,0 +1,52 @@
+import { appendVersion, omitAttachment } from './attachments.js';
+import { buildComment, editComment } from './comments.js';
+import { buildCompany, editCompany } from './companies.js';
+import {
+  buildDocument,
+  editDocument,
+  markRegistered,
+  restoreStatus,
+  setSharing,
+  suspendStatus,
+} from './documents.js';
+import { applyCancellation, applyDecision, applyReassignment, buildProcess } from './processes.js';
+import { buildTemplate, editTemplate } from './templates.js';
+
+/**
+ * By entity: `create(input, actor)`, and `update` or a command's action as `(record, input, actor)`.
+ * A pull can deliver a change's result while the change is still queued, so each is idempotent.
+ */
+const REDUCERS = {
+  comment: { create: buildComment, update: editComment },
+  company: { create: buildCompany, update: editCompany },
+  document: {
+    create: buildDocument,
+    update: editDocument,
+    register: (document, _input, actor) => markRegistered(document, actor),
+    archive: document => suspendStatus(document, 'archived'),
+    unarchive: restoreStatus,
+    share: setSharing,
+    'add-version': appendVersion,
+    'remove-attachment': omitAttachment,
+  },
+  process: {
+    create: (input, actor) => buildProcess(input, input.template, actor),
+    complete: applyDecision,
+    approve: applyDecision,
+    reject: applyDecision,
+    reassign: applyReassignment,
+    cancel: applyCancellation,
+  },
+  template: { create: buildTemplate, update: editTemplate },
+};
+
+/** The record as it will be once the server has applied a queued change, or undefined for none. */
+export function applyChange(record, change, userId) {
+  const { entity, entityId, op, action, payload, localFields, createdAt } = change;
+  const input = { ...payload, ...localFields };
+  const actor = { userId, now: createdAt };
+
+  if (op === 'create') return record ?? REDUCERS[entity].create({ ...input, id: entityId }, actor);
+  if (op === 'delete' || record === undefined) return undefined;
+  return REDUCERS[entity][action ?? 'update'](record, input, actor);
+}

@@ -1,0 +1,93 @@
+import { MAX_TEMPLATE_STEP_COUNT } from './limits.js';
+import { pickFields } from './records.js';
+import { checkRequiredName, checkText, collectErrors, prefixErrors } from './validation.js';
+
+export const TEMPLATE_CATEGORIES = [
+  'sales',
+  'purchasing',
+  'customer_service',
+  'controlling',
+  'product_service',
+  'custom',
+];
+export const TEMPLATE_FIELDS = [
+  'name',
+  'category',
+  'active',
+  'targetTypes',
+  'documentTypes',
+  'steps',
+];
+export const MAX_DUE_DAYS = 365;
+
+function buildTemplateStep(input, index, templateId) {
+  return {
+    id: input.id,
+    templateId,
+    order: index + 1,
+    name: input.name.trim(),
+    kind: input.kind,
+    instructions: (input.instructions ?? '').trim(),
+    assigneeRole: input.assigneeRole ?? null,
+    assigneeUserId: input.assigneeUserId ?? null,
+    dueDays: input.dueDays,
+  };
+}
+
+/** The position of a step in `input.steps` is its order. */
+export function editTemplate(template, input) {
+  const edited = { ...template, ...pickFields(input, TEMPLATE_FIELDS) };
+  return {
+    ...edited,
+    name: edited.name.trim(),
+    steps: edited.steps.map((step, index) => buildTemplateStep(step, index, template.id)),
+  };
+}
+
+export function buildTemplate(input, { now }) {
+  return editTemplate(
+    { id: input.id, active: true, targetTypes: [], documentTypes: [], createdAt: now },
+    input,
+  );
+}
+
+export function validateTemplateStep(step) {
+  const hasOneAssignee = (step.assigneeRole === null) !== (step.assigneeUserId === null);
+  const hasValidDueDays =
+    Number.isInteger(step.dueDays) && step.dueDays >= 0 && step.dueDays <= MAX_DUE_DAYS;
+  return collectErrors({
+    name: checkRequiredName(step.name),
+    instructions: checkText(step.instructions),
+    assigneeRole: !hasOneAssignee && 'role_or_user_required',
+    dueDays: !hasValidDueDays && 'invalid_due_days',
+  });
+}
+
+function checkSteps(steps) {
+  if (steps.length === 0) return 'step_required';
+  if (steps.length > MAX_TEMPLATE_STEP_COUNT) return 'too_many_steps';
+  return new Set(steps.map(step => step.id)).size < steps.length ? 'duplicate_id' : null;
+}
+
+export function validateTemplate(template) {
+  return [
+    ...collectErrors({ name: checkRequiredName(template.name), steps: checkSteps(template.steps) }),
+    ...template.steps.flatMap((step, index) =>
+      prefixErrors(`steps.${index}`, validateTemplateStep(step)),
+    ),
+  ];
+}
+
+/** An empty `targetTypes` or `documentTypes` list means no limit. */
+export function isTemplateApplicable(template, { targetType, documentType }) {
+  const isAllowed = (values, value) => values.length === 0 || values.includes(value);
+  return (
+    template.active &&
+    isAllowed(template.targetTypes, targetType) &&
+    (targetType !== 'document' || isAllowed(template.documentTypes, documentType))
+  );
+}
+
+export function getTemplateSearchValues(template) {
+  return [template.name];
+}

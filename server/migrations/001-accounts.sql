@@ -1,0 +1,50 @@
+-- Timestamps are ISO 8601 strings in UTC. `sequence` is a table's paging key and `id` its public key.
+
+CREATE TABLE organisations (
+  sequence INTEGER PRIMARY KEY,
+  id TEXT NOT NULL UNIQUE,
+  org_id TEXT GENERATED ALWAYS AS (id) VIRTUAL,
+  workspace TEXT NOT NULL UNIQUE COLLATE NOCASE,
+  name TEXT NOT NULL,
+  currency TEXT NOT NULL,
+  language TEXT NOT NULL CHECK (language IN ('pl', 'en')),
+  time_zone TEXT NOT NULL,
+  created_at TEXT NOT NULL,
+  updated_at TEXT
+) STRICT;
+
+CREATE TABLE users (
+  sequence INTEGER PRIMARY KEY,
+  id TEXT NOT NULL UNIQUE,
+  org_id TEXT NOT NULL REFERENCES organisations (id),
+  auth_subject TEXT NOT NULL UNIQUE,
+  email TEXT NOT NULL COLLATE NOCASE,
+  password_hash TEXT,
+  display_name TEXT NOT NULL,
+  role TEXT NOT NULL CHECK (role IN ('employee', 'approver', 'admin')),
+  manager_id TEXT REFERENCES users (id),
+  active INTEGER NOT NULL,
+  -- Part of every sync cursor. Incrementing it makes the user's devices take a new snapshot.
+  access_version INTEGER NOT NULL DEFAULT 0,
+  created_at TEXT NOT NULL,
+  updated_at TEXT,
+  UNIQUE (org_id, email)
+) STRICT;
+CREATE INDEX users_by_org ON users (org_id);
+CREATE INDEX users_by_manager ON users (manager_id);
+CREATE VIRTUAL TABLE users_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none);
+
+-- One sign-in on one device. Deleting it revokes its tokens.
+CREATE TABLE sessions (
+  id TEXT PRIMARY KEY,
+  auth_subject TEXT NOT NULL REFERENCES users (auth_subject),
+  created_at TEXT NOT NULL
+) STRICT;
+CREATE INDEX sessions_by_subject ON sessions (auth_subject);
+
+CREATE TABLE access_tokens (
+  token_hash TEXT PRIMARY KEY,
+  session_id TEXT NOT NULL REFERENCES sessions (id) ON DELETE CASCADE,
+  expires_at TEXT NOT NULL
+) STRICT, WITHOUT ROWID;
+CREATE INDEX access_tokens_by_session ON access_tokens (session_id);

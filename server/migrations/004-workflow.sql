@@ -1,0 +1,90 @@
+CREATE TABLE templates (
+  sequence INTEGER PRIMARY KEY,
+  id TEXT NOT NULL UNIQUE,
+  org_id TEXT NOT NULL REFERENCES organisations (id),
+  name TEXT NOT NULL,
+  category TEXT NOT NULL,
+  active INTEGER NOT NULL,
+  target_types TEXT NOT NULL,
+  document_types TEXT NOT NULL,
+  created_at TEXT NOT NULL,
+  updated_at TEXT
+) STRICT;
+CREATE INDEX templates_by_org ON templates (org_id);
+CREATE VIRTUAL TABLE templates_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none);
+
+CREATE TABLE template_steps (
+  template_id TEXT NOT NULL REFERENCES templates (id) ON DELETE CASCADE,
+  step_order INTEGER NOT NULL,
+  id TEXT NOT NULL,
+  org_id TEXT NOT NULL,
+  name TEXT NOT NULL,
+  kind TEXT NOT NULL CHECK (kind IN ('task', 'approval')),
+  instructions TEXT NOT NULL,
+  assignee_role TEXT,
+  assignee_user_id TEXT REFERENCES users (id),
+  due_days INTEGER NOT NULL,
+  PRIMARY KEY (template_id, step_order),
+  CHECK ((assignee_role IS NULL) != (assignee_user_id IS NULL))
+) STRICT;
+
+CREATE TABLE processes (
+  sequence INTEGER PRIMARY KEY,
+  id TEXT NOT NULL UNIQUE,
+  org_id TEXT NOT NULL REFERENCES organisations (id),
+  template_id TEXT NOT NULL REFERENCES templates (id),
+  name TEXT NOT NULL,
+  title TEXT NOT NULL,
+  description TEXT NOT NULL,
+  target_type TEXT NOT NULL,
+  target_id TEXT,
+  status TEXT NOT NULL CHECK (status IN ('running', 'completed', 'rejected', 'cancelled')),
+  current_step INTEGER NOT NULL,
+  started_by TEXT NOT NULL REFERENCES users (id),
+  requester_id TEXT NOT NULL REFERENCES users (id),
+  started_at TEXT NOT NULL,
+  finished_at TEXT,
+  cancelled_by TEXT REFERENCES users (id),
+  cancel_reason TEXT,
+  updated_at TEXT,
+  CHECK ((target_type = 'none') = (target_id IS NULL))
+) STRICT;
+CREATE INDEX processes_by_org ON processes (org_id);
+CREATE INDEX processes_by_status ON processes (org_id, status);
+CREATE INDEX processes_by_starter ON processes (started_by);
+CREATE INDEX processes_by_target ON processes (target_id);
+CREATE INDEX processes_by_template ON processes (template_id);
+CREATE UNIQUE INDEX one_running_process_per_target ON processes (target_id, target_type) WHERE status = 'running';
+CREATE VIRTUAL TABLE processes_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3');
+
+CREATE TABLE steps (
+  sequence INTEGER PRIMARY KEY,
+  id TEXT NOT NULL UNIQUE,
+  org_id TEXT NOT NULL,
+  process_id TEXT NOT NULL REFERENCES processes (id),
+  step_order INTEGER NOT NULL,
+  name TEXT NOT NULL,
+  kind TEXT NOT NULL CHECK (kind IN ('task', 'approval')),
+  instructions TEXT NOT NULL,
+  assignee_role TEXT,
+  assignee_user_id TEXT REFERENCES users (id),
+  due_days INTEGER NOT NULL,
+  assignee_id TEXT NOT NULL REFERENCES users (id),
+  status TEXT NOT NULL CHECK (status IN ('waiting', 'active', 'done', 'approved', 'rejected', 'skipped')),
+  activated_at TEXT,
+  due_at TEXT,
+  finished_at TEXT,
+  finished_by TEXT REFERENCES users (id),
+  comment TEXT,
+  reassignments TEXT NOT NULL,
+  UNIQUE (process_id, step_order),
+  CHECK (status != 'rejected' OR comment IS NOT NULL)
+) STRICT;
+CREATE INDEX steps_by_assignee ON steps (assignee_id, status);
+
+-- Everyone who has been assigned a step of the process. They keep reading it and its target.
+CREATE TABLE process_participants (
+  process_id TEXT NOT NULL REFERENCES processes (id),
+  user_id TEXT NOT NULL REFERENCES users (id),
+  PRIMARY KEY (process_id, user_id)
+) STRICT, WITHOUT ROWID;

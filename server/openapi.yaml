@@ -1,0 +1,50 @@
+openapi: 3.1.0
+info:
+  title: Parafa API
+  version: 1.0.0
+servers:
+  - url: /
+security:
+  - accessToken: []
+
+paths:
+  /sync: { $ref: 'openapi/sync.yaml#/paths/sync' }
+
+  /organisation: { $ref: 'openapi/organisation.yaml#/paths/organisation' }
+
+  /users: { $ref: 'openapi/users.yaml#/paths/users' }
+  /users/me: { $ref: 'openapi/users.yaml#/paths/me' }
+  /users/{id}: { $ref: 'openapi/users.yaml#/paths/user' }
+
+  /companies: { $ref: 'openapi/companies.yaml#/paths/companies' }
+  /companies/{id}: { $ref: 'openapi/companies.yaml#/paths/company' }
+
+  /documents: { $ref: 'openapi/documents.yaml#/paths/documents' }
+  /documents/{id}: { $ref: 'openapi/documents.yaml#/paths/document' }
+  /documents/{id}/register: { $ref: 'openapi/documents.yaml#/paths/register' }
+  /documents/{id}/archive: { $ref: 'openapi/documents.yaml#/paths/archive' }
+  /documents/{id}/unarchive: { $ref: 'openapi/documents.yaml#/paths/unarchive' }
+  /documents/{id}/share: { $ref: 'openapi/documents.yaml#/paths/share' }
+  /documents/{id}/remove-attachment: { $ref: 'openapi/documents.yaml#/paths/removeAttachment' }
+  /versions: { $ref: 'openapi/documents.yaml#/paths/versions' }
+  /versions/{id}: { $ref: 'openapi/documents.yaml#/paths/version' }
+
+  /comments: { $ref: 'openapi/comments.yaml#/paths/comments' }
+  /comments/{id}: { $ref: 'openapi/comments.yaml#/paths/comment' }
+
+  /templates: { $ref: 'openapi/templates.yaml#/paths/templates' }
+  /templates/{id}: { $ref: 'openapi/templates.yaml#/paths/template' }
+
+  /workflow/instances: { $ref: 'openapi/workflow.yaml#/paths/processes' }
+  /workflow/instances/{id}: { $ref: 'openapi/workflow.yaml#/paths/process' }
+  /workflow/instances/{id}/cancel: { $ref: 'openapi/workflow.yaml#/paths/cancel' }
+  /steps: { $ref: 'openapi/workflow.yaml#/paths/steps' }
+  /steps/{id}: { $ref: 'openapi/workflow.yaml#/paths/step' }
+  /steps/{id}/complete: { $ref: 'openapi/workflow.yaml#/paths/complete' }
+  /steps/{id}/approve: { $ref: 'openapi/workflow.yaml#/paths/approve' }
+  /steps/{id}/reject: { $ref: 'openapi/workflow.yaml#/paths/reject' }
+  /steps/{id}/reassign: { $ref: 'openapi/workflow.yaml#/paths/reassign' }
+
+components:
+  securitySchemes:
+    accessToken: { type: http, scheme: bearer }

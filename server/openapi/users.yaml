@@ -1,0 +1,70 @@
+paths:
+  users:
+    get:
+      operationId: listUsers
+      summary: List users
+      tags: [Users]
+      parameters:
+        - { $ref: 'common.yaml#/parameters/Search' }
+        - { $ref: 'common.yaml#/parameters/Limit' }
+        - { $ref: 'common.yaml#/parameters/Cursor' }
+      responses:
+        '200': { $ref: '#/responses/UserPage' }
+        default: { $ref: 'common.yaml#/responses/Problem' }
+
+  me:
+    get:
+      operationId: getCurrentUser
+      summary: Read the signed-in user
+      tags: [Users]
+      responses:
+        '200': { $ref: '#/responses/User' }
+        default: { $ref: 'common.yaml#/responses/Problem' }
+
+  user:
+    parameters: [{ $ref: 'common.yaml#/parameters/Id' }]
+    get:
+      operationId: getUser
+      summary: Read a user
+      tags: [Users]
+      responses:
+        '200': { $ref: '#/responses/User' }
+        default: { $ref: 'common.yaml#/responses/Problem' }
+
+responses:
+  User:
+    description: The record
+    content:
+      application/json:
+        schema: { $ref: '#/schemas/User' }
+  UserPage:
+    description: One page of records
+    content:
+      application/json:
+        schema:
+          type: object
+          required: [items, nextCursor]
+          properties:
+            items: { type: array, items: { $ref: '#/schemas/User' } }
+            nextCursor: { $ref: 'common.yaml#/schemas/NullableString' }
+
+schemas:
+  Role: { type: string, enum: [employee, approver, admin] }
+
+  User:
+    type: object
+    description: Only the user and admins get `authSubject`, `email` and `isActivated`.
+    additionalProperties: false
+    required: [id, orgId, displayName, role, managerId, active, createdAt, updatedAt]
+    properties:
+      id: { $ref: 'common.yaml#/schemas/Id' }
+      orgId: { $ref: 'common.yaml#/schemas/Id' }
+      displayName: { type: string }
+      role: { $ref: '#/schemas/Role' }
+      managerId: { $ref: 'common.yaml#/schemas/NullableId' }
+      active: { type: boolean }
+      authSubject: { type: string }
+      email: { type: string }
+      isActivated: { type: boolean }
+      createdAt: { $ref: 'common.yaml#/schemas/Timestamp' }
+      updatedAt: { $ref: 'common.yaml#/schemas/Timestamp' }

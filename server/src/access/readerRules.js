@@ -1,0 +1,67 @@
+import { getAdminsId, getEveryoneId, getManagerReader, toReaders } from './readers.js';
+
+function listParticipantIds(database, targetType, targetId) {
+  return database.getValues(
+    `SELECT user_id FROM processes JOIN process_participants ON process_id = processes.id
+     WHERE target_id = @targetId AND target_type = @targetType`,
+    { targetType, targetId },
+  );
+}
+
+function listDocumentReaders(database, id) {
+  const document = database.getRow(
+    `SELECT org_id AS orgId, status, owner_id AS ownerId, addressee_id AS addresseeId,
+       is_shared_with_company AS isSharedWithCompany, shared_with_user_ids AS sharedWithUserIds
+     FROM documents WHERE id = @id`,
+    { id },
+  );
+  if (document.status === 'draft') return toReaders([document.ownerId]);
+
+  return [
+    getManagerReader(database, document.addresseeId ?? document.ownerId),
+    ...toReaders([
+      document.ownerId,
+      document.addresseeId,
+      getAdminsId(document.orgId),
+      document.isSharedWithCompany && getEveryoneId(document.orgId),
+      ...JSON.parse(document.sharedWithUserIds),
+      ...listParticipantIds(database, 'document', id),
+    ]),
+  ];
+}
+
+function listTargetReaders(database, { orgId, targetType, targetId }) {
+  if (targetType === 'none') return [];
+  return READER_RULES[targetType]?.(database, targetId) ?? toReaders([getEveryoneId(orgId)]);
+}
+
+function listProcessReaders(database, id) {
+  const process = database.getRow(
+    `SELECT org_id AS orgId, started_by AS startedBy, target_type AS targetType, target_id AS targetId
+     FROM processes WHERE id = @id`,
+    { id },
+  );
+  const assigneeIds = database.getValues(
+    'SELECT user_id FROM process_participants WHERE process_id = @id',
+    { id },
+  );
+  return [
+    ...toReaders([process.startedBy, ...assigneeIds, getAdminsId(process.orgId)]),
+    ...listTargetReaders(database, process),
+  ];
+}
+
+function listCommentReaders(database, id) {
+  const comment = database.getRow(
+    'SELECT org_id AS orgId, target_type AS targetType, target_id AS targetId FROM comments WHERE id = @id',
+    { id },
+  );
+  return listTargetReaders(database, comment);
+}
+
+/** Who may read a record of each restricted entity. The whole organisation reads any other entity. */
+export const READER_RULES = {
+  comment: listCommentReaders,
+  document: listDocumentReaders,
+  process: listProcessReaders,
+};

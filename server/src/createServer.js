@@ -1,0 +1,24 @@
+import { EventEmitter } from 'node:events';
+import http from 'node:http';
+import https from 'node:https';
+
+import { createApp } from './createApp.js';
+import { attachChangeSocket } from './modules/sync/attachChangeSocket.js';
+
+/**
+ * Builds the server on a migrated database. The caller listens on `httpServer`.
+ *
+ * @param {object} options
+ * @param {import('./db/openDatabase.js').Database} options.database
+ * @param {{ now: () => Date }} options.clock
+ * @param {object} options.config
+ * @param {import('express').RequestHandler[]} [options.middleware] Runs before every route.
+ */
+export function createServer({ database, clock, config, middleware = [] }) {
+  const dependencies = { database, clock, config, middleware, changeEvents: new EventEmitter() };
+  const app = createApp(dependencies);
+  const httpServer = config.tls ? https.createServer(config.tls, app) : http.createServer(app);
+  const io = attachChangeSocket(httpServer, dependencies);
+
+  return { httpServer, close: () => io.close() };
+}

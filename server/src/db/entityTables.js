@@ -1,0 +1,10 @@
+/** The table of each synchronised entity. Each has `sequence`, `id`, `org_id` and `updated_at`. */
+export const ENTITY_TABLES = {
+  comment: 'comments',
+  company: 'companies',
+  document: 'documents',
+  organisation: 'organisations',
+  process: 'processes',
+  template: 'templates',
+  user: 'users',
+};

@@ -1,0 +1,33 @@
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { Umzug } from 'umzug';
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+
+/** Applies the pending migrations and returns their names. */
+export async function migrateDatabase(database) {
+  database.connection.exec('CREATE TABLE IF NOT EXISTS migrations (name TEXT PRIMARY KEY) STRICT');
+
+  // A migration is logged inside its own transaction, so that a crash cannot separate the two.
+  function applyMigration({ name, path }) {
+    database.runTransaction(() => {
+      database.connection.exec(readFileSync(path, 'utf8'));
+      database.execute('INSERT INTO migrations (name) VALUES (@name)', { name });
+    });
+  }
+
+  const umzug = new Umzug({
+    migrations: {
+      glob: ['*.sql', { cwd: MIGRATIONS_DIRECTORY }],
+      resolve: migration => ({ name: migration.name, up: () => applyMigration(migration) }),
+    },
+    storage: {
+      executed: () => database.getValues('SELECT name FROM migrations'),
+      logMigration: () => {},
+      unlogMigration: () => {},
+    },
+    logger: undefined,
+  });
+  const migrations = await umzug.up();
+  return migrations.map(migration => migration.name);
+}

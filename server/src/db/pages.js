@@ -1,0 +1,128 @@
+import { decodeCursor, encodeCursor } from './cursors.js';
+import { ENTITY_TABLES } from './entityTables.js';
+import { toMatchExpression } from './searchIndex.js';
+import { getAccessPredicate, isRestricted } from '../access/accessPredicate.js';
+
+/**
+ * @typedef {object} ListDefinition
+ * @property {string} entity
+ * @property {string} selectSql `SELECT … FROM <table>`, with any joins and no WHERE clause.
+ * @property {(row: object) => object} toRecord
+ * @property {Record<string, { sql: string, isSelective?: boolean }>} filters The SQL condition for
+ *   each query parameter, which it reads as `@name` (an array as JSON). `isSelective` marks one
+ *   whose index narrows the table more than the user's access does.
+ */
+
+function toSqlValue(value) {
+  if (Array.isArray(value)) return JSON.stringify(value);
+  return typeof value === 'boolean' ? Number(value) : value;
+}
+
+function getFilterClause(definition, query) {
+  const names = Object.keys(definition.filters).filter(name => query[name] !== undefined);
+  return {
+    sql: names.map(name => ` AND ${definition.filters[name].sql}`).join(''),
+    parameters: Object.fromEntries(names.map(name => [name, toSqlValue(query[name])])),
+    isSelective: names.some(name => definition.filters[name].isSelective),
+  };
+}
+
+/** Starts from whichever index is the narrowest: the search index, the user's readable records, or the table's. */
+function getNewestFirstSql(entity, user, filter, hasSearch) {
+  const table = ENTITY_TABLES[entity];
+  const conditions = `${getAccessPredicate(entity)}${filter.sql}`;
+
+  if (hasSearch) {
+    return `SELECT search.rowid FROM ${table}_search(@match) AS search
+      CROSS JOIN ${table} ON ${table}.sequence = search.rowid
+      WHERE search.rowid < @beforeSequence AND ${conditions}`;
+  }
+  if (isRestricted(entity) && !filter.isSelective && user.role !== 'admin') {
+    const selectByReader = readerParameter => `SELECT record_sequence FROM record_readers
+      CROSS JOIN ${table} ON ${table}.sequence = record_sequence
+      WHERE reader_id = ${readerParameter} AND record_readers.entity = '${entity}'
+        AND record_sequence < @beforeSequence${filter.sql}`;
+    return ['@userId', '@everyoneId'].map(selectByReader).join(' UNION ');
+  }
+  return `SELECT sequence FROM ${table} WHERE sequence < @beforeSequence AND ${conditions}`;
+}
+
+function loadRecords(database, definition, sequences, orderSql) {
+  const table = ENTITY_TABLES[definition.entity];
+  const rows = database.getRows(
+    `${definition.selectSql} WHERE ${table}.sequence IN (SELECT value FROM json_each(@sequences))
+     ORDER BY ${orderSql}`,
+    { sequences: JSON.stringify(sequences) },
+  );
+  return rows.map(definition.toRecord);
+}
+
+/**
+ * One page of the records that `user` may read. `query` holds `limit`, `cursor`, `q` and filters.
+ *
+ * @param {ListDefinition} definition
+ */
+export function listNewestFirst(database, user, definition, query) {
+  const { entity } = definition;
+  const { limit, cursor, q } = query;
+  const [beforeSequence] = cursor ? decodeCursor(cursor, ['number']) : [Number.MAX_SAFE_INTEGER];
+  const filter = getFilterClause(definition, query);
+
+  const sequences = database.getValues(
+    `${getNewestFirstSql(entity, user, filter, Boolean(q))} ORDER BY 1 DESC LIMIT @rowCount`,
+    {
+      ...filter.parameters,
+      ...user.accessParameters,
+      match: q && toMatchExpression(q),
+      // FTS5 seeks to a rowid bound only if it is an integer, and a JavaScript number binds as a real.
+      beforeSequence: BigInt(
+        Math.min(Math.trunc(Math.abs(beforeSequence)), Number.MAX_SAFE_INTEGER),
+      ),
+      rowCount: limit + 1,
+    },
+  );
+  return {
+    items: loadRecords(
+      database,
+      definition,
+      sequences.slice(0, limit),
+      `${ENTITY_TABLES[entity]}.sequence DESC`,
+    ),
+    nextCursor: sequences.length > limit ? encodeCursor([sequences[limit - 1]]) : null,
+  };
+}
+
+/**
+ * Like `listNewestFirst`, in the order of the table's `sort_key`. Search results stay newest
+ * first: sorting them would read every match of a common word.
+ */
+export function listAlphabetically(database, user, definition, query) {
+  const { limit, cursor, q } = query;
+  if (q) return listNewestFirst(database, user, definition, query);
+
+  const table = ENTITY_TABLES[definition.entity];
+  const [afterSortKey, afterSequence] = cursor
+    ? decodeCursor(cursor, ['string', 'number'])
+    : ['', 0];
+  const filter = getFilterClause(definition, query);
+
+  const keys = database.getRows(
+    `SELECT sort_key AS sortKey, sequence FROM ${table}
+     WHERE ${getAccessPredicate(definition.entity)}${filter.sql}
+       AND (sort_key, sequence) > (@afterSortKey, @afterSequence)
+     ORDER BY sort_key, sequence LIMIT @rowCount`,
+    {
+      ...filter.parameters,
+      ...user.accessParameters,
+      afterSortKey,
+      afterSequence,
+      rowCount: limit + 1,
+    },
+  );
+  const sequences = keys.slice(0, limit).map(key => key.sequence);
+  const lastKey = keys[limit - 1];
+  return {
+    items: loadRecords(database, definition, sequences, `${table}.sort_key, ${table}.sequence`),
+    nextCursor: keys.length > limit ? encodeCursor([lastKey.sortKey, lastKey.sequence]) : null,
+  };
+}

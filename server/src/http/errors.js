@@ -1,0 +1,65 @@
+/** The catalogue of error codes, with the HTTP status of each. Clients translate the code. */
+export const ERROR_STATUSES = {
+  malformed_request: 400,
+
+  unauthorized: 401,
+
+  forbidden: 403,
+
+  not_found: 404,
+
+  method_not_allowed: 405,
+
+  conflict: 409,
+  id_in_use: 409,
+  approval_given: 409,
+  document_archived: 409,
+  document_in_workflow: 409,
+  document_is_draft: 409,
+  document_not_archived: 409,
+  document_not_draft: 409,
+  process_not_running: 409,
+  step_not_active: 409,
+
+  body_too_large: 413,
+  file_too_large: 413,
+
+  unsupported_media_type: 415,
+
+  validation_failed: 422,
+  idempotency_key_reused: 422,
+  wrong_step_kind: 422,
+
+  rate_limited: 429,
+
+  internal_error: 500,
+};
+
+/** An error that the client receives as RFC 9457 problem JSON. */
+export class ProblemError extends Error {
+  /**
+   * @param {keyof typeof ERROR_STATUSES} code
+   * @param {object} [extensions] Further members of the problem, such as `errors`.
+   */
+  constructor(code, detail, extensions = {}) {
+    super(detail);
+    this.problem = { status: ERROR_STATUSES[code], code, detail, ...extensions };
+  }
+}
+
+export class ValidationError extends ProblemError {
+  /** @param {{ field: string, code: string }[]} errors */
+  constructor(errors) {
+    const summary = errors.map(error => `${error.field} (${error.code})`).join(', ');
+    super('validation_failed', `invalid fields: ${summary}`, { errors });
+  }
+}
+
+export function assertValid(errors) {
+  if (errors.length > 0) throw new ValidationError(errors);
+}
+
+/** @param {string} operation Completes "may not …", such as `delete document 42`. */
+export function assertPermitted(isPermitted, operation) {
+  if (!isPermitted) throw new ProblemError('forbidden', `the signed-in user may not ${operation}`);
+}

@@ -1,0 +1,49 @@
+import { respondToWrite } from './respondToWrite.js';
+import { getReadableRecord } from '../records/readableRecords.js';
+
+/** @param {(database, user, query) => { items: object[], nextCursor: string | null }} listRecords */
+export function handleList(listRecords) {
+  return ({ context, query }, response) => {
+    response.json(listRecords(context.database, context.user, query));
+  };
+}
+
+export function handleRead(entity) {
+  return ({ context, params }, response) => {
+    response.json(getReadableRecord(context, entity, params.id));
+  };
+}
+
+/** @param {(context, body) => void} createRecord */
+export function handleCreate(entity, createRecord) {
+  return (request, response) => {
+    const { body } = request;
+    respondToWrite(request, response, { entity, id: body.id, status: 201 }, context =>
+      createRecord(context, body),
+    );
+  };
+}
+
+/**
+ * For a PATCH or a command on `/:id`.
+ *
+ * @param {(context, id, body) => void} updateRecord
+ */
+export function handleUpdate(entity, updateRecord) {
+  return (request, response) => {
+    const { id } = request.params;
+    respondToWrite(request, response, { entity, id }, context =>
+      updateRecord(context, id, request.body ?? {}),
+    );
+  };
+}
+
+/** @param {(context, id, query) => void} deleteRecord */
+export function handleDelete(entity, deleteRecord) {
+  return (request, response) => {
+    const { id } = request.params;
+    respondToWrite(request, response, { entity, id, status: 204 }, context =>
+      deleteRecord(context, id, request.query),
+    );
+  };
+}

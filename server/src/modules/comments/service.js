@@ -1,0 +1,50 @@
+import {
+  buildComment,
+  canChangeComment,
+  editComment,
+  validateComment,
+} from '@parafa/domain/comments';
+
+import { deleteCommentRow, listCommentIds, saveComment } from './repository.js';
+import { assertPermitted, assertValid } from '../../http/errors.js';
+import { logDeletion, logWrite } from '../../records/logWrite.js';
+import { getReadableRecord } from '../../records/readableRecords.js';
+import { assertIdUnused, assertNoConflict } from '../../records/writeGuards.js';
+
+function getOwnComment(context, id, baseUpdatedAt) {
+  const comment = getReadableRecord(context, 'comment', id);
+  assertPermitted(canChangeComment(context.user, comment), `change comment ${id}`);
+  assertNoConflict(context, 'comment', id, baseUpdatedAt);
+  return comment;
+}
+
+function commitComment(context, comment, action) {
+  assertValid(validateComment(comment));
+  saveComment(context.database, { ...comment, orgId: context.orgId });
+  logWrite(context, { entity: 'comment', id: comment.id, action, fields: { body: comment.body } });
+}
+
+function removeComment(context, id) {
+  logDeletion(context, { entity: 'comment', id });
+  deleteCommentRow(context.database, id);
+}
+
+export function createComment(context, input) {
+  getReadableRecord(context, input.targetType, input.targetId);
+  assertIdUnused(context, 'comment', input.id);
+  commitComment(context, buildComment(input, context), 'create');
+}
+
+export function updateComment(context, id, input) {
+  const comment = getOwnComment(context, id, input.baseUpdatedAt);
+  commitComment(context, editComment(comment, input), 'update');
+}
+
+export function deleteComment(context, id, { baseUpdatedAt }) {
+  getOwnComment(context, id, baseUpdatedAt);
+  removeComment(context, id);
+}
+
+export function deleteCommentsOfTarget(context, target) {
+  for (const id of listCommentIds(context.database, target)) removeComment(context, id);
+}

@@ -1,0 +1,52 @@
+import { getCompanySearchValues } from '@parafa/domain/companies';
+import { createSortKey } from '@parafa/domain/search';
+
+import { listAlphabetically, listNewestFirst } from '../../db/pages.js';
+import { updateSearchIndex } from '../../db/searchIndex.js';
+
+const SELECT_COMPANY = `
+  SELECT id, org_id AS orgId, name, tax_id AS taxId, phone, address, owner_id AS ownerId, active,
+    created_at AS createdAt, updated_at AS updatedAt
+  FROM companies`;
+
+function toCompany(row) {
+  return { ...row, active: Boolean(row.active) };
+}
+
+const COMPANY_LIST = {
+  entity: 'company',
+  selectSql: SELECT_COMPANY,
+  toRecord: toCompany,
+  filters: {
+    active: { sql: 'companies.active = @active' },
+    taxId: { sql: 'companies.tax_id = @taxId' },
+  },
+};
+
+export function findCompany(database, id) {
+  const row = database.getRow(`${SELECT_COMPANY} WHERE id = @id`, { id });
+  return row && toCompany(row);
+}
+
+export function listCompanies(database, user, query) {
+  return listAlphabetically(database, user, COMPANY_LIST, query);
+}
+
+export function listRecentCompanies(database, user, query) {
+  return listNewestFirst(database, user, COMPANY_LIST, query);
+}
+
+export function saveCompany(database, company) {
+  database.execute(
+    `INSERT INTO companies (id, org_id, name, sort_key, tax_id, phone, address, owner_id, active, created_at)
+     VALUES (@id, @orgId, @name, @sortKey, @taxId, @phone, @address, @ownerId, @active, @createdAt)
+     ON CONFLICT (id) DO UPDATE SET name = @name, sort_key = @sortKey, tax_id = @taxId, phone = @phone,
+       address = @address, owner_id = @ownerId, active = @active`,
+    { ...company, sortKey: createSortKey(company.name), active: Number(company.active) },
+  );
+  updateSearchIndex(
+    database,
+    { entity: 'company', id: company.id },
+    getCompanySearchValues(company),
+  );
+}

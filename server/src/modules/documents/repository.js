@@ -1,0 +1,131 @@
+import { getDocumentSearchValues } from '@parafa/domain/documents';
+import { fromMinorUnits, toMinorUnits } from '@parafa/domain/money';
+
+import { listNewestFirst } from '../../db/pages.js';
+import { removeFromSearchIndex, updateSearchIndex } from '../../db/searchIndex.js';
+
+const SELECT_DOCUMENT = `
+  SELECT id, org_id AS orgId, register_no AS registerNo, title, type, status,
+    previous_status AS previousStatus, counterparty_id AS counterpartyId,
+    (SELECT name FROM companies WHERE companies.id = counterparty_id) AS counterpartyName,
+    addressee_id AS addresseeId, doc_date AS docDate, description, external_number AS externalNumber,
+    amount_gross AS amountGross, currency, due_date AS dueDate, owner_id AS ownerId,
+    is_shared_with_company AS isSharedWithCompany, shared_with_user_ids AS sharedWithUserIds,
+    registered_at AS registeredAt, created_at AS createdAt, updated_at AS updatedAt,
+    (SELECT json_group_array(json_object(
+        'id', version.id, 'documentId', document_id, 'attachmentId', attachment_id,
+        'versionNo', version_no, 'fileKey', file_key, 'fileName', file_name, 'mimeType', mime_type,
+        'sizeBytes', size_bytes, 'createdBy', created_by, 'createdAt', version.created_at
+      ) ORDER BY version.sequence)
+     FROM document_versions AS version JOIN files USING (file_key)
+     WHERE document_id = documents.id) AS versions
+  FROM documents`;
+
+function toDocument(row) {
+  return {
+    ...row,
+    amountGross: row.amountGross === null ? null : fromMinorUnits(row.amountGross),
+    isSharedWithCompany: Boolean(row.isSharedWithCompany),
+    sharedWithUserIds: JSON.parse(row.sharedWithUserIds),
+    versions: JSON.parse(row.versions),
+  };
+}
+
+function toRow(document) {
+  return {
+    ...document,
+    amountGross: document.amountGross === null ? null : toMinorUnits(document.amountGross),
+    isSharedWithCompany: Number(document.isSharedWithCompany),
+    sharedWithUserIds: JSON.stringify(document.sharedWithUserIds),
+  };
+}
+
+const DOCUMENT_LIST = {
+  entity: 'document',
+  selectSql: SELECT_DOCUMENT,
+  toRecord: toDocument,
+  filters: {
+    type: { sql: 'documents.type IN (SELECT value FROM json_each(@type))' },
+    status: { sql: 'documents.status IN (SELECT value FROM json_each(@status))' },
+    ownerId: { sql: 'documents.owner_id = @ownerId', isSelective: true },
+    counterpartyId: { sql: 'documents.counterparty_id = @counterpartyId', isSelective: true },
+  },
+};
+
+export function findDocument(database, id) {
+  const row = database.getRow(`${SELECT_DOCUMENT} WHERE id = @id`, { id });
+  return row && toDocument(row);
+}
+
+export function listDocuments(database, user, query) {
+  return listNewestFirst(database, user, DOCUMENT_LIST, query);
+}
+
+function reindexDocument(database, id) {
+  updateSearchIndex(
+    database,
+    { entity: 'document', id },
+    getDocumentSearchValues(findDocument(database, id)),
+  );
+}
+
+export function reindexDocumentsOfCounterparty(database, counterpartyId) {
+  const ids = database.getValues(
+    'SELECT id FROM documents WHERE counterparty_id = @counterpartyId',
+    { counterpartyId },
+  );
+  for (const id of ids) reindexDocument(database, id);
+}
+
+/** Saves everything but `versions`. */
+export function saveDocument(database, document) {
+  database.execute(
+    `INSERT INTO documents (id, org_id, register_no, title, type, status, previous_status,
+       counterparty_id, addressee_id, doc_date, description, external_number, amount_gross, currency,
+       due_date, owner_id, is_shared_with_company, shared_with_user_ids, registered_at, created_at)
+     VALUES (@id, @orgId, @registerNo, @title, @type, @status, @previousStatus,
+       @counterpartyId, @addresseeId, @docDate, @description, @externalNumber, @amountGross, @currency,
+       @dueDate, @ownerId, @isSharedWithCompany, @sharedWithUserIds, @registeredAt, @createdAt)
+     ON CONFLICT (id) DO UPDATE SET register_no = @registerNo, title = @title, type = @type,
+       status = @status, previous_status = @previousStatus, counterparty_id = @counterpartyId,
+       addressee_id = @addresseeId, doc_date = @docDate, description = @description,
+       external_number = @externalNumber, amount_gross = @amountGross, currency = @currency,
+       due_date = @dueDate, owner_id = @ownerId, is_shared_with_company = @isSharedWithCompany,
+       shared_with_user_ids = @sharedWithUserIds, registered_at = @registeredAt`,
+    toRow(document),
+  );
+  reindexDocument(database, document.id);
+}
+
+export function deleteDocumentRow(database, id) {
+  removeFromSearchIndex(database, { entity: 'document', id });
+  database.execute('DELETE FROM documents WHERE id = @id', { id });
+}
+
+export function incrementRegisterCounter(database, { orgId, type, year }) {
+  return database.getValue(
+    `INSERT INTO register_counters (org_id, type, year, last_sequence) VALUES (@orgId, @type, @year, 1)
+     ON CONFLICT DO UPDATE SET last_sequence = last_sequence + 1
+     RETURNING last_sequence`,
+    { orgId, type, year },
+  );
+}
+
+export function findDocumentIdOfVersion(database, id) {
+  return database.getValue('SELECT document_id FROM document_versions WHERE id = @id', { id });
+}
+
+export function insertVersion(database, version) {
+  database.execute(
+    `INSERT INTO document_versions (id, org_id, document_id, attachment_id, version_no, file_key, created_by, created_at)
+     VALUES (@id, @orgId, @documentId, @attachmentId, @versionNo, @fileKey, @createdBy, @createdAt)`,
+    version,
+  );
+}
+
+export function deleteAttachmentRows(database, { documentId, attachmentId }) {
+  database.execute(
+    'DELETE FROM document_versions WHERE document_id = @documentId AND attachment_id = @attachmentId',
+    { documentId, attachmentId },
+  );
+}

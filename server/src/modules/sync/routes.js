@@ -1,0 +1,9 @@
+import { Router } from 'express';
+
+import { readSyncPage } from './service.js';
+
+export const syncRoutes = Router();
+
+syncRoutes.get('/sync', ({ context, query }, response) => {
+  response.json(readSyncPage(context, query));
+});

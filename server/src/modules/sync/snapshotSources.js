@@ -1,0 +1,74 @@
+import { getSnapshotLimit } from '@parafa/domain/limits';
+
+import { findReadableRecord } from '../../records/readableRecords.js';
+import { listComments } from '../comments/repository.js';
+import { listRecentCompanies } from '../companies/repository.js';
+import { listDocuments } from '../documents/repository.js';
+import { findOrganisation } from '../organisations/repository.js';
+import { listTemplates } from '../templates/repository.js';
+import { listUsers } from '../users/repository.js';
+import { listProcesses } from '../workflow/repository.js';
+
+/**
+ * @typedef {object} SnapshotSource
+ * @property {string} entity
+ * @property {(database, user, query) => { items: object[], nextCursor: string | null }} listRecords
+ * @property {(context) => object} [getFilter]
+ * @property {number} [maxRecordCount] Unlimited when absent.
+ * @property {(context, record) => object[]} [listRelated] Further changes to send with a record.
+ */
+
+function listOrganisation(database, user) {
+  return { items: [findOrganisation(database, user.orgId)], nextCursor: null };
+}
+
+/** A step can be decided offline only with its target and the target's comments at hand. */
+function listTargetWithComments(context, { targetType, targetId }) {
+  const target = targetId && findReadableRecord(context, targetType, targetId);
+  if (!target) return [];
+
+  const query = { targetType, targetId, limit: getSnapshotLimit('comment') };
+  const comments = listComments(context.database, context.user, query).items;
+  return [
+    { entity: targetType, id: targetId, record: target },
+    ...comments.map(record => ({ entity: 'comment', id: record.id, record })),
+  ];
+}
+
+function defineRecentSource(entity, listRecords) {
+  return { entity, listRecords, maxRecordCount: getSnapshotLimit(entity) };
+}
+
+/**
+ * What a snapshot holds, in order: reference data, the user's open work, then recent records.
+ *
+ * @type {SnapshotSource[]}
+ */
+export const SNAPSHOT_SOURCES = [
+  { entity: 'organisation', listRecords: listOrganisation },
+  { entity: 'user', listRecords: listUsers },
+  { entity: 'template', listRecords: listTemplates },
+
+  {
+    entity: 'process',
+    listRecords: listProcesses,
+    getFilter: ({ userId }) => ({ assigneeId: userId }),
+    listRelated: listTargetWithComments,
+  },
+  {
+    entity: 'process',
+    listRecords: listProcesses,
+    getFilter: ({ userId }) => ({ startedBy: userId, status: ['running'] }),
+    listRelated: listTargetWithComments,
+  },
+  {
+    entity: 'document',
+    listRecords: listDocuments,
+    getFilter: ({ userId }) => ({ ownerId: userId, status: ['draft'] }),
+  },
+
+  defineRecentSource('document', listDocuments),
+  defineRecentSource('process', listProcesses),
+  defineRecentSource('comment', listComments),
+  defineRecentSource('company', listRecentCompanies),
+];

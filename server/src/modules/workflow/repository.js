@@ -1,0 +1,118 @@
+import { getProcessSearchValues } from '@parafa/domain/processes';
+
+import { decodeCursor, encodeCursor } from '../../db/cursors.js';
+import { listNewestFirst } from '../../db/pages.js';
+import { updateSearchIndex } from '../../db/searchIndex.js';
+
+const STEP_JSON = `json_object(
+  'id', steps.id, 'instanceId', process_id, 'order', step_order, 'name', steps.name, 'kind', kind,
+  'instructions', instructions, 'assigneeRole', assignee_role, 'assigneeUserId', assignee_user_id,
+  'dueDays', due_days, 'assigneeId', assignee_id, 'status', steps.status, 'activatedAt', activated_at,
+  'dueAt', due_at, 'finishedAt', steps.finished_at, 'finishedBy', finished_by, 'comment', comment,
+  'reassignments', json(reassignments))`;
+
+const SELECT_PROCESS = `
+  SELECT id, org_id AS orgId, template_id AS templateId, name, title, description,
+    target_type AS targetType, target_id AS targetId, status, current_step AS currentStep,
+    started_by AS startedBy, requester_id AS requesterId, started_at AS startedAt,
+    finished_at AS finishedAt, cancelled_by AS cancelledBy, cancel_reason AS cancelReason,
+    updated_at AS updatedAt,
+    (SELECT json_group_array(${STEP_JSON} ORDER BY step_order) FROM steps
+     WHERE process_id = processes.id) AS steps
+  FROM processes`;
+
+function toProcess(row) {
+  return { ...row, steps: JSON.parse(row.steps) };
+}
+
+const PROCESS_LIST = {
+  entity: 'process',
+  selectSql: SELECT_PROCESS,
+  toRecord: toProcess,
+  filters: {
+    status: { sql: 'processes.status IN (SELECT value FROM json_each(@status))' },
+    targetType: { sql: 'processes.target_type = @targetType' },
+    targetId: { sql: 'processes.target_id = @targetId', isSelective: true },
+    startedBy: { sql: 'processes.started_by = @startedBy', isSelective: true },
+    assigneeId: {
+      sql: `processes.id IN (SELECT process_id FROM steps WHERE assignee_id = @assigneeId AND steps.status = 'active')`,
+      isSelective: true,
+    },
+  },
+};
+
+export function findProcess(database, id) {
+  const row = database.getRow(`${SELECT_PROCESS} WHERE id = @id`, { id });
+  return row && toProcess(row);
+}
+
+export function findRunningProcess(database, { targetType, targetId }) {
+  const row = database.getRow(
+    `${SELECT_PROCESS} WHERE target_id = @targetId AND target_type = @targetType AND status = 'running'`,
+    { targetType, targetId },
+  );
+  return row && toProcess(row);
+}
+
+export function listProcesses(database, user, query) {
+  return listNewestFirst(database, user, PROCESS_LIST, query);
+}
+
+export function findProcessIdOfStep(database, id) {
+  return database.getValue('SELECT process_id FROM steps WHERE id = @id', { id }) ?? null;
+}
+
+/** The user's own steps with one status, newest first. An assignee may always read their process. */
+export function listOwnSteps(database, user, { status, cursor, limit }) {
+  const [beforeSequence] = cursor ? decodeCursor(cursor, ['number']) : [Number.MAX_SAFE_INTEGER];
+  const rows = database.getRows(
+    `SELECT sequence, ${STEP_JSON} AS step FROM steps
+     WHERE assignee_id = @userId AND status = @status AND sequence < @beforeSequence
+     ORDER BY sequence DESC LIMIT @rowCount`,
+    { userId: user.id, status, beforeSequence, rowCount: limit + 1 },
+  );
+  return {
+    items: rows.slice(0, limit).map(row => JSON.parse(row.step)),
+    nextCursor: rows.length > limit ? encodeCursor([rows[limit - 1].sequence]) : null,
+  };
+}
+
+function saveStep(database, step) {
+  database.execute(
+    `INSERT INTO steps (id, org_id, process_id, step_order, name, kind, instructions, assignee_role,
+       assignee_user_id, due_days, assignee_id, status, activated_at, due_at, finished_at, finished_by,
+       comment, reassignments)
+     VALUES (@id, @orgId, @instanceId, @order, @name, @kind, @instructions, @assigneeRole,
+       @assigneeUserId, @dueDays, @assigneeId, @status, @activatedAt, @dueAt, @finishedAt, @finishedBy,
+       @comment, @reassignments)
+     ON CONFLICT (id) DO UPDATE SET assignee_user_id = @assigneeUserId, assignee_id = @assigneeId,
+       status = @status, activated_at = @activatedAt, due_at = @dueAt, finished_at = @finishedAt,
+       finished_by = @finishedBy, comment = @comment, reassignments = @reassignments`,
+    { ...step, reassignments: JSON.stringify(step.reassignments) },
+  );
+  database.execute(
+    'INSERT OR IGNORE INTO process_participants (process_id, user_id) VALUES (@instanceId, @assigneeId)',
+    step,
+  );
+}
+
+export function saveProcess(database, process) {
+  database.execute(
+    `INSERT INTO processes (id, org_id, template_id, name, title, description, target_type, target_id,
+       status, current_step, started_by, requester_id, started_at, finished_at)
+     VALUES (@id, @orgId, @templateId, @name, @title, @description, @targetType, @targetId,
+       @status, @currentStep, @startedBy, @requesterId, @startedAt, @finishedAt)
+     ON CONFLICT (id) DO UPDATE SET status = @status, current_step = @currentStep,
+       finished_at = @finishedAt, cancelled_by = @cancelledBy, cancel_reason = @cancelReason`,
+    process,
+  );
+  for (const step of process.steps) saveStep(database, { ...step, orgId: process.orgId });
+}
+
+export function indexProcess(database, process) {
+  updateSearchIndex(
+    database,
+    { entity: 'process', id: process.id },
+    getProcessSearchValues(process),
+  );
+}

@@ -1,0 +1,37 @@
+import { canRead } from '../access/accessPredicate.js';
+import { ProblemError } from '../http/errors.js';
+import { findComment } from '../modules/comments/repository.js';
+import { findCompany } from '../modules/companies/repository.js';
+import { findDocument } from '../modules/documents/repository.js';
+import { findOrganisation } from '../modules/organisations/repository.js';
+import { findTemplate } from '../modules/templates/repository.js';
+import { findUserFor } from '../modules/users/repository.js';
+import { findProcess } from '../modules/workflow/repository.js';
+
+/** Each takes `(database, id, user)`. `user` matters only where a field is hidden from some readers. */
+const RECORD_FINDERS = {
+  comment: findComment,
+  company: findCompany,
+  document: findDocument,
+  organisation: findOrganisation,
+  process: findProcess,
+  template: findTemplate,
+  user: findUserFor,
+};
+
+export function findReadableRecord({ database, user }, entity, id) {
+  if (!canRead(database, user, { entity, id })) return undefined;
+  return RECORD_FINDERS[entity](database, id, user);
+}
+
+/** A record that the user may not read is indistinguishable from one that does not exist. */
+export function getReadableRecord(context, entity, id) {
+  const record = findReadableRecord(context, entity, id);
+  if (!record) throw new ProblemError('not_found', `${entity} ${id} was not found`);
+  return record;
+}
+
+/** The field error code for an optional reference to another record, or null. */
+export function checkReference({ database, user }, entity, id) {
+  return id && !canRead(database, user, { entity, id }) ? 'not_found' : null;
+}

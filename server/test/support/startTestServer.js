@@ -1,0 +1,38 @@
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { createServer } from '../../src/createServer.js';
+import { migrateDatabase } from '../../src/db/migrateDatabase.js';
+import { openDatabase } from '../../src/db/openDatabase.js';
+
+export const TEST_START_TIME = '2027-01-12T09:00:00.000Z';
+
+function createFixedClock() {
+  let now = new Date(TEST_START_TIME);
+  return {
+    now: () => now,
+    setNow(timestamp) {
+      now = new Date(timestamp);
+    },
+  };
+}
+
+/** Starts a server on an in-memory database, and stops it when the test `t` ends. */
+export async function startTestServer(t, configOverrides = {}) {
+  const database = openDatabase(':memory:');
+  await migrateDatabase(database);
+  const dataDirectory = await mkdtemp(path.join(tmpdir(), 'parafa-test-'));
+  const clock = createFixedClock();
+  const config = { dataDirectory, isResponseValidationEnabled: true, ...configOverrides };
+
+  const { httpServer, close } = createServer({ database, clock, config });
+  await once(httpServer.listen(0, '127.0.0.1'), 'listening');
+  t.after(async () => {
+    await close();
+    database.close();
+    await rm(dataDirectory, { recursive: true });
+  });
+  return { database, clock, config, url: `http://127.0.0.1:${httpServer.address().port}` };
+}
