@@ -29,6 +29,9 @@ paths:
   /versions: { $ref: 'openapi/documents.yaml#/paths/versions' }
   /versions/{id}: { $ref: 'openapi/documents.yaml#/paths/version' }
 
+  /files: { $ref: 'openapi/files.yaml#/paths/files' }
+  /files/{key}: { $ref: 'openapi/files.yaml#/paths/file' }
+
   /comments: { $ref: 'openapi/comments.yaml#/paths/comments' }
   /comments/{id}: { $ref: 'openapi/comments.yaml#/paths/comment' }
 

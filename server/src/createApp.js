@@ -3,35 +3,51 @@ import express from 'express';
 import helmet from 'helmet';
 
 import { createAuthenticator } from './http/authenticate.js';
+import { createRequestLogger } from './http/createRequestLogger.js';
 import { createRequestValidator } from './http/createRequestValidator.js';
+import { createUserRateLimiter } from './http/createUserRateLimiter.js';
 import { handleError } from './http/handleError.js';
+import { createAuthRoutes } from './modules/auth/routes.js';
 import { commentRoutes } from './modules/comments/routes.js';
 import { companyRoutes } from './modules/companies/routes.js';
 import { documentRoutes } from './modules/documents/routes.js';
+import { createFileRoutes } from './modules/files/routes.js';
 import { organisationRoutes } from './modules/organisations/routes.js';
 import { syncRoutes } from './modules/sync/routes.js';
 import { templateRoutes } from './modules/templates/routes.js';
 import { userRoutes } from './modules/users/routes.js';
 import { workflowRoutes } from './modules/workflow/routes.js';
 
+/** The API returns no active content. The hosted pages set a policy of their own. */
+const CONTENT_SECURITY_POLICY = {
+  useDefaults: false,
+  directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+};
+
 export function createApp(dependencies) {
-  const { database, config, middleware } = dependencies;
+  const { database, config, logger, middleware } = dependencies;
   const app = express();
   app.set('etag', false);
+  app.set('trust proxy', config.trustProxy);
+  app.locals.publicUrl = config.publicUrl;
 
+  app.use(createRequestLogger(logger));
   for (const handler of middleware) app.use(handler);
-  app.use(helmet(), compression());
+  app.use(helmet({ contentSecurityPolicy: CONTENT_SECURITY_POLICY }), compression());
 
   app.get('/health', (_request, response) => {
     database.getValue('SELECT 1');
     response.json({ status: 'ok' });
   });
 
-  app.use(createAuthenticator(dependencies));
+  app.use('/auth', createAuthRoutes(dependencies));
+
+  app.use(createAuthenticator(dependencies), createUserRateLimiter(config));
   app.use(express.json({ limit: '1mb' }), createRequestValidator(config));
   app.use(
     syncRoutes,
     documentRoutes,
+    createFileRoutes(config),
     workflowRoutes,
     commentRoutes,
     companyRoutes,

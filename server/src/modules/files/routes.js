@@ -1,0 +1,42 @@
+import { Router } from 'express';
+import { open } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
+
+import { receiveUpload } from './receiveUpload.js';
+import { getReadableFile, storeFile } from './service.js';
+import { getStoragePath } from './storage.js';
+
+async function sendAttachment(response, file, storagePath) {
+  const handle = await open(storagePath);
+  response.attachment(file.fileName).set({
+    'Cache-Control': 'private, no-store',
+    'Content-Length': file.sizeBytes,
+    'X-Content-Type-Options': 'nosniff',
+  });
+  // `response.set` would add a charset, and the file's encoding is unknown.
+  response.setHeader('Content-Type', file.mimeType);
+  try {
+    await pipeline(handle.createReadStream(), response);
+  } catch (error) {
+    const isCancelledByClient = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+    if (!isCancelledByClient) throw error;
+  }
+}
+
+export function createFileRoutes({ dataDirectory }) {
+  const fileRoutes = Router();
+
+  fileRoutes.post('/files', async (request, response) => {
+    const file = await receiveUpload({ request, response, dataDirectory }, upload =>
+      storeFile(request.context, dataDirectory, upload),
+    );
+    response.status(201).json(file);
+  });
+
+  fileRoutes.get('/files/:key', async ({ context, params }, response) => {
+    const file = getReadableFile(context, params.key);
+    await sendAttachment(response, file, getStoragePath(dataDirectory, file.storageName));
+  });
+
+  return fileRoutes;
+}
