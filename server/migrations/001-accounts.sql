@@ -38,6 +38,7 @@ CREATE VIRTUAL TABLE users_search USING fts5 (search_key, content = '', contentl
 CREATE TABLE sessions (
   id TEXT PRIMARY KEY,
   auth_subject TEXT NOT NULL REFERENCES users (auth_subject),
+  last_used_refresh_hash TEXT,
   created_at TEXT NOT NULL
 ) STRICT;
 CREATE INDEX sessions_by_subject ON sessions (auth_subject);
@@ -48,3 +49,31 @@ CREATE TABLE access_tokens (
   expires_at TEXT NOT NULL
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX access_tokens_by_session ON access_tokens (session_id);
+
+-- A used token is kept until it expires, so that its reuse can be detected.
+CREATE TABLE refresh_tokens (
+  token_hash TEXT PRIMARY KEY,
+  session_id TEXT NOT NULL REFERENCES sessions (id) ON DELETE CASCADE,
+  predecessor_hash TEXT,
+  expires_at TEXT NOT NULL
+) STRICT, WITHOUT ROWID;
+CREATE INDEX refresh_tokens_by_session ON refresh_tokens (session_id, expires_at);
+
+CREATE TABLE authorization_codes (
+  code_hash TEXT PRIMARY KEY,
+  user_id TEXT NOT NULL REFERENCES users (id),
+  redirect_uri TEXT NOT NULL,
+  code_challenge TEXT NOT NULL,
+  expires_at TEXT NOT NULL,
+  -- Set by the exchange, so that a second exchange can revoke the session.
+  session_id TEXT REFERENCES sessions (id) ON DELETE CASCADE
+) STRICT, WITHOUT ROWID;
+CREATE INDEX authorization_codes_by_user ON authorization_codes (user_id);
+CREATE INDEX authorization_codes_by_session ON authorization_codes (session_id);
+
+-- A user has at most one link, so a new one replaces the last.
+CREATE TABLE activation_tokens (
+  user_id TEXT PRIMARY KEY REFERENCES users (id),
+  token_hash TEXT NOT NULL UNIQUE,
+  expires_at TEXT NOT NULL
+) STRICT, WITHOUT ROWID;

@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import http from 'node:http';
 import https from 'node:https';
+import pino from 'pino';
 
 import { createApp } from './createApp.js';
 import { attachChangeSocket } from './modules/sync/attachChangeSocket.js';
@@ -11,11 +12,25 @@ import { attachChangeSocket } from './modules/sync/attachChangeSocket.js';
  * @param {object} options
  * @param {import('./db/openDatabase.js').Database} options.database
  * @param {{ now: () => Date }} options.clock
- * @param {object} options.config
+ * @param {ReturnType<typeof import('./config.js').loadConfig>} options.config
+ * @param {import('pino').Logger} [options.logger]
  * @param {import('express').RequestHandler[]} [options.middleware] Runs before every route.
  */
-export function createServer({ database, clock, config, middleware = [] }) {
-  const dependencies = { database, clock, config, middleware, changeEvents: new EventEmitter() };
+export function createServer({
+  database,
+  clock,
+  config,
+  logger = pino({ level: config.logLevel }),
+  middleware = [],
+}) {
+  const dependencies = {
+    database,
+    clock,
+    config,
+    logger,
+    middleware,
+    changeEvents: new EventEmitter(),
+  };
   const app = createApp(dependencies);
   const httpServer = config.tls ? https.createServer(config.tls, app) : http.createServer(app);
   const io = attachChangeSocket(httpServer, dependencies);

@@ -1,6 +1,10 @@
 /** The catalogue of error codes, with the HTTP status of each. Clients translate the code. */
 export const ERROR_STATUSES = {
   malformed_request: 400,
+  invalid_request: 400,
+  invalid_client: 400,
+  invalid_grant: 400,
+  unsupported_grant_type: 400,
 
   unauthorized: 401,
 
@@ -20,6 +24,7 @@ export const ERROR_STATUSES = {
   document_not_draft: 409,
   process_not_running: 409,
   step_not_active: 409,
+  user_inactive: 409,
 
   body_too_large: 413,
   file_too_large: 413,

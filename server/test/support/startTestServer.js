@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { loadConfig } from '../../src/config.js';
 import { createServer } from '../../src/createServer.js';
 import { migrateDatabase } from '../../src/db/migrateDatabase.js';
 import { openDatabase } from '../../src/db/openDatabase.js';
@@ -25,7 +26,15 @@ export async function startTestServer(t, configOverrides = {}) {
   await migrateDatabase(database);
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'parafa-test-'));
   const clock = createFixedClock();
-  const config = { dataDirectory, isResponseValidationEnabled: true, ...configOverrides };
+  const config = {
+    ...loadConfig({
+      DATA_DIRECTORY: dataDirectory,
+      PUBLIC_URL: 'https://parafa.example.com',
+      LOG_LEVEL: 'error',
+    }),
+    isResponseValidationEnabled: true,
+    ...configOverrides,
+  };
 
   const { httpServer, close } = createServer({ database, clock, config });
   await once(httpServer.listen(0, '127.0.0.1'), 'listening');

@@ -2,32 +2,123 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 
 export const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
-
-export function generateToken() {
-  return randomBytes(32).toString('base64url');
-}
+const REFRESH_TOKEN_LIFETIME_SECONDS = 90 * 24 * 60 * 60;
 
 export function hashToken(token) {
   return createHash('sha256').update(token).digest('base64url');
 }
 
+/** The client gets `token`. The database stores only `tokenHash` and `expiresAt`. */
+export function generateToken(now, lifetimeSeconds) {
+  const token = randomBytes(32).toString('base64url');
+  const expiresAt = addSeconds(now, lifetimeSeconds).toISOString();
+  return { token, tokenHash: hashToken(token), expiresAt };
+}
+
+function issueTokenPair(database, { sessionId, predecessorHash }, now) {
+  const access = generateToken(now, ACCESS_TOKEN_LIFETIME_SECONDS);
+  const refresh = generateToken(now, REFRESH_TOKEN_LIFETIME_SECONDS);
+  database.execute(
+    'INSERT INTO access_tokens (token_hash, session_id, expires_at) VALUES (@tokenHash, @sessionId, @expiresAt)',
+    { ...access, sessionId },
+  );
+  database.execute(
+    `INSERT INTO refresh_tokens (token_hash, session_id, predecessor_hash, expires_at)
+     VALUES (@tokenHash, @sessionId, @predecessorHash, @expiresAt)`,
+    { ...refresh, sessionId, predecessorHash },
+  );
+  return { sessionId, accessToken: access.token, refreshToken: refresh.token };
+}
+
 export function startSession(database, userId, now) {
   const sessionId = randomUUID();
-  const accessToken = generateToken();
   database.execute(
     `INSERT INTO sessions (id, auth_subject, created_at)
      SELECT @sessionId, auth_subject, @now FROM users WHERE id = @userId`,
     { sessionId, userId, now: now.toISOString() },
   );
+  return issueTokenPair(database, { sessionId, predecessorHash: null }, now);
+}
+
+export function revokeSession(database, sessionId) {
+  database.execute('DELETE FROM sessions WHERE id = @sessionId', { sessionId });
+}
+
+/** @param {string} token A refresh token or an access token. */
+export function revokeSessionByToken(database, token) {
   database.execute(
-    'INSERT INTO access_tokens (token_hash, session_id, expires_at) VALUES (@tokenHash, @sessionId, @expiresAt)',
+    `DELETE FROM sessions WHERE id IN (
+       SELECT session_id FROM refresh_tokens WHERE token_hash = @tokenHash
+       UNION ALL SELECT session_id FROM access_tokens WHERE token_hash = @tokenHash)`,
+    { tokenHash: hashToken(token) },
+  );
+}
+
+/** Signs the user out everywhere, and voids their authorization codes and activation link. */
+export function revokeUserTokens(database, userId) {
+  database.execute(
+    'DELETE FROM sessions WHERE auth_subject = (SELECT auth_subject FROM users WHERE id = @userId)',
+    { userId },
+  );
+  database.execute('DELETE FROM authorization_codes WHERE user_id = @userId', { userId });
+  database.execute('DELETE FROM activation_tokens WHERE user_id = @userId', { userId });
+}
+
+export function deleteExpiredSessions(database, userId, now) {
+  database.execute(
+    `DELETE FROM sessions
+     WHERE auth_subject = (SELECT auth_subject FROM users WHERE id = @userId)
+       AND NOT EXISTS (SELECT 1 FROM refresh_tokens WHERE session_id = sessions.id AND expires_at > @now)`,
+    { userId, now: now.toISOString() },
+  );
+}
+
+function deleteExpiredTokens(database, sessionId, now) {
+  const parameters = { sessionId, now: now.toISOString() };
+  database.execute(
+    'DELETE FROM access_tokens WHERE session_id = @sessionId AND expires_at <= @now',
+    parameters,
+  );
+  database.execute(
+    'DELETE FROM refresh_tokens WHERE session_id = @sessionId AND expires_at <= @now',
+    parameters,
+  );
+}
+
+/**
+ * Returns a new token pair, or null. A refresh token works until one of its successors is used, so
+ * a client whose response was lost can repeat the request. Any later use revokes the session.
+ */
+export function rotateRefreshToken(database, refreshToken, now) {
+  const tokenHash = hashToken(refreshToken);
+  const stored = database.getRow(
+    `SELECT session_id AS sessionId, predecessor_hash AS predecessorHash,
+       last_used_refresh_hash AS lastUsedHash
+     FROM refresh_tokens
+     JOIN sessions ON sessions.id = session_id
+     JOIN users USING (auth_subject)
+     WHERE token_hash = @tokenHash AND expires_at > @now AND active`,
+    { tokenHash, now: now.toISOString() },
+  );
+  if (!stored) return null;
+
+  const { sessionId, predecessorHash, lastUsedHash } = stored;
+  const isFirstUse = predecessorHash === lastUsedHash;
+  const isRetry = tokenHash === lastUsedHash;
+  if (!isFirstUse && !isRetry) {
+    revokeSession(database, sessionId);
+    return null;
+  }
+
+  database.execute(
+    'UPDATE sessions SET last_used_refresh_hash = @tokenHash WHERE id = @sessionId',
     {
-      tokenHash: hashToken(accessToken),
+      tokenHash,
       sessionId,
-      expiresAt: addSeconds(now, ACCESS_TOKEN_LIFETIME_SECONDS).toISOString(),
     },
   );
-  return { accessToken };
+  deleteExpiredTokens(database, sessionId, now);
+  return issueTokenPair(database, { sessionId, predecessorHash: tokenHash }, now);
 }
 
 export function findUserByAccessToken(database, accessToken, now) {

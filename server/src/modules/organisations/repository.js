@@ -7,6 +7,10 @@ export function findOrganisation(database, id) {
   return database.getRow(`${SELECT_ORGANISATION} WHERE id = @id`, { id });
 }
 
+export function findOrganisationByWorkspace(database, workspace) {
+  return database.getRow(`${SELECT_ORGANISATION} WHERE workspace = @workspace`, { workspace });
+}
+
 export function insertOrganisation(database, organisation) {
   database.execute(
     `INSERT INTO organisations (id, workspace, name, currency, language, time_zone, created_at)

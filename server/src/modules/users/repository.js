@@ -48,6 +48,26 @@ export function listActiveUsers(database, orgId) {
   );
 }
 
+export function findUserIdByEmail(database, { orgId, email }) {
+  return database.getValue('SELECT id FROM users WHERE org_id = @orgId AND email = @email', {
+    orgId,
+    email,
+  });
+}
+
+export function updateUserRow(database, user) {
+  database.execute(
+    `UPDATE users SET email = @email, display_name = @displayName, role = @role, manager_id = @managerId
+     WHERE id = @id`,
+    user,
+  );
+  updateSearchIndex(database, { entity: 'user', id: user.id }, getUserSearchValues(user));
+}
+
+export function incrementAccessVersion(database, id) {
+  database.execute('UPDATE users SET access_version = access_version + 1 WHERE id = @id', { id });
+}
+
 export function insertUser(database, user) {
   database.execute(
     `INSERT INTO users (id, org_id, auth_subject, email, display_name, role, manager_id, active, created_at)

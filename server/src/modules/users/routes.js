@@ -1,7 +1,9 @@
 import { Router } from 'express';
 
 import { listUsers } from './repository.js';
-import { handleList, handleRead } from '../../http/handlers.js';
+import { createActivationLink, createUser, updateUser } from './service.js';
+import { handleCreate, handleList, handleRead, handleUpdate } from '../../http/handlers.js';
+import { requireAdmin } from '../../http/requireAdmin.js';
 import { getReadableRecord } from '../../records/readableRecords.js';
 
 export const userRoutes = Router();
@@ -12,3 +14,13 @@ userRoutes.get('/users/me', ({ context }, response) => {
 
 userRoutes.get('/users', handleList(listUsers));
 userRoutes.get('/users/:id', handleRead('user'));
+userRoutes.post('/users', requireAdmin, handleCreate('user', createUser));
+userRoutes.patch('/users/:id', requireAdmin, handleUpdate('user', updateUser));
+
+userRoutes.post('/users/:id/activation-link', requireAdmin, (request, response) => {
+  const { app, context, params } = request;
+  const link = context.database.runTransaction(() =>
+    createActivationLink(context, params.id, app.locals.publicUrl),
+  );
+  response.set('Cache-Control', 'no-store').json(link);
+});

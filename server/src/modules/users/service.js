@@ -1,0 +1,89 @@
+import { getChangedFields, hasFields, pickFields } from '@parafa/domain/records';
+import {
+  buildUser,
+  editUser,
+  listAccessChangeUserIds,
+  USER_FIELDS,
+  validateUser,
+} from '@parafa/domain/users';
+import { collectErrors } from '@parafa/domain/validation';
+
+import {
+  findUserIdByEmail,
+  incrementAccessVersion,
+  insertUser,
+  listActiveUsers,
+  updateUserRow,
+} from './repository.js';
+import { replaceManagerReader } from '../../access/readers.js';
+import { insertAuditEvent } from '../../db/auditLog.js';
+import { assertValid, ProblemError } from '../../http/errors.js';
+import { logWrite } from '../../records/logWrite.js';
+import { getReadableRecord } from '../../records/readableRecords.js';
+import { assertIdUnused, assertNoConflict } from '../../records/writeGuards.js';
+import { issueActivationUrl } from '../auth/activation.js';
+
+function assertValidUser({ database, orgId }, user) {
+  const emailOwnerId = findUserIdByEmail(database, { orgId, email: user.email });
+  assertValid([
+    ...validateUser(user, listActiveUsers(database, orgId)),
+    ...collectErrors({ email: emailOwnerId && emailOwnerId !== user.id && 'email_in_use' }),
+  ]);
+}
+
+export function createUser(context, input) {
+  assertIdUnused(context, 'user', input.id);
+  const user = buildUser(input, context);
+  assertValidUser(context, user);
+
+  insertUser(context.database, { ...user, orgId: context.orgId });
+  logWrite(context, {
+    entity: 'user',
+    id: user.id,
+    action: 'create',
+    fields: pickFields(user, USER_FIELDS),
+  });
+}
+
+export function updateUser(context, id, input) {
+  const { database } = context;
+  const previous = getReadableRecord(context, 'user', id);
+  assertNoConflict(context, 'user', id, input.baseUpdatedAt);
+  const user = editUser(previous, input);
+  assertValidUser(context, user);
+
+  const fields = getChangedFields(previous, user, USER_FIELDS);
+  if (!hasFields(fields)) return;
+  updateUserRow(database, user);
+  if ('managerId' in fields) {
+    replaceManagerReader(database, {
+      userId: id,
+      previousManagerId: previous.managerId,
+      managerId: user.managerId,
+    });
+  }
+  for (const userId of listAccessChangeUserIds(previous, user)) {
+    incrementAccessVersion(database, userId);
+  }
+  logWrite(context, { entity: 'user', id, action: 'update', fields });
+}
+
+export function createActivationLink(context, id, publicUrl) {
+  const { database, orgId, userId, deviceId, now } = context;
+  const { active, updatedAt } = getReadableRecord(context, 'user', id);
+  if (!active) throw new ProblemError('user_inactive', `user ${id} has active=false`);
+
+  // The link gives access to the account, so it is audited although the record does not change.
+  insertAuditEvent(database, {
+    orgId,
+    entity: 'user',
+    id,
+    action: 'create_activation_link',
+    fields: {},
+    userId,
+    deviceId,
+    occurredAt: now,
+    updatedAt,
+  });
+  return { url: issueActivationUrl({ database, now: new Date(now), publicUrl }, id) };
+}
