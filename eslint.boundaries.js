@@ -8,7 +8,8 @@ const APP_LAYERS = [
   ['entities'],
   ['session'],
   ['components', 'sync'],
-  ['store', 'api', 'theme', 'i18n', 'platform'],
+  ['store', 'api', 'theme', 'i18n'],
+  ['platform'],
 ];
 
 const layerZones = APP_LAYERS.flatMap((layer, layerIndex) =>

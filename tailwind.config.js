@@ -16,6 +16,7 @@ module.exports = {
     },
     fontFamily: FONT_FAMILIES,
     fontSize: {
+      headline: ['30px', '38px'],
       display: ['26px', '32px'],
       title: ['20px', '26px'],
       heading: ['16px', '20px'],

@@ -13,7 +13,12 @@ const API_URL_STORAGE_KEY = 'parafa.apiBaseUrl';
 /** @returns {import('../../src/platform/platformTypes').Platform} */
 export function createPreviewPlatform() {
   return {
-    config: { apiBaseUrl: resolveApiBaseUrl(), isHttpAllowed: true, appVersion: version },
+    config: {
+      apiBaseUrl: resolveApiBaseUrl(),
+      isHttpAllowed: true,
+      appVersion: version,
+      linkPrefixes: [],
+    },
     clock: { now: () => new Date() },
     crypto: { generateId: () => crypto.randomUUID(), hashSha256 },
     secureStore: createPreviewStorage('parafa-secure-store'),

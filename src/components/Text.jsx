@@ -3,6 +3,7 @@ import { Text as NativeText } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 
 const VARIANT_CLASSES = {
+  headline: 'font-bold text-headline tracking-[-0.6px]',
   display: 'font-bold text-display tracking-[-0.5px]',
   title: 'font-bold text-title tracking-[-0.3px]',
   heading: 'font-bold text-heading',

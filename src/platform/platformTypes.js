@@ -30,6 +30,7 @@
  *   build that has none, where users type `workspace@host`.
  * @property {boolean} isHttpAllowed False in a release build.
  * @property {string} appVersion
+ * @property {string[]} linkPrefixes The URL prefixes that open the app.
  */
 
 /**

@@ -23,7 +23,12 @@ export function createTestPlatform({ apiBaseUrl = null, language = 'en', now = D
   const httpOptions = createHttpOptions(network);
 
   return {
-    config: { apiBaseUrl, isHttpAllowed: true, appVersion: '1.0.0' },
+    config: {
+      apiBaseUrl,
+      isHttpAllowed: true,
+      appVersion: '1.0.0',
+      linkPrefixes: ['app.parafa.mobile://'],
+    },
     clock,
     crypto: {
       generateId: () => randomUUID(),

@@ -1,10 +1,11 @@
 import Constants from 'expo-constants';
 
 export function readConfig() {
-  const { extra, version } = Constants.expoConfig;
+  const { extra, scheme, version } = Constants.expoConfig;
   return {
     apiBaseUrl: extra?.apiBaseUrl ? extra.apiBaseUrl.replace(/\/+$/, '') : null,
     isHttpAllowed: __DEV__,
     appVersion: version,
+    linkPrefixes: [`${scheme}://`],
   };
 }

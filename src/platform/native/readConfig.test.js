@@ -2,7 +2,9 @@ import Constants from 'expo-constants';
 
 import { readConfig } from './readConfig';
 
-jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.0' } }));
+jest.mock('expo-constants', () => ({
+  expoConfig: { version: '1.2.0', scheme: 'app.parafa.mobile' },
+}));
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -1,0 +1,9 @@
+/** The API collection of each entity. */
+export const RESOURCE_PATHS = {
+  comment: '/comments',
+  company: '/companies',
+  document: '/documents',
+  process: '/workflow/instances',
+  template: '/templates',
+  user: '/users',
+};

@@ -1,0 +1,28 @@
+import { REQUEST_TIMEOUT_MS } from './createHttpClient';
+
+/** Posts a file as multipart. The request times out only when it makes no progress. */
+export async function uploadFile(api, { path, createBody, signal, onProgress }) {
+  const controller = new AbortController();
+  const abortUpload = () => controller.abort();
+  let stallTimer = setTimeout(abortUpload, REQUEST_TIMEOUT_MS);
+  signal.addEventListener('abort', abortUpload);
+
+  function handleProgress({ progress = 0 }) {
+    clearTimeout(stallTimer);
+    stallTimer = setTimeout(abortUpload, REQUEST_TIMEOUT_MS);
+    onProgress(progress);
+  }
+
+  try {
+    const options = {
+      createBody,
+      timeout: 0,
+      signal: controller.signal,
+      onUploadProgress: handleProgress,
+    };
+    return await api.post(path, await createBody(), options);
+  } finally {
+    clearTimeout(stallTimer);
+    signal.removeEventListener('abort', abortUpload);
+  }
+}

@@ -1,0 +1,33 @@
+import { createSearchKey, createSortKey } from '@parafa/domain/search';
+
+/** Records are immutable, so a value derived from one is computed once and dropped with it. */
+function memoizeByRecord(getValue) {
+  const values = new WeakMap();
+  return record => {
+    let value = values.get(record);
+    if (value === undefined) {
+      value = getValue(record);
+      values.set(record, value);
+    }
+    return value;
+  };
+}
+
+export function createSearchKeyGetter(getSearchValues) {
+  return memoizeByRecord(record => createSearchKey(getSearchValues(record)));
+}
+
+export function compareStrings(first, second) {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
+
+/** A comparator in Polish alphabetical order. */
+export function createNameComparator(getName) {
+  const getSortKey = memoizeByRecord(record => createSortKey(getName(record)));
+  return (first, second) => compareStrings(getSortKey(first), getSortKey(second));
+}
+
+export function compareNewestFirst(first, second) {
+  return compareStrings(second.createdAt, first.createdAt);
+}

@@ -1,0 +1,10 @@
+/** The route that shows each entity. It takes `{ id }`. */
+const DETAIL_ROUTE_NAMES = {
+  document: 'DocumentDetail',
+  process: 'ProcessDetail',
+};
+
+/** The arguments for `navigation.navigate`, or null for an entity without a screen of its own. */
+export function getRecordRoute(entity, id) {
+  return entity in DETAIL_ROUTE_NAMES ? [DETAIL_ROUTE_NAMES[entity], { id }] : null;
+}

@@ -1,0 +1,5 @@
+import { useSelector } from 'react-redux';
+
+export function useIsOnline() {
+  return useSelector(state => state.syncStatus.isOnline);
+}

@@ -1,0 +1,71 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
+
+import { useIsOnline } from './useIsOnline';
+import { useSync } from '../../session/SessionContext';
+import { selectHasPendingChange, selectRecord } from '../../sync/overlay';
+
+/** The record from the cache alone, with its queued changes. For rows, which must send no request. */
+export function useCachedRecord(entity, id) {
+  return useSelector(state => (id ? selectRecord(state, entity, id) : undefined));
+}
+
+async function loadRecord(sync, entity, id) {
+  try {
+    const { record, isCached } = await sync.fetchRecord(entity, id);
+    return { isGone: record === null, uncachedRecord: isCached ? null : record };
+  } catch {
+    return { hasFailed: true };
+  }
+}
+
+function getMissingStatus({ response, isOnline, isPending }) {
+  if (isPending || response?.isGone) return 'gone';
+  return !isOnline || response?.hasFailed ? 'unavailable' : 'loading';
+}
+
+/**
+ * The record from the cache at once. Online, it also asks the server, and again if the record
+ * leaves the cache. Without an `id` it does nothing.
+ *
+ * @returns {{ record?: object, status: 'ready' | 'loading' | 'gone' | 'unavailable', refresh: () => Promise<void> }}
+ */
+export function useRecord(entity, id) {
+  const sync = useSync();
+  const isOnline = useIsOnline();
+  const cachedRecord = useCachedRecord(entity, id);
+  const isPending = useSelector(state => selectHasPendingChange(state, entity, id));
+  const [lastResponse, setLastResponse] = useState(null);
+
+  const isInCache = cachedRecord !== undefined;
+  const requestKey = `${entity}/${id}/${isInCache}`;
+  const canRequest = Boolean(id) && isOnline && !isPending;
+
+  const requestRecord = useCallback(async () => {
+    if (canRequest) setLastResponse({ ...(await loadRecord(sync, entity, id)), requestKey });
+  }, [sync, entity, id, canRequest, requestKey]);
+
+  useEffect(() => {
+    if (!canRequest) return undefined;
+    let isCurrent = true;
+    loadRecord(sync, entity, id).then(
+      result => isCurrent && setLastResponse({ ...result, requestKey }),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [sync, entity, id, canRequest, requestKey]);
+
+  const refresh = useCallback(async () => {
+    await sync.syncNow();
+    await requestRecord();
+  }, [sync, requestRecord]);
+
+  const response = lastResponse?.requestKey === requestKey ? lastResponse : null;
+  const record = cachedRecord ?? (isPending ? undefined : (response?.uncachedRecord ?? undefined));
+  return {
+    record,
+    status: record ? 'ready' : getMissingStatus({ response, isOnline, isPending }),
+    refresh,
+  };
+}

@@ -1,0 +1,11 @@
+/** Why the server rejected a write, in the user's language. */
+export function describeProblem(t, problem) {
+  const fieldErrorCode = problem.errors?.[0]?.code;
+  const fieldErrorKeys = fieldErrorCode ? [`errors.field.${fieldErrorCode}`] : [];
+  return t([...fieldErrorKeys, `errors.problem.${problem.code}`, 'errors.problem.unknown']);
+}
+
+/** The headline for a failed save. */
+export function describeFailure(t, { label, problem }) {
+  return t(problem.code === 'conflict' ? 'errors.overwritten' : 'errors.notSaved', { label });
+}

@@ -1,0 +1,75 @@
+import { getChangedFields, pickFields } from '@parafa/domain/records';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useForm } from 'react-hook-form';
+import { useStore } from 'react-redux';
+
+import { useFormSave } from './useFormSave';
+import { useDiscardGuard } from '../../components/form/useDiscardGuard';
+import { selectRecord } from '../../sync/overlay';
+
+/** On an existing record only the user's own edits come back, so that others' changes stand. */
+function getInitialValues(recordValues, { record, failedSave }) {
+  if (!failedSave) return recordValues;
+  const { values, changedFields } = failedSave.form;
+  return { ...recordValues, ...(record ? pickFields(values, changedFields) : values) };
+}
+
+/**
+ * The form of a screen that creates or edits a record: it saves through the queue, asks before
+ * discarding input, and can be reopened from a failed change. Values must be JSON.
+ *
+ * @param {import('./RecordFormLoader').FormSubject} subject
+ * @param {object} recordValues The record's values as the form shows them, or the defaults for a new one.
+ */
+export function useRecordForm(subject, recordValues) {
+  const navigation = useNavigation();
+  const route = useRoute();
+  const store = useStore();
+  const form = useForm({ defaultValues: getInitialValues(recordValues, subject) });
+  const formSave = useFormSave(form, subject.failedSave);
+  const { allowLeave } = useDiscardGuard(form.formState.isDirty);
+
+  const discardRejectedSave = useEffectEvent(formSave.discardRejectedSave);
+  useEffect(() => () => discardRejectedSave(), []);
+
+  function describeForm(values) {
+    const { failedSaveId, ...params } = route.params ?? {};
+    return {
+      routeName: route.name,
+      params: { ...params, id: subject.id },
+      values,
+      changedFields: Object.keys(getChangedFields(recordValues, values, Object.keys(values))),
+      isNew: subject.record === undefined,
+    };
+  }
+
+  /**
+   * @param {(values: object, target: { id: string, record?: object, currentRecord?: object }) => object} prepareSave
+   *   `record` is what to compare the values with. It exists for a new record too once an earlier
+   *   attempt has created it. `currentRecord` includes what such attempts applied.
+   * @param {(status: 'applied' | 'pending') => void} [onSaved] Goes back by default.
+   */
+  async function submit(prepareSave, onSaved = () => navigation.goBack()) {
+    const currentRecord =
+      selectRecord(store.getState(), subject.entity, subject.id) ?? subject.record;
+    const target = { id: subject.id, record: subject.record ?? currentRecord, currentRecord };
+    const status = await formSave.submit(values => ({
+      ...prepareSave(values, target),
+      form: describeForm(values),
+    }));
+    if (status === null) return;
+
+    allowLeave();
+    if (status === 'overwritten') navigation.goBack();
+    else onSaved(status);
+  }
+
+  return {
+    form,
+    submit,
+    allowLeave,
+    isSaving: formSave.isSaving,
+    errorMessage: formSave.errorMessage,
+  };
+}

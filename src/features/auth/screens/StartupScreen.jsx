@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import { BrandMark } from '../../../components/BrandMark';
+import { Screen } from '../../../components/layout/Screen';
+import { ErrorState } from '../../../components/states/ErrorState';
+import { TextLink } from '../../../components/TextLink';
+import { useSessionManager } from '../../../session/SessionContext';
+import { useTheme } from '../../../theme/ThemeProvider';
+
+/** Shown until there is something to navigate. With `errorMessage` it offers a retry and a sign-out. */
+export function StartupScreen({ errorMessage, onRetry }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const sessionManager = useSessionManager();
+
+  return (
+    <Screen>
+      {errorMessage ? (
+        <View className="flex-1 items-center px-4 pb-12">
+          <ErrorState message={errorMessage} onRetry={onRetry} />
+          <TextLink label={t('auth.signOut')} onPress={sessionManager.signOut} />
+        </View>
+      ) : (
+        <View className="flex-1 items-center justify-center gap-6">
+          <BrandMark size={72} />
+          <ActivityIndicator color={colors.muted} aria-label={t('common.loading')} />
+        </View>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Provider, useSelector } from 'react-redux';
+
+import { RootNavigator } from './RootNavigator';
+import { selectCacheStatus } from '../entities/records/useRecordList';
+import { selectCurrentUser, selectOrganisation } from '../entities/users/useCurrentUser';
+import { SignInScreen } from '../features/auth/screens/SignInScreen';
+import { StartupScreen } from '../features/auth/screens/StartupScreen';
+import { SessionContext, useSessionManager, useSync } from '../session/SessionContext';
+
+function SignedInRoot({ navigationRef }) {
+  const { t } = useTranslation();
+  const sync = useSync();
+  const hasAccount = useSelector(state =>
+    Boolean(selectCurrentUser(state) && selectOrganisation(state)),
+  );
+  const isUnavailable = useSelector(state => selectCacheStatus(state) === 'unavailable');
+
+  if (hasAccount) return <RootNavigator navigationRef={navigationRef} />;
+  return (
+    <StartupScreen
+      errorMessage={isUnavailable && t('auth.firstSyncFailed')}
+      onRetry={sync.syncNow}
+    />
+  );
+}
+
+export function SessionSwitch({ navigationRef }) {
+  const { t } = useTranslation();
+  const sessionManager = useSessionManager();
+  const { status, session, isExpired } = useSyncExternalStore(
+    sessionManager.subscribe,
+    sessionManager.getState,
+  );
+
+  if (status === 'loading') return <StartupScreen />;
+  if (status === 'signedOut') return <SignInScreen isExpired={isExpired} />;
+  if (status === 'unreadable') {
+    return (
+      <StartupScreen
+        errorMessage={t('auth.queueUnreadable')}
+        onRetry={sessionManager.restoreSession}
+      />
+    );
+  }
+  return (
+    <SessionContext value={session}>
+      <Provider store={session.store}>
+        <SignedInRoot navigationRef={navigationRef} />
+      </Provider>
+    </SessionContext>
+  );
+}

@@ -1,0 +1,28 @@
+import { attachmentRoutes } from '../features/attachments/routes';
+import { documentRoutes } from '../features/documents/routes';
+import { settingsRoutes } from '../features/settings/routes';
+import { workflowRoutes } from '../features/workflow/routes';
+
+/**
+ * A screen above the tabs.
+ *
+ * @typedef {object} StackRoute
+ * @property {import('react').ComponentType} component
+ * @property {string} [path] Its deep link under `app.parafa.mobile://`.
+ * @property {(user: object) => boolean} [isAllowed] Without it, the route exists for every user.
+ * @property {object} [options] The native stack's options.
+ */
+
+/** @type {Record<string, StackRoute>} */
+const STACK_ROUTES = {
+  ...attachmentRoutes,
+  ...documentRoutes,
+  ...settingsRoutes,
+  ...workflowRoutes,
+};
+
+export function listAllowedRoutes(user) {
+  return Object.entries(STACK_ROUTES)
+    .map(([name, route]) => ({ name, ...route }))
+    .filter(route => route.isAllowed?.(user) ?? true);
+}

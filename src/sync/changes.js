@@ -1,0 +1,29 @@
+/** @typedef {import('./queueTypes').Change} Change */
+
+function referTo(entity, record) {
+  return { entity, entityId: record.id, baseUpdatedAt: record.updatedAt };
+}
+
+/** @returns {Change} */
+export function buildCreate(entity, id, payload, options) {
+  return { entity, entityId: id, op: 'create', payload, ...options };
+}
+
+/**
+ * `record` is the record as the user saw it when they began, here and below.
+ *
+ * @returns {Change}
+ */
+export function buildUpdate(entity, record, payload, options) {
+  return { ...referTo(entity, record), op: 'update', payload, ...options };
+}
+
+/** @returns {Change} */
+export function buildCommand(entity, record, action, options) {
+  return { ...referTo(entity, record), op: 'update', action, ...options };
+}
+
+/** @returns {Change} */
+export function buildDelete(entity, record) {
+  return { ...referTo(entity, record), op: 'delete' };
+}

@@ -1,0 +1,58 @@
+import { applyChange } from '@parafa/domain/applyChange';
+import { createSelector } from '@reduxjs/toolkit';
+
+const EMPTY_TABLE = {};
+const EMPTY_OVERLAY = new Map();
+
+export function selectConfirmedTable(state, entity) {
+  return state.cache.tables[entity] ?? EMPTY_TABLE;
+}
+
+/** A pending record's `updatedAt` is the base of its oldest change, so a form opened on it inherits that. */
+function buildOverlay(table, pendingChanges, userId, entity) {
+  const changes = pendingChanges.filter(change => change.entity === entity);
+  if (changes.length === 0) return EMPTY_OVERLAY;
+
+  const overlay = new Map();
+  for (const change of changes) {
+    const id = change.entityId;
+    const previous = overlay.has(id) ? overlay.get(id) : table[id];
+    const record = applyChange(previous, change, userId);
+    const updatedAt = previous?.isPending ? previous.updatedAt : change.baseUpdatedAt;
+    overlay.set(id, record && { ...record, updatedAt, isPending: true });
+  }
+  return overlay;
+}
+
+const selectOverlay = createSelector(
+  [
+    selectConfirmedTable,
+    state => state.queue.pendingChanges,
+    state => state.userId,
+    (_state, entity) => entity,
+  ],
+  buildOverlay,
+);
+
+/** The confirmed record with its queued changes applied, or undefined. */
+export function selectRecord(state, entity, id) {
+  const overlay = selectOverlay(state, entity);
+  return overlay.has(id) ? overlay.get(id) : selectConfirmedTable(state, entity)[id];
+}
+
+/** `(state, entity)`: every record of the entity, in no particular order. */
+export const selectRecords = createSelector(
+  [selectConfirmedTable, selectOverlay],
+  (table, overlay) => {
+    const confirmedRecords = Object.values(table);
+    if (overlay.size === 0) return confirmedRecords;
+    return [
+      ...[...overlay.values()].filter(Boolean),
+      ...confirmedRecords.filter(record => !overlay.has(record.id)),
+    ];
+  },
+);
+
+export function selectHasPendingChange(state, entity, id) {
+  return selectOverlay(state, entity).has(id);
+}

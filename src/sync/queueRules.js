@@ -1,0 +1,142 @@
+/** The base of a record that only this device knows. */
+export const EPOCH_TIMESTAMP = '1970-01-01T00:00:00.000Z';
+
+const FLAGGED_ATTEMPT_COUNT = 5;
+const DEPENDENCY_PROBLEM = { code: 'dependency_failed' };
+
+export function createEmptyQueue(deviceId) {
+  return { deviceId, saves: {}, pendingChanges: [], failedChanges: [] };
+}
+
+export function isFlagged(change) {
+  return change.attempts >= FLAGGED_ATTEMPT_COUNT;
+}
+
+function listChangesTo(pendingChanges, { entity, entityId }) {
+  return pendingChanges.filter(change => change.entity === entity && change.entityId === entityId);
+}
+
+/** The user has not seen what others wrote since the oldest queued change to the record. */
+function getBase(pendingChanges, reference) {
+  const [oldestChange] = listChangesTo(pendingChanges, reference);
+  const bases = [oldestChange?.baseUpdatedAt, reference.baseUpdatedAt].filter(Boolean);
+  return bases.sort()[0] ?? EPOCH_TIMESTAMP;
+}
+
+/** Dependencies are transitive, so the last earlier change to a record stands for all of them. */
+function listDependencyIds(pendingChanges, change) {
+  const payloadJson = JSON.stringify(change.payload ?? {});
+  const namedCreates = pendingChanges.filter(
+    earlier => earlier.op === 'create' && payloadJson.includes(`"${earlier.entityId}"`),
+  );
+  const lastChanges = [change, change.target]
+    .filter(Boolean)
+    .flatMap(reference => listChangesTo(pendingChanges, reference).slice(-1));
+  return [...new Set([...namedCreates, ...lastChanges].map(dependency => dependency.id))];
+}
+
+function appendChange(pendingChanges, change) {
+  const { target } = change;
+  return [
+    ...pendingChanges,
+    {
+      ...change,
+      baseUpdatedAt: getBase(pendingChanges, change),
+      target: target?.baseUpdatedAt
+        ? { ...target, baseUpdatedAt: getBase(pendingChanges, target) }
+        : target,
+      dependsOnIds: listDependencyIds(pendingChanges, change),
+      attempts: 0,
+    },
+  ];
+}
+
+/** A save is kept as long as one of its changes is pending or failed. */
+function pruneSaves(queue) {
+  const saveIds = new Set(
+    [...queue.pendingChanges, ...queue.failedChanges].map(item => item.saveId),
+  );
+  return { ...queue, saves: Object.fromEntries([...saveIds].map(id => [id, queue.saves[id]])) };
+}
+
+export function dismissFailedChange(queue, saveId) {
+  return pruneSaves({
+    ...queue,
+    failedChanges: queue.failedChanges.filter(item => item.saveId !== saveId),
+  });
+}
+
+export function addSave(queue, save, changes) {
+  return pruneSaves({
+    ...queue,
+    saves: { ...queue.saves, [save.id]: save },
+    pendingChanges: changes.reduce(appendChange, queue.pendingChanges),
+  });
+}
+
+export function removeAppliedChange(queue, changeId) {
+  return pruneSaves({
+    ...queue,
+    pendingChanges: queue.pendingChanges.filter(change => change.id !== changeId),
+  });
+}
+
+export function countFailedAttempt(queue, changeId) {
+  const pendingChanges = queue.pendingChanges.map(change =>
+    change.id === changeId ? { ...change, attempts: change.attempts + 1 } : change,
+  );
+  return { ...queue, pendingChanges };
+}
+
+/** Removes the changes of `saveId` and all that depend on them, and keeps their input by save. */
+export function failSave(queue, { saveId, problem, failedAt }) {
+  const removedIds = new Set();
+  const failedBySaveId = new Map();
+  for (const change of queue.pendingChanges) {
+    const isRemoved =
+      change.saveId === saveId || change.dependsOnIds.some(id => removedIds.has(id));
+    if (!isRemoved) continue;
+
+    removedIds.add(change.id);
+    failedBySaveId.set(change.saveId, [...(failedBySaveId.get(change.saveId) ?? []), change]);
+  }
+
+  const earlierFailures = queue.failedChanges.filter(item => !failedBySaveId.has(item.saveId));
+  const newFailures = [...failedBySaveId].map(([id, changes]) => ({
+    saveId: id,
+    changes: [...(queue.failedChanges.find(item => item.saveId === id)?.changes ?? []), ...changes],
+    problem: id === saveId ? problem : DEPENDENCY_PROBLEM,
+    failedAt,
+  }));
+  return {
+    ...queue,
+    pendingChanges: queue.pendingChanges.filter(change => !removedIds.has(change.id)),
+    failedChanges: [...earlierFailures, ...newFailures],
+  };
+}
+
+/** The user gives up a pending save. What depends on it becomes a failed change. */
+export function discardSave(queue, { saveId, failedAt }) {
+  return dismissFailedChange(failSave(queue, { saveId, problem: null, failedAt }), saveId);
+}
+
+/**
+ * The next change to push. One that waits for its retry blocks all later ones, unless it is
+ * flagged: then it blocks only its dependants.
+ *
+ * @param {Set<string>} waitingIds
+ */
+export function findNextChange(queue, waitingIds) {
+  const blockedIds = new Set();
+  for (const change of queue.pendingChanges) {
+    const isDependant = change.dependsOnIds.some(id => blockedIds.has(id));
+    if (!isDependant && !waitingIds.has(change.id)) return change;
+    if (!isDependant && !isFlagged(change)) return undefined;
+    blockedIds.add(change.id);
+  }
+  return undefined;
+}
+
+export function listFileKeys(queue) {
+  return Object.values(queue.saves).flatMap(save => save.fileKeys);
+}

@@ -1,0 +1,22 @@
+import { authorize } from '../../src/session/authorize';
+import { saveCredentials } from '../../src/session/openSession';
+import { createTestPlatform } from '../platform/createTestPlatform';
+
+/** Signs `user` in on `platform` through the hosted page, without the sign-in screen. */
+export async function signInOnPlatform(platform, user) {
+  platform.authSession.setCredentials(user);
+  const baseUrl = platform.config.apiBaseUrl;
+  const credentials = await authorize(platform, {
+    workspace: user.workspace,
+    baseUrl,
+    language: 'en',
+  });
+  await saveCredentials(platform, credentials);
+  return credentials;
+}
+
+export async function createSignedInPlatform(server, user, options) {
+  const platform = createTestPlatform({ apiBaseUrl: server.url, ...options });
+  await signInOnPlatform(platform, user);
+  return platform;
+}

@@ -1,0 +1,14 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+/** Waits for an enabled control with the accessible `name`, and presses it. */
+export async function pressControl(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export function openTab(name) {
+  return pressControl(name, 'tab');
+}
+
+export async function fillField(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
