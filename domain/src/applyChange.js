@@ -24,7 +24,7 @@ const REDUCERS = {
     update: editDocument,
     register: (document, _input, actor) => markRegistered(document, actor),
     archive: document => suspendStatus(document, 'archived'),
-    unarchive: restoreStatus,
+    unarchive: document => (document.status === 'archived' ? restoreStatus(document) : document),
     share: setSharing,
     'add-version': appendVersion,
     'remove-attachment': omitAttachment,

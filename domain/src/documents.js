@@ -1,5 +1,5 @@
 import { fromMinorUnits, isAmount, toMinorUnits } from './money.js';
-import { pickFields } from './records.js';
+import { getChangedFields, hasFields, pickFields } from './records.js';
 import {
   checkAmount,
   checkCurrency,
@@ -66,14 +66,17 @@ export function clearApproval(document) {
 
 export function editDocument(document, input) {
   const edited = { ...document, ...pickFields(input, DOCUMENT_FIELDS) };
-  const { amountGross } = edited;
-  return {
-    ...clearApproval(edited),
+  const amountGross = trimToNull(edited.amountGross);
+  const normalized = {
+    ...edited,
     title: edited.title.trim(),
     description: edited.description.trim(),
     externalNumber: trimToNull(edited.externalNumber),
     amountGross: isAmount(amountGross) ? fromMinorUnits(toMinorUnits(amountGross)) : amountGross,
+    currency: trimToNull(edited.currency),
   };
+  const isChanged = hasFields(getChangedFields(document, normalized, DOCUMENT_FIELDS));
+  return isChanged ? clearApproval(normalized) : normalized;
 }
 
 export function buildDocument(input, { userId, now }) {

@@ -15,7 +15,7 @@ parameters:
     name: cursor
     in: query
     allowEmptyValue: true
-    schema: { type: string, maxLength: 2000 }
+    schema: { type: string, maxLength: 4000 }
   BaseUpdatedAt:
     name: baseUpdatedAt
     in: query

@@ -3,7 +3,9 @@ paths:
     get:
       operationId: readSyncPage
       summary: Read the changes after a cursor
-      description: Without a valid cursor the response starts a bounded snapshot.
+      description: >-
+        Without a valid cursor the response starts a bounded snapshot. In a snapshot, an open process
+        comes with its target and the target's comments, which can take a page past `limit`.
       tags: [Sync]
       parameters:
         - { $ref: 'common.yaml#/parameters/Cursor' }

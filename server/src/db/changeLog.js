@@ -20,7 +20,10 @@ export function listChanges(database, { orgId, afterSequence, limit }) {
 }
 
 export function getLastChangeSequence(database, orgId) {
-  return database.getValue('SELECT max(sequence) FROM change_log WHERE org_id = @orgId', { orgId });
+  return database.getValue(
+    'SELECT coalesce(max(sequence), 0) FROM change_log WHERE org_id = @orgId',
+    { orgId },
+  );
 }
 
 export function getSyncEpoch(database) {

@@ -4,11 +4,17 @@ export function encodeCursor(values) {
   return Buffer.from(JSON.stringify(values)).toString('base64url');
 }
 
-/** Returns the cursor's values, or null unless they have the `typeof` types in `expectedTypes`. */
+function hasType(value, type) {
+  return type === 'number' ? Number.isSafeInteger(value) : typeof value === type;
+}
+
+/** Returns the cursor's values, or null unless they have `expectedTypes`: `string`, or an integer `number`. */
 export function parseCursor(cursor, expectedTypes) {
   try {
     const values = JSON.parse(Buffer.from(cursor, 'base64url').toString());
-    return expectedTypes.every((type, index) => typeof values[index] === type) ? values : null;
+    const isValid =
+      Array.isArray(values) && expectedTypes.every((type, index) => hasType(values[index], type));
+    return isValid ? values : null;
   } catch {
     return null;
   }

@@ -23,8 +23,8 @@ export function openDatabase(filePath) {
 
   return {
     connection,
-    getRow: (sql, parameters = {}) => prepareStatement(sql).get(parameters),
-    getRows: (sql, parameters = {}) => prepareStatement(sql).all(parameters),
+    getRow: (sql, parameters = {}) => prepareStatement(sql).pluck(false).get(parameters),
+    getRows: (sql, parameters = {}) => prepareStatement(sql).pluck(false).all(parameters),
     /** The first column of the first row, or undefined. */
     getValue: (sql, parameters = {}) => prepareStatement(sql).pluck().get(parameters),
     getValues: (sql, parameters = {}) => prepareStatement(sql).pluck().all(parameters),

@@ -75,9 +75,7 @@ export function listNewestFirst(database, user, definition, query) {
       ...user.accessParameters,
       match: q && toMatchExpression(q),
       // FTS5 seeks to a rowid bound only if it is an integer, and a JavaScript number binds as a real.
-      beforeSequence: BigInt(
-        Math.min(Math.trunc(Math.abs(beforeSequence)), Number.MAX_SAFE_INTEGER),
-      ),
+      beforeSequence: BigInt(beforeSequence),
       rowCount: limit + 1,
     },
   );

@@ -1,3 +1,6 @@
+import { isAdmin } from '@parafa/domain/users';
+
+import { assertPermitted } from './errors.js';
 import { respondToWrite } from './respondToWrite.js';
 import { getReadableRecord } from '../records/readableRecords.js';
 
@@ -45,5 +48,13 @@ export function handleDelete(entity, deleteRecord) {
     respondToWrite(request, response, { entity, id, status: 204 }, context =>
       deleteRecord(context, id, request.query),
     );
+  };
+}
+
+/** Checks the role inside the write, so that a replay keeps its first status after a role change. */
+export function restrictToAdmins(writeRecord) {
+  return (context, ...parameters) => {
+    assertPermitted(isAdmin(context.user), 'make this change without the admin role');
+    writeRecord(context, ...parameters);
   };
 }

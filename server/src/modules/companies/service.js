@@ -13,7 +13,7 @@ import { assertValid } from '../../http/errors.js';
 import { logWrite } from '../../records/logWrite.js';
 import { getReadableRecord } from '../../records/readableRecords.js';
 import { assertIdUnused, assertNoConflict } from '../../records/writeGuards.js';
-import { reindexDocumentsOfCounterparty } from '../documents/repository.js';
+import { propagateCounterpartyName } from '../documents/repository.js';
 
 export function createCompany(context, input) {
   assertIdUnused(context, 'company', input.id);
@@ -38,6 +38,6 @@ export function updateCompany(context, id, input) {
   const fields = getChangedFields(previous, company, COMPANY_FIELDS);
   if (!hasFields(fields)) return;
   saveCompany(context.database, company);
-  if ('name' in fields) reindexDocumentsOfCounterparty(context.database, id);
+  if ('name' in fields) propagateCounterpartyName(context.database, company);
   logWrite(context, { entity: 'company', id, action: 'update', fields });
 }

@@ -1,6 +1,7 @@
 import { getDocumentSearchValues } from '@parafa/domain/documents';
 import { fromMinorUnits, toMinorUnits } from '@parafa/domain/money';
 
+import { moveToEndOfChangeLog } from '../../db/changeLog.js';
 import { listNewestFirst } from '../../db/pages.js';
 import { removeFromSearchIndex, updateSearchIndex } from '../../db/searchIndex.js';
 
@@ -69,12 +70,16 @@ function reindexDocument(database, id) {
   );
 }
 
-export function reindexDocumentsOfCounterparty(database, counterpartyId) {
+/** A document carries its counterparty's name, in the search index and on each device. */
+export function propagateCounterpartyName(database, { orgId, id: counterpartyId }) {
   const ids = database.getValues(
     'SELECT id FROM documents WHERE counterparty_id = @counterpartyId',
     { counterpartyId },
   );
-  for (const id of ids) reindexDocument(database, id);
+  for (const id of ids) {
+    reindexDocument(database, id);
+    moveToEndOfChangeLog(database, { orgId, entity: 'document', id });
+  }
 }
 
 /** Saves everything but `versions`. */

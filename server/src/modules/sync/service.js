@@ -14,6 +14,8 @@ import { findReadableRecord } from '../../records/readableRecords.js';
  */
 
 const SNAPSHOT_COMPLETE = -1;
+// Related records stay on their record's page, so a small batch bounds how far a page exceeds `limit`.
+const RELATED_SOURCE_BATCH_SIZE = 10;
 
 /** A cursor is valid only for the database, user and access rights that it was issued for. */
 function getCursorScope({ database, user }) {
@@ -36,7 +38,8 @@ function decodePosition(context, cursor) {
 
   const [scope, sequence, sourceIndex, sourceCursor, sourceRecordCount] = values;
   const hasValidSource = sourceIndex === SNAPSHOT_COMPLETE || sourceIndex in SNAPSHOT_SOURCES;
-  if (scope !== getCursorScope(context) || !hasValidSource) return null;
+  const hasValidSourceCursor = sourceCursor === '' || parseCursor(sourceCursor, ['number']);
+  if (scope !== getCursorScope(context) || !hasValidSource || !hasValidSourceCursor) return null;
   return { sequence, sourceIndex, sourceCursor, sourceRecordCount };
 }
 
@@ -52,10 +55,11 @@ function getSourceStart(sequence, sourceIndex) {
 function readSnapshotSource(context, position, limit) {
   const source = SNAPSHOT_SOURCES[position.sourceIndex];
   const remainingCount = (source.maxRecordCount ?? Infinity) - position.sourceRecordCount;
+  const batchSize = source.listRelated ? Math.min(limit, RELATED_SOURCE_BATCH_SIZE) : limit;
   const { items, nextCursor } = source.listRecords(context.database, context.user, {
     ...source.getFilter?.(context),
     cursor: position.sourceCursor,
-    limit: Math.max(1, Math.floor(Math.min(limit, remainingCount))),
+    limit: Math.max(1, Math.min(batchSize, remainingCount)),
   });
 
   const changes = items.flatMap(record => [

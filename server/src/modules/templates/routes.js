@@ -8,13 +8,13 @@ import {
   handleList,
   handleRead,
   handleUpdate,
+  restrictToAdmins,
 } from '../../http/handlers.js';
-import { requireAdmin } from '../../http/requireAdmin.js';
 
 export const templateRoutes = Router();
 
 templateRoutes.get('/templates', handleList(listTemplates));
 templateRoutes.get('/templates/:id', handleRead('template'));
-templateRoutes.post('/templates', requireAdmin, handleCreate('template', createTemplate));
-templateRoutes.patch('/templates/:id', requireAdmin, handleUpdate('template', updateTemplate));
-templateRoutes.delete('/templates/:id', requireAdmin, handleDelete('template', deleteTemplate));
+templateRoutes.post('/templates', handleCreate('template', restrictToAdmins(createTemplate)));
+templateRoutes.patch('/templates/:id', handleUpdate('template', restrictToAdmins(updateTemplate)));
+templateRoutes.delete('/templates/:id', handleDelete('template', restrictToAdmins(deleteTemplate)));

@@ -35,7 +35,9 @@ const PROCESS_LIST = {
     targetId: { sql: 'processes.target_id = @targetId', isSelective: true },
     startedBy: { sql: 'processes.started_by = @startedBy', isSelective: true },
     assigneeId: {
-      sql: `processes.id IN (SELECT process_id FROM steps WHERE assignee_id = @assigneeId AND steps.status = 'active')`,
+      sql: `processes.sequence IN (
+        SELECT parent.sequence FROM steps JOIN processes AS parent ON parent.id = process_id
+        WHERE assignee_id = @assigneeId AND steps.status = 'active')`,
       isSelective: true,
     },
   },
