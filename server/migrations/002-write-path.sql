@@ -35,6 +35,7 @@ CREATE TABLE idempotency_keys (
   created_at TEXT NOT NULL,
   UNIQUE (user_id, idempotency_key)
 ) STRICT;
+CREATE INDEX idempotency_keys_by_age ON idempotency_keys (created_at);
 
 -- Who may read each restricted record, as computed by src/access/readerRules.js. `reader_id` is a
 -- user or a group. `managed_user_id` is set on the row of a reader who reads as that user's manager.

@@ -14,7 +14,7 @@ CREATE TABLE companies (
 ) STRICT;
 CREATE INDEX companies_by_org ON companies (org_id);
 CREATE INDEX companies_by_sort_key ON companies (org_id, sort_key);
-CREATE INDEX companies_by_tax_id ON companies (org_id, tax_id);
+CREATE INDEX companies_by_tax_id ON companies (org_id, tax_id, sort_key);
 CREATE VIRTUAL TABLE companies_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3');
 
 CREATE TABLE documents (
