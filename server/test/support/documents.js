@@ -18,3 +18,11 @@ export async function createRegisteredDocument(client, fields) {
   const draft = await createDraft(client, fields);
   return (await client.post(`/documents/${draft.id}/register`).expect(200)).body;
 }
+
+export function postSharing(client, document, fields) {
+  return client.post(`/documents/${document.id}/share`, {
+    isSharedWithCompany: false,
+    sharedWithUserIds: [],
+    ...fields,
+  });
+}

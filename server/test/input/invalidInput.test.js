@@ -1,0 +1,211 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import supertest from 'supertest';
+
+import { encodeCursor } from '../../src/db/cursors.js';
+import { assertFieldError, assertProblem } from '../support/assertions.js';
+import { createTeam } from '../support/createTeam.js';
+import { createDraft, postDocument } from '../support/documents.js';
+import { createCompany, patchRecord, postComment } from '../support/records.js';
+import {
+  createTemplate,
+  MANAGER_APPROVAL,
+  postProcess,
+  postStepCommand,
+  postTemplate,
+  startProcess,
+} from '../support/workflow.js';
+
+const LIST_PATHS = [
+  '/documents',
+  '/comments',
+  '/companies',
+  '/templates',
+  '/workflow/instances',
+  '/steps',
+  '/sync',
+];
+const UNUSUAL_VALUES = [
+  null,
+  true,
+  -1,
+  1e308,
+  [],
+  [[]],
+  {},
+  '',
+  ' ',
+  'a\0b',
+  '\ud800',
+  'constructor',
+  "'; --",
+  '9'.repeat(400),
+  '2016-12-31T23:59:60Z',
+  '9999-12-31T23:59:59-23:59',
+  '0000-01-01',
+];
+const UNUSUAL_QUERIES = [
+  'limit=0',
+  'limit=1e400',
+  'limit=1.5',
+  'limit=1&limit=2',
+  'limit=',
+  'cursor=a&cursor=b',
+  'cursor=%00',
+  'cursor[a]=1',
+  'q=a&q=b',
+  'q=%00',
+  'q=%22',
+  'q=%ED%A0%80',
+  'q=a*+OR+NEAR(',
+  'q=%',
+  'q=%CD%BA',
+  'status=',
+  'status=a,b',
+  'type[]=invoice',
+  'active=maybe',
+  'taxId=1&taxId=2',
+  '__proto__=1',
+  'constructor=1',
+  ...[null, {}, [1e300], [-1], [1.5], ['a', 1e300], ['\ud800', 1], [[]]].map(
+    values => `cursor=${encodeCursor(values)}`,
+  ),
+];
+
+function assertNoServerError(response, input) {
+  assert.ok(response.status < 500, `status=${response.status} for ${JSON.stringify(input)}`);
+}
+
+/** Sends each field with each unusual value. */
+async function assertFieldsHandled(fieldNames, sendFields) {
+  for (const fieldName of fieldNames) {
+    for (const value of UNUSUAL_VALUES) {
+      const fields = { [fieldName]: value };
+      assertNoServerError(await sendFields(fields), fields);
+    }
+  }
+}
+
+test('handles any value in a field of a document', async t => {
+  const { employee } = await createTeam(t);
+  const fieldNames = [
+    'id',
+    'title',
+    'type',
+    'docDate',
+    'description',
+    'counterpartyId',
+    'externalNumber',
+    'amountGross',
+    'currency',
+    'dueDate',
+  ];
+
+  await assertFieldsHandled(fieldNames, fields => postDocument(employee, fields));
+});
+
+test('handles any value in a field of a company', async t => {
+  const { employee } = await createTeam(t);
+  const company = await createCompany(employee);
+
+  await assertFieldsHandled(['name', 'taxId', 'phone', 'address', 'baseUpdatedAt'], fields =>
+    patchRecord(employee, '/companies', company, fields).set('X-Device-Id', 'phone'),
+  );
+});
+
+test('handles any value in a field of a comment', async t => {
+  const { employee } = await createTeam(t);
+  const draft = await createDraft(employee);
+
+  await assertFieldsHandled(['body', 'targetType', 'targetId'], fields =>
+    postComment(employee, draft, fields),
+  );
+});
+
+test('handles any value in a field of a template or its step', async t => {
+  const { admin } = await createTeam(t);
+
+  await assertFieldsHandled(['name', 'active', 'targetTypes', 'steps'], fields =>
+    postTemplate(admin, fields),
+  );
+  await assertFieldsHandled(
+    ['id', 'name', 'instructions', 'assigneeRole', 'dueDays', 'order'],
+    fields => postTemplate(admin, { steps: [{ ...MANAGER_APPROVAL, ...fields }] }),
+  );
+});
+
+test('handles any value in a field of a process or a decision', async t => {
+  const { admin, employee } = await createTeam(t);
+  const template = await createTemplate(admin);
+
+  await assertFieldsHandled(['title', 'description', 'targetId'], fields =>
+    postProcess(employee, { template, ...fields }),
+  );
+  await assertFieldsHandled(['comment', 'baseUpdatedAt'], async fields =>
+    postStepCommand(admin, await startProcess(employee, { template }), 'reject', fields),
+  );
+});
+
+for (const path of LIST_PATHS) {
+  test(`handles any query string on ${path}`, async t => {
+    const { employee } = await createTeam(t);
+
+    for (const query of UNUSUAL_QUERIES)
+      {assertNoServerError(await employee.get(path, query), query);}
+  });
+
+  test(`requires an access token and a limit of at most 200 on ${path}`, async t => {
+    const { server, employee } = await createTeam(t);
+
+    assertProblem(await supertest(server.url).get(path), 401, 'unauthorized');
+    assertFieldError(await employee.get(path, { limit: 201 }), 'limit', 'invalid');
+  });
+}
+
+for (const [description, body, status] of [
+  ['an array', '[]', 422],
+  ['a string', '"a"', 400],
+  ['null', 'null', 400],
+  ['cut-off JSON', '{"id":', 400],
+  ['a __proto__ key', '{"__proto__":{"id":1}}', 422],
+  ['100,000 nested arrays', `{"id":${'['.repeat(100_000)}${']'.repeat(100_000)}}`, 422],
+  ['more than 1 MB', JSON.stringify({ title: 'a'.repeat(1024 * 1024) }), 413],
+]) {
+  test(`responds ${status} to a body of ${description}`, async t => {
+    const { employee } = await createTeam(t);
+    const { id } = await createDraft(employee);
+
+    for (const path of ['/documents', `/documents/${id}/register`]) {
+      assert.equal((await employee.post(path).type('json').send(body)).status, status);
+    }
+  });
+}
+
+test('rejects a create without a JSON body', async t => {
+  const { employee } = await createTeam(t);
+
+  for (const path of ['/documents', '/documents/', '/DOCUMENTS', '/versions']) {
+    assertNoServerError(await employee.post(path), path);
+    assertNoServerError(await employee.post(path).type('json'), path);
+    assertNoServerError(await employee.post(path).type('text').send('a'), path);
+  }
+});
+
+test('handles any id in a path', async t => {
+  const { employee } = await createTeam(t);
+
+  for (const id of ['%00', '%E0', '%ED%A0%80', '..%2F..', 'constructor']) {
+    for (const path of ['/documents', '/versions', '/steps', '/files', '/unknown']) {
+      assertNoServerError(await employee.get(`${path}/${id}`), [path, id]);
+    }
+    assertNoServerError(await employee.post(`/steps/${id}/approve`), id);
+  }
+});
+
+test('rejects a body with 300,000 items as a whole', async t => {
+  const { admin } = await createTeam(t);
+
+  const response = await postTemplate(admin, { steps: Array(300_000).fill({}) });
+
+  assertFieldError(response, 'body', 'invalid');
+});

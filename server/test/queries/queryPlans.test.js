@@ -1,0 +1,116 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+
+import { createTeam } from '../support/createTeam.js';
+import { addVersion } from '../support/files.js';
+import { createComment, createCompany } from '../support/records.js';
+import { pullChanges, pullChangesAfter } from '../support/sync.js';
+import { ADMIN_APPROVAL, startDocumentProcess } from '../support/workflow.js';
+
+const ID = randomUUID();
+const QUERIES_BY_PATH = {
+  '/documents': [
+    { q: 'oak' },
+    { type: 'invoice' },
+    { status: ['draft', 'in_workflow'] },
+    { ownerId: ID },
+    { counterpartyId: ID },
+    { q: 'oak', type: 'invoice', status: 'draft' },
+  ],
+  '/comments': [{ targetType: 'document' }, { targetType: 'document', targetId: ID }],
+  '/companies': [{ q: 'lis' }, { active: true }, { taxId: '5260250274' }],
+  '/templates': [{ q: 'invoice' }],
+  '/users': [{ q: 'test' }],
+  '/workflow/instances': [
+    { q: 'oak' },
+    { status: 'running' },
+    { targetType: 'none' },
+    { targetId: ID },
+    { startedBy: ID },
+    { assigneeId: ID },
+  ],
+  '/steps': [{ status: 'done' }],
+};
+
+/** The plan lines of every statement that the server executes during `sendRequests`. */
+async function collectPlanLines(t, { database }, sendRequests) {
+  const spies = ['getRow', 'getRows', 'getValue', 'getValues'].map(name =>
+    t.mock.method(database, name),
+  );
+  await sendRequests();
+  const calls = spies.flatMap(spy => spy.mock.calls);
+  t.mock.restoreAll();
+
+  assert.ok(calls.length > 0);
+  return calls.flatMap(({ arguments: [sql, parameters = {}] }) =>
+    database.connection
+      .prepare(`EXPLAIN QUERY PLAN ${sql}`)
+      .all(parameters)
+      .map(({ detail }) => ({ detail, sql })),
+  );
+}
+
+/** `json_each` and FTS5 report a virtual table scan, and `sync_epoch` has one row. */
+function isFullScan({ detail }) {
+  const isTableScan =
+    detail.startsWith('SCAN') && !/VIRTUAL TABLE|CONSTANT ROW|sync_epoch|subquery/.test(detail);
+  const isRowidRangeScan = /USING INTEGER PRIMARY KEY \(rowid[<>]/.test(detail);
+  return isTableScan || isRowidRangeScan || detail.includes('AUTOMATIC');
+}
+
+async function createRecords({ admin, employee }) {
+  const { document } = await startDocumentProcess({
+    admin,
+    starter: employee,
+    steps: [ADMIN_APPROVAL],
+  });
+  await addVersion(employee, document);
+  await createComment(employee, document);
+  await createCompany(employee);
+}
+
+for (const role of ['employee', 'admin']) {
+  for (const [path, queries] of Object.entries(QUERIES_BY_PATH)) {
+    test(`lists ${path} for an ${role} without a full table scan`, async t => {
+      const team = await createTeam(t);
+
+      const planLines = await collectPlanLines(t, team.server, async () => {
+        for (const query of [{}, ...queries]) await team[role].get(path, query).expect(200);
+      });
+
+      assert.deepEqual(planLines.filter(isFullScan), []);
+    });
+  }
+
+  test(`syncs an ${role} without a full table scan`, async t => {
+    const team = await createTeam(t);
+
+    const planLines = await collectPlanLines(t, team.server, async () => {
+      await pullChangesAfter(team[role], () => createRecords(team));
+      await pullChanges(team[role]);
+    });
+
+    assert.deepEqual(planLines.filter(isFullScan), []);
+  });
+}
+
+for (const [path, query, indexName] of [
+  ['/documents', { ownerId: ID, status: 'draft' }, 'documents_by_owner'],
+  ['/documents', { counterpartyId: ID }, 'documents_by_counterparty'],
+  ['/comments', { targetType: 'document', targetId: ID }, 'comments_by_target'],
+  ['/companies', { taxId: '5260250274' }, 'companies_by_tax_id'],
+  ['/workflow/instances', { targetId: ID }, 'processes_by_target'],
+  ['/workflow/instances', { startedBy: ID, status: 'running' }, 'processes_by_starter'],
+  ['/workflow/instances', { assigneeId: ID }, 'steps_by_assignee'],
+]) {
+  test(`filters ${path} through ${indexName}, not through all of the organisation's rows`, async t => {
+    const { server, admin } = await createTeam(t);
+
+    const planLines = await collectPlanLines(t, server, () => admin.get(path, query).expect(200));
+
+    const details = planLines.map(line => line.detail).join('\n');
+    assert.match(details, new RegExp(indexName));
+    assert.doesNotMatch(details, /_by_org \(org_id=\?( AND rowid<\?)?\)/);
+  });
+}

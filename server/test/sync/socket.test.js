@@ -1,0 +1,87 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { io } from 'socket.io-client';
+
+import { startSession } from '../../src/modules/auth/tokens.js';
+import { addTeam, createTeam } from '../support/createTeam.js';
+import { createDraft } from '../support/documents.js';
+import { waitUntil } from '../support/waitUntil.js';
+
+function openSocket(t, server, accessToken) {
+  const socket = io(server.url, {
+    transports: ['websocket'],
+    auth: { accessToken },
+    reconnection: false,
+    forceNew: true,
+  });
+  t.after(() => socket.close());
+  return socket;
+}
+
+function waitForEvent(socket, eventName) {
+  return new Promise(resolve => socket.once(eventName, resolve));
+}
+
+function createAccessToken({ database, clock }, user) {
+  return startSession(database, user.id, clock.now()).accessToken;
+}
+
+/** Returns a list that receives the arguments of each `changed` event. */
+async function recordChangeEvents(t, server, user) {
+  const socket = openSocket(t, server, createAccessToken(server, user));
+  const events = [];
+  socket.on('changed', (...eventArguments) => events.push(eventArguments));
+  await waitForEvent(socket, 'connect');
+  return events;
+}
+
+test('announces a write with an event that carries no data', async t => {
+  const { server, employee, colleague } = await createTeam(t);
+  const events = await recordChangeEvents(t, server, colleague);
+
+  await createDraft(employee);
+
+  await waitUntil(() => events.length > 0);
+  assert.deepEqual(events, [[]]);
+});
+
+test('announces a write that follows another within the throttle interval', async t => {
+  const { server, employee, colleague } = await createTeam(t);
+  const events = await recordChangeEvents(t, server, colleague);
+
+  await Promise.all([createDraft(employee), createDraft(employee)]);
+
+  await waitUntil(() => events.length > 1);
+  assert.equal(events.length, 2);
+});
+
+test("does not announce another organisation's write", async t => {
+  const { server, employee } = await createTeam(t);
+  const foreignEvents = await recordChangeEvents(t, server, addTeam(server).admin);
+  const ownEvents = await recordChangeEvents(t, server, employee);
+
+  await Promise.all([createDraft(employee), createDraft(employee)]);
+
+  await waitUntil(() => ownEvents.length > 1);
+  assert.deepEqual(foreignEvents, []);
+});
+
+for (const accessToken of [undefined, 'unknown', { length: 1 }]) {
+  test(`refuses a socket whose access token is ${JSON.stringify(accessToken)}`, async t => {
+    const { server } = await createTeam(t);
+
+    const error = await waitForEvent(openSocket(t, server, accessToken), 'connect_error');
+
+    assert.equal(error.message, 'unauthorized');
+  });
+}
+
+test('disconnects a socket when its access token expires', async t => {
+  const { server, employee } = await createTeam(t);
+  const accessToken = createAccessToken(server, employee);
+  server.clock.setNow('2027-01-12T09:14:59.950Z');
+
+  const reason = await waitForEvent(openSocket(t, server, accessToken), 'disconnect');
+
+  assert.equal(reason, 'io server disconnect');
+});
