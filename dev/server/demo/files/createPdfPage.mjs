@@ -1,5 +1,6 @@
-import fontkit from '@pdf-lib/fontkit';
+import { create as parseFont } from 'fontkit';
 import { readFileSync } from 'node:fs';
+import { Readable } from 'node:stream';
 import { PageSizes, PDFDocument, rgb } from 'pdf-lib';
 
 export const LEFT_MARGIN = 56;
@@ -17,11 +18,23 @@ function readFont(weight) {
 
 const FONT_FILES = [readFont('Regular'), readFont('Bold')];
 
+/**
+ * Adapts fontkit 2 to pdf-lib, which reads a subset as a stream. pdf-lib's own fork of fontkit
+ * drops glyphs from subsets of Inter.
+ */
+function createFont(bytes) {
+  const font = parseFont(bytes);
+  const subset = font.createSubset();
+  subset.encodeStream = () => Readable.from([subset.encode()]);
+  font.createSubset = () => subset;
+  return font;
+}
+
 /** One A4 page, with `y` measured from the top. The PDF standard fonts lack Polish letters. */
 export async function createPdfPage(title) {
   const pdf = await PDFDocument.create();
   pdf.setTitle(title);
-  pdf.registerFontkit(fontkit);
+  pdf.registerFontkit({ create: createFont });
   const [regularFont, boldFont] = await Promise.all(
     FONT_FILES.map(file => pdf.embedFont(file, { subset: true, features: { calt: false } })),
   );
