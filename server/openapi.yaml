@@ -8,6 +8,14 @@ security:
   - accessToken: []
 
 paths:
+  /health: { $ref: 'openapi/health.yaml#/paths/health' }
+
+  /auth/authorize: { $ref: 'openapi/auth.yaml#/paths/authorize' }
+  /auth/token: { $ref: 'openapi/auth.yaml#/paths/token' }
+  /auth/refresh: { $ref: 'openapi/auth.yaml#/paths/refresh' }
+  /auth/revoke: { $ref: 'openapi/auth.yaml#/paths/revoke' }
+  /auth/activate: { $ref: 'openapi/auth.yaml#/paths/activate' }
+
   /sync: { $ref: 'openapi/sync.yaml#/paths/sync' }
 
   /organisation: { $ref: 'openapi/organisation.yaml#/paths/organisation' }
@@ -15,6 +23,7 @@ paths:
   /users: { $ref: 'openapi/users.yaml#/paths/users' }
   /users/me: { $ref: 'openapi/users.yaml#/paths/me' }
   /users/{id}: { $ref: 'openapi/users.yaml#/paths/user' }
+  /users/{id}/activation-link: { $ref: 'openapi/users.yaml#/paths/activationLink' }
 
   /companies: { $ref: 'openapi/companies.yaml#/paths/companies' }
   /companies/{id}: { $ref: 'openapi/companies.yaml#/paths/company' }

@@ -11,6 +11,21 @@ paths:
       responses:
         '200': { $ref: '#/responses/UserPage' }
         default: { $ref: 'common.yaml#/responses/Problem' }
+    post:
+      operationId: createUser
+      summary: Add a user (admins only)
+      tags: [Users]
+      parameters:
+        - { $ref: 'common.yaml#/parameters/IdempotencyKey' }
+        - { $ref: 'common.yaml#/parameters/DeviceId' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/schemas/NewUser' }
+      responses:
+        '201': { $ref: '#/responses/User' }
+        default: { $ref: 'common.yaml#/responses/Problem' }
 
   me:
     get:
@@ -29,6 +44,36 @@ paths:
       tags: [Users]
       responses:
         '200': { $ref: '#/responses/User' }
+        default: { $ref: 'common.yaml#/responses/Problem' }
+    patch:
+      operationId: updateUser
+      summary: Change a user (admins only)
+      tags: [Users]
+      parameters:
+        - { $ref: 'common.yaml#/parameters/IdempotencyKey' }
+        - { $ref: 'common.yaml#/parameters/DeviceId' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/schemas/UserChanges' }
+      responses:
+        '200': { $ref: '#/responses/User' }
+        default: { $ref: 'common.yaml#/responses/Problem' }
+
+  activationLink:
+    parameters: [{ $ref: 'common.yaml#/parameters/Id' }]
+    post:
+      operationId: createActivationLink
+      summary: Create the link where a user sets or resets their password (admins only)
+      description: The link works once within 72 hours, and replaces the user's previous link.
+      tags: [Users]
+      responses:
+        '200':
+          description: The link
+          content:
+            application/json:
+              schema: { $ref: '#/schemas/ActivationLink' }
         default: { $ref: 'common.yaml#/responses/Problem' }
 
 responses:
@@ -68,3 +113,32 @@ schemas:
       isActivated: { type: boolean }
       createdAt: { $ref: 'common.yaml#/schemas/Timestamp' }
       updatedAt: { $ref: 'common.yaml#/schemas/Timestamp' }
+
+  NewUser:
+    type: object
+    additionalProperties: false
+    required: [id, displayName, email, role]
+    properties:
+      id: { $ref: 'common.yaml#/schemas/Id' }
+      displayName: { type: string }
+      email: { type: string }
+      role: { $ref: '#/schemas/Role' }
+      managerId: { $ref: 'common.yaml#/schemas/NullableId' }
+
+  UserChanges:
+    type: object
+    additionalProperties: false
+    required: [baseUpdatedAt]
+    properties:
+      baseUpdatedAt: { $ref: 'common.yaml#/schemas/Timestamp' }
+      displayName: { type: string }
+      email: { type: string }
+      role: { $ref: '#/schemas/Role' }
+      managerId: { $ref: 'common.yaml#/schemas/NullableId' }
+
+  ActivationLink:
+    type: object
+    additionalProperties: false
+    required: [url]
+    properties:
+      url: { type: string }

@@ -7,8 +7,8 @@ import {
 } from '../../src/modules/auth/pages/signInLimiters.js';
 import { addTeam } from '../support/createTeam.js';
 import { failSignIns } from '../support/failSignIns.js';
-import { startTestServer } from '../support/startTestServer.js';
 import { EMAIL, postSignInForm, startServerWithAccount } from '../support/signIn.js';
+import { startTestServer } from '../support/startTestServer.js';
 
 test('blocks an account after repeated failures, in any letter case', async t => {
   const server = await startServerWithAccount(t);

@@ -49,7 +49,8 @@ export function createActivationRoutes(dependencies, limiters) {
     changeEvents.emit('changed', account.orgId);
     sendPage(request, response, 'activated', {
       email: account.email,
-      workspaceAddress: `${account.workspace}@${new URL(config.publicUrl).host}`,
+      workspace: account.workspace,
+      host: new URL(config.publicUrl).host,
     });
   });
   return router;

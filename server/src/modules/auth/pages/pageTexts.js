@@ -23,7 +23,8 @@ export const PAGE_TEXTS = {
     },
     activated: {
       title: 'Hasło zapisane',
-      message: 'Otwórz aplikację Parafa na telefonie i zaloguj się tymi danymi oraz nowym hasłem.',
+      message:
+        'Otwórz aplikację Parafa na telefonie i\u00a0zaloguj się tymi danymi oraz nowym hasłem.',
     },
     errors: {
       wrong_credentials: 'Nieprawidłowa przestrzeń firmy, e-mail lub hasło.',
@@ -64,7 +65,7 @@ export const PAGE_TEXTS = {
       title: 'Set your password',
       resetTitle: 'Set a new password',
       password: 'New password',
-      hint: `At least ${MIN_PASSWORD_LENGTH} characters. A few unrelated words work well.`,
+      hint: `At least ${MIN_PASSWORD_LENGTH} characters. Try a few unrelated words.`,
       submit: 'Save password',
       resetHelp: 'After the change, you will need to sign in again on each device.',
     },

@@ -62,6 +62,7 @@ body {
     system-ui,
     sans-serif;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
   -webkit-tap-highlight-color: transparent;
 }
 
@@ -283,6 +284,11 @@ dd {
   font-weight: 600;
   -webkit-user-select: all;
   user-select: all;
+}
+
+/* A line break after a hyphen would hide whether the hyphen is part of the address. */
+dd span {
+  display: inline-block;
 }
 
 dd + dt {
