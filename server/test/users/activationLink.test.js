@@ -32,7 +32,7 @@ test('lets only an admin create a link', async t => {
 });
 
 test('gives no link for a user of another organisation', async t => {
-  const { server, admin, employee } = await createTeam(t);
+  const { server, admin } = await createTeam(t);
   const outsider = addTeam(server).employee;
 
   const response = await admin.post(`/users/${outsider.id}/activation-link`);

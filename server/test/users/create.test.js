@@ -47,7 +47,7 @@ test('rejects an e-mail that the organisation already has', async t => {
 });
 
 test('accepts an e-mail that another organisation has', async t => {
-  const { server, admin, employee } = await createTeam(t);
+  const { server, admin } = await createTeam(t);
 
   const response = await postUser(admin, { email: addTeam(server).employee.email });
 
@@ -63,7 +63,7 @@ test('rejects an employee as the manager', async t => {
 });
 
 test('rejects a manager from another organisation', async t => {
-  const { server, admin, approver } = await createTeam(t);
+  const { server, admin } = await createTeam(t);
 
   const response = await postUser(admin, { managerId: addTeam(server).approver.id });
 
