@@ -6,6 +6,8 @@ import { App } from '../../src/App';
 
 /** Starts the whole app on `platform`. After `screen.unmount()`, calling it again is a restart. */
 export function renderApp(platform) {
+  // Responses and socket events arrive from a real server at any time, which `act` cannot batch.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   const navigationRef = createNavigationContainerRef();
   render(<App platform={platform} navigationRef={navigationRef} />);
   return {
