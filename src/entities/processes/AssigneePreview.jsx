@@ -1,0 +1,47 @@
+import { resolveAssigneeId } from '@parafa/domain/assignees';
+import { createSelector } from '@reduxjs/toolkit';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { Badge } from '../../components/Badge';
+import { Timeline, TimelineItem } from '../../components/Timeline';
+import { selectRecords } from '../../sync/overlay';
+import { compareStrings } from '../records/recordKeys';
+import { useCurrentUser } from '../users/useCurrentUser';
+import { useUserNames } from '../users/useUserNames';
+
+const KIND_TONES = { task: 'info', approval: 'accent' };
+
+const selectActiveUsers = createSelector([state => selectRecords(state, 'user')], users =>
+  users
+    .filter(user => user.active)
+    .sort((first, second) => compareStrings(first.createdAt, second.createdAt)),
+);
+
+/** Who each step of `template` would go to if the signed-in user started it now. */
+export function AssigneePreview({ template }) {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const activeUsers = useSelector(selectActiveUsers);
+  const getUserName = useUserNames();
+
+  function describeStep(step) {
+    const start = { startedBy: user.id, requesterId: user.id };
+    const name = getUserName(resolveAssigneeId(step, start, activeUsers), { isSelfYou: true });
+    return `${name} · ${t('workflow.start.dueDays', { count: step.dueDays })}`;
+  }
+
+  return (
+    <Timeline>
+      {template.steps.map(step => (
+        <TimelineItem
+          key={step.id}
+          number={step.order}
+          title={step.name}
+          subtitle={describeStep(step)}
+          trailing={<Badge label={t(`workflow.kind.${step.kind}`)} tone={KIND_TONES[step.kind]} />}
+        />
+      ))}
+    </Timeline>
+  );
+}

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useProcessCommand } from './useProcessCommand';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/sheet/Sheet';
+import { useConfirmDiscard } from '../../components/sheet/useConfirmDiscard';
+import { showFieldErrors } from '../saves/useFormSave';
+
+/**
+ * The form of a command on a process. `children` are the fields of `form`.
+ *
+ * @param {{ action: string, prepareSave: (values: object) => object }} props
+ */
+export function CommandSheet({
+  action,
+  form,
+  prepareSave,
+  isDestructive = false,
+  onClose,
+  children,
+  ...sheetProps
+}) {
+  const { t } = useTranslation();
+  const runCommand = useProcessCommand();
+  const confirmDiscard = useConfirmDiscard();
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const [hasFailed, setHasFailed] = useState(false);
+
+  async function submitCommand(values) {
+    const request = prepareSave(values);
+    if (request.errors.length > 0) showFieldErrors(form, request.errors);
+    else if (await runCommand(request)) onClose();
+    else setHasFailed(true);
+  }
+
+  async function requestClose() {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
+  const actions = (
+    <>
+      <Button
+        label={t([`workflow.${action}.dismiss`, 'common.cancel'])}
+        variant="secondary"
+        onPress={requestClose}
+      />
+      <Button
+        label={t(`workflow.${action}.action`)}
+        variant={isDestructive ? 'danger' : 'primary'}
+        isBusy={isSubmitting}
+        isDisabled={!sheetProps.isOpen}
+        onPress={form.handleSubmit(submitCommand)}
+      />
+    </>
+  );
+
+  return (
+    <Sheet {...sheetProps} onClose={requestClose} actions={actions}>
+      {children}
+      {hasFailed && <Notice tone="danger" message={t('errors.problem.storage_failed')} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,71 @@
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AssigneePreview } from './AssigneePreview';
+import { prepareStart } from './processSaves';
+import { TemplateField } from './TemplateField';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/sheet/Sheet';
+import { showToast } from '../../components/toast/showToast';
+import { usePlatform } from '../../platform/PlatformContext';
+import { useFormSave } from '../saves/useFormSave';
+import { useApplicableTemplates } from '../templates/useApplicableTemplates';
+
+export function StartProcessSheet({ isOpen, onClose, targetType, target }) {
+  const { t } = useTranslation();
+  const { crypto } = usePlatform();
+  const templates = useApplicableTemplates(targetType, target.type);
+  const form = useForm({ values: { templateId: templates.length === 1 ? templates[0].id : null } });
+  const formSave = useFormSave(form);
+  const templateId = useWatch({ control: form.control, name: 'templateId' });
+  const template = templates.find(({ id }) => id === templateId);
+
+  async function startProcess() {
+    const status = await formSave.submit(() =>
+      prepareStart({ id: crypto.generateId(), template, targetType, target }),
+    );
+    if (status === null) return;
+    onClose();
+    if (status !== 'overwritten') showToast({ message: t(`workflow.start.${status}`) });
+  }
+
+  function resetForm() {
+    formSave.discardRejectedSave();
+    form.reset();
+  }
+
+  const actions = (
+    <>
+      <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
+      <Button
+        label={t('workflow.start.action')}
+        isBusy={formSave.isSaving}
+        isDisabled={!isOpen || templates.length === 0}
+        onPress={startProcess}
+      />
+    </>
+  );
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      onClosed={resetForm}
+      title={t('workflow.start.sheetTitle')}
+      description={target.title}
+      actions={actions}
+    >
+      {formSave.errorMessage && <Notice tone="danger" message={formSave.errorMessage} />}
+      <TemplateField
+        control={form.control}
+        name="templateId"
+        label={t('workflow.start.template')}
+        targetType={targetType}
+        documentType={target.type}
+        isRequired
+      />
+      {template && <AssigneePreview template={template} />}
+    </Sheet>
+  );
+}
