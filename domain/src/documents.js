@@ -64,8 +64,9 @@ export function clearApproval(document) {
   };
 }
 
+/** `input.counterpartyName` is for the phone's overlay. The server reads the name from the company. */
 export function editDocument(document, input) {
-  const edited = { ...document, ...pickFields(input, DOCUMENT_FIELDS) };
+  const edited = { ...document, ...pickFields(input, [...DOCUMENT_FIELDS, 'counterpartyName']) };
   const amountGross = trimToNull(edited.amountGross);
   const normalized = {
     ...edited,
