@@ -1,0 +1,78 @@
+import { Image } from 'expo-image';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CameraCapture } from './CameraCapture';
+import { CameraLayout } from './CameraLayout';
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { useCloseThenRun } from '../../../components/sheet/useCloseThenRun';
+import { ThemeProvider } from '../../../theme/ThemeProvider';
+
+function PhotoReview({ photo, onRetake, onUsePhoto, onClose }) {
+  const { t } = useTranslation();
+  const controls = (
+    <ButtonRow>
+      <Button label={t('attachments.camera.retake')} variant="secondary" onPress={onRetake} />
+      <Button
+        label={t('attachments.camera.use')}
+        icon="checkmark"
+        onPress={() => onUsePhoto(photo)}
+      />
+    </ButtonRow>
+  );
+  return (
+    <CameraLayout title={t('attachments.camera.reviewHint')} controls={controls} onClose={onClose}>
+      <Image source={{ uri: photo.uri }} contentFit="contain" style={{ flex: 1 }} />
+    </CameraLayout>
+  );
+}
+
+/** `Modal` unmounts its content when the dismissal has ended, which is the signal for `onClosed`. */
+function CameraContent({ onUsePhoto, onClose, onClosed }) {
+  const { top, bottom } = useSafeAreaInsets();
+  const [photo, setPhoto] = useState(null);
+  const notifyClosed = useEffectEvent(onClosed);
+  useEffect(() => () => notifyClosed(), []);
+
+  return (
+    <View className="flex-1 bg-background" style={{ paddingTop: top, paddingBottom: bottom }}>
+      <StatusBar style="light" />
+      {photo ? (
+        <PhotoReview
+          photo={photo}
+          onRetake={() => setPhoto(null)}
+          onUsePhoto={onUsePhoto}
+          onClose={onClose}
+        />
+      ) : (
+        <CameraCapture onCapture={setPhoto} onClose={onClose} />
+      )}
+    </View>
+  );
+}
+
+/** A full-screen camera, dark in either theme. `onUsePhoto` runs once it is off screen. */
+export function CameraModal({ isOpen, onClose, onUsePhoto }) {
+  const { closeThenRun, onClosed } = useCloseThenRun(onClose);
+  return (
+    <Modal
+      visible={isOpen}
+      onRequestClose={onClose}
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
+      <ThemeProvider appearance="dark">
+        <CameraContent
+          onUsePhoto={photo => closeThenRun(() => onUsePhoto(photo))}
+          onClose={onClose}
+          onClosed={onClosed}
+        />
+      </ThemeProvider>
+    </Modal>
+  );
+}

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+
+import { CompanySheet } from './CompanySheet';
+import { PickerField } from '../../components/form/PickerField';
+import { useRecord } from '../records/useRecord';
+
+/**
+ * A form field whose value is a company's id, or null. `fallbackName` names the initial company
+ * when it is not in the cache.
+ */
+export function CompanyField({ fallbackName, ...fieldProps }) {
+  const { field } = useController({ control: fieldProps.control, name: fieldProps.name });
+  const { record: company } = useRecord('company', field.value);
+  const [pickedCompany, setPickedCompany] = useState({ name: fallbackName });
+  // The sheet sorts thousands of companies, so it mounts only when it first opens.
+  const [sheetState, setSheetState] = useState('unmounted');
+
+  function selectCompany(selectedCompany) {
+    setPickedCompany(selectedCompany);
+    field.onChange(selectedCompany.id);
+  }
+
+  return (
+    <>
+      <PickerField
+        icon="business-outline"
+        {...fieldProps}
+        valueLabel={field.value && (company ?? pickedCompany).name}
+        onPress={() => setSheetState('open')}
+      />
+      {sheetState !== 'unmounted' && (
+        <CompanySheet
+          isOpen={sheetState === 'open'}
+          onClose={() => setSheetState('closed')}
+          title={fieldProps.label}
+          selectedId={field.value}
+          onSelect={selectCompany}
+        />
+      )}
+    </>
+  );
+}
