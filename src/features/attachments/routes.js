@@ -1,1 +1,5 @@
-export const attachmentRoutes = {};
+import { FileViewerScreen } from './screens/FileViewerScreen';
+
+export const attachmentRoutes = {
+  FileViewer: { component: FileViewerScreen },
+};

@@ -1,1 +1,5 @@
-export const settingsRoutes = {};
+import { SettingsScreen } from './screens/SettingsScreen';
+
+export const settingsRoutes = {
+  Settings: { component: SettingsScreen, path: 'settings' },
+};

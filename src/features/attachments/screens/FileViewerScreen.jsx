@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../../../components/IconButton';
+import { Screen } from '../../../components/layout/Screen';
+import { StackHeader } from '../../../components/layout/StackHeader';
+import { showToast } from '../../../components/toast/showToast';
+import { usePlatform } from '../../../platform/PlatformContext';
+import { FileContent } from '../components/FileContent';
+import { MissingFile } from '../components/MissingFile';
+import { useLocalFile } from '../hooks/useLocalFile';
+
+export function FileViewerScreen({ route }) {
+  const { t } = useTranslation();
+  const { sharing } = usePlatform();
+  const { file } = route.params;
+  const { status, uri, retry } = useLocalFile(file);
+  const localFile = { ...file, uri };
+
+  const shareFile = () =>
+    sharing
+      .shareFile(localFile)
+      .catch(() => showToast({ tone: 'danger', message: t('attachments.viewer.shareFailed') }));
+
+  return (
+    <Screen>
+      <StackHeader
+        title={file.fileName}
+        actions={
+          <IconButton
+            icon="share-outline"
+            label={t('attachments.viewer.shareFile')}
+            isDisabled={status !== 'ready'}
+            onPress={shareFile}
+          />
+        }
+      />
+      {status === 'ready' ? (
+        <FileContent file={localFile} onShare={shareFile} />
+      ) : (
+        <MissingFile status={status} onRetry={retry} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { Avatar } from '../../../components/Avatar';
+import { Badge } from '../../../components/Badge';
+import { Card } from '../../../components/Card';
+import { Text } from '../../../components/Text';
+import { useCurrentUser, useOrganisation } from '../../../entities/users/useCurrentUser';
+import { selectSyncBadge } from '../syncBadge';
+
+export function ProfileCard() {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const organisation = useOrganisation();
+  const { labelKey, tone, icon } = useSelector(selectSyncBadge);
+
+  return (
+    <Card className="flex-row items-center gap-3">
+      <Avatar name={user.displayName} size="large" />
+      <View
+        accessible
+        className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1.5"
+      >
+        <View className="shrink gap-px">
+          <Text variant="bodyStrong">{user.displayName}</Text>
+          <Text variant="small" color="muted">
+            {[t(`users.role.${user.role}`), organisation.name].join(' · ')}
+          </Text>
+        </View>
+        <Badge label={t(labelKey)} tone={tone} icon={icon} />
+      </View>
+    </Card>
+  );
+}

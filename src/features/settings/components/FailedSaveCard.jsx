@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { InputSummary } from './InputSummary';
+import { Card } from '../../../components/Card';
+import { Chip, ChipRow } from '../../../components/Chip';
+import { Text } from '../../../components/Text';
+import { describeFailure, describeProblem } from '../../../entities/saves/describeFailure';
+import { useUserNames } from '../../../entities/users/useUserNames';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { useSession } from '../../../session/SessionContext';
+import { describeChanges } from '../descriptions/describeChanges';
+import { findFailedRecordRoute } from '../findFailedRecordRoute';
+import { useConfirmedRemoval } from '../hooks/useConfirmedRemoval';
+
+export function FailedSaveCard({ save }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { sync, userId } = useSession();
+  const { formatRelativeDateTime } = useFormatters();
+  const getUserName = useUserNames();
+  const dismissSave = useConfirmedRemoval('dismissal', sync.dismissFailedSave);
+  const { changes, form, problem } = save;
+  const recordRoute = findFailedRecordRoute(save);
+
+  function describeCause() {
+    if (!problem.changedBy) return describeProblem(t, problem);
+    if (problem.changedBy === userId) return t('settings.failed.changedOnOtherDevice');
+    return t('settings.failed.changedBy', { name: getUserName(problem.changedBy) });
+  }
+
+  const reopenForm = () =>
+    navigation.navigate(form.routeName, { ...form.params, failedSaveId: save.id });
+
+  return (
+    <Card className="gap-2.5">
+      <View accessible className="gap-0.5">
+        <Text variant="bodyStrong">{describeFailure(t, save)}</Text>
+        <Text variant="small" color="muted">
+          {[describeChanges(t, changes), formatRelativeDateTime(changes[0].createdAt)].join(' · ')}
+        </Text>
+        <Text variant="small" color="danger">
+          {describeCause()}
+        </Text>
+      </View>
+      <InputSummary changes={changes} />
+      <ChipRow isWrapping>
+        {recordRoute && (
+          <Chip
+            label={t('settings.failed.openRecord')}
+            isSelected
+            onPress={() => navigation.navigate(...recordRoute)}
+          />
+        )}
+        {form && (
+          <Chip
+            label={t('settings.failed.reopenForm')}
+            isSelected={!recordRoute}
+            onPress={reopenForm}
+          />
+        )}
+        <Chip label={t('settings.dismissal.confirm')} onPress={() => dismissSave(save)} />
+      </ChipRow>
+    </Card>
+  );
+}

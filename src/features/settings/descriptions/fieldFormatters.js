@@ -1,0 +1,57 @@
+/**
+ * @typedef {object} FormatContext
+ * @property {import('i18next').TFunction} t
+ * @property {ReturnType<typeof import('../../../i18n/createFormatters').createFormatters>} formatters
+ * @property {(entity: string, id: string) => object | undefined} findRecord
+ */
+
+const formatText = text => text;
+const formatAmount = (amount, { formatters }) => formatters.formatAmount(amount);
+const formatDate = (date, { formatters }) => formatters.formatDate(date);
+const formatBoolean = (value, { t }) => t(value ? 'settings.input.yes' : 'settings.input.no');
+
+function formatUser(id, { t, findRecord }) {
+  return findRecord('user', id)?.displayName ?? t('users.unknown');
+}
+
+function createNameFormatter(entity) {
+  return (id, { t, findRecord }) => findRecord(entity, id)?.name ?? t('settings.input.unavailable');
+}
+
+function createEnumFormatter(keyPrefix) {
+  return (value, { t }) => t([`${keyPrefix}.${value}`, 'settings.input.unavailable']);
+}
+
+/**
+ * By entity, the payload fields that users entered, each as `(value, FormatContext) => string`.
+ * A field's label is `settings.fields.<name>`. One that is not listed is never shown, so that no id
+ * or enum value reaches the screen.
+ */
+export const FIELD_FORMATTERS = {
+  comment: { body: formatText },
+  company: { name: formatText, taxId: formatText, phone: formatText, address: formatText },
+  document: {
+    title: formatText,
+    type: createEnumFormatter('documents.type'),
+    counterpartyId: createNameFormatter('company'),
+    addresseeId: formatUser,
+    docDate: formatDate,
+    description: formatText,
+    externalNumber: formatText,
+    amountGross: formatAmount,
+    currency: formatText,
+    dueDate: formatDate,
+    isSharedWithCompany: formatBoolean,
+    sharedWithUserIds: (ids, context) => ids.map(id => formatUser(id, context)).join(', '),
+    fileName: formatText,
+  },
+  file: { fileName: formatText },
+  process: {
+    templateId: createNameFormatter('template'),
+    title: formatText,
+    description: formatText,
+    assigneeId: formatUser,
+    comment: formatText,
+    reason: formatText,
+  },
+};
