@@ -60,6 +60,7 @@ paths:
         - { $ref: 'common.yaml#/parameters/IdempotencyKey' }
         - { $ref: 'common.yaml#/parameters/DeviceId' }
       responses:
+        '200': { $ref: '#/responses/Template' }
         '204': { description: Deleted }
         default: { $ref: 'common.yaml#/responses/Problem' }
 

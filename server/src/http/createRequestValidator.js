@@ -14,8 +14,9 @@ function limitBodyValueCount({ body }, _response, next) {
     const value = pendingValues.pop();
     const children = value instanceof Object ? Object.values(value) : [];
     valueCount += children.length;
-    if (valueCount > MAX_BODY_VALUE_COUNT)
-      {throw new ValidationError([{ field: 'body', code: 'invalid' }]);}
+    if (valueCount > MAX_BODY_VALUE_COUNT) {
+      throw new ValidationError([{ field: 'body', code: 'invalid' }]);
+    }
     pendingValues.push(...children);
   }
   next();

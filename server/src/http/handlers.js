@@ -41,11 +41,15 @@ export function handleUpdate(entity, updateRecord) {
   };
 }
 
-/** @param {(context, id, query) => void} deleteRecord */
+/**
+ * Responds with 204, or with the record when it was archived instead.
+ *
+ * @param {(context, id, query) => void} deleteRecord
+ */
 export function handleDelete(entity, deleteRecord) {
   return (request, response) => {
     const { id } = request.params;
-    respondToWrite(request, response, { entity, id, status: 204 }, context =>
+    respondToWrite(request, response, { entity, id }, context =>
       deleteRecord(context, id, request.query),
     );
   };

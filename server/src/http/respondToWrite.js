@@ -38,7 +38,7 @@ function runOnce(request, operation) {
 
 /**
  * Runs `operation` in one transaction, at most once for each `Idempotency-Key`. Responds with the
- * record as it is now, or with null when the user may no longer read it.
+ * record as it is now, or with null (204 for a DELETE) when it is gone or no longer readable.
  *
  * @param {{ entity: string, id: string, status?: number }} result The record to respond with.
  * @param {(context: import('../records/createContext.js').Context) => void} operation Synchronous.
@@ -53,7 +53,7 @@ export function respondToWrite(request, response, { entity, id, status = 200 }, 
     return;
   }
   request.publishChange();
-  if (status === 204) response.status(204).end();
-  else if (record) response.status(status).json(record);
+  if (record) response.status(status).json(record);
+  else if (request.method === 'DELETE') response.status(204).end();
   else response.status(status).type('json').send('null');
 }

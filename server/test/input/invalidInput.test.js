@@ -150,8 +150,9 @@ for (const path of LIST_PATHS) {
   test(`handles any query string on ${path}`, async t => {
     const { employee } = await createTeam(t);
 
-    for (const query of UNUSUAL_QUERIES)
-      {assertNoServerError(await employee.get(path, query), query);}
+    for (const query of UNUSUAL_QUERIES) {
+      assertNoServerError(await employee.get(path, query), query);
+    }
   });
 
   test(`requires an access token and a limit of at most 200 on ${path}`, async t => {

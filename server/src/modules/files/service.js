@@ -71,8 +71,9 @@ export async function storeFile(context, dataDirectory, upload) {
     );
     return pickFields(storedFile, PUBLIC_FIELDS);
   } finally {
-    if (storedFile?.storageName !== storageName)
-      {await removeFromStorage(dataDirectory, storageName);}
+    if (storedFile?.storageName !== storageName) {
+      await removeFromStorage(dataDirectory, storageName);
+    }
   }
 }
 

@@ -22,6 +22,12 @@ function listOrganisation(database, user) {
   return { items: [findOrganisation(database, user.orgId)], nextCursor: null };
 }
 
+/** The app can show nothing before it has the user, so they do not wait for their page of users. */
+function listCurrentUser(context) {
+  const id = context.userId;
+  return [{ entity: 'user', id, record: findReadableRecord(context, 'user', id) }];
+}
+
 /** A step can be decided offline only with its target and the target's comments at hand. */
 function listTargetWithComments(context, { targetType, targetId }) {
   const target = targetId && findReadableRecord(context, targetType, targetId);
@@ -45,7 +51,7 @@ function defineRecentSource(entity, listRecords) {
  * @type {SnapshotSource[]}
  */
 export const SNAPSHOT_SOURCES = [
-  { entity: 'organisation', listRecords: listOrganisation },
+  { entity: 'organisation', listRecords: listOrganisation, listRelated: listCurrentUser },
   { entity: 'user', listRecords: listUsers },
   { entity: 'template', listRecords: listTemplates },
 

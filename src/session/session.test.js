@@ -1,0 +1,96 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { attachPdf, createDraft } from '../../test/server/fixtures/documents';
+import { setUpTestServer } from '../../test/server/setUpTestServer';
+import { buildNewCompany } from '../../test/sync/changes';
+import { setUpDevices } from '../../test/sync/setUpDevices';
+
+const AFTER_ACCESS_TOKEN_EXPIRY = '2027-01-12T10:00:00Z';
+
+const server = setUpTestServer();
+const startDevice = setUpDevices(server);
+
+async function queueCompanyOffline() {
+  const team = await server.createTeam();
+  const device = await startDevice(team.employee);
+  const change = buildNewCompany();
+  device.goOffline();
+  await device.save(change);
+  return { ...team, device, companyId: change.entityId };
+}
+
+test('refreshes the token once for five requests that get 401 together', async () => {
+  const { employee } = await server.createTeam();
+  const { api } = (await startDevice(employee)).getSession();
+  await server.setNow(AFTER_ACCESS_TOKEN_EXPIRY);
+
+  const responses = await Promise.all(Array.from({ length: 5 }, () => api.get('/users/me')));
+
+  expect(responses.map(response => response.status)).toEqual([200, 200, 200, 200, 200]);
+  expect(
+    (await server.listRequests()).filter(request => request.path === '/auth/refresh'),
+  ).toHaveLength(1);
+});
+
+test('stays signed in when the response to a refresh is lost', async () => {
+  const { device, companyId } = await queueCompanyOffline();
+  await server.setNow(AFTER_ACCESS_TOKEN_EXPIRY);
+  await server.addFault({ type: 'drop', pathPrefix: '/auth/refresh' });
+
+  await device.goOnline();
+  await device.syncNow();
+
+  expect(device.getConfirmedRecord('company', companyId)).toBeDefined();
+});
+
+test('keeps the queue when the session expires, and sends it after the next sign-in', async () => {
+  const { device, employee, companyId } = await queueCompanyOffline();
+  await server.setNow('2029-01-01T00:00:00Z');
+  device.platform.network.setOnline(true);
+  await waitFor(() =>
+    expect(device.getSessionState()).toEqual({ status: 'signedOut', isExpired: true }),
+  );
+
+  await device.signIn(employee);
+
+  expect(device.getConfirmedRecord('company', companyId)).toBeDefined();
+});
+
+test("neither shows nor sends a user's queue to the next user", async () => {
+  const { device, colleague, companyId } = await queueCompanyOffline();
+  await device.signOut();
+  device.platform.network.setOnline(true);
+
+  await device.signIn(colleague);
+
+  expect(device.getRecord('company', companyId)).toBeUndefined();
+  expect((await colleague.api.get('/companies')).items).toEqual([]);
+});
+
+test("sends a user's queue when they return after another user", async () => {
+  const { device, employee, colleague, companyId } = await queueCompanyOffline();
+  await device.signOut();
+  device.platform.network.setOnline(true);
+  await device.signIn(colleague);
+  await device.signOut();
+
+  await device.signIn(employee);
+
+  expect(device.getConfirmedRecord('company', companyId)).toMatchObject({ ownerId: employee.id });
+});
+
+test('removes tokens, cache and downloads on sign-out', async () => {
+  const { employee } = await server.createTeam();
+  const document = await attachPdf(employee, await createDraft(employee));
+  const device = await startDevice(employee);
+  await device.getSession().sync.getLocalUri(document.versions[0]);
+
+  await device.signOut();
+
+  const { secureStore, storage, files } = device.platform;
+  expect([await secureStore.getAllKeys(), await storage.getAllKeys(), files.listUris()]).toEqual([
+    [],
+    [],
+    [],
+  ]);
+});

@@ -1,0 +1,161 @@
+import {
+  addSave,
+  countFailedAttempt,
+  createEmptyQueue,
+  discardSave,
+  EPOCH_TIMESTAMP,
+  failSave,
+  findNextChange,
+  listFileKeys,
+  removeAppliedChange,
+} from './queueRules';
+
+const EARLIER = '2027-01-10T08:00:00.000Z';
+const LATER = '2027-01-11T08:00:00.000Z';
+
+/** Each change is a save of its own, with the same id. */
+function buildQueue(...changes) {
+  return changes.reduce(
+    (queue, { fileKeys = [], ...change }) =>
+      addSave(queue, { id: change.id, fileKeys }, [
+        { entity: 'document', op: 'update', saveId: change.id, ...change },
+      ]),
+    createEmptyQueue('device'),
+  );
+}
+
+function failRepeatedly(queue, changeId, attemptCount) {
+  return Array.from({ length: attemptCount }).reduce(
+    current => countFailedAttempt(current, changeId),
+    queue,
+  );
+}
+
+describe('bases', () => {
+  test('a change to a pending create has the Unix epoch as its base', () => {
+    const queue = buildQueue(
+      { id: 'a', entityId: 'x', op: 'create' },
+      { id: 'b', entityId: 'x', baseUpdatedAt: LATER },
+    );
+
+    expect(queue.pendingChanges[1].baseUpdatedAt).toBe(EPOCH_TIMESTAMP);
+  });
+
+  test('a change takes the base of the oldest queued change to its record', () => {
+    const queue = buildQueue(
+      { id: 'a', entityId: 'x', baseUpdatedAt: EARLIER },
+      { id: 'b', entityId: 'x', baseUpdatedAt: LATER },
+    );
+
+    expect(queue.pendingChanges[1].baseUpdatedAt).toBe(EARLIER);
+  });
+
+  test("an approval takes the base of its target's oldest queued change", () => {
+    const target = { entity: 'document', entityId: 'x', baseUpdatedAt: LATER };
+
+    const queue = buildQueue(
+      { id: 'a', entityId: 'x', baseUpdatedAt: EARLIER },
+      { id: 'b', entity: 'process', entityId: 'p', target },
+    );
+
+    expect(queue.pendingChanges[1].target.baseUpdatedAt).toBe(EARLIER);
+  });
+});
+
+describe('dependencies', () => {
+  test('a change depends on the earlier change to its record', () => {
+    const queue = buildQueue(
+      { id: 'a', entityId: 'x' },
+      { id: 'b', entityId: 'y' },
+      { id: 'c', entityId: 'x' },
+    );
+
+    expect(queue.pendingChanges[2].dependsOnIds).toEqual(['a']);
+  });
+
+  test('a change depends on the create of a record that it names', () => {
+    const queue = buildQueue(
+      { id: 'a', entity: 'company', entityId: 'c', op: 'create' },
+      { id: 'b', entityId: 'x', payload: { counterpartyId: 'c' } },
+    );
+
+    expect(queue.pendingChanges[1].dependsOnIds).toEqual(['a']);
+  });
+
+  test("an approval depends on its target's changes", () => {
+    const target = { entity: 'document', entityId: 'x' };
+
+    const queue = buildQueue(
+      { id: 'a', entityId: 'x' },
+      { id: 'b', entity: 'process', entityId: 'p', target },
+    );
+
+    expect(queue.pendingChanges[1].dependsOnIds).toEqual(['a']);
+  });
+});
+
+describe('order', () => {
+  const changes = [
+    { id: 'a', entityId: 'x' },
+    { id: 'b', entityId: 'x' },
+    { id: 'c', entityId: 'y' },
+  ];
+
+  test('a change that waits for its retry blocks all later ones', () => {
+    const queue = failRepeatedly(buildQueue(...changes), 'a', 4);
+
+    expect(findNextChange(queue, new Set(['a']))).toBeUndefined();
+  });
+
+  test('a flagged change blocks only its dependants', () => {
+    const queue = failRepeatedly(buildQueue(...changes), 'a', 5);
+
+    expect(findNextChange(queue, new Set(['a'])).id).toBe('c');
+  });
+
+  test('a flagged change is still retried', () => {
+    const queue = failRepeatedly(buildQueue(...changes), 'a', 5);
+
+    expect(findNextChange(queue, new Set()).id).toBe('a');
+  });
+});
+
+describe('failures', () => {
+  const changes = [
+    { id: 'a', entityId: 'x', fileKeys: ['f'] },
+    { id: 'b', entityId: 'x' },
+    { id: 'c', entityId: 'x' },
+    { id: 'd', entityId: 'y' },
+  ];
+  const rejection = { saveId: 'a', problem: { code: 'forbidden' }, failedAt: LATER };
+
+  test('a rejected change takes its direct and indirect dependants out of the queue', () => {
+    const queue = failSave(buildQueue(...changes), rejection);
+
+    expect(queue.pendingChanges.map(change => change.id)).toEqual(['d']);
+  });
+
+  test('each removed save is kept with its own cause', () => {
+    const queue = failSave(buildQueue(...changes), rejection);
+
+    expect(queue.failedChanges.map(item => item.problem.code)).toEqual([
+      'forbidden',
+      'dependency_failed',
+      'dependency_failed',
+    ]);
+  });
+
+  test('a failed change keeps its files', () => {
+    expect(listFileKeys(failSave(buildQueue(...changes), rejection))).toEqual(['f']);
+  });
+
+  test('an applied change releases its files', () => {
+    expect(listFileKeys(removeAppliedChange(buildQueue(...changes), 'a'))).toEqual([]);
+  });
+
+  test('discarding a save keeps the input of its dependants', () => {
+    const queue = discardSave(buildQueue(...changes), { saveId: 'a', failedAt: LATER });
+
+    expect(queue.failedChanges.map(item => item.saveId)).toEqual(['b', 'c']);
+  });
+});
