@@ -11,6 +11,7 @@ import { useUserNames } from '../users/useUserNames';
 
 const MARKERS = {
   active: { tone: 'accent' },
+  overdue: { tone: 'overdue' },
   waiting: { tone: 'neutral' },
   done: { tone: 'success', icon: 'checkmark' },
   approved: { tone: 'success', icon: 'checkmark' },
@@ -67,7 +68,7 @@ export function StepTimelineItem({ step, now }) {
 
   return (
     <TimelineItem
-      {...(isOverdue ? { tone: 'overdue' } : MARKERS[step.status])}
+      {...(isOverdue ? MARKERS.overdue : MARKERS[step.status])}
       number={step.order}
       title={step.name}
       subtitle={subtitle}

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { compareByDueTime } from './processList';
-import { getConfirmedStep, isAwaitingUser } from './processState';
+import { isAwaitingApproval, isAwaitingUser } from './processState';
 import { selectRecords } from '../../sync/overlay';
 
 const selectRunningProcesses = createSelector(
@@ -24,8 +24,9 @@ export const selectAwaitingProcesses = createSelector(
     processes.filter(process => isAwaitingUser(process, userId)).sort(compareByDueTime),
 );
 
-export const selectAwaitingApprovals = createSelector([selectAwaitingProcesses], processes =>
-  processes.filter(process => getConfirmedStep(process).kind === 'approval'),
+export const selectAwaitingApprovals = createSelector(
+  [selectAwaitingProcesses, state => state.userId],
+  (processes, userId) => processes.filter(process => isAwaitingApproval(process, userId)),
 );
 
 export const selectAwaitingTargetIds = createSelector(

@@ -10,6 +10,10 @@ export function isAwaitingUser(process, userId) {
   return getConfirmedStep(process)?.assigneeId === userId;
 }
 
+export function isAwaitingApproval(process, userId) {
+  return isAwaitingUser(process, userId) && getConfirmedStep(process).kind === 'approval';
+}
+
 /** Whoever may decide a step may also reassign it, so this covers every step command. */
 export function canActOnProcess(user, process) {
   const step = process && getConfirmedStep(process);

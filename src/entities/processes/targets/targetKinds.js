@@ -1,0 +1,28 @@
+import { DocumentPreview } from './DocumentPreview';
+import { DOCUMENT_TYPE_APPEARANCE } from '../../documents/documentAppearance';
+
+/**
+ * How the workflow shows the record that a process runs on.
+ *
+ * @typedef {object} TargetKind
+ * @property {(target: object) => TargetSummary} summarize
+ * @property {import('react').ComponentType<{ target: object }>} Preview Links to the record.
+ */
+
+/**
+ * @typedef {object} TargetSummary
+ * @property {{ icon: string, tone: string }} appearance
+ * @property {string | null} reference
+ * @property {string | null} amount
+ * @property {string | null} currency
+ */
+
+function summarizeDocument({ type, registerNo, amountGross, currency }) {
+  const appearance = DOCUMENT_TYPE_APPEARANCE[type];
+  return { appearance, reference: registerNo, amount: amountGross, currency };
+}
+
+/** @type {Record<string, TargetKind>} By `targetType`, which is also the target's entity. */
+export const TARGET_KINDS = {
+  document: { summarize: summarizeDocument, Preview: DocumentPreview },
+};

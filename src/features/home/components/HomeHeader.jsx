@@ -1,0 +1,39 @@
+import { getHours } from 'date-fns/getHours';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar } from '../../../components/Avatar';
+import { TabHeader } from '../../../components/layout/TabHeader';
+import { Text } from '../../../components/Text';
+import { useNow } from '../../../entities/records/useNow';
+import { useCurrentUser, useOrganisation } from '../../../entities/users/useCurrentUser';
+import { useFormatters } from '../../../i18n/useFormatters';
+
+function getDayPeriod(now) {
+  const hour = getHours(now);
+  if (hour < 4 || hour >= 18) return 'evening';
+  return hour < 12 ? 'morning' : 'afternoon';
+}
+
+export function HomeHeader() {
+  const { t } = useTranslation();
+  const { formatWeekday, formatShortDate } = useFormatters();
+  const { displayName } = useCurrentUser();
+  const organisation = useOrganisation();
+  const now = useNow();
+  const [firstName] = displayName.split(' ');
+
+  return (
+    <TabHeader>
+      <Avatar name={displayName} />
+      <View className="flex-1">
+        <Text variant="heading" role="heading" numberOfLines={2}>
+          {t(`home.greeting.${getDayPeriod(now)}`, { name: firstName })}
+        </Text>
+        <Text variant="small" color="muted" numberOfLines={2}>
+          {`${organisation.name} · ${formatWeekday(now)} ${formatShortDate(now)}`}
+        </Text>
+      </View>
+    </TabHeader>
+  );
+}

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { QuickAction, QuickActionRow } from '../../../components/QuickAction';
+
+const ACTIONS = [
+  { key: 'document', icon: 'scan-outline', routeName: 'DocumentForm' },
+  { key: 'process', icon: 'play-outline', routeName: 'ProcessForm' },
+];
+
+export function QuickActions() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <QuickActionRow>
+      {ACTIONS.map(({ key, icon, routeName }) => (
+        <QuickAction
+          key={key}
+          label={t(`home.action.${key}`)}
+          icon={icon}
+          onPress={() => navigation.navigate(routeName)}
+        />
+      ))}
+    </QuickActionRow>
+  );
+}

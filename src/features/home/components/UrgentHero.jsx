@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { HeroCard } from '../../../components/HeroCard';
+import { selectAwaitingProcesses } from '../../../entities/processes/processSelectors';
+import { getConfirmedStep } from '../../../entities/processes/processState';
+import { useTargetSummary } from '../../../entities/processes/targets/useTargetSummary';
+import { useDueLabel } from '../../../entities/processes/useDueLabel';
+import { useUserNames } from '../../../entities/users/useUserNames';
+
+function StepHero({ process }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const getUserName = useUserNames();
+  const { amountText } = useTargetSummary(process);
+  const step = getConfirmedStep(process);
+  const dueLabel = useDueLabel(step);
+  const columns = [
+    { label: t('home.hero.amount'), value: amountText },
+    { label: t('home.hero.from'), value: getUserName(process.requesterId, { isSelfYou: true }) },
+    { label: t('home.hero.due'), value: dueLabel },
+  ];
+
+  return (
+    <HeroCard
+      overline={t('home.hero.overline')}
+      title={`${step.name}: ${process.title}`}
+      columns={columns.filter(column => column.value)}
+      onPress={() => navigation.navigate('ProcessDetail', { id: process.id })}
+    />
+  );
+}
+
+export function UrgentHero() {
+  const { t } = useTranslation();
+  const process = useSelector(state => selectAwaitingProcesses(state)[0]);
+
+  if (process) return <StepHero process={process} />;
+  return <HeroCard overline={t('home.hero.calmOverline')} title={t('home.hero.calmTitle')} />;
+}

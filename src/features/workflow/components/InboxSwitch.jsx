@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { Chip, ChipRow } from '../../../components/Chip';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { selectAwaitingProcesses } from '../../../entities/processes/processSelectors';
+import { useCurrentUser } from '../../../entities/users/useCurrentUser';
+import { INBOX_VIEWS, listSegments } from '../inboxViews';
+
+export function InboxSwitch({ viewName, onChange }) {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const awaitingCount = useSelector(state => selectAwaitingProcesses(state).length);
+  const options = listSegments(user).map(segment => ({
+    value: segment,
+    label: t(`workflow.inbox.view.${segment}`),
+    count: segment === 'mine' ? awaitingCount : undefined,
+  }));
+
+  return (
+    <View className="gap-3 px-4 pb-3">
+      <SegmentedControl
+        options={options}
+        value={INBOX_VIEWS[viewName].segment}
+        onChange={onChange}
+      />
+      {viewName === 'approvals' && (
+        <ChipRow isWrapping>
+          <Chip
+            label={t('workflow.inbox.approvalsOnly')}
+            trailingIcon="close"
+            isSelected
+            onPress={() => onChange('mine')}
+          />
+        </ChipRow>
+      )}
+    </View>
+  );
+}

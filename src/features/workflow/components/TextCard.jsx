@@ -1,0 +1,14 @@
+import { Card } from '../../../components/Card';
+import { Text } from '../../../components/Text';
+
+export function TextCard({ title, text }) {
+  if (!text) return null;
+  return (
+    <Card className="gap-1">
+      <Text variant="overline" color="muted" role="heading">
+        {title}
+      </Text>
+      <Text selectable>{text}</Text>
+    </Card>
+  );
+}
