@@ -17,7 +17,7 @@ export function SignOutButton() {
       title: t('settings.signOut.title'),
       message:
         count > 0 ? t('settings.signOut.pendingMessage', { count }) : t('settings.signOut.message'),
-      confirmLabel: t('settings.signOut.action'),
+      confirmLabel: t('settings.signOut.confirm'),
       isDestructive: true,
     });
     if (isConfirmed) await sessionManager.signOut();

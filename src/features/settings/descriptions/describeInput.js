@@ -2,17 +2,18 @@ import { isBlank } from '@parafa/domain/validation';
 
 import { FIELD_FORMATTERS } from './fieldFormatters';
 
-function describeFields({ entity, op, action, payload = {} }, context) {
+function describeFields({ entity, op, action, payload, localFields }, context) {
   const { t } = context;
+  const input = { ...localFields, ...payload };
   // Only in an edit does an empty value say something: the user cleared the field.
   const isEdit = op === 'update' && !action;
 
   return Object.entries(FIELD_FORMATTERS[entity] ?? {})
-    .filter(([name]) => payload[name] !== undefined && (isEdit || !isBlank(payload[name])))
+    .filter(([name]) => input[name] !== undefined && (isEdit || !isBlank(input[name])))
     .map(([name, formatValue]) => {
-      const value = isBlank(payload[name])
+      const value = isBlank(input[name])
         ? t('settings.input.cleared')
-        : formatValue(payload[name], context);
+        : formatValue(input[name], context);
       return t('settings.input.field', { label: t(`settings.fields.${name}`), value });
     });
 }

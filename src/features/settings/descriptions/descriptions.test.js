@@ -1,0 +1,47 @@
+import { describeChanges } from './describeChanges';
+import { describeInput } from './describeInput';
+import { FIELD_FORMATTERS } from './fieldFormatters';
+import { createFormatters } from '../../../i18n/createFormatters';
+import { createI18n, LANGUAGES } from '../../../i18n/createI18n';
+
+const { t } = createI18n('en');
+
+function describeEdit(payload, records = {}) {
+  return describeInput([{ entity: 'document', op: 'update', payload }], {
+    t,
+    formatters: createFormatters({ language: 'en', t }),
+    findRecord: (_entity, id) => records[id],
+  });
+}
+
+test('shows names in place of ids and enum values', () => {
+  const payload = { type: 'invoice', counterpartyId: 'company-1' };
+
+  expect(describeEdit(payload, { 'company-1': { name: 'Hotel Bałtyk' } })).toEqual([
+    'Type: Invoice',
+    'Counterparty: Hotel Bałtyk',
+  ]);
+});
+
+test('hides the id of a record that is not in the cache', () => {
+  expect(describeEdit({ counterpartyId: 'company-1' })).toEqual(['Counterparty: not available']);
+});
+
+test('says that an edit cleared a field', () => {
+  expect(describeEdit({ dueDate: null })).toEqual(['Pay by: left empty']);
+});
+
+test('omits a field that has no formatter', () => {
+  expect(describeEdit({ attachmentId: 'attachment-1' })).toEqual([]);
+});
+
+test('describes an unknown command by its operation', () => {
+  expect(describeChanges(t, [{ entity: 'unknown', op: 'update', action: 'unknown' }])).toBe('Edit');
+});
+
+test.each(LANGUAGES)('has a label for every field in language=%s', language => {
+  const i18n = createI18n(language);
+  const fieldNames = Object.values(FIELD_FORMATTERS).flatMap(Object.keys);
+
+  expect(fieldNames.filter(name => !i18n.exists(`settings.fields.${name}`))).toEqual([]);
+});

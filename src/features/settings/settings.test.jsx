@@ -1,0 +1,127 @@
+import { screen } from '@testing-library/react-native';
+
+import { fillField, openTab, pressControl } from '../../../test/app/interactions';
+import { renderSignedInApp, waitForTabs } from '../../../test/app/renderApp';
+import { createRegisteredDocument } from '../../../test/server/fixtures/documents';
+import { setUpTestServer } from '../../../test/server/setUpTestServer';
+import { COLOR_SCHEMES } from '../../theme/colors';
+
+const server = setUpTestServer();
+
+async function openSettings() {
+  const { employee } = await server.createTeam();
+  await renderSignedInApp(server, employee);
+  await openTab('More');
+  await pressControl(/^Settings/);
+}
+
+/** Leaves the app offline in Settings, with one pending change to a document's title. */
+async function queueTitleEdit() {
+  const team = await server.createTeam();
+  const document = await createRegisteredDocument(team.employee, { title: 'Oak boards' });
+  const app = await renderSignedInApp(server, team.employee);
+  await app.setOnline(false);
+  app.navigateTo('DocumentForm', { id: document.id });
+  await fillField('Title', 'Ash boards');
+  await pressControl('Save');
+  await screen.findAllByRole('tab', { name: 'More' });
+  app.navigateTo('Settings');
+  await screen.findByText(/^1 pending change/);
+  return { ...app, ...team, document };
+}
+
+async function overwriteTitleEdit() {
+  const { admin, document, setOnline } = await queueTitleEdit();
+  await admin.api.patch(`/documents/${document.id}`, {
+    title: 'Pine boards',
+    baseUpdatedAt: document.updatedAt,
+  });
+  await setOnline(true);
+  await screen.findByText('Not everything was saved');
+}
+
+async function flagTitleEdit() {
+  const { setOnline } = await queueTitleEdit();
+  await server.addFault({ method: 'PATCH', status: 500, count: null });
+  await setOnline(true);
+  for (let attemptCount = 1; attemptCount < 5; attemptCount += 1) await pressControl('Sync now');
+  await screen.findByText('5 failed attempts');
+}
+
+test('lists a pending change while offline', async () => {
+  await queueTitleEdit();
+
+  expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+  expect(screen.getByText('Document edit')).toBeOnTheScreen();
+});
+
+test('shows who overwrote a change, and the user’s version', async () => {
+  await overwriteTitleEdit();
+
+  expect(screen.getAllByText('Your change to Ash boards was overwritten')).not.toEqual([]);
+  expect(screen.getByText('Ewa Król changed it first.')).toBeOnTheScreen();
+  expect(screen.getByText('Title: Ash boards')).toBeOnTheScreen();
+});
+
+test('opens the record of an overwritten change', async () => {
+  await overwriteTitleEdit();
+
+  await pressControl('Open record');
+
+  expect(await screen.findByText('Pine boards')).toBeOnTheScreen();
+});
+
+test('reopens the form with the input of an overwritten change', async () => {
+  await overwriteTitleEdit();
+
+  await pressControl('Edit my version');
+
+  expect(await screen.findByDisplayValue('Ash boards')).toBeOnTheScreen();
+});
+
+test('sends a change flagged after 5 failed attempts on request', async () => {
+  await flagTitleEdit();
+  await server.clearFaults();
+
+  await pressControl('Try again');
+
+  expect(await screen.findByText('Everything is up to date')).toBeOnTheScreen();
+});
+
+test('keeps a pending change through sign-out, and says so first', async () => {
+  const { employee, document, platform, navigateTo, setOnline } = await queueTitleEdit();
+  await pressControl('Sign out');
+  await screen.findByText(/^1 change is still waiting\. It will be kept/);
+  await pressControl('Yes, sign out');
+  await fillField('Company workspace', employee.workspace);
+  await setOnline(true);
+  platform.authSession.setCredentials(employee);
+
+  await pressControl('Sign in');
+  await waitForTabs();
+  navigateTo('Settings');
+
+  await screen.findByText('Everything is up to date');
+  expect(await employee.api.get(`/documents/${document.id}`)).toMatchObject({
+    title: 'Ash boards',
+  });
+});
+
+test('switches the language to Polish', async () => {
+  await openSettings();
+
+  await pressControl('Language, English');
+  await pressControl('Polski', 'radio');
+
+  expect(await screen.findByRole('button', { name: 'Język, Polski' })).toBeOnTheScreen();
+});
+
+test('switches to the dark appearance', async () => {
+  await openSettings();
+
+  await pressControl('Appearance, System');
+  await pressControl(/Dark/, 'radio');
+
+  await screen.findByRole('button', { name: 'Appearance, Dark' });
+  expect(screen.getByText('Appearance')).toHaveStyle({ color: COLOR_SCHEMES.dark.text });
+});
