@@ -1,1 +1,7 @@
-export const documentRoutes = {};
+import { DocumentDetailScreen } from './screens/DocumentDetailScreen';
+import { DocumentFormScreen } from './screens/DocumentFormScreen';
+
+export const documentRoutes = {
+  DocumentDetail: { component: DocumentDetailScreen, path: 'documents/:id' },
+  DocumentForm: { component: DocumentFormScreen },
+};

@@ -1,0 +1,63 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AccessList } from './AccessList';
+import { Button } from '../../../components/Button';
+import { SwitchField } from '../../../components/form/SwitchField';
+import { Notice } from '../../../components/Notice';
+import { Sheet } from '../../../components/sheet/Sheet';
+import { useConfirmDiscard } from '../../../components/sheet/useConfirmDiscard';
+import { useFormSave } from '../../../entities/saves/useFormSave';
+import { buildCommand } from '../../../sync/changes';
+
+export function ShareSheet({ isOpen, onClose, document, processes }) {
+  const { t } = useTranslation();
+  const confirmDiscard = useConfirmDiscard();
+  const { isSharedWithCompany, sharedWithUserIds } = document;
+  const sharing = { isSharedWithCompany, sharedWithUserIds };
+  const form = useForm({ values: sharing, resetOptions: { keepDirtyValues: true } });
+  const { submit, discardRejectedSave, isSaving, errorMessage } = useFormSave(form);
+  const { isDirty } = form.formState;
+
+  async function saveSharing() {
+    const status = await submit(values => ({
+      label: document.title,
+      changes: [buildCommand('document', document, 'share', { payload: values })],
+      errors: [],
+    }));
+    if (status !== null) onClose();
+  }
+
+  async function requestClose() {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
+  function resetForm() {
+    discardRejectedSave();
+    form.reset(sharing, { keepDirtyValues: false });
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={requestClose}
+      onClosed={resetForm}
+      title={t('documents.share.title')}
+      actions={
+        <>
+          <Button label={t('common.cancel')} variant="secondary" onPress={requestClose} />
+          <Button label={t('common.save')} isBusy={isSaving} onPress={saveSharing} />
+        </>
+      }
+    >
+      {errorMessage && <Notice tone="danger" message={errorMessage} />}
+      <SwitchField
+        control={form.control}
+        name="isSharedWithCompany"
+        label={t('documents.share.company')}
+        hint={t('documents.share.companyHint')}
+      />
+      <AccessList control={form.control} document={document} processes={processes} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,91 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { pressControl } from '../../../test/app/interactions';
+import { renderSignedInApp } from '../../../test/app/renderApp';
+import {
+  attachPdf,
+  createDraft,
+  createRegisteredDocument,
+  PDF_BYTES,
+} from '../../../test/server/fixtures/documents';
+import { createTemplate, startProcess } from '../../../test/server/fixtures/workflow';
+import { setUpTestServer } from '../../../test/server/setUpTestServer';
+
+const server = setUpTestServer();
+
+async function openMenu(user, document) {
+  const app = await renderSignedInApp(server, user);
+  app.navigateTo('DocumentDetail', { id: document.id });
+  await pressControl('More actions');
+  return app;
+}
+
+function waitForServerDocuments(user, expectedDocuments) {
+  return waitFor(async () =>
+    expect((await user.api.get('/documents')).items).toMatchObject(expectedDocuments),
+  );
+}
+
+test('a new version keeps the earlier file in the version list', async () => {
+  const { employee } = await server.createTeam();
+  const document = await attachPdf(employee, await createRegisteredDocument(employee));
+  const { files, pickers } = (await openMenu(employee, document)).platform;
+  const file = { fileName: 'Korekta.pdf', mimeType: 'application/pdf', bytes: PDF_BYTES };
+  pickers.setNextFiles([files.createCacheFile(file)]);
+
+  await pressControl(/Add version/);
+  await pressControl(/Choose a file/);
+  await pressControl('Versions of Korekta.pdf');
+
+  expect(await screen.findByText('Faktura.pdf')).toBeOnTheScreen();
+  await waitForServerDocuments(employee, [{ versions: [{ versionNo: 1 }, { versionNo: 2 }] }]);
+});
+
+test('a draft is deleted after confirmation', async () => {
+  const { employee } = await server.createTeam();
+  await openMenu(employee, await createDraft(employee));
+
+  await pressControl(/Delete/);
+  await screen.findByText('Delete this draft?');
+  await pressControl('Delete');
+
+  expect(await screen.findByText('Draft deleted')).toBeOnTheScreen();
+  await waitForServerDocuments(employee, []);
+});
+
+test('an archived document can be restored', async () => {
+  const { employee } = await server.createTeam();
+  await openMenu(employee, await createRegisteredDocument(employee));
+
+  await pressControl(/Archive/);
+  await waitForServerDocuments(employee, [{ status: 'archived' }]);
+  await pressControl('Restore');
+
+  await waitForServerDocuments(employee, [{ status: 'registered' }]);
+});
+
+test('sharing with a person lets them read the document', async () => {
+  const { employee, colleague } = await server.createTeam();
+  const document = await createRegisteredDocument(employee);
+  await openMenu(employee, document);
+
+  await pressControl(/Share/);
+  await pressControl('Add a person');
+  await pressControl(/Jan Maj/);
+  await screen.findByText('Can read and comment');
+  await pressControl('Save');
+
+  expect(await screen.findByText('Shared with')).toBeOnTheScreen();
+  await waitForServerDocuments(colleague, [{ id: document.id }]);
+});
+
+test('in a workflow, the menu explains why Edit is missing', async () => {
+  const { admin, employee } = await server.createTeam();
+  const document = await createRegisteredDocument(employee);
+  await startProcess(employee, { template: await createTemplate(admin), document });
+
+  await openMenu(employee, document);
+
+  expect(await screen.findByText(/can’t be edited or archived/)).toBeOnTheScreen();
+  expect(screen.queryByText('Edit')).toBeNull();
+});

@@ -1,0 +1,47 @@
+import { listAttachments } from '@parafa/domain/attachments';
+import { DOCUMENT_FIELDS, FINANCIAL_FIELDS, hasFinancialFields } from '@parafa/domain/documents';
+import { parseAmountInput } from '@parafa/domain/money';
+import { pickFields } from '@parafa/domain/records';
+import { isBlank } from '@parafa/domain/validation';
+
+const FILE_FIELDS = ['fileKey', 'fileName', 'mimeType', 'sizeBytes'];
+const NO_FINANCIAL_VALUES = Object.fromEntries(FINANCIAL_FIELDS.map(field => [field, null]));
+
+export function getDefaultValues({ type = 'incoming', counterpartyId = null, today, currency }) {
+  return {
+    attachments: [],
+    title: '',
+    type,
+    counterpartyId,
+    addresseeId: null,
+    docDate: today,
+    description: '',
+    externalNumber: '',
+    amountGross: '',
+    currency,
+    dueDate: null,
+    templateId: null,
+  };
+}
+
+/** `currency` is the default for a document that has none. */
+export function toFormValues(document, { currency, formatAmountInput }) {
+  return {
+    ...pickFields(document, DOCUMENT_FIELDS),
+    attachments: listAttachments(document).map(({ versions }) =>
+      pickFields(versions[0], FILE_FIELDS),
+    ),
+    externalNumber: document.externalNumber ?? '',
+    amountGross: document.amountGross === null ? '' : formatAmountInput(document.amountGross),
+    currency: document.currency ?? currency,
+    templateId: null,
+  };
+}
+
+/** An amount that does not parse stays as typed, so that validation reports it. */
+export function toDocumentInput(values) {
+  const input = pickFields(values, DOCUMENT_FIELDS);
+  if (!hasFinancialFields(values.type)) return { ...input, ...NO_FINANCIAL_VALUES };
+  if (isBlank(values.amountGross)) return { ...input, amountGross: null, currency: null };
+  return { ...input, amountGross: parseAmountInput(values.amountGross) ?? values.amountGross };
+}

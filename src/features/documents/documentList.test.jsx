@@ -1,0 +1,66 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { openTab, pressControl } from '../../../test/app/interactions';
+import { renderSignedInApp } from '../../../test/app/renderApp';
+import { createRegisteredDocument } from '../../../test/server/fixtures/documents';
+import { createTemplate, startProcess } from '../../../test/server/fixtures/workflow';
+import { setUpTestServer } from '../../../test/server/setUpTestServer';
+
+const server = setUpTestServer();
+
+async function openDocuments(user) {
+  const app = await renderSignedInApp(server, user);
+  await openTab('Documents');
+  return app;
+}
+
+async function searchFor(text) {
+  fireEvent.changeText(await screen.findByPlaceholderText('Title, number or company'), text);
+}
+
+test('acceptance check 1: a new organisation shows "No documents yet" and an Add button', async () => {
+  const { employee } = await server.createTeam();
+
+  await openDocuments(employee);
+
+  expect(await screen.findByText('No documents yet')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Add' })).toBeOnTheScreen();
+});
+
+test('search ignores Polish diacritics', async () => {
+  const { employee } = await server.createTeam();
+  await createRegisteredDocument(employee, { title: 'Lease in Łódź' });
+  await createRegisteredDocument(employee, { title: 'Oak boards' });
+  await openDocuments(employee);
+  await screen.findByText('Oak boards');
+
+  await searchFor('lodz');
+
+  await waitFor(() => expect(screen.queryByText('Oak boards')).toBeNull());
+  expect(screen.getByText('Lease in Łódź')).toBeOnTheScreen();
+});
+
+test('an archived document is listed only on request', async () => {
+  const { employee } = await server.createTeam();
+  const document = await createRegisteredDocument(employee, { title: 'Old lease' });
+  await employee.api.post(`/documents/${document.id}/archive`);
+  await openDocuments(employee);
+
+  await pressControl('Show archived');
+
+  expect(await screen.findByText('Old lease')).toBeOnTheScreen();
+});
+
+test('the awaitingMe route param replaces the search with the documents at my step', async () => {
+  const { admin, approver, employee } = await server.createTeam();
+  const document = await createRegisteredDocument(employee, { title: 'Oak boards' });
+  await createRegisteredDocument(employee, { title: 'Courier services' });
+  await startProcess(employee, { template: await createTemplate(admin), document });
+  const app = await openDocuments(approver);
+  await searchFor('courier');
+
+  app.navigateTo('Tabs', { screen: 'Documents', params: { filter: 'awaitingMe' } });
+
+  expect(await screen.findByText('Step 1 of 2')).toBeOnTheScreen();
+  expect(screen.queryByText('Courier services')).toBeNull();
+});

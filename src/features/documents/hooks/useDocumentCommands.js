@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirmApprovalLoss } from './useConfirmApprovalLoss';
+import { useConfirm } from '../../../components/sheet/ConfirmProvider';
+import { showToast } from '../../../components/toast/showToast';
+import { useSave } from '../../../entities/saves/useSave';
+import { usePlatform } from '../../../platform/PlatformContext';
+import { buildCommand, buildDelete } from '../../../sync/changes';
+import { buildAddVersion } from '../buildAddVersion';
+
+/** The writes to a document that need no form. */
+export function useDocumentCommands(document) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { crypto } = usePlatform();
+  const confirm = useConfirm();
+  const confirmApprovalLoss = useConfirmApprovalLoss();
+  const save = useSave();
+  const label = document.title;
+
+  async function sendCommand(action, successMessage) {
+    const isSaved = await save({ label, changes: [buildCommand('document', document, action)] });
+    if (isSaved && successMessage) showToast({ message: successMessage });
+  }
+
+  async function addFiles(uploads, attachmentId) {
+    if (!(await confirmApprovalLoss(document))) return;
+    const changes = uploads.map(file =>
+      buildAddVersion(document, { id: crypto.generateId(), attachmentId, file }),
+    );
+    await save({ label, changes, uploads });
+  }
+
+  async function deleteDraft() {
+    const isConfirmed = await confirm({
+      title: t('documents.delete.title'),
+      message: t('documents.delete.message', { title: document.title }),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    if (!(await save({ label, changes: [buildDelete('document', document)] }))) return;
+    navigation.goBack();
+    showToast({ message: t('documents.toast.deleted') });
+  }
+
+  return {
+    registerDraft: () => sendCommand('register'),
+    archiveDocument: () => sendCommand('archive', t('documents.toast.archived')),
+    restoreDocument: () => sendCommand('unarchive', t('documents.toast.restored')),
+    addFiles,
+    deleteDraft,
+  };
+}

@@ -1,0 +1,71 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { lightFormat } from 'date-fns/lightFormat';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useStore } from 'react-redux';
+
+import { useConfirmApprovalLoss } from './useConfirmApprovalLoss';
+import { useCachedRecord } from '../../../entities/records/useRecord';
+import { useRecordForm } from '../../../entities/saves/useRecordForm';
+import { useApplicableTemplates } from '../../../entities/templates/useApplicableTemplates';
+import { useOrganisation } from '../../../entities/users/useCurrentUser';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { usePlatform } from '../../../platform/PlatformContext';
+import { selectRecord } from '../../../sync/overlay';
+import { getDefaultValues, toFormValues } from '../documentFormValues';
+import { prepareDocumentSave } from '../prepareDocumentSave';
+
+function useRecordValues(record) {
+  const { clock } = usePlatform();
+  const { currency } = useOrganisation();
+  const { formatAmountInput } = useFormatters();
+  const { type, counterpartyId } = useRoute().params ?? {};
+  if (record) return toFormValues(record, { currency, formatAmountInput });
+  const today = lightFormat(clock.now(), 'yyyy-MM-dd');
+  return getDefaultValues({ type, counterpartyId, today, currency });
+}
+
+/** A template chosen for another type counts as none, which is also what its field shows. */
+function useChosenTemplate(control) {
+  const [type, templateId] = useWatch({ control, name: ['type', 'templateId'] });
+  return useApplicableTemplates('document', type).find(template => template.id === templateId);
+}
+
+/** @param {import('../../../entities/saves/RecordFormLoader').FormSubject} subject */
+export function useDocumentForm(subject) {
+  const { id, record } = subject;
+  const navigation = useNavigation();
+  const store = useStore();
+  const { generateId } = usePlatform().crypto;
+  const confirmApprovalLoss = useConfirmApprovalLoss();
+  const currentRecord = useCachedRecord('document', id) ?? record;
+  const { form, submit, isSaving, errorMessage } = useRecordForm(subject, useRecordValues(record));
+  const template = useChosenTemplate(form.control);
+  const [wasDraftSave, setWasDraftSave] = useState(false);
+
+  async function saveDocument({ isDraftSave }) {
+    const prepareSave = (values, target) =>
+      prepareDocumentSave(values, target, {
+        isDraftSave,
+        company: selectRecord(store.getState(), 'company', values.counterpartyId),
+        template,
+        generateId,
+      });
+    const { changes = [] } = prepareSave(form.getValues(), { id, record, currentRecord });
+    if (changes.length > 0 && !(await confirmApprovalLoss(currentRecord))) return;
+
+    setWasDraftSave(isDraftSave);
+    await submit(prepareSave, () =>
+      record ? navigation.goBack() : navigation.replace('DocumentDetail', { id }),
+    );
+  }
+
+  return {
+    control: form.control,
+    hasTemplate: template !== undefined,
+    saveDocument,
+    isSubmitting: isSaving && !wasDraftSave,
+    isSavingDraft: isSaving && wasDraftSave,
+    errorMessage,
+  };
+}

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../../../components/IconButton';
+import { Screen } from '../../../components/layout/Screen';
+import { ScrollContent } from '../../../components/layout/ScrollContent';
+import { StackHeader } from '../../../components/layout/StackHeader';
+import { applyRunningProcess } from '../../../entities/documents/applyRunningProcess';
+import { describeRegisterNumber } from '../../../entities/documents/describeRegisterNumber';
+import { StepActionBar } from '../../../entities/processes/StepActionBar';
+import { useTargetProcesses } from '../../../entities/processes/useTargetProcesses';
+import { MissingRecordScreen } from '../../../entities/records/MissingRecordScreen';
+import { useRecord } from '../../../entities/records/useRecord';
+import { DocumentActionBar } from '../components/DocumentActionBar';
+import { DocumentActivity } from '../components/DocumentActivity';
+import { DocumentAttachments } from '../components/DocumentAttachments';
+import { DocumentDetails } from '../components/DocumentDetails';
+import { DocumentSheets } from '../components/DocumentSheets';
+import { DocumentSummary } from '../components/DocumentSummary';
+import { useDocumentActions } from '../hooks/useDocumentActions';
+
+function DocumentDetail({ record, onRefresh }) {
+  const { t } = useTranslation();
+  const { processes, runningProcess } = useTargetProcesses('document', record.id);
+  const document = applyRunningProcess(record, runningProcess);
+  const actions = useDocumentActions(document, runningProcess);
+  const { openSheet } = actions.sheet;
+  const isDraft = document.status === 'draft';
+  const isPending = Boolean(document.isPending || processes.some(process => process.isPending));
+
+  const menuButton = actions.menuActions.length > 0 && (
+    <IconButton
+      icon="ellipsis-horizontal"
+      label={t('common.moreActions')}
+      onPress={() => openSheet('menu')}
+    />
+  );
+
+  return (
+    <Screen>
+      <StackHeader
+        title={isDraft ? t('documents.document') : describeRegisterNumber(t, document)}
+        actions={menuButton}
+      />
+      <ScrollContent onRefresh={onRefresh}>
+        <DocumentSummary document={document} isPending={isPending} />
+        <DocumentAttachments
+          document={document}
+          canAddFile={actions.canAddFile}
+          onOpenSheet={openSheet}
+        />
+        <DocumentActivity document={document} processes={processes} />
+        <DocumentDetails document={document} />
+      </ScrollContent>
+      <StepActionBar process={runningProcess} target={document} />
+      <DocumentActionBar status={document.status} actions={actions.barActions} />
+      <DocumentSheets document={document} processes={processes} actions={actions} />
+    </Screen>
+  );
+}
+
+export function DocumentDetailScreen({ route }) {
+  const { t } = useTranslation();
+  const { record, status, refresh } = useRecord('document', route.params.id);
+
+  if (!record) {
+    return (
+      <MissingRecordScreen title={t('documents.document')} status={status} onRetry={refresh} />
+    );
+  }
+  return <DocumentDetail key={record.id} record={record} onRefresh={refresh} />;
+}
