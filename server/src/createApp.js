@@ -4,7 +4,6 @@ import helmet from 'helmet';
 
 import { createAuthenticator } from './http/authenticate.js';
 import { createRequestLogger } from './http/createRequestLogger.js';
-import { createRequestValidator } from './http/createRequestValidator.js';
 import { createUserRateLimiter } from './http/createUserRateLimiter.js';
 import { handleError } from './http/handleError.js';
 import { createAuthRoutes } from './modules/auth/routes.js';
@@ -25,7 +24,7 @@ const CONTENT_SECURITY_POLICY = {
 };
 
 export function createApp(dependencies) {
-  const { database, config, logger, middleware } = dependencies;
+  const { database, config, logger, middleware, requestValidator } = dependencies;
   const app = express();
   app.set('etag', false);
   app.set('trust proxy', config.trustProxy);
@@ -43,7 +42,7 @@ export function createApp(dependencies) {
   app.use('/auth', createAuthRoutes(dependencies));
 
   app.use(createAuthenticator(dependencies), createUserRateLimiter(config));
-  app.use(express.json({ limit: '1mb' }), createRequestValidator(config));
+  app.use(express.json({ limit: '1mb' }), requestValidator);
   app.use(
     syncRoutes,
     documentRoutes,

@@ -4,6 +4,7 @@ import https from 'node:https';
 import pino from 'pino';
 
 import { createApp } from './createApp.js';
+import { createRequestValidator } from './http/createRequestValidator.js';
 import { attachChangeSocket } from './modules/sync/attachChangeSocket.js';
 
 /**
@@ -15,6 +16,7 @@ import { attachChangeSocket } from './modules/sync/attachChangeSocket.js';
  * @param {ReturnType<typeof import('./config.js').loadConfig>} options.config
  * @param {import('pino').Logger} [options.logger]
  * @param {import('express').RequestHandler[]} [options.middleware] Runs before every route.
+ * @param {import('express').RequestHandler[]} [options.requestValidator]
  */
 export function createServer({
   database,
@@ -22,6 +24,7 @@ export function createServer({
   config,
   logger = pino({ level: config.logLevel }),
   middleware = [],
+  requestValidator = createRequestValidator(),
 }) {
   const dependencies = {
     database,
@@ -29,6 +32,7 @@ export function createServer({
     config,
     logger,
     middleware,
+    requestValidator,
     changeEvents: new EventEmitter(),
   };
   const app = createApp(dependencies);

@@ -30,12 +30,12 @@ function rejectInfiniteQueryValues({ query }, _response, next) {
 }
 
 /** Checks the shape of each request. `@parafa/domain` checks the business rules. */
-export function createRequestValidator({ isResponseValidationEnabled }) {
+export function createRequestValidator({ validateResponses = false } = {}) {
   const validateAgainstSpec = OpenApiValidator.middleware({
     apiSpec: API_SPEC_PATH,
     $refParser: { mode: 'dereference' },
     validateRequests: { allErrors: true },
-    validateResponses: Boolean(isResponseValidationEnabled),
+    validateResponses,
     validateSecurity: false,
     ajvFormats: { mode: 'full' },
     fileUploader: false,

@@ -7,8 +7,12 @@ import { loadConfig } from '../../src/config.js';
 import { createServer } from '../../src/createServer.js';
 import { migrateDatabase } from '../../src/db/migrateDatabase.js';
 import { openDatabase } from '../../src/db/openDatabase.js';
+import { createRequestValidator } from '../../src/http/createRequestValidator.js';
 
 export const TEST_START_TIME = '2027-01-12T09:00:00.000Z';
+
+// Compiling the OpenAPI schemas costs more than the rest of a test, so a file's servers share them.
+const requestValidator = createRequestValidator({ validateResponses: true });
 
 function createFixedClock() {
   let now = new Date(TEST_START_TIME);
@@ -32,11 +36,10 @@ export async function startTestServer(t, configOverrides = {}) {
       PUBLIC_URL: 'https://parafa.example.com',
       LOG_LEVEL: 'error',
     }),
-    isResponseValidationEnabled: true,
     ...configOverrides,
   };
 
-  const { httpServer, close } = createServer({ database, clock, config });
+  const { httpServer, close } = createServer({ database, clock, config, requestValidator });
   await once(httpServer.listen(0, '127.0.0.1'), 'listening');
   t.after(async () => {
     await close();

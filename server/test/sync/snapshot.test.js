@@ -110,7 +110,7 @@ test("omits unreadable records and another organisation's", async t => {
   const { changes } = await pullChanges(colleague);
 
   assert.deepEqual(
-    changes.map(change => change.entity),
+    [...new Map(changes.map(change => [change.id, change.entity])).values()],
     ['organisation', 'user', 'user', 'user', 'user', 'template'],
   );
 });

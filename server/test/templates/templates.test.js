@@ -4,7 +4,7 @@ import { test } from 'node:test';
 
 import { assertFieldError, assertProblem } from '../support/assertions.js';
 import { addTeam, createTeam } from '../support/createTeam.js';
-import { getRecord, listValues, patchRecord } from '../support/records.js';
+import { listValues, patchRecord } from '../support/records.js';
 import {
   buildTaskStep,
   createTemplate,
