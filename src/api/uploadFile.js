@@ -5,9 +5,12 @@ export async function uploadFile(api, { path, createBody, signal, onProgress }) 
   const controller = new AbortController();
   const abortUpload = () => controller.abort();
   let stallTimer = setTimeout(abortUpload, REQUEST_TIMEOUT_MS);
+  let hasEnded = false;
   signal.addEventListener('abort', abortUpload);
 
   function handleProgress({ progress = 0 }) {
+    // axios throttles progress events, and can deliver the last one after the response.
+    if (hasEnded) return;
     clearTimeout(stallTimer);
     stallTimer = setTimeout(abortUpload, REQUEST_TIMEOUT_MS);
     onProgress(progress);
@@ -22,6 +25,7 @@ export async function uploadFile(api, { path, createBody, signal, onProgress }) 
     };
     return await api.post(path, await createBody(), options);
   } finally {
+    hasEnded = true;
     clearTimeout(stallTimer);
     signal.removeEventListener('abort', abortUpload);
   }

@@ -176,6 +176,14 @@ describe('attachments', () => {
     expect(device.platform.files.listUris()).toEqual([]);
   });
 
+  test('reports no upload progress once the upload has ended', async () => {
+    const { device } = await queueAttachment();
+
+    await device.goOnline();
+
+    expect(device.getState().syncStatus.upload).toBeNull();
+  });
+
   test('keeps the durable copy while its change is among the failed ones', async () => {
     const { device, upload } = await queueAttachment();
     await server.addFault({ status: 403, method: 'POST', pathPrefix: '/versions' });
