@@ -9,16 +9,24 @@ import { useTargetSummary } from '../../../entities/processes/targets/useTargetS
 import { useDueLabel } from '../../../entities/processes/useDueLabel';
 import { useUserNames } from '../../../entities/users/useUserNames';
 
-function StepHero({ process }) {
+const MAX_FULL_NAME_LENGTH = 12;
+
+/** The hero's three columns share one line, so a long name keeps only the initial of its first word. */
+function abbreviateName(name) {
+  return name.length > MAX_FULL_NAME_LENGTH ? name.replace(/^(\S)\S+ /u, '$1. ') : name;
+}
+
+function UrgentStepHero({ process }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const getUserName = useUserNames();
   const { amountText } = useTargetSummary(process);
   const step = getConfirmedStep(process);
   const dueLabel = useDueLabel(step);
+  const requesterName = getUserName(process.requesterId, { isSelfYou: true });
   const columns = [
     { label: t('home.hero.amount'), value: amountText },
-    { label: t('home.hero.from'), value: getUserName(process.requesterId, { isSelfYou: true }) },
+    { label: t('home.hero.from'), value: abbreviateName(requesterName) },
     { label: t('home.hero.due'), value: dueLabel },
   ];
 
@@ -36,6 +44,6 @@ export function UrgentHero() {
   const { t } = useTranslation();
   const process = useSelector(state => selectAwaitingProcesses(state)[0]);
 
-  if (process) return <StepHero process={process} />;
+  if (process) return <UrgentStepHero process={process} />;
   return <HeroCard overline={t('home.hero.calmOverline')} title={t('home.hero.calmTitle')} />;
 }

@@ -1,10 +1,6 @@
-import { isStepOverdue } from '@parafa/domain/processes';
 import { useTranslation } from 'react-i18next';
 
 import { HeroCard } from '../../../components/HeroCard';
-import { Notice } from '../../../components/Notice';
-import { describeLateness } from '../../../entities/processes/LateBadge';
-import { useNow } from '../../../entities/records/useNow';
 import { useUserNames } from '../../../entities/users/useUserNames';
 import { useFormatters } from '../../../i18n/useFormatters';
 
@@ -12,7 +8,6 @@ export function StepHero({ process, step }) {
   const { t } = useTranslation();
   const { formatRelativeDateTime } = useFormatters();
   const getUserName = useUserNames();
-  const now = useNow();
   const getName = userId => getUserName(userId, { isSelfYou: true });
   const columns = [
     { label: t('workflow.detail.from'), value: getName(process.requesterId) },
@@ -24,11 +19,6 @@ export function StepHero({ process, step }) {
   ];
 
   return (
-    <>
-      <HeroCard overline={t(`workflow.kind.${step.kind}`)} title={step.name} columns={columns} />
-      {isStepOverdue(step, now) && (
-        <Notice tone="danger" icon="alarm-outline" message={describeLateness(t, step, now)} />
-      )}
-    </>
+    <HeroCard overline={t(`workflow.kind.${step.kind}`)} title={step.name} columns={columns} />
   );
 }

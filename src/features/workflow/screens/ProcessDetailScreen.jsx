@@ -29,7 +29,7 @@ function ProcessDetail({ process, onRefresh }) {
     <Screen>
       <StackHeader title={t('workflow.detail.title')} actions={<ProcessMenu process={process} />} />
       <ScrollContent onRefresh={onRefresh}>
-        <ProcessHeading process={process} />
+        <ProcessHeading process={process} step={step} />
         {process.isPending && !isOnline && (
           <Notice
             tone="warning"
