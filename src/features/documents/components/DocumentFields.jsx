@@ -13,7 +13,7 @@ import { TemplateField } from '../../../entities/processes/TemplateField';
 import { UserField } from '../../../entities/users/UserField';
 import { useTypeOptions } from '../hooks/useTypeOptions';
 
-function MetadataFields({ control, isDraft, counterpartyName }) {
+function MetadataFields({ control, type, isDraft, counterpartyName }) {
   const { t } = useTranslation();
   // Without their icons, the chips fit two to a line on a narrow phone.
   const typeOptions = useTypeOptions().map(({ value, label }) => ({ value, label }));
@@ -30,8 +30,7 @@ function MetadataFields({ control, isDraft, counterpartyName }) {
         name="type"
         label={t('documents.field.type')}
         hint={isDraft ? undefined : t('documents.form.typeFixedHint')}
-        options={typeOptions}
-        isDisabled={!isDraft}
+        options={typeOptions.filter(option => isDraft || option.value === type)}
       />
       <CompanyField
         control={control}
@@ -75,7 +74,12 @@ export function DocumentFields({ control, isDraft, counterpartyName }) {
           canRemove={isDraft}
         />
       </FormSection>
-      <MetadataFields control={control} isDraft={isDraft} counterpartyName={counterpartyName} />
+      <MetadataFields
+        control={control}
+        type={type}
+        isDraft={isDraft}
+        counterpartyName={counterpartyName}
+      />
       {hasFinancialFields(type) && <PaymentFields control={control} />}
       <FormSection>
         <TemplateField
