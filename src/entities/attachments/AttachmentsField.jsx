@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { FilePickerSheet } from './FilePickerSheet';
 import { FileRow } from './FileRow';
@@ -20,13 +21,15 @@ export function AttachmentsField({ control, name, label, canRemove = true }) {
   const files = field.value;
 
   const renderRemoveButton = file => (
-    <IconButton
-      icon="close-circle"
-      color="muted"
-      label={t('attachments.remove', { fileName: file.fileName })}
-      onPress={() => field.onChange(files.filter(other => other.fileKey !== file.fileKey))}
-      isPlain
-    />
+    <View className="-mx-2">
+      <IconButton
+        icon="close-circle"
+        color="muted"
+        label={t('attachments.remove', { fileName: file.fileName })}
+        onPress={() => field.onChange(files.filter(other => other.fileKey !== file.fileKey))}
+        isPlain
+      />
+    </View>
   );
 
   return (

@@ -15,7 +15,8 @@ function getCompanyRow(t, { name, taxId, address, isPending }) {
   return {
     leading: <Avatar name={name} />,
     title: name,
-    subtitle: [taxId && t('companies.taxId', { taxId }), address].filter(Boolean).join(' · '),
+    subtitle: taxId && t('companies.taxId', { taxId }),
+    detail: address,
     badge: isPending && <PendingBadge />,
   };
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { fillField, openTab, pressControl } from '../../../test/app/interactions';
 import { renderSignedInApp, waitForTabs } from '../../../test/app/renderApp';
@@ -44,8 +44,12 @@ async function flagTitleEdit() {
   const { setOnline } = await queueTitleEdit();
   await server.addFault({ method: 'PATCH', status: 500, count: null });
   await setOnline(true);
-  for (let attemptCount = 1; attemptCount < 5; attemptCount += 1) await pressControl('Sync now');
-  await screen.findByText('5 failed attempts');
+  // Each press skips the backoff, whose own timer can also cause an attempt.
+  for (;;) {
+    const syncButton = await screen.findByRole('button', { name: 'Sync now', disabled: false });
+    if (screen.queryByText('5 failed attempts')) return;
+    fireEvent.press(syncButton);
+  }
 }
 
 test('lists a pending change while offline', async () => {
@@ -86,6 +90,24 @@ test('sends a change flagged after 5 failed attempts on request', async () => {
   await pressControl('Try again');
 
   expect(await screen.findByText('Everything is up to date')).toBeOnTheScreen();
+});
+
+test('discards a flagged change after a confirmation', async () => {
+  await flagTitleEdit();
+
+  await pressControl('Discard');
+  await pressControl('Discard change');
+
+  expect(await screen.findByText(/^No pending changes/)).toBeOnTheScreen();
+});
+
+test('announces a failed change in More', async () => {
+  await overwriteTitleEdit();
+
+  await pressControl('Back');
+  await openTab('More');
+
+  expect(await screen.findByText('1 change needs your attention')).toBeOnTheScreen();
 });
 
 test('keeps a pending change through sign-out, and says so first', async () => {

@@ -9,6 +9,10 @@ import { FileContent } from '../components/FileContent';
 import { MissingFile } from '../components/MissingFile';
 import { useLocalFile } from '../hooks/useLocalFile';
 
+function removeExtension(fileName) {
+  return fileName.replace(/(.)\.\w{1,5}$/, '$1');
+}
+
 export function FileViewerScreen({ route }) {
   const { t } = useTranslation();
   const { sharing } = usePlatform();
@@ -24,7 +28,7 @@ export function FileViewerScreen({ route }) {
   return (
     <Screen>
       <StackHeader
-        title={file.fileName}
+        title={removeExtension(file.fileName)}
         actions={
           <IconButton
             icon="share-outline"

@@ -60,7 +60,7 @@ export function FailedSaveCard({ save }) {
             onPress={reopenForm}
           />
         )}
-        <Chip label={t('settings.dismissal.confirm')} onPress={() => dismissSave(save)} />
+        <Chip label={t('settings.dismissal.action')} onPress={() => dismissSave(save)} />
       </ChipRow>
     </Card>
   );

@@ -44,7 +44,7 @@ export function FlaggedSaveCard({ save }) {
           isDisabled={!canRetry}
           onPress={() => sync.syncNow()}
         />
-        <Chip label={t('settings.discarding.confirm')} onPress={() => discardSave(save)} />
+        <Chip label={t('settings.discarding.action')} onPress={() => discardSave(save)} />
       </ChipRow>
     </Card>
   );
