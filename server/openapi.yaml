@@ -24,6 +24,8 @@ paths:
   /users/me: { $ref: 'openapi/users.yaml#/paths/me' }
   /users/{id}: { $ref: 'openapi/users.yaml#/paths/user' }
   /users/{id}/activation-link: { $ref: 'openapi/users.yaml#/paths/activationLink' }
+  /users/{id}/deactivate: { $ref: 'openapi/users.yaml#/paths/deactivate' }
+  /users/{id}/reactivate: { $ref: 'openapi/users.yaml#/paths/reactivate' }
 
   /companies: { $ref: 'openapi/companies.yaml#/paths/companies' }
   /companies/{id}: { $ref: 'openapi/companies.yaml#/paths/company' }

@@ -29,7 +29,7 @@ export function buildUser(input, { now }) {
   );
 }
 
-function hasManagerCycle(user, activeUsers) {
+export function hasManagerCycle(user, activeUsers) {
   const managerIdsByUserId = new Map(activeUsers.map(({ id, managerId }) => [id, managerId]));
   const visitedIds = new Set([user.id]);
   for (let id = user.managerId; id; id = managerIdsByUserId.get(id)) {
@@ -39,7 +39,7 @@ function hasManagerCycle(user, activeUsers) {
   return false;
 }
 
-function checkManager(user, activeUsers) {
+export function checkManager(user, activeUsers) {
   if (user.managerId === null) return null;
   if (hasManagerCycle(user, activeUsers)) return 'manager_cycle';
 
@@ -48,12 +48,15 @@ function checkManager(user, activeUsers) {
   return canApprove(manager) ? null : 'approver_required';
 }
 
+export function isLastAdmin(user, activeUsers) {
+  const admins = activeUsers.filter(isAdmin);
+  return admins.length === 1 && admins[0].id === user.id;
+}
+
 function checkRole(user, activeUsers) {
   if (!ROLES.includes(user.role)) return 'invalid';
 
-  const admins = activeUsers.filter(isAdmin);
-  const isLastAdmin = admins.length === 1 && admins[0].id === user.id;
-  if (isLastAdmin && !isAdmin(user)) return 'last_admin';
+  if (isLastAdmin(user, activeUsers) && !isAdmin(user)) return 'last_admin';
 
   const hasDirectReports = activeUsers.some(({ managerId }) => managerId === user.id);
   return hasDirectReports && !canApprove(user) ? 'has_direct_reports' : null;

@@ -7,6 +7,21 @@ paths:
       responses:
         '200': { $ref: '#/responses/Organisation' }
         default: { $ref: 'common.yaml#/responses/Problem' }
+    patch:
+      operationId: updateOrganisation
+      summary: Change the organisation (admins only)
+      tags: [Organisation]
+      parameters:
+        - { $ref: 'common.yaml#/parameters/IdempotencyKey' }
+        - { $ref: 'common.yaml#/parameters/DeviceId' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/schemas/OrganisationChanges' }
+      responses:
+        '200': { $ref: '#/responses/Organisation' }
+        default: { $ref: 'common.yaml#/responses/Problem' }
 
 responses:
   Organisation:
@@ -29,3 +44,13 @@ schemas:
       timeZone: { type: string }
       createdAt: { $ref: 'common.yaml#/schemas/Timestamp' }
       updatedAt: { $ref: 'common.yaml#/schemas/Timestamp' }
+
+  OrganisationChanges:
+    type: object
+    additionalProperties: false
+    required: [baseUpdatedAt]
+    properties:
+      baseUpdatedAt: { $ref: 'common.yaml#/schemas/Timestamp' }
+      name: { type: string }
+      currency: { type: string }
+      timeZone: { type: string, description: 'An IANA name, such as `Europe/Warsaw`' }

@@ -76,6 +76,43 @@ paths:
               schema: { $ref: '#/schemas/ActivationLink' }
         default: { $ref: 'common.yaml#/responses/Problem' }
 
+  deactivate:
+    parameters: [{ $ref: 'common.yaml#/parameters/Id' }]
+    post:
+      operationId: deactivateUser
+      summary: Deactivate a user (admins only)
+      description: Revokes the user's tokens, and hands their open work and records to the successor.
+      tags: [Users]
+      parameters:
+        - { $ref: 'common.yaml#/parameters/IdempotencyKey' }
+        - { $ref: 'common.yaml#/parameters/DeviceId' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/schemas/Deactivation' }
+      responses:
+        '200': { $ref: '#/responses/User' }
+        default: { $ref: 'common.yaml#/responses/Problem' }
+
+  reactivate:
+    parameters: [{ $ref: 'common.yaml#/parameters/Id' }]
+    post:
+      operationId: reactivateUser
+      summary: Let a deactivated user sign in again (admins only)
+      tags: [Users]
+      parameters:
+        - { $ref: 'common.yaml#/parameters/IdempotencyKey' }
+        - { $ref: 'common.yaml#/parameters/DeviceId' }
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema: { $ref: 'common.yaml#/schemas/Command' }
+      responses:
+        '200': { $ref: '#/responses/User' }
+        default: { $ref: 'common.yaml#/responses/Problem' }
+
 responses:
   User:
     description: The record
@@ -135,6 +172,14 @@ schemas:
       email: { type: string }
       role: { $ref: '#/schemas/Role' }
       managerId: { $ref: 'common.yaml#/schemas/NullableId' }
+
+  Deactivation:
+    type: object
+    additionalProperties: false
+    required: [successorId]
+    properties:
+      baseUpdatedAt: { $ref: 'common.yaml#/schemas/Timestamp' }
+      successorId: { $ref: 'common.yaml#/schemas/Id' }
 
   ActivationLink:
     type: object

@@ -22,6 +22,7 @@ export const ERROR_STATUSES = {
   document_is_draft: 409,
   document_not_archived: 409,
   document_not_draft: 409,
+  last_admin: 409,
   process_not_running: 409,
   step_not_active: 409,
   user_inactive: 409,

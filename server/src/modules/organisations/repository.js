@@ -18,3 +18,10 @@ export function insertOrganisation(database, organisation) {
     organisation,
   );
 }
+
+export function updateOrganisationRow(database, organisation) {
+  database.execute(
+    'UPDATE organisations SET name = @name, currency = @currency, time_zone = @timeZone WHERE id = @id',
+    organisation,
+  );
+}

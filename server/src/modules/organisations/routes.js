@@ -1,10 +1,18 @@
 import { Router } from 'express';
 
 import { findOrganisation } from './repository.js';
+import { updateOrganisation } from './service.js';
+import { requireAdmin } from '../../http/requireAdmin.js';
+import { respondToWrite } from '../../http/respondToWrite.js';
 
 export const organisationRoutes = Router();
 
 organisationRoutes.get('/organisation', (request, response) => {
   const { database, orgId } = request.context;
   response.json(findOrganisation(database, orgId));
+});
+
+organisationRoutes.patch('/organisation', requireAdmin, (request, response) => {
+  const result = { entity: 'organisation', id: request.context.orgId };
+  respondToWrite(request, response, result, context => updateOrganisation(context, request.body));
 });

@@ -1,18 +1,25 @@
 import {
   buildOrganisation,
+  editOrganisation,
   ORGANISATION_FIELDS,
   validateOrganisation,
 } from '@parafa/domain/organisations';
-import { pickFields } from '@parafa/domain/records';
+import { getChangedFields, hasFields, pickFields } from '@parafa/domain/records';
 import { buildUser, validateUser } from '@parafa/domain/users';
 import { collectErrors } from '@parafa/domain/validation';
 import { randomUUID } from 'node:crypto';
 
 import { listDefaultTemplates } from './defaultTemplates.js';
-import { findOrganisationByWorkspace, insertOrganisation } from './repository.js';
+import {
+  findOrganisation,
+  findOrganisationByWorkspace,
+  insertOrganisation,
+  updateOrganisationRow,
+} from './repository.js';
 import { assertValid } from '../../http/errors.js';
 import { createContext } from '../../records/createContext.js';
 import { logWrite } from '../../records/logWrite.js';
+import { assertNoConflict } from '../../records/writeGuards.js';
 import { createTemplate } from '../templates/service.js';
 import { createUser } from '../users/service.js';
 
@@ -57,4 +64,17 @@ export function createOrganisation({ database, now }, { adminEmail, adminName, .
     }
   });
   return { orgId, adminId };
+}
+
+export function updateOrganisation(context, input) {
+  const { database, orgId } = context;
+  const previous = findOrganisation(database, orgId);
+  assertNoConflict(context, 'organisation', orgId, input.baseUpdatedAt);
+  const organisation = editOrganisation(previous, input);
+  assertValid(validateOrganisation(organisation));
+
+  const fields = getChangedFields(previous, organisation, ORGANISATION_FIELDS);
+  if (!hasFields(fields)) return;
+  updateOrganisationRow(database, organisation);
+  logWrite(context, { entity: 'organisation', id: orgId, action: 'update', fields });
 }

@@ -18,7 +18,7 @@ function addMissingStepIds(input) {
   return { ...input, steps: input.steps?.map(step => ({ id: randomUUID(), ...step })) };
 }
 
-function commitTemplate(context, { action, previous, template }) {
+export function commitTemplate(context, { action, previous, template }) {
   const referenceErrors = template.steps.flatMap((step, index) =>
     collectErrors({
       [`steps.${index}.assigneeUserId`]: checkReference(context, 'user', step.assigneeUserId),

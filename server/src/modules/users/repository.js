@@ -57,9 +57,10 @@ export function findUserIdByEmail(database, { orgId, email }) {
 
 export function updateUserRow(database, user) {
   database.execute(
-    `UPDATE users SET email = @email, display_name = @displayName, role = @role, manager_id = @managerId
+    `UPDATE users SET email = @email, display_name = @displayName, role = @role, manager_id = @managerId,
+       active = @active
      WHERE id = @id`,
-    user,
+    { ...user, active: Number(user.active) },
   );
   updateSearchIndex(database, { entity: 'user', id: user.id }, getUserSearchValues(user));
 }

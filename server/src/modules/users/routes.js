@@ -1,5 +1,6 @@
 import { Router } from 'express';
 
+import { deactivateUser, reactivateUser } from './deactivationService.js';
 import { listUsers } from './repository.js';
 import { createActivationLink, createUser, updateUser } from './service.js';
 import { handleCreate, handleList, handleRead, handleUpdate } from '../../http/handlers.js';
@@ -16,6 +17,8 @@ userRoutes.get('/users', handleList(listUsers));
 userRoutes.get('/users/:id', handleRead('user'));
 userRoutes.post('/users', requireAdmin, handleCreate('user', createUser));
 userRoutes.patch('/users/:id', requireAdmin, handleUpdate('user', updateUser));
+userRoutes.post('/users/:id/deactivate', requireAdmin, handleUpdate('user', deactivateUser));
+userRoutes.post('/users/:id/reactivate', requireAdmin, handleUpdate('user', reactivateUser));
 
 userRoutes.post('/users/:id/activation-link', requireAdmin, (request, response) => {
   const { app, context, params } = request;

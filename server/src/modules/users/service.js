@@ -45,19 +45,20 @@ export function createUser(context, input) {
   });
 }
 
-export function updateUser(context, id, input) {
-  const { database } = context;
-  const previous = getReadableRecord(context, 'user', id);
-  assertNoConflict(context, 'user', id, input.baseUpdatedAt);
-  const user = editUser(previous, input);
-  assertValidUser(context, user);
+export function assertUserActive({ id, active }) {
+  if (!active) throw new ProblemError('user_inactive', `user ${id} has active=false`);
+}
 
-  const fields = getChangedFields(previous, user, USER_FIELDS);
+/** Saves `user`, updates who reads their records, and logs the fields that differ from `previous`. */
+export function commitUser(context, { action, previous, user, details }) {
+  const { database } = context;
+  const fields = getChangedFields(previous, user, [...USER_FIELDS, 'active']);
   if (!hasFields(fields)) return;
+
   updateUserRow(database, user);
   if ('managerId' in fields) {
     replaceManagerReader(database, {
-      userId: id,
+      userId: user.id,
       previousManagerId: previous.managerId,
       managerId: user.managerId,
     });
@@ -65,13 +66,21 @@ export function updateUser(context, id, input) {
   for (const userId of listAccessChangeUserIds(previous, user)) {
     incrementAccessVersion(database, userId);
   }
-  logWrite(context, { entity: 'user', id, action: 'update', fields });
+  logWrite(context, { entity: 'user', id: user.id, action, fields: { ...fields, ...details } });
+}
+
+export function updateUser(context, id, input) {
+  const previous = getReadableRecord(context, 'user', id);
+  assertNoConflict(context, 'user', id, input.baseUpdatedAt);
+  const user = editUser(previous, input);
+  assertValidUser(context, user);
+  commitUser(context, { action: 'update', previous, user });
 }
 
 export function createActivationLink(context, id, publicUrl) {
   const { database, orgId, userId, deviceId, now } = context;
-  const { active, updatedAt } = getReadableRecord(context, 'user', id);
-  if (!active) throw new ProblemError('user_inactive', `user ${id} has active=false`);
+  const user = getReadableRecord(context, 'user', id);
+  assertUserActive(user);
 
   // The link gives access to the account, so it is audited although the record does not change.
   insertAuditEvent(database, {
@@ -83,7 +92,7 @@ export function createActivationLink(context, id, publicUrl) {
     userId,
     deviceId,
     occurredAt: now,
-    updatedAt,
+    updatedAt: user.updatedAt,
   });
   return { url: issueActivationUrl({ database, now: new Date(now), publicUrl }, id) };
 }

@@ -1,0 +1,18 @@
+import { transferDirectReports } from './transferDirectReports.js';
+import { transferDocuments } from './transferDocuments.js';
+import { transferSteps } from './transferSteps.js';
+import { transferTemplateSteps } from './transferTemplateSteps.js';
+
+/**
+ * Each hands one kind of record from a deactivated user to their successor. They run in order,
+ * after the leaver has become inactive. Direct reports come first, because approvals are routed by
+ * manager.
+ *
+ * @type {((context, transfer: import('@parafa/domain/successors').Transfer) => void)[]}
+ */
+export const TRANSFERS = [
+  transferDirectReports,
+  transferDocuments,
+  transferSteps,
+  transferTemplateSteps,
+];

@@ -1,0 +1,17 @@
+import { findTemplate } from '../../templates/repository.js';
+import { commitTemplate } from '../../templates/service.js';
+
+export function transferTemplateSteps(context, { leaver, successor }) {
+  const ids = context.database.getValues(
+    'SELECT DISTINCT template_id FROM template_steps WHERE assignee_user_id = @leaverId',
+    { leaverId: leaver.id },
+  );
+
+  for (const id of ids) {
+    const previous = findTemplate(context.database, id);
+    const steps = previous.steps.map(step =>
+      step.assigneeUserId === leaver.id ? { ...step, assigneeUserId: successor.id } : step,
+    );
+    commitTemplate(context, { action: 'transfer', previous, template: { ...previous, steps } });
+  }
+}
