@@ -5,6 +5,22 @@ export const LANGUAGES = ['pl', 'en'];
 export const ORGANISATION_FIELDS = ['name', 'currency', 'language', 'timeZone'];
 export const ORGANISATION_DEFAULTS = { currency: 'PLN', language: 'pl', timeZone: 'Europe/Warsaw' };
 
+/** The time zones that the form offers. The API takes any IANA name. */
+export const COMMON_TIME_ZONES = [
+  'Europe/Warsaw',
+  'Europe/Berlin',
+  'Europe/Prague',
+  'Europe/Paris',
+  'Europe/London',
+  'Europe/Lisbon',
+  'Europe/Vilnius',
+  'Europe/Bucharest',
+  'Europe/Istanbul',
+  'America/New_York',
+  'America/Chicago',
+  'America/Los_Angeles',
+];
+
 export function normalizeWorkspace(workspace) {
   return workspace.trim().toLowerCase();
 }

@@ -10,6 +10,9 @@ export const TEMPLATE_CATEGORIES = [
   'product_service',
   'custom',
 ];
+/** What a process can run on. The app names each as `templates.targetType.<type>`. */
+export const TARGET_TYPES = ['document', 'none'];
+export const STEP_KINDS = ['task', 'approval'];
 export const TEMPLATE_FIELDS = [
   'name',
   'category',

@@ -1,3 +1,4 @@
+import { adminRoutes } from '../features/admin/routes';
 import { attachmentRoutes } from '../features/attachments/routes';
 import { documentRoutes } from '../features/documents/routes';
 import { settingsRoutes } from '../features/settings/routes';
@@ -15,6 +16,7 @@ import { workflowRoutes } from '../features/workflow/routes';
 
 /** @type {Record<string, StackRoute>} */
 const STACK_ROUTES = {
+  ...adminRoutes,
   ...attachmentRoutes,
   ...documentRoutes,
   ...settingsRoutes,

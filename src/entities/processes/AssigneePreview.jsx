@@ -1,22 +1,14 @@
 import { resolveAssigneeId } from '@parafa/domain/assignees';
-import { createSelector } from '@reduxjs/toolkit';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Badge } from '../../components/Badge';
 import { Timeline, TimelineItem } from '../../components/Timeline';
-import { selectRecords } from '../../sync/overlay';
-import { compareStrings } from '../records/recordKeys';
+import { selectActiveUsers } from '../users/selectActiveUsers';
 import { useCurrentUser } from '../users/useCurrentUser';
 import { useUserNames } from '../users/useUserNames';
 
 const KIND_TONES = { task: 'info', approval: 'accent' };
-
-const selectActiveUsers = createSelector([state => selectRecords(state, 'user')], users =>
-  users
-    .filter(user => user.active)
-    .sort((first, second) => compareStrings(first.createdAt, second.createdAt)),
-);
 
 /** Who each step of `template` would go to if the signed-in user started it now. */
 export function AssigneePreview({ template }) {

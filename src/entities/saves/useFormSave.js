@@ -16,6 +16,14 @@ export function showFieldErrors(form, errors) {
   return errors.filter(error => !fieldErrors.includes(error));
 }
 
+/** Shows the problem's field errors in `form`. Returns the rest of the problem, or null if none is left. */
+export function placeFieldErrors(form, { errors = [], ...rest }) {
+  const unplacedErrors = showFieldErrors(form, errors);
+  return errors.length > 0 && unplacedErrors.length === 0
+    ? null
+    : { ...rest, errors: unplacedErrors };
+}
+
 /**
  * Saves a react-hook-form `form` through the queue. `errorMessage` is an error that belongs to no field.
  *
@@ -31,11 +39,8 @@ export function useFormSave(form, failedSave) {
   // A rejected save stays among the failed changes, and keeps its files, until the next replaces it.
   const failedSaveIdRef = useRef(failedSave?.id);
 
-  function showProblem({ errors = [], ...rest }) {
-    const unplacedErrors = showFieldErrors(form, errors);
-    setProblem(
-      errors.length > 0 && unplacedErrors.length === 0 ? null : { ...rest, errors: unplacedErrors },
-    );
+  function showProblem(newProblem) {
+    setProblem(placeFieldErrors(form, newProblem));
   }
 
   async function sendRequest(request) {

@@ -1,3 +1,5 @@
+import { isAdmin } from '@parafa/domain/users';
+
 import { selectAttentionCount } from './syncBadge';
 
 /**
@@ -20,6 +22,7 @@ function selectSettingsSubtitle(state, t) {
 /** Each group is one card. @type {MenuItem[][]} */
 export const MENU_GROUPS = [
   [
+    { key: 'admin', routeName: 'Admin', icon: 'shield-checkmark-outline', isAllowed: isAdmin },
     {
       key: 'settings',
       routeName: 'Settings',

@@ -1,3 +1,4 @@
+import admin from './admin.json';
 import attachments from './attachments.json';
 import auth from './auth.json';
 import comments from './comments.json';
@@ -9,10 +10,12 @@ import home from './home.json';
 import more from './more.json';
 import navigation from './navigation.json';
 import settings from './settings.json';
+import templates from './templates.json';
 import users from './users.json';
 import workflow from './workflow.json';
 
 export const en = {
+  admin,
   attachments,
   auth,
   comments,
@@ -24,6 +27,7 @@ export const en = {
   more,
   navigation,
   settings,
+  templates,
   users,
   workflow,
 };

@@ -1,0 +1,65 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { describeProblem } from './describeFailure';
+import { placeFieldErrors } from './useFormSave';
+import { findRejection } from '../../api/problems';
+import { useSession } from '../../session/SessionContext';
+import { useIsOnline } from '../records/useIsOnline';
+
+/** @typedef {(api: import('axios').AxiosInstance) => Promise<object>} OnlineRequest */
+
+/**
+ * For a request that needs a connection and bypasses the queue. `send` and `submit` resolve with
+ * the request's result, or with null after a failure, which `errorMessage` or a field then shows.
+ *
+ * @param {object} [form] The react-hook-form form that `submit` reads and that shows field errors.
+ */
+export function useOnlineRequest(form) {
+  const { t } = useTranslation();
+  const { api, sync } = useSession();
+  const isOnline = useIsOnline();
+  const [isSending, setIsSending] = useState(false);
+  const [problem, setProblem] = useState(null);
+  const isSendingRef = useRef(false);
+
+  function showProblem(newProblem) {
+    setProblem(form ? placeFieldErrors(form, newProblem) : newProblem);
+    return null;
+  }
+
+  /** @param {OnlineRequest} request */
+  async function send(request) {
+    if (isSendingRef.current) return null;
+    if (!isOnline) return showProblem({ code: 'connection_required' });
+
+    isSendingRef.current = true;
+    setIsSending(true);
+    setProblem(null);
+    const result = await request(api).catch(error =>
+      showProblem(findRejection(error) ?? { code: 'request_failed' }),
+    );
+    // Even a request whose response was lost may have changed records.
+    sync.syncNow();
+    isSendingRef.current = false;
+    setIsSending(false);
+    return result;
+  }
+
+  /** @param {(values: object) => { errors: object[], request: OnlineRequest }} prepareRequest */
+  async function submit(prepareRequest) {
+    // handleSubmit clears the old errors, and makes each later edit clear that of its field.
+    await form.handleSubmit(() => {})();
+    const { errors, request } = prepareRequest(form.getValues());
+    return errors.length > 0 ? showProblem({ code: 'validation_failed', errors }) : send(request);
+  }
+
+  return {
+    send,
+    submit,
+    isSending,
+    problem,
+    errorMessage: problem && describeProblem(t, problem),
+    clearProblem: () => setProblem(null),
+  };
+}

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { HeroCard } from '../../../components/HeroCard';
+import { selectActiveUsers } from '../../../entities/users/selectActiveUsers';
+import { useOrganisation } from '../../../entities/users/useCurrentUser';
+
+export function OrganisationHero() {
+  const { t } = useTranslation();
+  const { name, workspace } = useOrganisation();
+  const userCount = useSelector(selectActiveUsers).length;
+
+  return (
+    <HeroCard
+      overline={t('admin.organisation.overline')}
+      title={name}
+      columns={[
+        { label: t('admin.organisation.workspace'), value: workspace },
+        { label: t('admin.organisation.userCount'), value: String(userCount) },
+      ]}
+    />
+  );
+}

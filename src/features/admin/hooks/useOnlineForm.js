@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
+import { useOnlineRequest } from '../../../entities/saves/useOnlineRequest';
+
+/**
+ * The form of a screen that saves straight to the server, and asks before discarding input.
+ *
+ * @param {object} [record] The edited record. Absent for a new one.
+ */
+export function useOnlineForm(record, defaultValues) {
+  const [initialRecord] = useState(record);
+  const form = useForm({ defaultValues });
+  const request = useOnlineRequest(form);
+  const { allowLeave } = useDiscardGuard(form.formState.isDirty);
+
+  /** Once the user has been told of a conflict, saving again applies their edits on top of it. */
+  async function submit(prepareRequest, onSaved) {
+    const baseUpdatedAt = (request.problem?.record ?? initialRecord)?.updatedAt;
+    const savedRecord = await request.submit(values =>
+      prepareRequest(values, { record: initialRecord, baseUpdatedAt }),
+    );
+    if (!savedRecord) return;
+    allowLeave();
+    onSaved(savedRecord);
+  }
+
+  return { form, submit, isSaving: request.isSending, errorMessage: request.errorMessage };
+}
