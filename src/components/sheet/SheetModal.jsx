@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Modal, Pressable, View } from 'react-native';
+import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,8 @@ import { NO_OUTLINE } from '../../theme/outline';
 import { ThemeRoot } from '../../theme/ThemeProvider';
 
 const TOP_GAP = 24;
+
+const styles = StyleSheet.create({ closing: { pointerEvents: 'box-only' } });
 
 /**
  * `Modal` keeps its content mounted until the dismissal has ended, and calls `onDismiss` on iOS
@@ -41,9 +43,10 @@ export function SheetModal({ isOpen, onClose, onClosed, children, ...panelProps 
       <DismissalObserver onDismissed={onClosed} />
       <GestureHandlerRootView style={{ flex: 1 }}>
         <ThemeRoot>
+          {/* While closing it absorbs taps, because the choice made in it has not been applied yet. */}
           <View
             className="flex-1 bg-scrim"
-            style={{ pointerEvents: isOpen ? 'auto' : 'none' }}
+            style={isOpen ? undefined : styles.closing}
             onAccessibilityEscape={onClose}
           >
             <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
