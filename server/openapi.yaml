@@ -46,6 +46,15 @@ paths:
   /comments: { $ref: 'openapi/comments.yaml#/paths/comments' }
   /comments/{id}: { $ref: 'openapi/comments.yaml#/paths/comment' }
 
+  /tasks: { $ref: 'openapi/tasks.yaml#/paths/tasks' }
+  /tasks/{id}: { $ref: 'openapi/tasks.yaml#/paths/task' }
+  /tasks/{id}/complete: { $ref: 'openapi/tasks.yaml#/paths/complete' }
+  /tasks/{id}/reopen: { $ref: 'openapi/tasks.yaml#/paths/reopen' }
+
+  /team/documents: { $ref: 'openapi/team.yaml#/paths/documents' }
+  /team/processes: { $ref: 'openapi/team.yaml#/paths/processes' }
+  /team/tasks: { $ref: 'openapi/team.yaml#/paths/tasks' }
+
   /templates: { $ref: 'openapi/templates.yaml#/paths/templates' }
   /templates/{id}: { $ref: 'openapi/templates.yaml#/paths/template' }
 

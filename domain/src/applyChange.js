@@ -10,6 +10,7 @@ import {
   suspendStatus,
 } from './documents.js';
 import { applyCancellation, applyDecision, applyReassignment, buildProcess } from './processes.js';
+import { buildTask, editTask, markTaskDone, markTaskOpen } from './tasks.js';
 import { buildTemplate, editTemplate } from './templates.js';
 
 /**
@@ -36,6 +37,12 @@ const REDUCERS = {
     reject: applyDecision,
     reassign: applyReassignment,
     cancel: applyCancellation,
+  },
+  task: {
+    create: buildTask,
+    update: editTask,
+    complete: (task, _input, actor) => markTaskDone(task, actor),
+    reopen: markTaskOpen,
   },
   template: { create: buildTemplate, update: editTemplate },
 };

@@ -13,6 +13,8 @@ import { documentRoutes } from './modules/documents/routes.js';
 import { createFileRoutes } from './modules/files/routes.js';
 import { organisationRoutes } from './modules/organisations/routes.js';
 import { syncRoutes } from './modules/sync/routes.js';
+import { taskRoutes } from './modules/tasks/routes.js';
+import { teamRoutes } from './modules/team/routes.js';
 import { templateRoutes } from './modules/templates/routes.js';
 import { userRoutes } from './modules/users/routes.js';
 import { workflowRoutes } from './modules/workflow/routes.js';
@@ -50,6 +52,8 @@ export function createApp(dependencies) {
     workflowRoutes,
     commentRoutes,
     companyRoutes,
+    taskRoutes,
+    teamRoutes,
     templateRoutes,
     userRoutes,
     organisationRoutes,

@@ -51,6 +51,17 @@ function listProcessReaders(database, id) {
   ];
 }
 
+function listTaskReaders(database, id) {
+  const task = database.getRow(
+    'SELECT org_id AS orgId, creator_id AS creatorId, assignee_id AS assigneeId FROM tasks WHERE id = @id',
+    { id },
+  );
+  return [
+    getManagerReader(database, task.assigneeId),
+    ...toReaders([task.creatorId, task.assigneeId, getAdminsId(task.orgId)]),
+  ];
+}
+
 function listCommentReaders(database, id) {
   const comment = database.getRow(
     'SELECT org_id AS orgId, target_type AS targetType, target_id AS targetId FROM comments WHERE id = @id',
@@ -64,4 +75,5 @@ export const READER_RULES = {
   comment: listCommentReaders,
   document: listDocumentReaders,
   process: listProcessReaders,
+  task: listTaskReaders,
 };

@@ -5,6 +5,7 @@ export const ENTITY_TABLES = {
   document: 'documents',
   organisation: 'organisations',
   process: 'processes',
+  task: 'tasks',
   template: 'templates',
   user: 'users',
 };

@@ -4,6 +4,7 @@ import { findComment } from '../modules/comments/repository.js';
 import { findCompany } from '../modules/companies/repository.js';
 import { findDocument } from '../modules/documents/repository.js';
 import { findOrganisation } from '../modules/organisations/repository.js';
+import { findTask } from '../modules/tasks/repository.js';
 import { findTemplate } from '../modules/templates/repository.js';
 import { findUserFor } from '../modules/users/repository.js';
 import { findProcess } from '../modules/workflow/repository.js';
@@ -15,6 +16,7 @@ const RECORD_FINDERS = {
   document: findDocument,
   organisation: findOrganisation,
   process: findProcess,
+  task: findTask,
   template: findTemplate,
   user: findUserFor,
 };

@@ -41,7 +41,7 @@ function toRow(document) {
   };
 }
 
-const DOCUMENT_LIST = {
+export const DOCUMENT_LIST = {
   entity: 'document',
   selectSql: SELECT_DOCUMENT,
   toRecord: toDocument,

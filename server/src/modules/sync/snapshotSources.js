@@ -1,10 +1,13 @@
 import { getSnapshotLimit } from '@parafa/domain/limits';
+import { getRecentWorkStart } from '@parafa/domain/teamActivity';
 
 import { findReadableRecord } from '../../records/readableRecords.js';
 import { listComments } from '../comments/repository.js';
 import { listRecentCompanies } from '../companies/repository.js';
 import { listDocuments } from '../documents/repository.js';
 import { findOrganisation } from '../organisations/repository.js';
+import { listTasks } from '../tasks/repository.js';
+import { listTeamDocuments, listTeamProcesses, listTeamTasks } from '../team/repository.js';
 import { listTemplates } from '../templates/repository.js';
 import { listUsers } from '../users/repository.js';
 import { listProcesses } from '../workflow/repository.js';
@@ -41,6 +44,20 @@ function listTargetWithComments(context, { targetType, targetId }) {
   ];
 }
 
+/** An assignee works on a task offline with its comments and its related record. */
+function listTaskDependencies(context, { id, relatedType, relatedId }) {
+  const query = { targetType: 'task', targetId: id, limit: getSnapshotLimit('comment') };
+  const comments = listComments(context.database, context.user, query).items;
+  return [
+    ...comments.map(record => ({ entity: 'comment', id: record.id, record })),
+    ...listTargetWithComments(context, { targetType: relatedType, targetId: relatedId }),
+  ];
+}
+
+function defineTeamSource(entity, listRecords) {
+  return { entity, listRecords, getFilter: ({ now }) => ({ since: getRecentWorkStart(now) }) };
+}
+
 function defineRecentSource(entity, listRecords) {
   return { entity, listRecords, maxRecordCount: getSnapshotLimit(entity) };
 }
@@ -72,9 +89,25 @@ export const SNAPSHOT_SOURCES = [
     listRecords: listDocuments,
     getFilter: ({ userId }) => ({ ownerId: userId, status: ['draft'] }),
   },
+  {
+    entity: 'task',
+    listRecords: listTasks,
+    getFilter: ({ userId }) => ({ assigneeId: userId, status: 'open' }),
+    listRelated: listTaskDependencies,
+  },
+  {
+    entity: 'task',
+    listRecords: listTasks,
+    getFilter: ({ userId }) => ({ creatorId: userId, status: 'open' }),
+  },
+
+  defineTeamSource('task', listTeamTasks),
+  defineTeamSource('process', listTeamProcesses),
+  defineTeamSource('document', listTeamDocuments),
 
   defineRecentSource('document', listDocuments),
   defineRecentSource('process', listProcesses),
+  defineRecentSource('task', listTasks),
   defineRecentSource('comment', listComments),
   defineRecentSource('company', listRecentCompanies),
 ];

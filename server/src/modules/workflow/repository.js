@@ -25,7 +25,7 @@ function toProcess(row) {
   return { ...row, steps: JSON.parse(row.steps) };
 }
 
-const PROCESS_LIST = {
+export const PROCESS_LIST = {
   entity: 'process',
   selectSql: SELECT_PROCESS,
   toRecord: toProcess,

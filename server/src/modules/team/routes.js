@@ -1,0 +1,19 @@
+import { getRecentWorkStart } from '@parafa/domain/teamActivity';
+import { canApprove } from '@parafa/domain/users';
+import { Router } from 'express';
+
+import { listTeamDocuments, listTeamProcesses, listTeamTasks } from './repository.js';
+import { assertPermitted } from '../../http/errors.js';
+
+function handleTeamList(listRecords) {
+  return ({ context: { database, user, now }, query }, response) => {
+    assertPermitted(canApprove(user), 'read team activity without the approver or admin role');
+    response.json(listRecords(database, user, { ...query, since: getRecentWorkStart(now) }));
+  };
+}
+
+export const teamRoutes = Router();
+
+teamRoutes.get('/team/documents', handleTeamList(listTeamDocuments));
+teamRoutes.get('/team/processes', handleTeamList(listTeamProcesses));
+teamRoutes.get('/team/tasks', handleTeamList(listTeamTasks));
