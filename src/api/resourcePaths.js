@@ -4,6 +4,7 @@ export const RESOURCE_PATHS = {
   company: '/companies',
   document: '/documents',
   process: '/workflow/instances',
+  task: '/tasks',
   template: '/templates',
   user: '/users',
 };

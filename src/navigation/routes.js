@@ -2,6 +2,7 @@ import { adminRoutes } from '../features/admin/routes';
 import { attachmentRoutes } from '../features/attachments/routes';
 import { documentRoutes } from '../features/documents/routes';
 import { settingsRoutes } from '../features/settings/routes';
+import { taskRoutes } from '../features/tasks/routes';
 import { workflowRoutes } from '../features/workflow/routes';
 
 /**
@@ -20,6 +21,7 @@ const STACK_ROUTES = {
   ...attachmentRoutes,
   ...documentRoutes,
   ...settingsRoutes,
+  ...taskRoutes,
   ...workflowRoutes,
 };
 

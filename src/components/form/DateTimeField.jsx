@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { DateTimeButton } from './DateTimeButton';
 import { Field } from './Field';
 
-function combineDateAndTime(date, time) {
+export function combineDateAndTime(date, time) {
   const timeParts = { hours: time.getHours(), minutes: time.getMinutes() };
   return set(date, { ...timeParts, seconds: 0, milliseconds: 0 }).toISOString();
 }

@@ -19,6 +19,7 @@ export function SearchSheet({
   query,
   onQueryChange,
   placeholder,
+  filters,
   items,
   getRow,
   selectedId,
@@ -67,8 +68,9 @@ export function SearchSheet({
 
   return (
     <Sheet {...sheetProps} onClose={onClose} onClosed={onClosed} isFullHeight>
-      <View className="px-4">
+      <View className="gap-3 px-4">
         <SearchField value={query} onChangeText={onQueryChange} placeholder={placeholder} />
+        {filters}
       </View>
       <GroupedList
         sections={[{ key: 'results', items }]}

@@ -2,6 +2,7 @@
 const DETAIL_ROUTE_NAMES = {
   document: 'DocumentDetail',
   process: 'ProcessDetail',
+  task: 'TaskDetail',
 };
 
 /** The arguments for `navigation.navigate`, or null for an entity without a screen of its own. */

@@ -4,10 +4,10 @@ import { buildDocument } from '@parafa/domain/documents';
 import { listAllowedActions } from './documentActions';
 import { createDocumentFilter, EMPTY_FILTERS } from './documentFilters';
 import { getDefaultValues, toFormValues } from './documentFormValues';
-import { listDocumentReaders } from './listDocumentReaders';
 import { prepareDocumentSave } from './prepareDocumentSave';
 import { splitByWeek } from './splitByWeek';
 import { applyRunningProcess } from '../../entities/documents/applyRunningProcess';
+import { listDocumentReaders } from '../../entities/documents/listDocumentReaders';
 
 const OWNER = { id: 'owner', role: 'employee' };
 const ACTOR = { userId: OWNER.id, now: '2027-01-12T09:00:00.000Z' };

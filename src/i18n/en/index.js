@@ -10,6 +10,7 @@ import home from './home.json';
 import more from './more.json';
 import navigation from './navigation.json';
 import settings from './settings.json';
+import tasks from './tasks.json';
 import templates from './templates.json';
 import users from './users.json';
 import workflow from './workflow.json';
@@ -28,6 +29,7 @@ export const en = {
   navigation,
   settings,
   templates,
+  tasks,
   users,
   workflow,
 };

@@ -9,10 +9,10 @@ import { Field } from '../../../components/form/Field';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/list/ListRow';
 import { RowGroup } from '../../../components/list/RowGroup';
+import { listDocumentReaders } from '../../../entities/documents/listDocumentReaders';
 import { UserSheet } from '../../../entities/users/UserSheet';
 import { useUserNames } from '../../../entities/users/useUserNames';
 import { selectConfirmedTable } from '../../../sync/overlay';
-import { listDocumentReaders } from '../listDocumentReaders';
 
 function ReaderRow({ userId, reason, onRemove }) {
   const { t } = useTranslation();

@@ -10,6 +10,7 @@ import { StepActionBar } from '../../../entities/processes/StepActionBar';
 import { useTargetProcesses } from '../../../entities/processes/useTargetProcesses';
 import { MissingRecordScreen } from '../../../entities/records/MissingRecordScreen';
 import { useRecord } from '../../../entities/records/useRecord';
+import { RelatedTasks } from '../../../entities/tasks/RelatedTasks';
 import { DocumentActionBar } from '../components/DocumentActionBar';
 import { DocumentActivity } from '../components/DocumentActivity';
 import { DocumentAttachments } from '../components/DocumentAttachments';
@@ -49,6 +50,7 @@ function DocumentDetail({ record, onRefresh }) {
           onOpenSheet={openSheet}
         />
         <DocumentActivity document={document} processes={processes} />
+        <RelatedTasks relatedType="document" relatedId={document.id} />
         <DocumentDetails document={document} />
       </ScrollContent>
       <StepActionBar process={runningProcess} target={document} />

@@ -5,6 +5,7 @@ import { QuickAction, QuickActionRow } from '../../../components/QuickAction';
 
 const ACTIONS = [
   { key: 'document', icon: 'scan-outline', routeName: 'DocumentForm' },
+  { key: 'task', icon: 'checkbox-outline', routeName: 'TaskForm' },
   { key: 'process', icon: 'play-outline', routeName: 'ProcessForm' },
 ];
 

@@ -54,4 +54,12 @@ export const FIELD_FORMATTERS = {
     comment: formatText,
     reason: formatText,
   },
+  task: {
+    title: formatText,
+    description: formatText,
+    assigneeId: formatUser,
+    dueAt: formatDate,
+    priority: createEnumFormatter('tasks.priority'),
+    relatedType: createEnumFormatter('tasks.relatedType'),
+  },
 };

@@ -1,4 +1,4 @@
-import { ProcessRowFrame } from './ProcessRowFrame';
+import { ProcessRowFrame } from '../../../entities/processes/ProcessRowFrame';
 import { getConfirmedStep } from '../../../entities/processes/processState';
 import { ProcessStatusBadge } from '../../../entities/processes/ProcessStatusBadge';
 import { useTargetSummary } from '../../../entities/processes/targets/useTargetSummary';

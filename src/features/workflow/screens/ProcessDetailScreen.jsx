@@ -5,6 +5,7 @@ import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { SectionHeading } from '../../../components/layout/SectionHeading';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { Notice } from '../../../components/Notice';
+import { TextCard } from '../../../components/TextCard';
 import { CommentThread } from '../../../entities/comments/CommentThread';
 import { getConfirmedStep } from '../../../entities/processes/processState';
 import { ProcessTimeline } from '../../../entities/processes/ProcessTimeline';
@@ -16,7 +17,6 @@ import { LinkedRecord } from '../components/LinkedRecord';
 import { ProcessHeading } from '../components/ProcessHeading';
 import { ProcessMenu } from '../components/ProcessMenu';
 import { StepHero } from '../components/StepHero';
-import { TextCard } from '../components/TextCard';
 
 function ProcessDetail({ process, onRefresh }) {
   const { t } = useTranslation();

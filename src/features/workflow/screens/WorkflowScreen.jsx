@@ -5,13 +5,13 @@ import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/layout/Screen';
 import { TabHeader } from '../../../components/layout/TabHeader';
 import { GroupedList } from '../../../components/list/GroupedList';
+import { StepRow } from '../../../entities/processes/StepRow';
 import { ListPlaceholder } from '../../../entities/records/ListPlaceholder';
 import { useNow } from '../../../entities/records/useNow';
 import { useCurrentUser } from '../../../entities/users/useCurrentUser';
 import { InboxEmptyState } from '../components/InboxEmptyState';
 import { InboxSwitch } from '../components/InboxSwitch';
 import { ProcessRow } from '../components/ProcessRow';
-import { StepRow } from '../components/StepRow';
 import { useInbox } from '../hooks/useInbox';
 import { INBOX_VIEWS, resolveViewName } from '../inboxViews';
 

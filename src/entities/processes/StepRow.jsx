@@ -1,11 +1,11 @@
 import { ProcessRowFrame } from './ProcessRowFrame';
-import { Text } from '../../../components/Text';
-import { getConfirmedStep } from '../../../entities/processes/processState';
-import { useTargetSummary } from '../../../entities/processes/targets/useTargetSummary';
-import { useUserNames } from '../../../entities/users/useUserNames';
-import { useFormatters } from '../../../i18n/useFormatters';
+import { getConfirmedStep } from './processState';
+import { useTargetSummary } from './targets/useTargetSummary';
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useUserNames } from '../users/useUserNames';
 
-/** A step that waits for the signed-in user. */
+/** The process's active step, with who asked for it and when it is due. */
 export function StepRow({ process, now }) {
   const { formatRelativeDateTime } = useFormatters();
   const getUserName = useUserNames();

@@ -1,10 +1,10 @@
 import { isStepOverdue } from '@parafa/domain/processes';
 import { useNavigation } from '@react-navigation/native';
 
-import { IconTile } from '../../../components/IconTile';
-import { ListRow } from '../../../components/list/ListRow';
-import { LateBadge } from '../../../entities/processes/LateBadge';
-import { getConfirmedStep } from '../../../entities/processes/processState';
+import { LateBadge } from './LateBadge';
+import { getConfirmedStep } from './processState';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/list/ListRow';
 
 const OVERDUE_APPEARANCE = { icon: 'alarm-outline', tone: 'overdue' };
 

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { selectDelegatedOpenTasks, selectMyOpenTasks } from './taskSelectors';
+import { Chip, ChipRow } from '../../components/Chip';
+
+export function TaskViewChips({ view, onChange }) {
+  const { t } = useTranslation();
+  const openCounts = {
+    mine: useSelector(selectMyOpenTasks).length,
+    delegated: useSelector(selectDelegatedOpenTasks).length,
+  };
+  const isShowingDone = view.status === 'done';
+
+  return (
+    <View className="px-4 pb-3">
+      <ChipRow>
+        {Object.entries(openCounts).map(([scope, count]) => (
+          <Chip
+            key={scope}
+            role="radio"
+            label={[t(`tasks.view.${scope}`), !isShowingDone && count].filter(Boolean).join(' · ')}
+            isSelected={view.scope === scope}
+            onPress={() => onChange({ ...view, scope })}
+          />
+        ))}
+        <View className="my-3 w-px bg-border" />
+        <Chip
+          role="checkbox"
+          label={t('tasks.view.done')}
+          icon={isShowingDone ? 'checkmark-circle' : 'checkmark-circle-outline'}
+          isSelected={isShowingDone}
+          onPress={() => onChange({ ...view, status: isShowingDone ? 'open' : 'done' })}
+        />
+      </ChipRow>
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import { COMPANY_LIST } from '../companies/companyList';
+import { describeRegisterNumber } from '../documents/describeRegisterNumber';
+import { DOCUMENT_LIST } from '../documents/documentList';
+
+/**
+ * A kind of record that a task can relate to. Its name is `tasks.relatedType.<relatedType>`.
+ *
+ * @typedef {object} RelatedKind
+ * @property {import('../records/useRecordList').ListDefinition} list
+ * @property {{ icon: string, tone: string }} appearance
+ * @property {(record: object) => string} getTitle
+ * @property {(record: object, t: Function) => string | null} getSubtitle
+ * @property {(record: object) => boolean} [isSelectable] Without it, every record can be picked.
+ */
+
+/** @type {Record<string, RelatedKind>} By `relatedType`, which is also the record's entity. */
+export const RELATED_KINDS = {
+  document: {
+    list: DOCUMENT_LIST,
+    appearance: { icon: 'document-text-outline', tone: 'warning' },
+    getTitle: document => document.title,
+    getSubtitle: (document, t) => describeRegisterNumber(t, document),
+  },
+  company: {
+    list: COMPANY_LIST,
+    appearance: { icon: 'business-outline', tone: 'info' },
+    getTitle: company => company.name,
+    getSubtitle: company => company.address,
+    isSelectable: company => company.active,
+  },
+};

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { HeroCard } from '../../../components/HeroCard';
+import { Notice } from '../../../components/Notice';
+import { Text } from '../../../components/Text';
+import { useNow } from '../../../entities/records/useNow';
+import { formatDueAt } from '../../../entities/tasks/dueTimes';
+import { hasTaskBadges, TaskBadges } from '../../../entities/tasks/TaskBadges';
+import { useUserNames } from '../../../entities/users/useUserNames';
+import { useFormatters } from '../../../i18n/useFormatters';
+
+export function TaskSummary({ task }) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const getUserName = useUserNames();
+  const now = useNow();
+  const getName = userId => getUserName(userId, { isSelfYou: true });
+  const columns = [
+    { label: t('tasks.field.assignee'), value: getName(task.assigneeId) },
+    { label: t('tasks.field.creator'), value: getName(task.creatorId) },
+    { label: t('tasks.field.priority'), value: t(`tasks.priority.${task.priority}`) },
+  ];
+
+  return (
+    <>
+      {hasTaskBadges(task, now) && <TaskBadges task={task} now={now} />}
+      <Text variant="title" role="heading" selectable>
+        {task.title}
+      </Text>
+      {task.status === 'done' && (
+        <Notice
+          tone="success"
+          title={t('tasks.section.done')}
+          message={`${getName(task.completedBy)} · ${formatters.formatRelativeDateTime(task.completedAt)}`}
+        />
+      )}
+      <HeroCard
+        overline={t('tasks.field.dueAt')}
+        title={task.dueAt ? formatDueAt(formatters, task.dueAt) : t('tasks.section.undated')}
+        columns={columns}
+      />
+    </>
+  );
+}
