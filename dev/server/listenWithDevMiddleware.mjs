@@ -7,7 +7,7 @@ import { createServer } from '../../server/src/createServer.js';
 export async function listenWithDevMiddleware(options) {
   const { database, clock, config, previewOrigins, fixtureRoutes, port, host } = options;
   const previewRedirectUris = previewOrigins.map(origin => `${origin}/auth-callback.html`);
-  const { httpServer, close } = createServer({
+  const { httpServer, startJobs, close } = createServer({
     database,
     clock,
     config: { ...config, redirectUris: [...config.redirectUris, ...previewRedirectUris] },
@@ -22,5 +22,5 @@ export async function listenWithDevMiddleware(options) {
     await closePromise;
     database.close();
   }
-  return { port: httpServer.address().port, stop };
+  return { port: httpServer.address().port, startJobs, stop };
 }

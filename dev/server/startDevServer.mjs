@@ -18,11 +18,13 @@ export async function startDevServer({ port, publicUrl, previewOrigins, isReset 
   if (isReset) await rm(DATA_DIRECTORY, { recursive: true, force: true });
   await ensureDataDirectory(DATA_DIRECTORY, seedDevData);
 
-  return listenWithDevMiddleware({
+  const server = await listenWithDevMiddleware({
     database: await openDataDirectory(DATA_DIRECTORY),
     clock: { now: () => new Date() },
     config: loadConfig({ DATA_DIRECTORY, PUBLIC_URL: publicUrl, LOG_LEVEL: 'error' }),
     previewOrigins,
     port,
   });
+  await server.startJobs();
+  return server;
 }

@@ -5,10 +5,12 @@ import pino from 'pino';
 
 import { createApp } from './createApp.js';
 import { createRequestValidator } from './http/createRequestValidator.js';
+import { createJobScheduler } from './jobs/createJobScheduler.js';
+import { JOBS } from './jobs/jobs.js';
 import { attachChangeSocket } from './modules/sync/attachChangeSocket.js';
 
 /**
- * Builds the server on a migrated database. The caller listens on `httpServer`.
+ * Builds the server on a migrated database. The caller listens on `httpServer`, then calls `startJobs`.
  *
  * @param {object} options
  * @param {import('./db/openDatabase.js').Database} options.database
@@ -38,6 +40,11 @@ export function createServer({
   const app = createApp(dependencies);
   const httpServer = config.tls ? https.createServer(config.tls, app) : http.createServer(app);
   const io = attachChangeSocket(httpServer, dependencies);
+  const scheduler = createJobScheduler(JOBS, dependencies);
 
-  return { httpServer, close: () => io.close() };
+  return {
+    httpServer,
+    startJobs: scheduler.start,
+    close: () => Promise.all([io.close(), scheduler.stop()]),
+  };
 }

@@ -39,6 +39,7 @@ async function runServer() {
   await listenOnAddress(server.httpServer, config);
   const { address, port } = server.httpServer.address();
   logger.info({ address, port, publicUrl: config.publicUrl }, 'listening');
+  server.startJobs();
 
   logger.info({ signal: await shutdownSignal }, 'shutting down');
   await drainServer(server);

@@ -1,7 +1,3 @@
-import { subDays } from 'date-fns/subDays';
-
-const RETENTION_DAYS = 366;
-
 export function findStoredOutcome(database, { userId, idempotencyKey }) {
   const row = database.getRow(
     `SELECT request_line AS requestLine, problem FROM idempotency_keys
@@ -18,10 +14,4 @@ export function insertOutcome(database, outcome) {
      VALUES (@userId, @idempotencyKey, @requestLine, @problem, @createdAt)`,
     { ...outcome, problem: outcome.problem && JSON.stringify(outcome.problem) },
   );
-}
-
-export function deleteExpiredOutcomes(database, now) {
-  database.execute('DELETE FROM idempotency_keys WHERE created_at < @cutoff', {
-    cutoff: subDays(now, RETENTION_DAYS).toISOString(),
-  });
 }

@@ -1,6 +1,6 @@
 import { ProblemError } from './errors.js';
 import { sendProblem } from './handleError.js';
-import { deleteExpiredOutcomes, findStoredOutcome, insertOutcome } from '../db/idempotencyKeys.js';
+import { findStoredOutcome, insertOutcome } from '../db/idempotencyKeys.js';
 import { findReadableRecord } from '../records/readableRecords.js';
 
 /** Returns the problem, or null for a success. A rejected operation is rolled back to its savepoint. */
@@ -31,7 +31,6 @@ function runOnce(request, operation) {
   }
 
   const problem = attemptOperation(context, operation);
-  deleteExpiredOutcomes(context.database, context.now);
   insertOutcome(context.database, { ...key, requestLine, problem, createdAt: context.now });
   return problem;
 }

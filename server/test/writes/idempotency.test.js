@@ -2,10 +2,12 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
+import { deleteExpiredRows } from '../../src/jobs/deleteExpiredRows.js';
 import { assertProblem } from '../support/assertions.js';
 import { createTeam } from '../support/createTeam.js';
 import { createDraft, createRegisteredDocument, postDocument } from '../support/documents.js';
 import { patchRecord } from '../support/records.js';
+import { runJob } from '../support/runJob.js';
 import { postTemplate } from '../support/workflow.js';
 
 const KEY_HEADER = { 'Idempotency-Key': 'change-1' };
@@ -98,7 +100,7 @@ for (const [now, description, status] of [
     const { server, employee } = await createTeam(t);
     await postDocument(employee).set(KEY_HEADER);
     server.clock.setNow(now);
-    await postDocument(employee).set('Idempotency-Key', 'change-2');
+    await runJob(server, deleteExpiredRows);
 
     assert.equal((await postDocument(employee).set(KEY_HEADER)).status, status);
   });

@@ -1,22 +1,12 @@
 import { findAccount } from './accounts.js';
 import { verifyPassword } from './passwords.js';
-import {
-  deleteExpiredSessions,
-  generateToken,
-  hashToken,
-  revokeSession,
-  startSession,
-} from './tokens.js';
+import { generateToken, hashToken, revokeSession, startSession } from './tokens.js';
 
 export const CLIENT_ID = 'parafa-mobile';
 const CODE_LIFETIME_SECONDS = 60;
 
 function insertCode(database, { userId, redirectUri, codeChallenge }, now) {
   const { token, tokenHash, expiresAt } = generateToken(now, CODE_LIFETIME_SECONDS);
-  database.execute(
-    'DELETE FROM authorization_codes WHERE session_id IS NULL AND expires_at <= @now',
-    { now: now.toISOString() },
-  );
   database.execute(
     `INSERT INTO authorization_codes (code_hash, user_id, redirect_uri, code_challenge, expires_at)
      VALUES (@tokenHash, @userId, @redirectUri, @codeChallenge, @expiresAt)`,
@@ -63,7 +53,6 @@ export function exchangeAuthorizationCode(database, { code, redirectUri, codeVer
     return null;
   }
 
-  deleteExpiredSessions(database, stored.userId, now);
   const tokens = startSession(database, stored.userId, now);
   database.execute(
     'UPDATE authorization_codes SET session_id = @sessionId WHERE code_hash = @codeHash',

@@ -64,27 +64,6 @@ export function revokeUserTokens(database, userId) {
   database.execute('DELETE FROM activation_tokens WHERE user_id = @userId', { userId });
 }
 
-export function deleteExpiredSessions(database, userId, now) {
-  database.execute(
-    `DELETE FROM sessions
-     WHERE auth_subject = (SELECT auth_subject FROM users WHERE id = @userId)
-       AND NOT EXISTS (SELECT 1 FROM refresh_tokens WHERE session_id = sessions.id AND expires_at > @now)`,
-    { userId, now: now.toISOString() },
-  );
-}
-
-function deleteExpiredTokens(database, sessionId, now) {
-  const parameters = { sessionId, now: now.toISOString() };
-  database.execute(
-    'DELETE FROM access_tokens WHERE session_id = @sessionId AND expires_at <= @now',
-    parameters,
-  );
-  database.execute(
-    'DELETE FROM refresh_tokens WHERE session_id = @sessionId AND expires_at <= @now',
-    parameters,
-  );
-}
-
 /**
  * Returns a new token pair, or null. A refresh token works until one of its successors is used, so
  * a client whose response was lost can repeat the request. Any later use revokes the session.
@@ -117,7 +96,6 @@ export function rotateRefreshToken(database, refreshToken, now) {
       sessionId,
     },
   );
-  deleteExpiredTokens(database, sessionId, now);
   return issueTokenPair(database, { sessionId, predecessorHash: tokenHash }, now);
 }
 

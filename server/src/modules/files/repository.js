@@ -21,6 +21,10 @@ export function insertFile(database, file) {
   );
 }
 
+export function restartRetention(database, fileKey) {
+  database.execute('UPDATE files SET unused_since = NULL WHERE file_key = @fileKey', { fileKey });
+}
+
 /** Whoever may read the record may read these files. */
 export function setFileUses(database, { entity, id }, fileKeys) {
   database.execute('DELETE FROM file_uses WHERE record_id = @id AND entity = @entity', {

@@ -4,7 +4,7 @@ import { collectErrors } from '@parafa/domain/validation';
 import { randomUUID } from 'node:crypto';
 import { stat } from 'node:fs/promises';
 
-import { findFile, insertFile, listFileUses } from './repository.js';
+import { findFile, insertFile, listFileUses, restartRetention } from './repository.js';
 import { hashFile, moveToStorage, removeFromStorage } from './storage.js';
 import { canRead } from '../../access/accessPredicate.js';
 import { assertValid, ProblemError } from '../../http/errors.js';
@@ -40,7 +40,10 @@ function insertFileOnce({ database, orgId, userId, now }, file) {
     insertFile(database, { ...file, orgId, uploadedBy: userId, createdAt: now });
     return file;
   }
-  if (earlierFile.uploadedBy === userId && earlierFile.sha256 === file.sha256) return earlierFile;
+  if (earlierFile.uploadedBy === userId && earlierFile.sha256 === file.sha256) {
+    restartRetention(database, file.fileKey);
+    return earlierFile;
+  }
   throw new ProblemError('id_in_use', `fileKey=${file.fileKey} is already in use`, {
     errors: [{ field: 'fileKey', code: 'id_in_use' }],
   });

@@ -1,0 +1,12 @@
+import { deleteExpiredRows } from './deleteExpiredRows.js';
+import { deletePartialUploads } from './deletePartialUploads.js';
+import { deleteUnusedFiles } from './deleteUnusedFiles.js';
+
+const HOUR_MS = 60 * 60 * 1000;
+
+/** @type {import('./createJobScheduler.js').Job[]} */
+export const JOBS = [
+  { name: 'deleteExpiredRows', intervalMs: HOUR_MS, run: deleteExpiredRows },
+  { name: 'deletePartialUploads', intervalMs: HOUR_MS, run: deletePartialUploads },
+  { name: 'deleteUnusedFiles', intervalMs: 24 * HOUR_MS, run: deleteUnusedFiles },
+];
