@@ -3,6 +3,7 @@ import { attachmentRoutes } from '../features/attachments/routes';
 import { documentRoutes } from '../features/documents/routes';
 import { settingsRoutes } from '../features/settings/routes';
 import { taskRoutes } from '../features/tasks/routes';
+import { teamRoutes } from '../features/team/routes';
 import { workflowRoutes } from '../features/workflow/routes';
 
 /**
@@ -22,6 +23,7 @@ const STACK_ROUTES = {
   ...documentRoutes,
   ...settingsRoutes,
   ...taskRoutes,
+  ...teamRoutes,
   ...workflowRoutes,
 };
 

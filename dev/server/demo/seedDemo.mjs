@@ -5,13 +5,21 @@ import { planCompanies } from './companies.mjs';
 import { planDocuments } from './documents.mjs';
 import { PEOPLE } from './people.mjs';
 import { createTimeline } from './support/createTimeline.mjs';
+import { planTasks } from './tasks.mjs';
 import { planTemplates } from './templates.mjs';
 import { planWorkflow } from './workflow.mjs';
 import { hashTestPassword, seedOrganisation } from '../seedOrganisation.mjs';
 import { DEMO_WORKSPACE, EMPTY_WORKSPACE, ROLE_HOLDERS } from '../testLogins.mjs';
 
 /** Each module adds its dated actions to `demo.timeline`. */
-const PLANNERS = [planCompanies, planDocuments, planTemplates, planWorkflow, planComments];
+const PLANNERS = [
+  planCompanies,
+  planDocuments,
+  planTemplates,
+  planWorkflow,
+  planTasks,
+  planComments,
+];
 
 const ORGANISATION_AGE_MS = 140 * 24 * 60 * 60 * 1000;
 

@@ -1,4 +1,4 @@
-import { isAdmin } from '@parafa/domain/users';
+import { canApprove, isAdmin } from '@parafa/domain/users';
 
 import { selectAttentionCount } from './syncBadge';
 
@@ -21,6 +21,15 @@ function selectSettingsSubtitle(state, t) {
 
 /** Each group is one card. @type {MenuItem[][]} */
 export const MENU_GROUPS = [
+  [
+    {
+      key: 'team',
+      routeName: 'TeamActivity',
+      icon: 'people-outline',
+      tone: 'info',
+      isAllowed: canApprove,
+    },
+  ],
   [
     { key: 'admin', routeName: 'Admin', icon: 'shield-checkmark-outline', isAllowed: isAdmin },
     {

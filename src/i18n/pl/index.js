@@ -11,6 +11,7 @@ import more from './more.json';
 import navigation from './navigation.json';
 import settings from './settings.json';
 import tasks from './tasks.json';
+import team from './team.json';
 import templates from './templates.json';
 import users from './users.json';
 import workflow from './workflow.json';
@@ -30,6 +31,7 @@ export const pl = {
   settings,
   templates,
   tasks,
+  team,
   users,
   workflow,
 };

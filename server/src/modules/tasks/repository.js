@@ -38,9 +38,9 @@ export function saveTask(database, task) {
      VALUES (@id, @orgId, @title, @description, @assigneeId, @creatorId, @dueAt, @priority,
        @status, @relatedType, @relatedId, @completedAt, @completedBy, @createdAt)
      ON CONFLICT (id) DO UPDATE SET title = @title, description = @description,
-       assignee_id = @assigneeId, due_at = @dueAt, priority = @priority, status = @status,
-       related_type = @relatedType, related_id = @relatedId, completed_at = @completedAt,
-       completed_by = @completedBy`,
+       assignee_id = @assigneeId, creator_id = @creatorId, due_at = @dueAt, priority = @priority,
+       status = @status, related_type = @relatedType, related_id = @relatedId,
+       completed_at = @completedAt, completed_by = @completedBy`,
     task,
   );
   updateSearchIndex(database, { entity: 'task', id: task.id }, getTaskSearchValues(task));

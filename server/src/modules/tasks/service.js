@@ -22,7 +22,7 @@ import {
 import { assertIdUnused, assertNoConflict, toUtcTimestamp } from '../../records/writeGuards.js';
 import { deleteCommentsOfTarget } from '../comments/service.js';
 
-const AUDITED_FIELDS = [...TASK_FIELDS, 'status'];
+const AUDITED_FIELDS = [...TASK_FIELDS, 'status', 'creatorId'];
 
 /** Saves `task` and logs the fields in which it differs from `previous`, if there are any. */
 export function commitTask(context, { action, previous, task }) {

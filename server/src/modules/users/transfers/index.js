@@ -1,6 +1,7 @@
 import { transferDirectReports } from './transferDirectReports.js';
 import { transferDocuments } from './transferDocuments.js';
 import { transferSteps } from './transferSteps.js';
+import { transferTasks } from './transferTasks.js';
 import { transferTemplateSteps } from './transferTemplateSteps.js';
 
 /**
@@ -14,5 +15,6 @@ export const TRANSFERS = [
   transferDirectReports,
   transferDocuments,
   transferSteps,
+  transferTasks,
   transferTemplateSteps,
 ];
