@@ -6,8 +6,30 @@ export const loadCache = createAction('cache/load');
 /** Payload: `{ changes: RecordChange[], isReset?: boolean, isComplete?: boolean }`. */
 export const updateCache = createAction('cache/update');
 
-/** `tables` maps entity, then id, to a confirmed record. `isComplete` once a snapshot has ended. */
-const INITIAL_STATE = { tables: {}, isComplete: false };
+/**
+ * `tables` maps entity, then id, to a confirmed record. `isComplete` once a snapshot has ended.
+ * `tombstones` (by entity, then id) and `resetCount` are in memory only. They invalidate a record
+ * that a screen shows from an uncached response.
+ */
+const INITIAL_STATE = { tables: {}, isComplete: false, tombstones: {}, resetCount: 0 };
+
+export const selectResetCount = state => state.cache.resetCount;
+
+export function selectHasTombstone(state, entity, id) {
+  return state.cache.tombstones[entity]?.[id] === true;
+}
+
+function applyTombstones(tombstones, changes) {
+  const copiedTables = {};
+  for (const { entity, id, record } of changes) {
+    const hasTombstone = (copiedTables[entity] ?? tombstones[entity])?.[id] === true;
+    if (hasTombstone === (record === null)) continue;
+
+    copiedTables[entity] ??= { ...tombstones[entity] };
+    copiedTables[entity][id] = record === null;
+  }
+  return { ...tombstones, ...copiedTables };
+}
 
 function applyRecordChanges(tables, changes) {
   const copiedTables = {};
@@ -24,9 +46,15 @@ function applyRecordChanges(tables, changes) {
 
 /** Written without createSlice, because Immer would walk and freeze thousands of records. */
 export function cacheReducer(state = INITIAL_STATE, action) {
-  if (loadCache.match(action)) return action.payload;
+  if (loadCache.match(action)) return { ...INITIAL_STATE, ...action.payload };
   if (!updateCache.match(action)) return state;
 
   const { changes, isReset = false, isComplete = state.isComplete } = action.payload;
-  return { tables: applyRecordChanges(isReset ? {} : state.tables, changes), isComplete };
+  const { tables, tombstones } = isReset ? INITIAL_STATE : state;
+  return {
+    tables: applyRecordChanges(tables, changes),
+    isComplete,
+    tombstones: applyTombstones(tombstones, changes),
+    resetCount: state.resetCount + (isReset ? 1 : 0),
+  };
 }

@@ -1,6 +1,8 @@
 import { applyChange } from '@parafa/domain/applyChange';
 import { createSelector } from '@reduxjs/toolkit';
 
+import { selectHasTombstone } from '../store/cacheSlice';
+
 const EMPTY_TABLE = {};
 const EMPTY_OVERLAY = new Map();
 
@@ -55,4 +57,9 @@ export const selectRecords = createSelector(
 
 export function selectHasPendingChange(state, entity, id) {
   return selectOverlay(state, entity).has(id);
+}
+
+/** Whether the record's copy in an uncached response gives way to a tombstone or a queued change. */
+export function selectIsSuperseded(state, entity, id) {
+  return selectHasTombstone(state, entity, id) || selectHasPendingChange(state, entity, id);
 }

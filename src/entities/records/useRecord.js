@@ -3,7 +3,8 @@ import { useSelector } from 'react-redux';
 
 import { useIsOnline } from './useIsOnline';
 import { useSync } from '../../session/SessionContext';
-import { selectHasPendingChange, selectRecord } from '../../sync/overlay';
+import { selectResetCount } from '../../store/cacheSlice';
+import { selectHasPendingChange, selectIsSuperseded, selectRecord } from '../../sync/overlay';
 
 /** The record from the cache alone, with its queued changes. For rows, which must send no request. */
 export function useCachedRecord(entity, id) {
@@ -26,7 +27,7 @@ function getMissingStatus({ response, isOnline, isPending }) {
 
 /**
  * The record from the cache at once. Online, it also asks the server, and again if the record
- * leaves the cache. Without an `id` it does nothing.
+ * leaves the cache or gets a tombstone. Without an `id` it does nothing.
  *
  * @returns {{ record?: object, status: 'ready' | 'loading' | 'gone' | 'unavailable', refresh: () => Promise<void> }}
  */
@@ -35,10 +36,12 @@ export function useRecord(entity, id) {
   const isOnline = useIsOnline();
   const cachedRecord = useCachedRecord(entity, id);
   const isPending = useSelector(state => selectHasPendingChange(state, entity, id));
+  const isSuperseded = useSelector(state => selectIsSuperseded(state, entity, id));
+  const resetCount = useSelector(selectResetCount);
   const [lastResponse, setLastResponse] = useState(null);
 
   const isInCache = cachedRecord !== undefined;
-  const requestKey = `${entity}/${id}/${isInCache}`;
+  const requestKey = `${entity}/${id}/${isInCache}/${isSuperseded}/${resetCount}`;
   const canRequest = Boolean(id) && isOnline && !isPending;
 
   const requestRecord = useCallback(async () => {

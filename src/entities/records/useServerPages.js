@@ -1,10 +1,11 @@
 import { MAX_PAGE_SIZE } from '@parafa/domain/limits';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { useStore } from 'react-redux';
+import { shallowEqual, useSelector, useStore } from 'react-redux';
 
 import { useIsOnline } from './useIsOnline';
 import { useSync } from '../../session/SessionContext';
-import { selectConfirmedTable } from '../../sync/overlay';
+import { selectResetCount } from '../../store/cacheSlice';
+import { selectConfirmedTable, selectIsSuperseded } from '../../sync/overlay';
 
 const SEARCH_DEBOUNCE_MS = 250;
 const NO_RECORDS = [];
@@ -29,6 +30,13 @@ function appendPage(uncachedRecords, page) {
   };
 }
 
+function useCurrentRecords(entity, uncachedRecords) {
+  return useSelector(
+    state => uncachedRecords.filter(record => !selectIsSuperseded(state, entity, record.id)),
+    shallowEqual,
+  );
+}
+
 /**
  * Asks the server for the first page of a list while online, and for more on request. The records
  * go to the cache; those that could not are in `uncachedRecords`. Null `params` turn it off.
@@ -38,9 +46,12 @@ export function useServerPages(entity, params) {
   const store = useStore();
   const isEnabled = useIsOnline() && params !== null;
   const paramsJson = JSON.stringify(params);
+  // A reset can follow a loss of access, so the pages from before it are requested again.
+  const requestKey = `${useSelector(selectResetCount)}/${paramsJson}`;
   const [lastState, setState] = useState(null);
   const isLoadingMoreRef = useRef(false);
-  const state = lastState?.paramsJson === paramsJson ? lastState : null;
+  const state = lastState?.requestKey === requestKey ? lastState : null;
+  const uncachedRecords = useCurrentRecords(entity, state?.uncachedRecords ?? NO_RECORDS);
 
   useEffect(() => {
     if (!isEnabled) return undefined;
@@ -52,19 +63,19 @@ export function useServerPages(entity, params) {
       const result = page
         ? appendPage(NO_RECORDS, page)
         : { nextCursor: '', uncachedRecords: NO_RECORDS };
-      if (isCurrent) setState({ paramsJson, ...result });
+      if (isCurrent) setState({ requestKey, ...result });
     }
     const timer = setTimeout(loadFirstPage, firstPageParams.q ? SEARCH_DEBOUNCE_MS : 0);
     return () => {
       isCurrent = false;
       clearTimeout(timer);
     };
-  }, [sync, entity, paramsJson, isEnabled]);
+  }, [sync, entity, paramsJson, requestKey, isEnabled]);
 
   const loadMore = useCallback(async () => {
     if (!isEnabled || !state || state.nextCursor === null || isLoadingMoreRef.current) return;
     const replaceState = next =>
-      setState(current => (current?.paramsJson === paramsJson ? next : current));
+      setState(current => (current?.requestKey === requestKey ? next : current));
 
     isLoadingMoreRef.current = true;
     replaceState({ ...state, isLoadingMore: true });
@@ -75,11 +86,11 @@ export function useServerPages(entity, params) {
       state.nextCursor,
     ).catch(() => null);
     isLoadingMoreRef.current = false;
-    replaceState(page ? { paramsJson, ...appendPage(state.uncachedRecords, page) } : state);
-  }, [sync, store, entity, paramsJson, isEnabled, state]);
+    replaceState(page ? { requestKey, ...appendPage(state.uncachedRecords, page) } : state);
+  }, [sync, store, entity, paramsJson, requestKey, isEnabled, state]);
 
   return {
-    uncachedRecords: state?.uncachedRecords ?? NO_RECORDS,
+    uncachedRecords,
     isLoadingFirstPage: isEnabled && state === null,
     isLoadingMore: state?.isLoadingMore ?? false,
     loadMore,
