@@ -1,10 +1,11 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DismissalObserver } from './DismissalObserver';
 import { SheetPanel } from './SheetPanel';
 import { NO_OUTLINE } from '../../theme/outline';
 import { ThemeRoot } from '../../theme/ThemeProvider';
@@ -12,16 +13,6 @@ import { ThemeRoot } from '../../theme/ThemeProvider';
 const TOP_GAP = 24;
 
 const styles = StyleSheet.create({ closing: { pointerEvents: 'box-only' } });
-
-/**
- * `Modal` keeps its content mounted until the dismissal has ended, and calls `onDismiss` on iOS
- * only. The content's unmount is therefore the signal that works on every platform.
- */
-function DismissalObserver({ onDismissed }) {
-  const notifyDismissed = useEffectEvent(() => onDismissed?.());
-  useEffect(() => () => notifyDismissed(), []);
-  return null;
-}
 
 export function SheetModal({ isOpen, onClose, onClosed, children, ...panelProps }) {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/sheet/Sheet';
-import { useConfirmDiscard } from '../../components/sheet/useConfirmDiscard';
+import { useGuardedClose } from '../../components/sheet/useGuardedClose';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useFormSave } from '../saves/useFormSave';
 
@@ -15,17 +15,19 @@ import { useFormSave } from '../saves/useFormSave';
 export function CommentSheet({ isOpen, onClose, target, comment }) {
   const { t } = useTranslation();
   const { crypto } = usePlatform();
-  const confirmDiscard = useConfirmDiscard();
   const form = useForm({ defaultValues: { body: '' } });
   const { submit, discardRejectedSave, isSaving, errorMessage } = useFormSave(form);
-  const { isDirty } = form.formState;
+  const handleClose = useGuardedClose({
+    hasInput: form.formState.isDirty,
+    isSaving,
+    onClose: discardInput,
+  });
 
   useEffect(() => {
     if (isOpen) form.reset({ body: comment?.body ?? '' });
   }, [form, isOpen, comment]);
 
-  async function handleClose() {
-    if (isSaving || (isDirty && !(await confirmDiscard()))) return;
+  function discardInput() {
     discardRejectedSave();
     onClose();
   }

@@ -7,21 +7,23 @@ import { prepareCompanySave, toCompanyValues } from './companySaves';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/sheet/Sheet';
-import { useConfirmDiscard } from '../../components/sheet/useConfirmDiscard';
+import { useGuardedClose } from '../../components/sheet/useGuardedClose';
 import { useFormSave } from '../saves/useFormSave';
 
 /** Creates a company as a save of its own. `draft` is its `{ id, name }`. */
 export function NewCompanySheet({ isOpen, onClose, draft, onCreated }) {
   const { t } = useTranslation();
-  const confirmDiscard = useConfirmDiscard();
   const form = useForm({ defaultValues: toCompanyValues(draft) });
   const companySave = useFormSave(form);
-  const hasInput = form.formState.isDirty;
+  const cancelCreation = useGuardedClose({
+    hasInput: form.formState.isDirty,
+    isSaving: companySave.isSaving,
+    onClose: discardInput,
+  });
 
   useEffect(() => form.reset(toCompanyValues(draft)), [form, draft]);
 
-  async function cancelCreation() {
-    if (companySave.isSaving || (hasInput && !(await confirmDiscard()))) return;
+  function discardInput() {
     companySave.discardRejectedSave();
     onClose();
   }

@@ -6,7 +6,7 @@ import { useProcessCommand } from './useProcessCommand';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/sheet/Sheet';
-import { useConfirmDiscard } from '../../components/sheet/useConfirmDiscard';
+import { useGuardedClose } from '../../components/sheet/useGuardedClose';
 import { showFieldErrors } from '../saves/useFormSave';
 
 /**
@@ -25,8 +25,8 @@ export function CommandSheet({
 }) {
   const { t } = useTranslation();
   const runCommand = useProcessCommand();
-  const confirmDiscard = useConfirmDiscard();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const requestClose = useGuardedClose({ hasInput: isDirty, isSaving: isSubmitting, onClose });
   const [hasFailed, setHasFailed] = useState(false);
 
   async function submitCommand(values) {
@@ -34,10 +34,6 @@ export function CommandSheet({
     if (request.errors.length > 0) showFieldErrors(form, request.errors);
     else if (await runCommand(request)) onClose();
     else setHasFailed(true);
-  }
-
-  async function requestClose() {
-    if (!isDirty || (await confirmDiscard())) onClose();
   }
 
   const actions = (

@@ -7,6 +7,7 @@ import { TemplateField } from './TemplateField';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/sheet/Sheet';
+import { useGuardedClose } from '../../components/sheet/useGuardedClose';
 import { showToast } from '../../components/toast/showToast';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useFormSave } from '../saves/useFormSave';
@@ -18,6 +19,7 @@ export function StartProcessSheet({ isOpen, onClose, targetType, target }) {
   const templates = useApplicableTemplates(targetType, target.type);
   const form = useForm({ values: { templateId: templates.length === 1 ? templates[0].id : null } });
   const formSave = useFormSave(form);
+  const requestClose = useGuardedClose({ hasInput: false, isSaving: formSave.isSaving, onClose });
   const templateId = useWatch({ control: form.control, name: 'templateId' });
   const template = templates.find(({ id }) => id === templateId);
 
@@ -37,7 +39,7 @@ export function StartProcessSheet({ isOpen, onClose, targetType, target }) {
 
   const actions = (
     <>
-      <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
+      <Button label={t('common.cancel')} variant="secondary" onPress={requestClose} />
       <Button
         label={t('workflow.start.action')}
         isBusy={formSave.isSaving}
@@ -50,7 +52,7 @@ export function StartProcessSheet({ isOpen, onClose, targetType, target }) {
   return (
     <Sheet
       isOpen={isOpen}
-      onClose={onClose}
+      onClose={requestClose}
       onClosed={resetForm}
       title={t('workflow.start.sheetTitle')}
       description={target.title}

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { CameraCapture } from './CameraCapture';
 import { CameraLayout } from './CameraLayout';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
+import { DismissalObserver } from '../../../components/sheet/DismissalObserver';
 import { useCloseThenRun } from '../../../components/sheet/useCloseThenRun';
 import { ThemeProvider } from '../../../theme/ThemeProvider';
 
@@ -31,12 +32,9 @@ function PhotoReview({ photo, onRetake, onUsePhoto, onClose }) {
   );
 }
 
-/** `Modal` unmounts its content when the dismissal has ended, which is the signal for `onClosed`. */
-function CameraContent({ onUsePhoto, onClose, onClosed }) {
+function CameraContent({ onUsePhoto, onClose }) {
   const { top, bottom } = useSafeAreaInsets();
   const [photo, setPhoto] = useState(null);
-  const notifyClosed = useEffectEvent(onClosed);
-  useEffect(() => () => notifyClosed(), []);
 
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: top, paddingBottom: bottom }}>
@@ -66,11 +64,11 @@ export function CameraModal({ isOpen, onClose, onUsePhoto }) {
       statusBarTranslucent
       navigationBarTranslucent
     >
+      <DismissalObserver onDismissed={onClosed} />
       <ThemeProvider appearance="dark">
         <CameraContent
           onUsePhoto={photo => closeThenRun(() => onUsePhoto(photo))}
           onClose={onClose}
-          onClosed={onClosed}
         />
       </ThemeProvider>
     </Modal>

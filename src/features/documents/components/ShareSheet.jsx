@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -6,30 +7,33 @@ import { Button } from '../../../components/Button';
 import { SwitchField } from '../../../components/form/SwitchField';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/sheet/Sheet';
-import { useConfirmDiscard } from '../../../components/sheet/useConfirmDiscard';
+import { useGuardedClose } from '../../../components/sheet/useGuardedClose';
 import { useFormSave } from '../../../entities/saves/useFormSave';
 import { buildCommand } from '../../../sync/changes';
 
+/** The document as it was when the sheet opened, so that a change made meanwhile is a conflict. */
+function useBaseDocument(document, isOpen) {
+  const [baseDocument, setBaseDocument] = useState(document);
+  if (!isOpen && baseDocument !== document) setBaseDocument(document);
+  return baseDocument;
+}
+
 export function ShareSheet({ isOpen, onClose, document, processes }) {
   const { t } = useTranslation();
-  const confirmDiscard = useConfirmDiscard();
+  const baseDocument = useBaseDocument(document, isOpen);
   const { isSharedWithCompany, sharedWithUserIds } = document;
   const sharing = { isSharedWithCompany, sharedWithUserIds };
   const form = useForm({ values: sharing, resetOptions: { keepDirtyValues: true } });
   const { submit, discardRejectedSave, isSaving, errorMessage } = useFormSave(form);
-  const { isDirty } = form.formState;
+  const requestClose = useGuardedClose({ hasInput: form.formState.isDirty, isSaving, onClose });
 
   async function saveSharing() {
     const status = await submit(values => ({
       label: document.title,
-      changes: [buildCommand('document', document, 'share', { payload: values })],
+      changes: [buildCommand('document', baseDocument, 'share', { payload: values })],
       errors: [],
     }));
     if (status !== null) onClose();
-  }
-
-  async function requestClose() {
-    if (!isDirty || (await confirmDiscard())) onClose();
   }
 
   function resetForm() {
