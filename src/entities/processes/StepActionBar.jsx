@@ -36,6 +36,7 @@ export function StepActionBar({ process, target }) {
       {canActOnProcess(user, process) && (
         <StepButtons
           process={process}
+          isTargetMissing={process.targetId !== null && target === undefined}
           onDecide={decideStep}
           onOpenSheet={action => openSheet({ action, process, target })}
         />

@@ -8,7 +8,7 @@ import { TextLink } from '../../components/TextLink';
 import { useCurrentUser } from '../users/useCurrentUser';
 import { useUserNames } from '../users/useUserNames';
 
-export function StepButtons({ process, onDecide, onOpenSheet }) {
+export function StepButtons({ process, isTargetMissing, onDecide, onOpenSheet }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const getUserName = useUserNames();
@@ -25,6 +25,10 @@ export function StepButtons({ process, onDecide, onOpenSheet }) {
 
   if (!canDecideStep(user, step, process)) {
     return <ActionBar caption={t('workflow.ownRequest', { name })}>{reassignButton}</ActionBar>;
+  }
+  // The target's `updatedAt` is the base of an approval, so one given without it could miss a change.
+  if (step.kind === 'approval' && isTargetMissing) {
+    return <ActionBar caption={t('workflow.targetRequired')}>{reassignButton}</ActionBar>;
   }
   return (
     <ActionBar caption={step.assigneeId !== user.id && t('workflow.actingFor', { name })}>

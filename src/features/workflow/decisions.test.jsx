@@ -174,3 +174,29 @@ test('keeps a typed comment when someone else decides the step meanwhile', async
   await screen.findByText(/^Ewa Król in Marta Zielińska’s place/);
   expect(screen.getByLabelText('Comment')).toHaveDisplayValue('The amount is wrong.');
 });
+
+test('offers no approval while the linked document is not on the phone', async () => {
+  const team = await server.createTeam();
+  const app = await renderSignedInApp(server, team.approver);
+  await server.addFault({ method: 'GET', pathPrefix: '/sync', status: 500, count: null });
+  await server.addFault({ method: 'GET', pathPrefix: '/documents', status: 500, count: null });
+  const { process } = await startInvoiceApproval(team);
+
+  app.navigateTo('ProcessDetail', { id: process.id });
+
+  await screen.findByText('You can decide once the linked record has loaded.');
+  expect(screen.queryByRole('button', { name: /^(Approve|Reject)/ })).toBeNull();
+});
+
+test('a double tap on Approve queues one approval', async () => {
+  const { app } = await openStepAs('approver');
+  await app.setOnline(false);
+  const button = await screen.findByRole('button', { name: 'Approve' });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  await screen.findByText(/^You · approved/);
+  app.navigateTo('Settings');
+  expect(await screen.findByText(/^1 pending change/)).toBeOnTheScreen();
+});

@@ -92,3 +92,33 @@ test('starts the chosen workflow on a document', async () => {
 
   expect(await screen.findByText(/^Marta Zielińska · due/)).toBeOnTheScreen();
 });
+
+test('lists other people’s running processes for an admin under Whole company', async () => {
+  const team = await server.createTeam();
+  await startInvoiceApproval(team);
+  await renderSignedInApp(server, team.admin);
+  await openTab('Workflow');
+  await openTab('Team');
+
+  await pressControl('Whole company');
+
+  expect(await screen.findByText('INV/2027/1 · Approve the cost')).toBeOnTheScreen();
+});
+
+test('shows a document as in workflow between the start’s response and the next pull', async () => {
+  const team = await server.createTeam();
+  await createTemplate(team.admin);
+  const document = await createRegisteredDocument(team.employee);
+  const app = await renderSignedInApp(server, team.employee);
+  app.navigateTo('DocumentDetail', { id: document.id });
+  await pressControl('Start workflow');
+  await pressControl('Template');
+  await pressControl(/^Two-step approval/, 'radio');
+  await screen.findByText('Marta Zielińska · 2 days');
+  await server.addFault({ method: 'GET', pathPrefix: '/sync', status: 500, count: null });
+
+  await pressControl('Start');
+
+  await screen.findByText('Workflow started');
+  expect(screen.queryByRole('button', { name: 'Start workflow' })).toBeNull();
+});

@@ -1,4 +1,4 @@
-import { canApprove } from '@parafa/domain/users';
+import { canApprove, isAdmin } from '@parafa/domain/users';
 
 import {
   getConfirmedStep,
@@ -37,6 +37,11 @@ export const INBOX_VIEWS = {
     getParams: userId => ({ startedBy: userId }),
   },
   team: { segment: 'team', isListed: isTeamProcess, getParams: () => ({ status: 'running' }) },
+  company: {
+    segment: 'team',
+    isListed: process => process.status === 'running',
+    getParams: () => ({ status: 'running' }),
+  },
 };
 
 export function listSegments(user) {
@@ -45,5 +50,6 @@ export function listSegments(user) {
 
 /** A link can name any view, and a role can change while one is open. */
 export function resolveViewName(requestedName, user) {
+  if (requestedName === 'company' && !isAdmin(user)) return 'mine';
   return listSegments(user).includes(INBOX_VIEWS[requestedName]?.segment) ? requestedName : 'mine';
 }

@@ -22,6 +22,8 @@ test.each([
   ['team', 'approver', 'team'],
   ['team', 'employee', 'mine'],
   ['approvals', 'employee', 'approvals'],
+  ['company', 'admin', 'company'],
+  ['company', 'approver', 'mine'],
   ['unknown', 'admin', 'mine'],
   [undefined, 'admin', 'mine'],
 ])('resolves view=%s for role=%s to %s', (requestedName, role, expectedName) => {

@@ -6,6 +6,7 @@ const APPEARANCES = {
   mine: { icon: 'checkmark', tone: 'success' },
   approvals: { icon: 'checkmark', tone: 'success' },
   started: { icon: 'git-branch-outline', tone: 'accent' },
+  company: { icon: 'business-outline', tone: 'info' },
   team: { icon: 'people-outline', tone: 'info' },
 };
 

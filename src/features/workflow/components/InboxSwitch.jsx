@@ -1,3 +1,4 @@
+import { isAdmin } from '@parafa/domain/users';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -32,6 +33,15 @@ export function InboxSwitch({ viewName, onChange }) {
             trailingIcon="close"
             isSelected
             onPress={() => onChange('mine')}
+          />
+        </ChipRow>
+      )}
+      {INBOX_VIEWS[viewName].segment === 'team' && isAdmin(user) && (
+        <ChipRow isWrapping>
+          <Chip
+            label={t('workflow.inbox.wholeCompany')}
+            isSelected={viewName === 'company'}
+            onPress={() => onChange(viewName === 'company' ? 'team' : 'company')}
           />
         </ChipRow>
       )}
