@@ -1,3 +1,4 @@
+import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openTab, pressControl } from '../../../test/app/interactions';
@@ -12,6 +13,15 @@ async function openDocuments(user) {
   const app = await renderSignedInApp(server, user);
   await openTab('Documents');
   return app;
+}
+
+/** The fault stops every pull, so a record created afterwards reaches the phone only by a list request. */
+function failPulls() {
+  return server.addFault({ method: 'GET', pathPrefix: '/sync', status: 500, count: null });
+}
+
+function getListProps() {
+  return screen.UNSAFE_getByType(FlashList).props;
 }
 
 async function searchFor(text) {
@@ -63,4 +73,35 @@ test('the awaitingMe route param replaces the search with the documents at my st
 
   expect(await screen.findByText('Step 1 of 2')).toBeOnTheScreen();
   expect(screen.queryByText('Courier services')).toBeNull();
+});
+
+test('the end of the list loads documents beyond the first page', async () => {
+  const { employee } = await server.createTeam();
+  await renderSignedInApp(server, employee);
+  await failPulls();
+  const documentCount = 51;
+  await Promise.all(
+    Array.from({ length: documentCount }, () => createRegisteredDocument(employee)),
+  );
+  const countRows = () => getListProps().data.filter(entry => entry.type === 'row').length;
+  await openTab('Documents');
+  await waitFor(() => expect(countRows()).toBe(documentCount - 1));
+
+  await waitFor(() => {
+    getListProps().onEndReached();
+    expect(countRows()).toBe(documentCount);
+  });
+});
+
+test('pull to refresh syncs at once', async () => {
+  const { employee } = await server.createTeam();
+  await openDocuments(employee);
+  await screen.findByText('No documents yet');
+  await server.clearRequests();
+
+  await getListProps().refreshControl.props.onRefresh();
+
+  expect(await server.listRequests()).toContainEqual(
+    expect.objectContaining({ path: expect.stringMatching(/^\/sync/) }),
+  );
 });

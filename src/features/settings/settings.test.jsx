@@ -147,3 +147,12 @@ test('switches to the dark appearance', async () => {
   await screen.findByRole('button', { name: 'Appearance, Dark' });
   expect(screen.getByText('Appearance')).toHaveStyle({ color: COLOR_SCHEMES.dark.text });
 });
+
+test('says that the server is unreachable after a failed pull', async () => {
+  await openSettings();
+  await server.addFault({ method: 'GET', pathPrefix: '/sync', status: 500, count: null });
+
+  await pressControl('Sync now');
+
+  expect(await screen.findByText('Can’t reach the server')).toBeOnTheScreen();
+});
