@@ -14,7 +14,7 @@ const COMMENT_ROWS = [
   ['document', 'finishes', 21, '14:45', 'seller', 'Could I get a sample of the smoked oak for the showroom?'],
   ['document', 'finishes', 20, '08:10', 'designer', 'It is on your desk.'],
   ['document', 'stocktaking', 4, '09:35', 'foreman', 'The paint shop will be counted first.'],
-  ['task', 'signAnnex', 2, '12:20', 'director', 'The lawyers have no more remarks, so it is ready to sign.'],
+  ['task', 'signAnnex', 2, '12:20', 'admin', 'The lawyers have no more remarks, so it is ready to sign.'],
   ['task', 'moisture', 1, '08:45', 'employee', 'Two pallets are measured, both at 8%. The meter is back tomorrow.'],
   ['process', 'extractor', 1, '15:10', 'employee', 'The supplier holds this price until the end of the month.'],
 ];

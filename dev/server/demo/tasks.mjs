@@ -7,7 +7,7 @@ import { completeTask, createTask } from '../../../server/src/modules/tasks/serv
 // prettier-ignore
 const TASK_ROWS = [
   ['walnutSample', 2, 'approver', 'approver', 'Send the walnut sample', 0, { related: ['company', 'hotel'] }],
-  ['signAnnex', 6, 'director', 'approver', 'Sign the annex', -1, { priority: 'high', related: ['document', 'leaseAnnex'], description: 'The mall needs two signed copies. Zofia can send them by courier.' }],
+  ['signAnnex', 6, 'admin', 'approver', 'Sign the annex', -1, { priority: 'high', related: ['document', 'leaseAnnex'], description: 'The mall needs two signed copies. Zofia can send them by courier.' }],
   ['forecast', 3, 'director', 'approver', 'Prepare the quarterly sales forecast', 1, { time: '12:00' }],
   ['holidayPlan', 5, 'admin', 'approver', 'Collect the team’s holiday plans', 5],
   ['reviews', 9, 'approver', 'approver', 'Schedule the annual reviews', 16],
