@@ -29,6 +29,14 @@ paths:
 
   /companies: { $ref: 'openapi/companies.yaml#/paths/companies' }
   /companies/{id}: { $ref: 'openapi/companies.yaml#/paths/company' }
+  /companies/{id}/archive: { $ref: 'openapi/companies.yaml#/paths/archive' }
+  /companies/{id}/unarchive: { $ref: 'openapi/companies.yaml#/paths/unarchive' }
+  /contacts: { $ref: 'openapi/contacts.yaml#/paths/contacts' }
+  /contacts/{id}: { $ref: 'openapi/contacts.yaml#/paths/contact' }
+  /opportunities: { $ref: 'openapi/opportunities.yaml#/paths/opportunities' }
+  /opportunities/{id}: { $ref: 'openapi/opportunities.yaml#/paths/opportunity' }
+  /activities: { $ref: 'openapi/activities.yaml#/paths/activities' }
+  /activities/{id}: { $ref: 'openapi/activities.yaml#/paths/activity' }
 
   /documents: { $ref: 'openapi/documents.yaml#/paths/documents' }
   /documents/{id}: { $ref: 'openapi/documents.yaml#/paths/document' }

@@ -1,6 +1,8 @@
+import { buildActivity, editActivity } from './activities.js';
 import { appendVersion, omitAttachment } from './attachments.js';
 import { buildComment, editComment } from './comments.js';
 import { buildCompany, editCompany } from './companies.js';
+import { buildContact, editContact } from './contacts.js';
 import {
   buildDocument,
   editDocument,
@@ -9,6 +11,7 @@ import {
   setSharing,
   suspendStatus,
 } from './documents.js';
+import { buildOpportunity, editOpportunity } from './opportunities.js';
 import { applyCancellation, applyDecision, applyReassignment, buildProcess } from './processes.js';
 import { buildTask, editTask, markTaskDone, markTaskOpen } from './tasks.js';
 import { buildTemplate, editTemplate } from './templates.js';
@@ -18,8 +21,15 @@ import { buildTemplate, editTemplate } from './templates.js';
  * A pull can deliver a change's result while the change is still queued, so each is idempotent.
  */
 const REDUCERS = {
+  activity: { create: buildActivity, update: editActivity },
   comment: { create: buildComment, update: editComment },
-  company: { create: buildCompany, update: editCompany },
+  company: {
+    create: buildCompany,
+    update: editCompany,
+    archive: company => ({ ...company, active: false }),
+    unarchive: company => ({ ...company, active: true }),
+  },
+  contact: { create: buildContact, update: editContact },
   document: {
     create: buildDocument,
     update: editDocument,
@@ -30,6 +40,7 @@ const REDUCERS = {
     'add-version': appendVersion,
     'remove-attachment': omitAttachment,
   },
+  opportunity: { create: buildOpportunity, update: editOpportunity },
   process: {
     create: (input, actor) => buildProcess(input, input.template, actor),
     complete: applyDecision,

@@ -1,4 +1,4 @@
-import { fromMinorUnits, isAmount, toMinorUnits } from './money.js';
+import { normalizeAmount } from './money.js';
 import { getChangedFields, hasFields, pickFields } from './records.js';
 import {
   checkAmount,
@@ -73,7 +73,7 @@ export function editDocument(document, input) {
     title: edited.title.trim(),
     description: edited.description.trim(),
     externalNumber: trimToNull(edited.externalNumber),
-    amountGross: isAmount(amountGross) ? fromMinorUnits(toMinorUnits(amountGross)) : amountGross,
+    amountGross: normalizeAmount(amountGross),
     currency: trimToNull(edited.currency),
   };
   const isChanged = hasFields(getChangedFields(document, normalized, DOCUMENT_FIELDS));

@@ -43,6 +43,11 @@ export function fromMinorUnits(minorUnits) {
   return `${minorUnits < 0 ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
 }
 
+/** Gives a valid amount two decimal places. Any other value is left for `checkAmount`. */
+export function normalizeAmount(amount) {
+  return isAmount(amount) ? fromMinorUnits(toMinorUnits(amount)) : amount;
+}
+
 /**
  * Reads an amount as people type it: `60,50`, `60.50`, `1 234,56`, `1,234.56`.
  * Returns null for anything else, including the ambiguous `1,234`.

@@ -53,6 +53,55 @@ paths:
       responses:
         '200': { $ref: '#/responses/CompanyWrite' }
         default: { $ref: 'common.yaml#/responses/Problem' }
+    delete:
+      operationId: deleteCompany
+      summary: Delete a company
+      description: A company that other records use is archived instead.
+      tags: [Companies]
+      parameters:
+        - { $ref: 'common.yaml#/parameters/BaseUpdatedAt' }
+        - { $ref: 'common.yaml#/parameters/IdempotencyKey' }
+        - { $ref: 'common.yaml#/parameters/DeviceId' }
+      responses:
+        '200': { $ref: '#/responses/Company' }
+        '204': { description: Deleted }
+        default: { $ref: 'common.yaml#/responses/Problem' }
+
+  archive:
+    parameters: [{ $ref: 'common.yaml#/parameters/Id' }]
+    post:
+      operationId: archiveCompany
+      summary: Archive a company
+      tags: [Companies]
+      parameters:
+        - { $ref: 'common.yaml#/parameters/IdempotencyKey' }
+        - { $ref: 'common.yaml#/parameters/DeviceId' }
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema: { $ref: 'common.yaml#/schemas/Command' }
+      responses:
+        '200': { $ref: '#/responses/CompanyWrite' }
+        default: { $ref: 'common.yaml#/responses/Problem' }
+
+  unarchive:
+    parameters: [{ $ref: 'common.yaml#/parameters/Id' }]
+    post:
+      operationId: unarchiveCompany
+      summary: Restore an archived company
+      tags: [Companies]
+      parameters:
+        - { $ref: 'common.yaml#/parameters/IdempotencyKey' }
+        - { $ref: 'common.yaml#/parameters/DeviceId' }
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema: { $ref: 'common.yaml#/schemas/Command' }
+      responses:
+        '200': { $ref: '#/responses/CompanyWrite' }
+        default: { $ref: 'common.yaml#/responses/Problem' }
 
 responses:
   Company:

@@ -6,11 +6,14 @@ import { createAuthenticator } from './http/authenticate.js';
 import { createRequestLogger } from './http/createRequestLogger.js';
 import { createUserRateLimiter } from './http/createUserRateLimiter.js';
 import { handleError } from './http/handleError.js';
+import { activityRoutes } from './modules/activities/routes.js';
 import { createAuthRoutes } from './modules/auth/routes.js';
 import { commentRoutes } from './modules/comments/routes.js';
 import { companyRoutes } from './modules/companies/routes.js';
+import { contactRoutes } from './modules/contacts/routes.js';
 import { documentRoutes } from './modules/documents/routes.js';
 import { createFileRoutes } from './modules/files/routes.js';
+import { opportunityRoutes } from './modules/opportunities/routes.js';
 import { organisationRoutes } from './modules/organisations/routes.js';
 import { syncRoutes } from './modules/sync/routes.js';
 import { taskRoutes } from './modules/tasks/routes.js';
@@ -54,6 +57,9 @@ export function createApp(dependencies) {
     companyRoutes,
     taskRoutes,
     teamRoutes,
+    contactRoutes,
+    opportunityRoutes,
+    activityRoutes,
     templateRoutes,
     userRoutes,
     organisationRoutes,

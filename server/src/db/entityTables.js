@@ -1,8 +1,11 @@
 /** The table of each synchronised entity. Each has `sequence`, `id`, `org_id` and `updated_at`. */
 export const ENTITY_TABLES = {
+  activity: 'activities',
   comment: 'comments',
   company: 'companies',
+  contact: 'contacts',
   document: 'documents',
+  opportunity: 'opportunities',
   organisation: 'organisations',
   process: 'processes',
   task: 'tasks',

@@ -23,6 +23,8 @@ export const ERROR_STATUSES = {
   document_not_archived: 409,
   document_not_draft: 409,
   last_admin: 409,
+  opportunity_in_use: 409,
+  opportunity_in_workflow: 409,
   process_not_running: 409,
   step_not_active: 409,
   user_inactive: 409,

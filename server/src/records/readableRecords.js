@@ -1,8 +1,11 @@
 import { canRead } from '../access/accessPredicate.js';
 import { ProblemError } from '../http/errors.js';
+import { findActivity } from '../modules/activities/repository.js';
 import { findComment } from '../modules/comments/repository.js';
 import { findCompany } from '../modules/companies/repository.js';
+import { findContact } from '../modules/contacts/repository.js';
 import { findDocument } from '../modules/documents/repository.js';
+import { findOpportunity } from '../modules/opportunities/repository.js';
 import { findOrganisation } from '../modules/organisations/repository.js';
 import { findTask } from '../modules/tasks/repository.js';
 import { findTemplate } from '../modules/templates/repository.js';
@@ -11,9 +14,12 @@ import { findProcess } from '../modules/workflow/repository.js';
 
 /** Each takes `(database, id, user)`. `user` matters only where a field is hidden from some readers. */
 const RECORD_FINDERS = {
+  activity: findActivity,
   comment: findComment,
   company: findCompany,
+  contact: findContact,
   document: findDocument,
+  opportunity: findOpportunity,
   organisation: findOrganisation,
   process: findProcess,
   task: findTask,

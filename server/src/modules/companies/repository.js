@@ -2,7 +2,7 @@ import { getCompanySearchValues } from '@parafa/domain/companies';
 import { createSortKey } from '@parafa/domain/search';
 
 import { listAlphabetically, listNewestFirst } from '../../db/pages.js';
-import { updateSearchIndex } from '../../db/searchIndex.js';
+import { removeFromSearchIndex, updateSearchIndex } from '../../db/searchIndex.js';
 
 const SELECT_COMPANY = `
   SELECT id, org_id AS orgId, name, tax_id AS taxId, phone, address, owner_id AS ownerId, active,
@@ -49,4 +49,9 @@ export function saveCompany(database, company) {
     { entity: 'company', id: company.id },
     getCompanySearchValues(company),
   );
+}
+
+export function deleteCompanyRow(database, id) {
+  removeFromSearchIndex(database, { entity: 'company', id });
+  database.execute('DELETE FROM companies WHERE id = @id', { id });
 }

@@ -8,12 +8,13 @@ import { normalizePhoneField } from '@parafa/domain/phones';
 import { getChangedFields, hasFields, pickFields } from '@parafa/domain/records';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 
-import { saveCompany } from './repository.js';
+import { propagateCompanyName } from './propagateCompanyName.js';
+import { deleteCompanyRow, saveCompany } from './repository.js';
 import { assertValid } from '../../http/errors.js';
-import { logWrite } from '../../records/logWrite.js';
+import { isRecordUsed } from '../../records/isRecordUsed.js';
+import { logDeletion, logWrite } from '../../records/logWrite.js';
 import { getReadableRecord } from '../../records/readableRecords.js';
 import { assertIdUnused, assertNoConflict } from '../../records/writeGuards.js';
-import { propagateCounterpartyName } from '../documents/repository.js';
 
 export function createCompany(context, input) {
   assertIdUnused(context, 'company', input.id);
@@ -29,15 +30,46 @@ export function createCompany(context, input) {
   });
 }
 
+function getCompanyForWrite(context, id, baseUpdatedAt) {
+  const company = getReadableRecord(context, 'company', id);
+  assertNoConflict(context, 'company', id, baseUpdatedAt);
+  return company;
+}
+
 export function updateCompany(context, id, input) {
-  const previous = getReadableRecord(context, 'company', id);
-  assertNoConflict(context, 'company', id, input.baseUpdatedAt);
+  const previous = getCompanyForWrite(context, id, input.baseUpdatedAt);
   const company = editCompany(previous, normalizePhoneField(input, parsePhoneNumberFromString));
   assertValid(validateCompany(company, parsePhoneNumberFromString));
 
   const fields = getChangedFields(previous, company, COMPANY_FIELDS);
   if (!hasFields(fields)) return;
   saveCompany(context.database, company);
-  if ('name' in fields) propagateCounterpartyName(context.database, company);
+  if ('name' in fields) propagateCompanyName(context.database, company);
   logWrite(context, { entity: 'company', id, action: 'update', fields });
+}
+
+function setActive(context, company, active) {
+  if (company.active === active) return;
+  saveCompany(context.database, { ...company, active });
+  const action = active ? 'unarchive' : 'archive';
+  logWrite(context, { entity: 'company', id: company.id, action, fields: { active } });
+}
+
+export function archiveCompany(context, id, { baseUpdatedAt }) {
+  setActive(context, getCompanyForWrite(context, id, baseUpdatedAt), false);
+}
+
+export function unarchiveCompany(context, id, { baseUpdatedAt }) {
+  setActive(context, getCompanyForWrite(context, id, baseUpdatedAt), true);
+}
+
+/** A company that other records use is archived instead. */
+export function deleteCompany(context, id, { baseUpdatedAt }) {
+  const company = getCompanyForWrite(context, id, baseUpdatedAt);
+  if (isRecordUsed(context.database, 'company', id)) {
+    setActive(context, company, false);
+    return;
+  }
+  logDeletion(context, { entity: 'company', id });
+  deleteCompanyRow(context.database, id);
 }

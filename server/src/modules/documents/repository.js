@@ -1,7 +1,6 @@
 import { getDocumentSearchValues } from '@parafa/domain/documents';
 import { fromMinorUnits, toMinorUnits } from '@parafa/domain/money';
 
-import { moveToEndOfChangeLog } from '../../db/changeLog.js';
 import { listNewestFirst } from '../../db/pages.js';
 import { removeFromSearchIndex, updateSearchIndex } from '../../db/searchIndex.js';
 
@@ -62,24 +61,12 @@ export function listDocuments(database, user, query) {
   return listNewestFirst(database, user, DOCUMENT_LIST, query);
 }
 
-function reindexDocument(database, id) {
+export function reindexDocument(database, id) {
   updateSearchIndex(
     database,
     { entity: 'document', id },
     getDocumentSearchValues(findDocument(database, id)),
   );
-}
-
-/** A document carries its counterparty's name, in the search index and on each device. */
-export function propagateCounterpartyName(database, { orgId, id: counterpartyId }) {
-  const ids = database.getValues(
-    'SELECT id FROM documents WHERE counterparty_id = @counterpartyId',
-    { counterpartyId },
-  );
-  for (const id of ids) {
-    reindexDocument(database, id);
-    moveToEndOfChangeLog(database, { orgId, entity: 'document', id });
-  }
 }
 
 /** Saves everything but `versions`. */

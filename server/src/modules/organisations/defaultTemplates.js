@@ -2,7 +2,7 @@ const DEFAULT_TEMPLATES = [
   {
     category: 'sales',
     name: { pl: 'Akceptacja oferty lub umowy', en: 'Offer or contract approval' },
-    targetTypes: ['document'],
+    targetTypes: ['document', 'opportunity'],
     documentTypes: ['outgoing', 'contract'],
     steps: [
       {

@@ -2,9 +2,12 @@ import { getSnapshotLimit } from '@parafa/domain/limits';
 import { getRecentWorkStart } from '@parafa/domain/teamActivity';
 
 import { findReadableRecord } from '../../records/readableRecords.js';
+import { listActivities } from '../activities/repository.js';
 import { listComments } from '../comments/repository.js';
 import { listRecentCompanies } from '../companies/repository.js';
+import { listRecentContacts } from '../contacts/repository.js';
 import { listDocuments } from '../documents/repository.js';
+import { listOpportunities } from '../opportunities/repository.js';
 import { findOrganisation } from '../organisations/repository.js';
 import { listTasks } from '../tasks/repository.js';
 import { listTeamDocuments, listTeamProcesses, listTeamTasks } from '../team/repository.js';
@@ -110,4 +113,9 @@ export const SNAPSHOT_SOURCES = [
   defineRecentSource('task', listTasks),
   defineRecentSource('comment', listComments),
   defineRecentSource('company', listRecentCompanies),
+  defineRecentSource('contact', listRecentContacts),
+  // The phone sums the pipeline itself, so it needs every open opportunity.
+  { entity: 'opportunity', listRecords: listOpportunities, getFilter: () => ({ isOpen: true }) },
+  { ...defineRecentSource('opportunity', listOpportunities), getFilter: () => ({ isOpen: false }) },
+  defineRecentSource('activity', listActivities),
 ];

@@ -1,4 +1,5 @@
 import { documentTarget } from './documentTarget.js';
+import { opportunityTarget } from './opportunityTarget.js';
 
 /**
  * How a process changes one kind of target.
@@ -10,4 +11,4 @@ import { documentTarget } from './documentTarget.js';
  */
 
 /** @type {Record<string, WorkflowTarget>} */
-export const WORKFLOW_TARGETS = { document: documentTarget };
+export const WORKFLOW_TARGETS = { document: documentTarget, opportunity: opportunityTarget };
