@@ -36,6 +36,7 @@ export function createPreviewPlatform() {
     system: {
       getLanguageCode: () => navigator.language.split('-')[0],
       openSettings: async () => window.alert('On a phone, this opens the system settings.'),
+      openUrl: async url => window.alert(`On a phone, this opens ${url}`),
       setAppearance(appearance) {
         document.documentElement.style.colorScheme =
           appearance === 'system' ? 'light dark' : appearance;

@@ -1,5 +1,5 @@
 import { Children, createContext, useContext } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -30,11 +30,12 @@ export function TimelineItem({
   subtitle,
   note,
   trailing,
+  onPress,
   children,
 }) {
   const isLast = useContext(IsLastItemContext);
   const { fillClass, color } = TONES[tone];
-  return (
+  const item = (
     <View className="flex-row gap-3">
       <View className="items-center">
         <View className={`h-7 w-7 items-center justify-center rounded-full ${fillClass}`}>
@@ -61,12 +62,19 @@ export function TimelineItem({
           </Text>
         )}
         {Boolean(note) && (
-          <Text variant="small" color="muted" selectable>
+          <Text variant="small" color="muted" selectable={!onPress}>
             {note}
           </Text>
         )}
         {children}
       </View>
     </View>
+  );
+
+  if (!onPress) return item;
+  return (
+    <Pressable role="button" onPress={onPress} className="min-h-11 active:opacity-60">
+      {item}
+    </Pressable>
   );
 }

@@ -1,4 +1,4 @@
-import { fromMinorUnits, toMinorUnits } from '@parafa/domain/money';
+import { normalizeAmount } from '@parafa/domain/money';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
@@ -59,8 +59,6 @@ function createDateFormatters({ dateLocale }, t, clock) {
 }
 
 function createNumberFormatters({ decimalSeparator, groupSeparator, addCurrency }) {
-  const normalizeAmount = amount => fromMinorUnits(toMinorUnits(amount));
-
   function formatDecimal(decimal) {
     const [integerPart, fractionPart] = decimal.split('.');
     const groupedPart = integerPart.replace(/\B(?=(\d{3})+$)/g, groupSeparator);

@@ -1,5 +1,6 @@
 import { adminRoutes } from '../features/admin/routes';
 import { attachmentRoutes } from '../features/attachments/routes';
+import { crmRoutes } from '../features/crm/routes';
 import { documentRoutes } from '../features/documents/routes';
 import { settingsRoutes } from '../features/settings/routes';
 import { taskRoutes } from '../features/tasks/routes';
@@ -20,6 +21,7 @@ import { workflowRoutes } from '../features/workflow/routes';
 const STACK_ROUTES = {
   ...adminRoutes,
   ...attachmentRoutes,
+  ...crmRoutes,
   ...documentRoutes,
   ...settingsRoutes,
   ...taskRoutes,

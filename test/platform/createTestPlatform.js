@@ -120,11 +120,15 @@ function createFakeSharing() {
 function createFakeSystem(language) {
   const system = {
     openSettingsCount: 0,
+    openedUrls: [],
     appearance: 'system',
     isSplashScreenHidden: false,
     getLanguageCode: () => language,
     async openSettings() {
       system.openSettingsCount += 1;
+    },
+    async openUrl(url) {
+      system.openedUrls.push(url);
     },
     setAppearance(appearance) {
       system.appearance = appearance;

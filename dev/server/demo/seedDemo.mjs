@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { planComments } from './comments.mjs';
 import { planCompanies } from './companies.mjs';
+import { planCrm } from './crm.mjs';
 import { planDocuments } from './documents.mjs';
 import { PEOPLE } from './people.mjs';
 import { createTimeline } from './support/createTimeline.mjs';
@@ -14,6 +15,7 @@ import { DEMO_WORKSPACE, EMPTY_WORKSPACE, ROLE_HOLDERS } from '../testLogins.mjs
 /** Each module adds its dated actions to `demo.timeline`. */
 const PLANNERS = [
   planCompanies,
+  planCrm,
   planDocuments,
   planTemplates,
   planWorkflow,

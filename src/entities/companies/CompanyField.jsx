@@ -7,9 +7,9 @@ import { useRecord } from '../records/useRecord';
 
 /**
  * A form field whose value is a company's id, or null. `fallbackName` names the initial company
- * when it is not in the cache.
+ * when it is not in the cache. `onChange` runs after the user picks another company.
  */
-export function CompanyField({ fallbackName, ...fieldProps }) {
+export function CompanyField({ fallbackName, onChange, ...fieldProps }) {
   const { field } = useController({ control: fieldProps.control, name: fieldProps.name });
   const { record: company } = useRecord('company', field.value);
   const [pickedCompany, setPickedCompany] = useState({ name: fallbackName });
@@ -19,6 +19,7 @@ export function CompanyField({ fallbackName, ...fieldProps }) {
   function selectCompany(selectedCompany) {
     setPickedCompany(selectedCompany);
     field.onChange(selectedCompany.id);
+    if (selectedCompany.id !== field.value) onChange?.();
   }
 
   return (

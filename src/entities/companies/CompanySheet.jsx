@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { COMPANY_LIST } from './companyList';
+import { describeTaxId } from './describeTaxId';
 import { NewCompanySheet } from './NewCompanySheet';
 import { Avatar } from '../../components/Avatar';
 import { PendingBadge } from '../../components/PendingBadge';
@@ -15,7 +16,7 @@ function getCompanyRow(t, { name, taxId, address, isPending }) {
   return {
     leading: <Avatar name={name} />,
     title: name,
-    subtitle: taxId && t('companies.taxId', { taxId }),
+    subtitle: describeTaxId(t, { taxId }),
     detail: address,
     badge: isPending && <PendingBadge />,
   };

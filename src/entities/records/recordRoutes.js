@@ -1,6 +1,9 @@
 /** The route that shows each entity. It takes `{ id }`. */
 const DETAIL_ROUTE_NAMES = {
+  company: 'CompanyDetail',
+  contact: 'ContactDetail',
   document: 'DocumentDetail',
+  opportunity: 'OpportunityDetail',
   process: 'ProcessDetail',
   task: 'TaskDetail',
 };

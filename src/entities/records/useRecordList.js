@@ -1,8 +1,8 @@
 import { MAX_NAME_LENGTH } from '@parafa/domain/limits';
-import { createSearchMatcher } from '@parafa/domain/search';
 import { useDeferredValue, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
+import { searchRecords, sortRecords } from './listRecords';
 import { useServerPages } from './useServerPages';
 import { useSync } from '../../session/SessionContext';
 import { selectRecords } from '../../sync/overlay';
@@ -50,14 +50,13 @@ export function useRecordList(definition, { query = '', filter, params = NO_PARA
 
   const sortedRecords = useMemo(() => {
     const allRecords = mergeRecords(cachedRecords, pages.uncachedRecords);
-    return (filter ? allRecords.filter(filter) : [...allRecords]).sort(compare);
+    return sortRecords(allRecords, { compare, filter });
   }, [cachedRecords, pages.uncachedRecords, filter, compare]);
 
-  const records = useMemo(() => {
-    if (searchText === '') return sortedRecords;
-    const isMatch = createSearchMatcher(searchText);
-    return sortedRecords.filter(record => isMatch(getSearchKey(record)));
-  }, [sortedRecords, searchText, getSearchKey]);
+  const records = useMemo(
+    () => searchRecords(sortedRecords, { searchText, getSearchKey }),
+    [sortedRecords, searchText, getSearchKey],
+  );
 
   return {
     records,

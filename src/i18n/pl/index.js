@@ -4,6 +4,7 @@ import auth from './auth.json';
 import comments from './comments.json';
 import common from './common.json';
 import companies from './companies.json';
+import crm from './crm.json';
 import documents from './documents.json';
 import errors from './errors.json';
 import home from './home.json';
@@ -23,6 +24,7 @@ export const pl = {
   comments,
   common,
   companies,
+  crm,
   documents,
   errors,
   home,

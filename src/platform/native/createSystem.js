@@ -9,6 +9,7 @@ export function createSystem() {
   return {
     getLanguageCode: () => getLocales()[0].languageCode ?? 'en',
     openSettings: () => Linking.openSettings(),
+    openUrl: url => Linking.openURL(url),
     setAppearance: appearance =>
       Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     hideSplashScreen: () => SplashScreen.hide(),

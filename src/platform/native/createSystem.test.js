@@ -20,6 +20,12 @@ test('opens the settings of the app', async () => {
   expect(Linking.openSettings).toHaveBeenCalled();
 });
 
+test('hands a URL to the system', async () => {
+  await createSystem().openUrl('tel:+48601234567');
+
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:+48601234567');
+});
+
 test.each([
   ['dark', 'dark'],
   ['system', 'unspecified'],

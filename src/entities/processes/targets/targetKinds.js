@@ -1,5 +1,7 @@
 import { DocumentPreview } from './DocumentPreview';
+import { OpportunityPreview } from './OpportunityPreview';
 import { DOCUMENT_TYPE_APPEARANCE } from '../../documents/documentAppearance';
+import { OPPORTUNITY_APPEARANCE } from '../../opportunities/opportunityAppearance';
 
 /**
  * How the workflow shows the record that a process runs on.
@@ -22,7 +24,12 @@ function summarizeDocument({ type, registerNo, amountGross, currency }) {
   return { appearance, reference: registerNo, amount: amountGross, currency };
 }
 
+function summarizeOpportunity({ companyName, value, currency }) {
+  return { appearance: OPPORTUNITY_APPEARANCE, reference: companyName, amount: value, currency };
+}
+
 /** @type {Record<string, TargetKind>} By `targetType`, which is also the target's entity. */
 export const TARGET_KINDS = {
   document: { summarize: summarizeDocument, Preview: DocumentPreview },
+  opportunity: { summarize: summarizeOpportunity, Preview: OpportunityPreview },
 };

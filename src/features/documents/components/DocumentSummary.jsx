@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,9 +17,13 @@ import { useFormatters } from '../../../i18n/useFormatters';
 
 function DocumentHero({ document }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatDate, formatMoney } = useFormatters();
   const getUserName = useUserNames();
   const { counterpartyName, amountGross, currency, dueDate, addresseeId } = document;
+  const openCompany = document.counterpartyId
+    ? () => navigation.navigate('CompanyDetail', { id: document.counterpartyId })
+    : undefined;
   const columns = [
     { label: t('documents.detail.issued'), value: formatDate(document.docDate) },
     { label: t('documents.field.dueDate'), value: dueDate && formatDate(dueDate) },
@@ -31,6 +36,7 @@ function DocumentHero({ document }) {
         overline={counterpartyName ?? t('documents.field.amountGross')}
         amount={formatMoney(amountGross, currency)}
         columns={columns.filter(column => column.value)}
+        onPress={openCompany}
       />
     );
   }
@@ -43,6 +49,7 @@ function DocumentHero({ document }) {
       overline={counterpartyName && t('documents.field.counterparty')}
       title={counterpartyName}
       columns={[...columns, ...peopleColumns].filter(column => column.value)}
+      onPress={openCompany}
     />
   );
 }

@@ -6,6 +6,7 @@ import { QuickAction, QuickActionRow } from '../../../components/QuickAction';
 const ACTIONS = [
   { key: 'document', icon: 'scan-outline', routeName: 'DocumentForm' },
   { key: 'task', icon: 'checkbox-outline', routeName: 'TaskForm' },
+  { key: 'call', icon: 'call-outline', routeName: 'ActivityForm' },
   { key: 'process', icon: 'play-outline', routeName: 'ProcessForm' },
 ];
 

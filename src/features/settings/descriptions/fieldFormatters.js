@@ -28,8 +28,22 @@ function createEnumFormatter(keyPrefix) {
  * or enum value reaches the screen.
  */
 export const FIELD_FORMATTERS = {
+  activity: {
+    type: createEnumFormatter('crm.activity.type'),
+    companyId: createNameFormatter('company'),
+    contactId: createNameFormatter('contact'),
+    body: formatText,
+    at: (at, { formatters }) => formatters.formatDateTime(at),
+  },
   comment: { body: formatText },
   company: { name: formatText, taxId: formatText, phone: formatText, address: formatText },
+  contact: {
+    name: formatText,
+    companyId: createNameFormatter('company'),
+    role: formatText,
+    phone: formatText,
+    email: formatText,
+  },
   document: {
     title: formatText,
     type: createEnumFormatter('documents.type'),
@@ -46,6 +60,14 @@ export const FIELD_FORMATTERS = {
     fileName: formatText,
   },
   file: { fileName: formatText },
+  opportunity: {
+    title: formatText,
+    companyId: createNameFormatter('company'),
+    value: formatAmount,
+    currency: formatText,
+    stage: createEnumFormatter('crm.stage'),
+    expectedClose: formatDate,
+  },
   process: {
     templateId: createNameFormatter('template'),
     title: formatText,

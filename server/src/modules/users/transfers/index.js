@@ -1,5 +1,7 @@
+import { transferCompanies } from './transferCompanies.js';
 import { transferDirectReports } from './transferDirectReports.js';
 import { transferDocuments } from './transferDocuments.js';
+import { transferOpportunities } from './transferOpportunities.js';
 import { transferSteps } from './transferSteps.js';
 import { transferTasks } from './transferTasks.js';
 import { transferTemplateSteps } from './transferTemplateSteps.js';
@@ -13,7 +15,9 @@ import { transferTemplateSteps } from './transferTemplateSteps.js';
  */
 export const TRANSFERS = [
   transferDirectReports,
+  transferCompanies,
   transferDocuments,
+  transferOpportunities,
   transferSteps,
   transferTasks,
   transferTemplateSteps,

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+
+import { formatPhone } from './formatPhone';
+import { Avatar } from '../../components/Avatar';
+import { ListRow } from '../../components/list/ListRow';
+import { PendingBadge } from '../../components/PendingBadge';
+
+/** Opens the contact's detail, unless `onPress` is given. `action` is a control beside the row. */
+export const ContactRow = memo(function ContactRow({
+  contact,
+  isCompanyShown = true,
+  action,
+  onPress,
+}) {
+  const navigation = useNavigation();
+  const { id, name, role, companyName, phone, email, isPending } = contact;
+
+  return (
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={[role, isCompanyShown && companyName].filter(Boolean).join(' · ')}
+      detail={formatPhone(phone) ?? email}
+      badge={isPending && <PendingBadge />}
+      action={action}
+      onPress={onPress ?? (() => navigation.navigate('ContactDetail', { id }))}
+    />
+  );
+});

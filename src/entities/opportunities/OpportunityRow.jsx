@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { applyRunningProcess } from './applyRunningProcess';
+import { OpportunityBadges } from './OpportunityBadges';
+import { Avatar } from '../../components/Avatar';
+import { RowFrame } from '../../components/list/RowFrame';
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../i18n/useFormatters';
+import { selectRunningProcessByTargetId } from '../processes/processSelectors';
+import { useUserNames } from '../users/useUserNames';
+
+/** Opens the opportunity's detail, unless `onPress` is given. */
+export const OpportunityRow = memo(function OpportunityRow({ opportunity, isStageShown, onPress }) {
+  const navigation = useNavigation();
+  const { formatMoney } = useFormatters();
+  const getUserName = useUserNames();
+  const { id, title, companyName, value, currency, ownerId } = opportunity;
+  const process = useSelector(state => selectRunningProcessByTargetId(state).get(id));
+
+  return (
+    <RowFrame onPress={onPress ?? (() => navigation.navigate('OpportunityDetail', { id }))}>
+      <View className="flex-1 gap-px">
+        <View className="flex-row justify-between gap-3">
+          <Text variant="bodyStrong" numberOfLines={3} className="flex-1">
+            {title}
+          </Text>
+          <Text variant="bodyStrong" isTabular className="max-w-[60%]">
+            {formatMoney(value, currency)}
+          </Text>
+        </View>
+        <Text variant="small" color="muted" numberOfLines={1}>
+          {companyName}
+        </Text>
+        <View className="mt-1.5 flex-row flex-wrap items-center gap-1.5">
+          <Avatar name={getUserName(ownerId)} size="small" />
+          <OpportunityBadges
+            opportunity={applyRunningProcess(opportunity, process)}
+            isStageShown={isStageShown}
+          />
+        </View>
+      </View>
+    </RowFrame>
+  );
+});

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { HeroCard } from '../../../components/HeroCard';
+import { Text } from '../../../components/Text';
+import { OpportunityBadges } from '../../../entities/opportunities/OpportunityBadges';
+import { useUserNames } from '../../../entities/users/useUserNames';
+import { useFormatters } from '../../../i18n/useFormatters';
+
+export function OpportunitySummary({ opportunity }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate, formatMoney } = useFormatters();
+  const getUserName = useUserNames();
+  const { title, companyId, companyName, value, currency, expectedClose, ownerId } = opportunity;
+  const columns = [
+    { label: t('crm.field.owner'), value: getUserName(ownerId) },
+    { label: t('crm.field.expectedClose'), value: expectedClose && formatDate(expectedClose) },
+  ];
+
+  return (
+    <>
+      <View className="gap-2">
+        <View className="flex-row flex-wrap gap-1.5">
+          <OpportunityBadges opportunity={opportunity} />
+        </View>
+        <Text variant="title" role="heading" selectable>
+          {title}
+        </Text>
+      </View>
+      <HeroCard
+        overline={companyName}
+        amount={formatMoney(value, currency)}
+        columns={columns.filter(column => column.value)}
+        onPress={() => navigation.navigate('CompanyDetail', { id: companyId })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { ACTIVITY_FIELDS, editActivity, validateActivity } from '@parafa/domain/activities';
+import { CONTACT_FIELDS, editContact, validateContact } from '@parafa/domain/contacts';
+import { parseAmountInput } from '@parafa/domain/money';
+import {
+  buildOpportunity,
+  OPPORTUNITY_FIELDS,
+  validateOpportunity,
+} from '@parafa/domain/opportunities';
+import { normalizePhoneField } from '@parafa/domain/phones';
+import { getChangedFields, hasFields, pickFields } from '@parafa/domain/records';
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+
+import { buildCreate, buildUpdate } from '../../sync/changes';
+
+/*
+ * Each `prepare…` function returns a form's SaveRequest with its validation `errors`. `target` is
+ * `{ id, record }` from `useRecordForm`, and `company` is the record that `values.companyId` names.
+ */
+
+function buildChanges(entity, fields, { id, record }, company) {
+  const options = { localFields: { companyName: company?.name ?? record?.companyName ?? '' } };
+  if (!record) return [buildCreate(entity, id, fields, options)];
+
+  const payload = getChangedFields(record, fields, Object.keys(fields));
+  return hasFields(payload) ? [buildUpdate(entity, record, payload, options)] : [];
+}
+
+export function prepareContactSave(values, target, company) {
+  const contact = editContact({}, normalizePhoneField(values, parsePhoneNumberFromString));
+  return {
+    label: contact.name,
+    changes: buildChanges('contact', pickFields(contact, CONTACT_FIELDS), target, company),
+    errors: validateContact(contact, parsePhoneNumberFromString),
+  };
+}
+
+/** A value that does not parse stays as typed, so that validation reports it. */
+export function prepareOpportunitySave(values, target, company) {
+  const value = parseAmountInput(values.value) ?? values.value;
+  const opportunity = buildOpportunity({ ...values, value }, {});
+  return {
+    label: opportunity.title,
+    changes: buildChanges(
+      'opportunity',
+      pickFields(opportunity, OPPORTUNITY_FIELDS),
+      target,
+      company,
+    ),
+    errors: validateOpportunity(opportunity),
+  };
+}
+
+export function prepareActivitySave(values, target, label) {
+  const activity = editActivity({}, values);
+  return {
+    label,
+    changes: buildChanges('activity', pickFields(activity, ACTIVITY_FIELDS), target),
+    errors: validateActivity(activity),
+  };
+}
