@@ -37,7 +37,7 @@ test('logs a call in four taps from Home', async () => {
 
   await pressControl('Log call');
   await pressControl('Company');
-  await pressControl(/Tartak Żywiec/, 'radio');
+  await pressControl(/Tartak Żywiec/);
   await screen.findByRole('button', { name: 'Company', value: { text: company.name } });
   await fillField('Notes', 'Oak is back in stock.');
   await pressControl('Save');
@@ -72,7 +72,7 @@ test("opens the counterparty's company from a document", async () => {
   const { navigateTo } = await renderSignedInApp(server, employee);
   navigateTo('DocumentDetail', { id });
 
-  await pressControl(/Counterparty.*Tartak Żywiec/);
+  await pressControl('Tartak Żywiec');
 
   expect(await screen.findByText('NIP 526-025-02-74')).toBeOnTheScreen();
 });

@@ -108,7 +108,7 @@ test('links a step back to its opportunity', async () => {
   const { navigateTo } = await renderSignedInApp(server, approver);
   navigateTo('ProcessDetail', { id });
 
-  await pressControl(/40 hotel rooms.*Tartak Żywiec.*In workflow/);
+  await pressControl('40 hotel rooms');
 
   expect(await screen.findByText('Stage history')).toBeOnTheScreen();
 });

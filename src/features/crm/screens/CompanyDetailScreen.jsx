@@ -75,6 +75,6 @@ export function CompanyDetailScreen({ route }) {
   const { record, status, refresh } = useRecord('company', route.params.id);
 
   if (!record)
-    return <MissingRecordScreen title={t('crm.company.title')} status={status} onRetry={refresh} />;
+    {return <MissingRecordScreen title={t('crm.company.title')} status={status} onRetry={refresh} />;}
   return <CompanyDetail key={record.id} company={record} onRefresh={refresh} />;
 }

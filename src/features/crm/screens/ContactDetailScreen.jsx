@@ -54,6 +54,6 @@ export function ContactDetailScreen({ route }) {
   const { record, status, refresh } = useRecord('contact', route.params.id);
 
   if (!record)
-    return <MissingRecordScreen title={t('crm.contact.title')} status={status} onRetry={refresh} />;
+    {return <MissingRecordScreen title={t('crm.contact.title')} status={status} onRetry={refresh} />;}
   return <ContactDetail key={record.id} contact={record} onRefresh={refresh} />;
 }

@@ -91,8 +91,8 @@ export function OpportunityDetailScreen({ route }) {
   const { record, status, refresh } = useRecord('opportunity', route.params.id);
 
   if (!record)
-    return (
+    {return (
       <MissingRecordScreen title={t('crm.opportunity.title')} status={status} onRetry={refresh} />
-    );
+    );}
   return <OpportunityDetail key={record.id} record={record} onRefresh={refresh} />;
 }

@@ -23,7 +23,7 @@ function useOpportunityValues(record) {
   const { formatAmountInput } = useFormatters();
 
   if (!record)
-    return { title: '', companyId, value: '', currency, stage: 'lead', expectedClose: null };
+    {return { title: '', companyId, value: '', currency, stage: 'lead', expectedClose: null };}
   return { ...pickFields(record, OPPORTUNITY_FIELDS), value: formatAmountInput(record.value) };
 }
 
