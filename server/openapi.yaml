@@ -51,6 +51,9 @@ paths:
   /files: { $ref: 'openapi/files.yaml#/paths/files' }
   /files/{key}: { $ref: 'openapi/files.yaml#/paths/file' }
 
+  /invoices/duplicate: { $ref: 'openapi/invoices.yaml#/paths/duplicate' }
+  /invoices/parse: { $ref: 'openapi/invoices.yaml#/paths/parse' }
+
   /comments: { $ref: 'openapi/comments.yaml#/paths/comments' }
   /comments/{id}: { $ref: 'openapi/comments.yaml#/paths/comment' }
 

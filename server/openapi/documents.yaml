@@ -271,6 +271,7 @@ schemas:
         status,
         previousStatus,
         counterpartyName,
+        duplicateOfRegisterNo,
         ownerId,
         isSharedWithCompany,
         sharedWithUserIds,
@@ -296,6 +297,9 @@ schemas:
       status: { $ref: '#/schemas/DocumentStatus' }
       previousStatus: { $ref: 'common.yaml#/schemas/NullableString' }
       counterpartyName: { $ref: 'common.yaml#/schemas/NullableString' }
+      duplicateOfRegisterNo:
+        type: [string, 'null']
+        description: The number of an earlier invoice with the same counterparty and sender's number
       ownerId: { $ref: 'common.yaml#/schemas/Id' }
       isSharedWithCompany: { type: boolean }
       sharedWithUserIds: { type: array, items: { $ref: 'common.yaml#/schemas/Id' } }

@@ -13,6 +13,7 @@ import { companyRoutes } from './modules/companies/routes.js';
 import { contactRoutes } from './modules/contacts/routes.js';
 import { documentRoutes } from './modules/documents/routes.js';
 import { createFileRoutes } from './modules/files/routes.js';
+import { createInvoiceRoutes } from './modules/invoices/routes.js';
 import { opportunityRoutes } from './modules/opportunities/routes.js';
 import { organisationRoutes } from './modules/organisations/routes.js';
 import { syncRoutes } from './modules/sync/routes.js';
@@ -52,6 +53,7 @@ export function createApp(dependencies) {
     syncRoutes,
     documentRoutes,
     createFileRoutes(config),
+    createInvoiceRoutes(config),
     workflowRoutes,
     commentRoutes,
     companyRoutes,

@@ -32,11 +32,19 @@ export const ERROR_STATUSES = {
   body_too_large: 413,
   file_too_large: 413,
 
+  not_xml: 415,
   unsupported_media_type: 415,
 
   validation_failed: 422,
   idempotency_key_reused: 422,
+  invoice_invalid: 422,
+  invoice_version_unsupported: 422,
+  not_invoice: 422,
   wrong_step_kind: 422,
+  xml_has_doctype: 422,
+  xml_malformed: 422,
+  xml_not_utf8: 422,
+  xml_too_deep: 422,
 
   rate_limited: 429,
 

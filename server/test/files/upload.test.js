@@ -1,25 +1,18 @@
 import { MAX_FILE_SIZE_BYTES } from '@parafa/domain/limits';
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
 import http from 'node:http';
 import { test } from 'node:test';
 
 import { startSession } from '../../src/modules/auth/tokens.js';
 import { assertFieldError, assertProblem } from '../support/assertions.js';
 import { createTeam } from '../support/createTeam.js';
-import { PDF_CONTENT, postFile, uploadFile } from '../support/files.js';
+import { countFilesOnDisk, PDF_CONTENT, postFile, uploadFile } from '../support/files.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const MULTIPART_TYPE = 'multipart/form-data; boundary=b';
 const UNFINISHED_BODY =
   '--b\r\nContent-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n%PDF-1.7';
-
-async function countFilesOnDisk(server) {
-  const options = { recursive: true, withFileTypes: true };
-  const entries = await readdir(server.config.dataDirectory, options);
-  return entries.filter(entry => entry.isFile()).length;
-}
 
 test("responds with the file's key, name, type and size", async t => {
   const { employee } = await createTeam(t);

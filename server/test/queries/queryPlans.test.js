@@ -122,6 +122,7 @@ for (const [path, query, indexName] of [
   ['/opportunities', { isOpen: true }, 'opportunities_by_is_open'],
   ['/activities', { companyId: ID }, 'activities_by_company'],
   ['/activities', { contactId: ID }, 'activities_by_contact'],
+  ['/invoices/duplicate', { counterpartyId: ID, externalNumber: '1' }, 'documents_by_invoice_key'],
   ['/workflow/instances', { targetId: ID }, 'processes_by_target'],
   ['/workflow/instances', { startedBy: ID, status: 'running' }, 'processes_by_starter'],
   ['/workflow/instances', { assigneeId: ID }, 'steps_by_assignee'],

@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { readdir } from 'node:fs/promises';
 
 export const PDF_CONTENT = Buffer.from('%PDF-1.7 scan');
+
+export async function countFilesOnDisk(server) {
+  const options = { recursive: true, withFileTypes: true };
+  const entries = await readdir(server.config.dataDirectory, options);
+  return entries.filter(entry => entry.isFile()).length;
+}
 
 export function postFile(client, options = {}) {
   const { content = PDF_CONTENT, partName = 'scan.pdf', mimeType, ...textFields } = options;

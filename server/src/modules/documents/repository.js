@@ -3,11 +3,13 @@ import { fromMinorUnits, toMinorUnits } from '@parafa/domain/money';
 
 import { listNewestFirst } from '../../db/pages.js';
 import { removeFromSearchIndex, updateSearchIndex } from '../../db/searchIndex.js';
+import { DUPLICATE_OF_REGISTER_NO_SQL, updateInvoiceKey } from '../invoices/repository.js';
 
 const SELECT_DOCUMENT = `
   SELECT id, org_id AS orgId, register_no AS registerNo, title, type, status,
     previous_status AS previousStatus, counterparty_id AS counterpartyId,
     (SELECT name FROM companies WHERE companies.id = counterparty_id) AS counterpartyName,
+    ${DUPLICATE_OF_REGISTER_NO_SQL} AS duplicateOfRegisterNo,
     addressee_id AS addresseeId, doc_date AS docDate, description, external_number AS externalNumber,
     amount_gross AS amountGross, currency, due_date AS dueDate, owner_id AS ownerId,
     is_shared_with_company AS isSharedWithCompany, shared_with_user_ids AS sharedWithUserIds,
@@ -86,6 +88,7 @@ export function saveDocument(database, document) {
        shared_with_user_ids = @sharedWithUserIds, registered_at = @registeredAt`,
     toRow(document),
   );
+  updateInvoiceKey(database, document);
   reindexDocument(database, document.id);
 }
 

@@ -7,11 +7,11 @@ import { createUploadDirectory } from './storage.js';
 import { assertValid, ProblemError, ValidationError } from '../../http/errors.js';
 
 const TEXT_FIELDS = ['fileKey', 'fileName'];
-const LIMITS = { fileSize: MAX_FILE_SIZE_BYTES, files: 1, fields: 10, fieldSize: 4096 };
+const LIMITS = { files: 1, fields: 10, fieldSize: 4096 };
 
-function toUploadError(error) {
+function toUploadError(error, maxSizeBytes) {
   if (error.code === 'LIMIT_FILE_SIZE') {
-    return new ProblemError('file_too_large', `file exceeds ${MAX_FILE_SIZE_BYTES} bytes`, {
+    return new ProblemError('file_too_large', `file exceeds ${maxSizeBytes} bytes`, {
       errors: [{ field: 'file', code: 'file_too_large' }],
     });
   }
@@ -32,14 +32,15 @@ function validateTextField([field, value]) {
 }
 
 /** Streams the `file` part to a temporary file, which exists only while `handleUpload` runs. */
-export async function receiveUpload({ request, response, dataDirectory }, handleUpload) {
+export async function receiveUpload(options, handleUpload) {
+  const { request, response, dataDirectory, maxSizeBytes = MAX_FILE_SIZE_BYTES } = options;
   const parseMultipart = multer({
     dest: await createUploadDirectory(dataDirectory),
     defParamCharset: 'utf8',
-    limits: LIMITS,
+    limits: { ...LIMITS, fileSize: maxSizeBytes },
   }).single('file');
   await promisify(parseMultipart)(request, response).catch(error => {
-    throw toUploadError(error);
+    throw toUploadError(error, maxSizeBytes);
   });
 
   const { file, body } = request;

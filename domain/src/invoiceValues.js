@@ -1,0 +1,59 @@
+import { fromMinorUnits, isAmount, isCurrencyCode, toMinorUnits } from './money.js';
+import { getLocalName, readText, XmlFileError } from './xml.js';
+
+const DECIMAL_PATTERN = /^-?\d{1,16}(\.\d{1,8})?$/;
+const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+
+export function createValueError(element, path, reason) {
+  const field = `${getLocalName(element)}/${path}`;
+  return new XmlFileError('invoice_invalid', `element ${field} ${reason}`, field);
+}
+
+/** `Date` turns 30 February into a day in March, so the date must survive a round trip. */
+function isDate(text) {
+  return DATE_PATTERN.test(text) && Boolean(new Date(text).toJSON()?.startsWith(text));
+}
+
+/** Each reader returns null for an absent element, and throws for a value of the wrong form. */
+function readValue(element, path, isValid, expectedForm) {
+  const text = readText(element, path);
+  if (text === null || isValid(text)) return text;
+  throw createValueError(element, path, `has value="${text.slice(0, 50)}", not ${expectedForm}`);
+}
+
+export function readDate(element, path) {
+  return readValue(element, path, isDate, 'a date such as 2026-02-15');
+}
+
+export function readCurrency(element, path) {
+  return readValue(element, path, isCurrencyCode, 'a currency code such as PLN');
+}
+
+export function readDecimal(element, path) {
+  return readValue(element, path, text => DECIMAL_PATTERN.test(text), 'a number such as 1234.5');
+}
+
+export function readAmount(element, path) {
+  const amount = readValue(element, path, isAmount, 'a decimal(12,2) amount such as 1234.50');
+  return amount && fromMinorUnits(toMinorUnits(amount));
+}
+
+export function readFlag(element, path) {
+  return readText(element, path) === '1';
+}
+
+export function readRequired(readElement, element, path) {
+  const value = readElement(element, path);
+  if (value === null) throw createValueError(element, path, 'is missing or empty');
+  return value;
+}
+
+/** The sum of those elements at `paths` that are present, or null if none is. */
+export function sumAmounts(element, paths) {
+  const amounts = paths.map(path => readAmount(element, path)).filter(Boolean);
+  if (amounts.length === 0) return null;
+  const total = fromMinorUnits(amounts.reduce((sum, amount) => sum + toMinorUnits(amount), 0));
+  if (!isAmount(total))
+    {throw createValueError(element, paths[0], 'is part of a total that exceeds decimal(12,2)');}
+  return total;
+}

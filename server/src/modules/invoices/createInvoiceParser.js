@@ -1,0 +1,23 @@
+import { Piscina } from 'piscina';
+
+import { ProblemError } from '../../http/errors.js';
+
+const WORKER_IDLE_TIMEOUT_MS = 60_000;
+
+/** Parses in worker threads, which start on demand, so that a large invoice delays no other request. */
+export function createInvoiceParser() {
+  const pool = new Piscina({
+    filename: new URL('./readInvoiceFile.js', import.meta.url).href,
+    name: 'readInvoiceFile',
+    minThreads: 0,
+    maxThreads: 2,
+    idleTimeout: WORKER_IDLE_TIMEOUT_MS,
+  });
+
+  return async function parseInvoice(filePath) {
+    const { invoice, problem } = await pool.run(filePath);
+    if (invoice) return invoice;
+    const { code, detail, field = 'file' } = problem;
+    throw new ProblemError(code, detail, { errors: [{ field, code }] });
+  };
+}
