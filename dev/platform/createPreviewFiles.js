@@ -5,8 +5,14 @@ export function createPreviewFiles() {
   return {
     outbox: createFileStore('parafa-outbox'),
     downloads: createFileStore('parafa-downloads'),
+    readFile,
     createUploadBody,
   };
+}
+
+async function readFile(uri) {
+  const blob = await readBlob(uri);
+  return new Uint8Array(await blob.arrayBuffer());
 }
 
 function createFileStore(databaseName) {
@@ -30,10 +36,7 @@ function createFileStore(databaseName) {
   return {
     findUri,
     writeFile,
-    async copyFile(path, sourceUri) {
-      const blob = await readBlob(sourceUri);
-      return writeFile(path, new Uint8Array(await blob.arrayBuffer()));
-    },
+    copyFile: async (path, sourceUri) => writeFile(path, await readFile(sourceUri)),
     async removeDirectory(path) {
       const prefix = path.replace(/([^/])$/, '$1/');
       const paths = await storage.getAllKeys();

@@ -98,6 +98,7 @@
  * @typedef {object} Files
  * @property {FileStore} outbox Durable: attachments that wait for their upload.
  * @property {FileStore} downloads Purgeable by the system.
+ * @property {(uri: string) => Promise<Uint8Array>} readFile Rejects when the file is missing.
  * @property {(file: LocalFile, fields: Record<string, string>) => Promise<unknown>} createUploadBody
  *   Returns the multipart body for axios: `fields` first, then `file`. Rejects when the file is
  *   missing. React Native percent-encodes the part's file name, so send the name in `fields` too.

@@ -38,6 +38,7 @@ export function createFakeFiles() {
   return {
     outbox: createFileStore(`${DOCUMENT_URI}/outbox`),
     downloads: createFileStore(`${CACHE_URI}/downloads`),
+    readFile: async uri => readBytes(uri),
     async createUploadBody(file, fields) {
       const body = new NodeFormData();
       Object.entries(fields).forEach(([name, value]) => body.append(name, value));

@@ -13,12 +13,18 @@ import { RowGroup } from '../../components/list/RowGroup';
 /**
  * A form field whose value is an array of `{ fileKey, fileName, mimeType, sizeBytes, uri? }`.
  * A new file has a `uri` and can always be removed. `canRemove` is about the saved ones.
+ * `onAdd` receives the files that were just picked.
  */
-export function AttachmentsField({ control, name, label, canRemove = true }) {
+export function AttachmentsField({ control, name, label, canRemove = true, onAdd }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const files = field.value;
+
+  function addFiles(uploads) {
+    field.onChange([...files, ...uploads]);
+    onAdd?.(uploads);
+  }
 
   const renderRemoveButton = file => (
     <View className="-mx-2">
@@ -49,7 +55,7 @@ export function AttachmentsField({ control, name, label, canRemove = true }) {
         onClose={() => setIsPickerOpen(false)}
         title={t('attachments.add')}
         isMultiple
-        onPick={uploads => field.onChange([...files, ...uploads])}
+        onPick={addFiles}
       />
     </Field>
   );

@@ -8,3 +8,8 @@ export function isImage({ mimeType }) {
 export function isPdf({ mimeType }) {
   return mimeType === 'application/pdf';
 }
+
+/** Some file providers give XML a generic type, so the name counts too. */
+export function isXml({ mimeType, fileName }) {
+  return /^(application|text)\/xml$/.test(mimeType) || /\.xml$/i.test(fileName);
+}

@@ -10,7 +10,7 @@ import { Sheet } from '../../components/sheet/Sheet';
 import { useGuardedClose } from '../../components/sheet/useGuardedClose';
 import { useFormSave } from '../saves/useFormSave';
 
-/** Creates a company as a save of its own. `draft` is its `{ id, name }`. */
+/** Creates a company as a save of its own. `draft` is its `id` and initial fields. */
 export function NewCompanySheet({ isOpen, onClose, draft, onCreated }) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: toCompanyValues(draft) });

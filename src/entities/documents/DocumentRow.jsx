@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { applyRunningProcess } from './applyRunningProcess';
@@ -47,7 +48,14 @@ export const DocumentRow = memo(function DocumentRow({ document, onPress }) {
       title={document.title}
       subtitle={summary.join(' · ')}
       detail={describeRegisterNumber(t, applyRunningProcess(document, process))}
-      badge={<ProgressBadge document={document} process={process} />}
+      badge={
+        <View className="shrink flex-row flex-wrap gap-1.5">
+          {Boolean(document.duplicateOfRegisterNo) && (
+            <Badge label={t('invoices.duplicate.badge')} tone="warning" icon="copy-outline" />
+          )}
+          <ProgressBadge document={document} process={process} />
+        </View>
+      }
       onPress={onPress ?? (() => navigation.navigate('DocumentDetail', { id }))}
     />
   );

@@ -10,6 +10,7 @@ import { Sheet } from '../../components/sheet/Sheet';
 import { useGuardedClose } from '../../components/sheet/useGuardedClose';
 import { showToast } from '../../components/toast/showToast';
 import { usePlatform } from '../../platform/PlatformContext';
+import { useConfirmDuplicate } from '../invoices/useConfirmDuplicate';
 import { useFormSave } from '../saves/useFormSave';
 import { useApplicableTemplates } from '../templates/useApplicableTemplates';
 
@@ -19,11 +20,15 @@ export function StartProcessSheet({ isOpen, onClose, targetType, target }) {
   const templates = useApplicableTemplates(targetType, target.type);
   const form = useForm({ values: { templateId: templates.length === 1 ? templates[0].id : null } });
   const formSave = useFormSave(form);
-  const requestClose = useGuardedClose({ hasInput: false, isSaving: formSave.isSaving, onClose });
+  const { confirmDuplicate, isChecking } = useConfirmDuplicate();
+  const isSaving = isChecking || formSave.isSaving;
+  const requestClose = useGuardedClose({ hasInput: false, isSaving, onClose });
   const templateId = useWatch({ control: form.control, name: 'templateId' });
   const template = templates.find(({ id }) => id === templateId);
 
   async function startProcess() {
+    // Starting a workflow registers a draft document.
+    if (template && targetType === 'document' && !(await confirmDuplicate(target))) return;
     const status = await formSave.submit(() =>
       prepareStart({ id: crypto.generateId(), template, targetType, target }),
     );
@@ -42,7 +47,7 @@ export function StartProcessSheet({ isOpen, onClose, targetType, target }) {
       <Button label={t('common.cancel')} variant="secondary" onPress={requestClose} />
       <Button
         label={t('workflow.start.action')}
-        isBusy={formSave.isSaving}
+        isBusy={isSaving}
         isDisabled={!isOpen || templates.length === 0}
         onPress={startProcess}
       />

@@ -1,5 +1,10 @@
 import { listAttachments } from '@parafa/domain/attachments';
-import { DOCUMENT_FIELDS, FINANCIAL_FIELDS, hasFinancialFields } from '@parafa/domain/documents';
+import {
+  buildDocument,
+  DOCUMENT_FIELDS,
+  FINANCIAL_FIELDS,
+  hasFinancialFields,
+} from '@parafa/domain/documents';
 import { parseAmountInput } from '@parafa/domain/money';
 import { pickFields } from '@parafa/domain/records';
 import { isBlank } from '@parafa/domain/validation';
@@ -44,4 +49,15 @@ export function toDocumentInput(values) {
   if (!hasFinancialFields(values.type)) return { ...input, ...NO_FINANCIAL_VALUES };
   if (isBlank(values.amountGross)) return { ...input, amountGross: null, currency: null };
   return { ...input, amountGross: parseAmountInput(values.amountGross) ?? values.amountGross };
+}
+
+/** The document that the form describes, as a draft. */
+export function toDraftDocument(values, id) {
+  return buildDocument({ ...toDocumentInput(values), id }, {});
+}
+
+/** Those of the form's initial values that the app chose, not a person. */
+export function getPresetValues(initialValues, record) {
+  if (!record) return pickFields(initialValues, ['type', 'docDate', 'currency']);
+  return record.currency === null ? pickFields(initialValues, ['currency']) : {};
 }

@@ -1,9 +1,9 @@
 import { listAttachments } from '@parafa/domain/attachments';
-import { buildDocument, DOCUMENT_FIELDS, validateDocument } from '@parafa/domain/documents';
+import { DOCUMENT_FIELDS, validateDocument } from '@parafa/domain/documents';
 import { getChangedFields, hasFields, pickFields } from '@parafa/domain/records';
 
 import { buildAddVersion } from './buildAddVersion';
-import { toDocumentInput } from './documentFormValues';
+import { toDraftDocument } from './documentFormValues';
 import { buildProcessStart } from '../../entities/processes/buildProcessStart';
 import { buildCommand, buildCreate, buildUpdate } from '../../sync/changes';
 
@@ -42,7 +42,7 @@ function listRemovedAttachments(files, saved) {
  */
 export function prepareDocumentSave(values, { id, record, currentRecord }, options) {
   const { isDraftSave, company, template, generateId } = options;
-  const document = buildDocument({ ...toDocumentInput(values), id }, {});
+  const document = toDraftDocument(values, id);
   const base = record ?? document;
   const saved = currentRecord ?? document;
   const uploads = listUploads(values.attachments, saved);

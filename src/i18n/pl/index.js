@@ -8,6 +8,7 @@ import crm from './crm.json';
 import documents from './documents.json';
 import errors from './errors.json';
 import home from './home.json';
+import invoices from './invoices.json';
 import more from './more.json';
 import navigation from './navigation.json';
 import settings from './settings.json';
@@ -28,6 +29,7 @@ export const pl = {
   documents,
   errors,
   home,
+  invoices,
   more,
   navigation,
   settings,

@@ -6,6 +6,7 @@ export function createFiles() {
   return {
     outbox: createFileStore(new Directory(Paths.document, 'outbox')),
     downloads: createFileStore(new Directory(Paths.cache, 'downloads')),
+    readFile: async uri => new File(uri).bytes(),
     createUploadBody,
   };
 }

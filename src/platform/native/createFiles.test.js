@@ -55,6 +55,13 @@ test('ignores the removal of an absent directory', async () => {
   await expect(createFiles().outbox.removeDirectory('absent')).resolves.toBeUndefined();
 });
 
+test('reads the bytes of a file', async () => {
+  const files = createFiles();
+  const uri = await files.downloads.writeFile('key-6/a.xml', new Uint8Array([60, 97]));
+
+  expect([...(await files.readFile(uri))]).toEqual([60, 97]);
+});
+
 test('puts the fields before the file in an upload body', async () => {
   const file = createCacheFile('b.pdf');
   const append = jest.spyOn(FormData.prototype, 'append');

@@ -2,6 +2,7 @@ import { hasFinancialFields } from '@parafa/domain/documents';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { InvoiceFillNotices } from './InvoiceFillNotices';
 import { PaymentFields } from './PaymentFields';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { DateField } from '../../../components/form/DateField';
@@ -61,9 +62,10 @@ function MetadataFields({ control, type, isDraft, counterpartyName }) {
 }
 
 /** A new document counts as a draft. */
-export function DocumentFields({ control, isDraft, counterpartyName }) {
+export function DocumentFields({ control, isDraft, counterpartyName, invoiceFill }) {
   const { t } = useTranslation();
   const type = useWatch({ control, name: 'type' });
+  const canBeInvoice = isDraft || type === 'invoice';
   return (
     <>
       <FormSection>
@@ -72,7 +74,9 @@ export function DocumentFields({ control, isDraft, counterpartyName }) {
           name="attachments"
           label={t('documents.field.attachments')}
           canRemove={isDraft}
+          onAdd={canBeInvoice ? invoiceFill.fillFromFiles : undefined}
         />
+        <InvoiceFillNotices invoiceFill={invoiceFill} />
       </FormSection>
       <MetadataFields
         control={control}

@@ -79,6 +79,16 @@ export function DocumentSummary({ document, isPending }) {
           message={t('documents.detail.pendingNumberHint')}
         />
       )}
+      {Boolean(document.duplicateOfRegisterNo) && (
+        <Notice
+          tone="warning"
+          icon="copy-outline"
+          title={t('invoices.duplicate.noticeTitle', {
+            registerNo: document.duplicateOfRegisterNo,
+          })}
+          message={t('invoices.duplicate.notice')}
+        />
+      )}
       <DocumentHero document={document} />
       {Boolean(document.description) && <Text selectable>{document.description}</Text>}
     </>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirmApprovalLoss } from './useConfirmApprovalLoss';
 import { useConfirm } from '../../../components/sheet/ConfirmProvider';
 import { showToast } from '../../../components/toast/showToast';
+import { useConfirmDuplicate } from '../../../entities/invoices/useConfirmDuplicate';
 import { useSave } from '../../../entities/saves/useSave';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { buildCommand, buildDelete } from '../../../sync/changes';
@@ -16,12 +17,17 @@ export function useDocumentCommands(document) {
   const { crypto } = usePlatform();
   const confirm = useConfirm();
   const confirmApprovalLoss = useConfirmApprovalLoss();
+  const { confirmDuplicate } = useConfirmDuplicate();
   const save = useSave();
   const label = document.title;
 
   async function sendCommand(action, successMessage) {
     const isSaved = await save({ label, changes: [buildCommand('document', document, action)] });
     if (isSaved && successMessage) showToast({ message: successMessage });
+  }
+
+  async function registerDraft() {
+    if (await confirmDuplicate(document)) await sendCommand('register');
   }
 
   async function addFiles(uploads, attachmentId) {
@@ -46,7 +52,7 @@ export function useDocumentCommands(document) {
   }
 
   return {
-    registerDraft: () => sendCommand('register'),
+    registerDraft,
     archiveDocument: () => sendCommand('archive', t('documents.toast.archived')),
     restoreDocument: () => sendCommand('unarchive', t('documents.toast.restored')),
     addFiles,

@@ -5,6 +5,8 @@ import { useWatch } from 'react-hook-form';
 import { useStore } from 'react-redux';
 
 import { useConfirmApprovalLoss } from './useConfirmApprovalLoss';
+import { useInvoiceFill } from './useInvoiceFill';
+import { useConfirmDuplicate } from '../../../entities/invoices/useConfirmDuplicate';
 import { useCachedRecord } from '../../../entities/records/useRecord';
 import { useRecordForm } from '../../../entities/saves/useRecordForm';
 import { useApplicableTemplates } from '../../../entities/templates/useApplicableTemplates';
@@ -12,7 +14,12 @@ import { useOrganisation } from '../../../entities/users/useCurrentUser';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { selectRecord } from '../../../sync/overlay';
-import { getDefaultValues, toFormValues } from '../documentFormValues';
+import {
+  getDefaultValues,
+  getPresetValues,
+  toDraftDocument,
+  toFormValues,
+} from '../documentFormValues';
 import { prepareDocumentSave } from '../prepareDocumentSave';
 
 function useRecordValues(record) {
@@ -38,8 +45,11 @@ export function useDocumentForm(subject) {
   const store = useStore();
   const { generateId } = usePlatform().crypto;
   const confirmApprovalLoss = useConfirmApprovalLoss();
+  const { confirmDuplicate, isChecking } = useConfirmDuplicate();
   const currentRecord = useCachedRecord('document', id) ?? record;
-  const { form, submit, isSaving, errorMessage } = useRecordForm(subject, useRecordValues(record));
+  const recordValues = useRecordValues(record);
+  const { form, submit, isSaving, errorMessage } = useRecordForm(subject, recordValues);
+  const invoiceFill = useInvoiceFill(form, getPresetValues(recordValues, record));
   const template = useChosenTemplate(form.control);
   const [wasDraftSave, setWasDraftSave] = useState(false);
 
@@ -53,6 +63,9 @@ export function useDocumentForm(subject) {
       });
     const { changes = [] } = prepareSave(form.getValues(), { id, record, currentRecord });
     if (changes.length > 0 && !(await confirmApprovalLoss(currentRecord))) return;
+    const isRegistering = changes.length > 0 && !isDraftSave;
+    const document = toDraftDocument(form.getValues(), id);
+    if (isRegistering && !(await confirmDuplicate(document, currentRecord))) return;
 
     setWasDraftSave(isDraftSave);
     await submit(prepareSave, () =>
@@ -62,9 +75,10 @@ export function useDocumentForm(subject) {
 
   return {
     control: form.control,
+    invoiceFill,
     hasTemplate: template !== undefined,
     saveDocument,
-    isSubmitting: isSaving && !wasDraftSave,
+    isSubmitting: isChecking || (isSaving && !wasDraftSave),
     isSavingDraft: isSaving && wasDraftSave,
     errorMessage,
   };

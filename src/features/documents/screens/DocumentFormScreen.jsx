@@ -11,8 +11,15 @@ import { useDocumentForm } from '../hooks/useDocumentForm';
 function DocumentForm({ subject }) {
   const { t } = useTranslation();
   const { record } = subject;
-  const { control, hasTemplate, saveDocument, isSubmitting, isSavingDraft, errorMessage } =
-    useDocumentForm(subject);
+  const {
+    control,
+    invoiceFill,
+    hasTemplate,
+    saveDocument,
+    isSubmitting,
+    isSavingDraft,
+    errorMessage,
+  } = useDocumentForm(subject);
   const isDraft = record === undefined || record.status === 'draft';
 
   const actions = (
@@ -49,6 +56,7 @@ function DocumentForm({ subject }) {
       <DocumentFields
         control={control}
         isDraft={isDraft}
+        invoiceFill={invoiceFill}
         counterpartyName={record?.counterpartyName}
       />
     </FormScreen>
