@@ -4,6 +4,7 @@ import { getCompany } from './companies.mjs';
 import { DOCUMENTS } from './documentRows.mjs';
 import { createDocumentPdf } from './files/createDocumentPdf.mjs';
 import { createFinishSamplesImage } from './files/createFinishSamplesImage.mjs';
+import { createInvoiceXml } from './files/createInvoiceXml.mjs';
 import { createPriceListCsv } from './files/createPriceListCsv.mjs';
 import { uploadFile } from './support/uploadFile.mjs';
 import {
@@ -25,6 +26,7 @@ const SECOND_VERSION_NOTES = {
   timberSupply: 'Revised: prices are fixed for twelve months.',
 };
 const EXTRA_FILES = { finishes: createFinishSamplesImage, priceList: createPriceListCsv };
+const XML_INVOICES = ['lacquer'];
 const SHARED_WITH_COMPANY = ['stocktaking', 'priceList', 'finishes', 'safety', 'travelPolicy'];
 const SHARED_WITH_PEOPLE = { hotelOffer: ['employee', 'designer'], timberSupply: ['colleague'] };
 const ARCHIVED = ['powerCut', 'termination', 'invitation', 'power0', 'telecom0'];
@@ -68,10 +70,11 @@ function planAttachments(demo, row, input, time) {
     });
   }
 
-  const pdfId = getId('attachment', row.key);
+  const mainAttachmentId = getId('attachment', row.key);
   const note = SECOND_VERSION_NOTES[row.key];
-  if (!row.hasNoFile) planVersion(pdfId, () => createDocumentPdf(content));
-  if (note) planVersion(pdfId, () => createDocumentPdf({ ...content, note }));
+  const createMainFile = XML_INVOICES.includes(row.key) ? createInvoiceXml : createDocumentPdf;
+  if (!row.hasNoFile) planVersion(mainAttachmentId, () => createMainFile(content));
+  if (note) planVersion(mainAttachmentId, () => createDocumentPdf({ ...content, note }));
   if (EXTRA_FILES[row.key]) planVersion(randomUUID(), EXTRA_FILES[row.key]);
 }
 

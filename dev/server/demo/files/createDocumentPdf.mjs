@@ -1,6 +1,6 @@
 import { createPdfPage, LEFT_MARGIN, RIGHT_MARGIN } from './createPdfPage.mjs';
 
-const OWN_COMPANY = {
+export const OWN_COMPANY = {
   name: 'Nowak Meble Sp. z o.o.',
   address: 'ul. Stolarska 12, 62-020 Swarzędz',
   taxId: '7773184626',
