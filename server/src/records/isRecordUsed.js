@@ -5,6 +5,7 @@ const USE_QUERIES = {
     'SELECT 1 FROM contacts WHERE company_id = @id',
     'SELECT 1 FROM documents WHERE counterparty_id = @id',
     'SELECT 1 FROM opportunities WHERE company_id = @id',
+    "SELECT 1 FROM tasks WHERE related_id = @id AND related_type = 'company'",
   ],
   opportunity: ["SELECT 1 FROM processes WHERE target_id = @id AND target_type = 'opportunity'"],
 };

@@ -107,6 +107,16 @@ test('filters tasks by their related record', async t => {
   assert.deepEqual(await listValues(employee, '/tasks', 'id', relation), [task.id]);
 });
 
+test('archives a company with a related task instead of deleting it', async t => {
+  const { employee } = await createTeam(t);
+  const company = await createCompany(employee);
+  await createTask(employee, { relatedType: 'company', relatedId: company.id });
+
+  const response = await employee.delete(`/companies/${company.id}`).expect(200);
+
+  assert.equal(response.body.active, false);
+});
+
 test('finds a task by a word without its diacritics', async t => {
   const { employee } = await createTeam(t);
   const task = await createTask(employee, { title: 'Dostawa: Łódź' });

@@ -17,9 +17,9 @@ export function hasTaskBadges(task, now) {
 export function TaskBadges({ task, now }) {
   const { t } = useTranslation();
   return (
-    <View className="shrink flex-row flex-wrap gap-1.5">
+    <View className="mt-1 shrink flex-row flex-wrap gap-1.5">
       {isTaskOverdue(task, now) && <Badge label={describeLateness(t, task, now)} tone="overdue" />}
-      {isUrgent(task) && <Badge label={t('tasks.highPriority')} tone="warning" icon="flag" />}
+      {isUrgent(task) && <Badge label={t('tasks.priority.high')} tone="warning" icon="flag" />}
       {task.isPending && <PendingBadge />}
     </View>
   );

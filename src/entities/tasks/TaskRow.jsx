@@ -23,9 +23,12 @@ function useTimeLabel({ completedAt, dueAt }) {
 function usePersonLabel({ assigneeId, creatorId }, subjectId) {
   const { t } = useTranslation();
   const getUserName = useUserNames();
-  if (assigneeId !== subjectId) return t('tasks.row.for', { name: getUserName(assigneeId) });
-  if (creatorId === subjectId) return null;
-  return t('tasks.row.from', { name: getUserName(creatorId, { isSelfYou: true }) });
+  const currentUserId = useCurrentUser().id;
+  const listOwnerId = subjectId ?? currentUserId;
+  if (assigneeId !== listOwnerId) return t('tasks.row.for', { name: getUserName(assigneeId) });
+  if (creatorId === listOwnerId) return null;
+  if (creatorId === currentUserId) return t('tasks.row.fromYou');
+  return t('tasks.row.from', { name: getUserName(creatorId) });
 }
 
 /**
@@ -35,11 +38,10 @@ function usePersonLabel({ assigneeId, creatorId }, subjectId) {
  */
 export const TaskRow = memo(function TaskRow({ task, now, subjectId, isRelatedHidden = false }) {
   const navigation = useNavigation();
-  const user = useCurrentUser();
   const relatedRecord = useCachedRecord(task.relatedType, isRelatedHidden ? null : task.relatedId);
   const labels = [
     useTimeLabel(task),
-    usePersonLabel(task, subjectId ?? user.id),
+    usePersonLabel(task, subjectId),
     relatedRecord && RELATED_KINDS[task.relatedType].getTitle(relatedRecord),
   ];
 

@@ -25,7 +25,6 @@ export function TaskViewChips({ view, onChange }) {
             onPress={() => onChange({ ...view, scope })}
           />
         ))}
-        <View className="my-3 w-px bg-border" />
         <Chip
           role="checkbox"
           label={t('tasks.view.done')}

@@ -1,6 +1,9 @@
 import { COMPANY_LIST } from '../companies/companyList';
+import { CONTACT_LIST } from '../contacts/contactList';
 import { describeRegisterNumber } from '../documents/describeRegisterNumber';
 import { DOCUMENT_LIST } from '../documents/documentList';
+import { OPPORTUNITY_APPEARANCE } from '../opportunities/opportunityAppearance';
+import { OPPORTUNITY_LIST } from '../opportunities/opportunityList';
 
 /**
  * A kind of record that a task can relate to. Its name is `tasks.relatedType.<relatedType>`.
@@ -27,5 +30,17 @@ export const RELATED_KINDS = {
     getTitle: company => company.name,
     getSubtitle: company => company.address,
     isSelectable: company => company.active,
+  },
+  contact: {
+    list: CONTACT_LIST,
+    appearance: { icon: 'person-outline', tone: 'info' },
+    getTitle: contact => contact.name,
+    getSubtitle: contact => contact.companyName,
+  },
+  opportunity: {
+    list: OPPORTUNITY_LIST,
+    appearance: OPPORTUNITY_APPEARANCE,
+    getTitle: opportunity => opportunity.title,
+    getSubtitle: opportunity => opportunity.companyName,
   },
 };

@@ -28,3 +28,7 @@ export const selectMyTasksDueBetween = createSelector(
   (tasks, start, end) =>
     tasks.filter(({ dueAt }) => dueAt !== null && dueAt >= start && dueAt < end),
 );
+
+export function selectHasRelatedTasks(state, relatedId) {
+  return selectRecords(state, 'task').some(task => task.relatedId === relatedId);
+}

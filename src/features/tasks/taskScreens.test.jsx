@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressControl } from '../../../test/app/interactions';
 import { renderSignedInApp } from '../../../test/app/renderApp';
 import { createCompany } from '../../../test/server/fixtures/companies';
+import { createContact, createOpportunity } from '../../../test/server/fixtures/crm';
 import { createRegisteredDocument } from '../../../test/server/fixtures/documents';
 import { createTask } from '../../../test/server/fixtures/tasks';
 import { setUpTestServer } from '../../../test/server/setUpTestServer';
@@ -61,6 +62,23 @@ test('a task added offline reaches the server with its priority and related comp
   await waitForServerRecords(employee, '/tasks', [
     { title: 'Send the offer', priority: 'high', relatedType: 'company', relatedId: company.id },
   ]);
+});
+
+test.each([
+  ['company', 'CompanyDetail', (_user, company) => company],
+  ['contact', 'ContactDetail', createContact],
+  ['opportunity', 'OpportunityDetail', createOpportunity],
+])('a task added from a %s is listed there', async (relatedType, routeName, createRecord) => {
+  const { employee } = await server.createTeam();
+  const { id } = await createRecord(employee, await createCompany(employee));
+  await openScreen(employee, routeName, { id });
+
+  await pressControl('Add task');
+  await fillField('Title', 'Call back');
+  await pressControl('Save');
+
+  expect(await screen.findByRole('checkbox', { name: 'Call back' })).toBeOnTheScreen();
+  await waitForServerRecords(employee, '/tasks', [{ relatedType, relatedId: id }]);
 });
 
 test('accepting the share offer lets the assignee read the document', async () => {

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { CallButton } from './CallButton';
-import { ExpandableList } from './ExpandableList';
 import { DashedButton } from '../../../components/DashedButton';
 import { SectionHeading } from '../../../components/layout/SectionHeading';
+import { ExpandableList } from '../../../components/list/ExpandableList';
 import { ContactRow } from '../../../entities/contacts/ContactRow';
 
 const INITIAL_CONTACT_COUNT = 3;

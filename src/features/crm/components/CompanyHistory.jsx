@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CrmTimeline } from './CrmTimeline';
-import { ExpandableList } from './ExpandableList';
 import { DashedButton } from '../../../components/DashedButton';
+import { ExpandableList } from '../../../components/list/ExpandableList';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { DocumentRow } from '../../../entities/documents/DocumentRow';
 import { OpportunityRow } from '../../../entities/opportunities/OpportunityRow';

@@ -24,6 +24,13 @@ export function CompanyQuickActions({ company: { id: companyId, phone } }) {
         onPress={() => navigation.navigate('ActivityForm', { companyId, type: 'note' })}
       />
       <QuickAction
+        label={t('tasks.task')}
+        icon="checkbox-outline"
+        onPress={() =>
+          navigation.navigate('TaskForm', { relatedType: 'company', relatedId: companyId })
+        }
+      />
+      <QuickAction
         label={t('crm.opportunity.shortTitle')}
         icon="trending-up-outline"
         onPress={() => navigation.navigate('OpportunityForm', { companyId })}

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ActivityEntry } from './ActivityEntry';
 import { DocumentEntry } from './DocumentEntry';
-import { ExpandableList } from './ExpandableList';
 import { StageChangeEntry } from './StageChangeEntry';
 import { IconTile } from '../../../components/IconTile';
+import { ExpandableList } from '../../../components/list/ExpandableList';
 import { ListRow } from '../../../components/list/ListRow';
 import { RowGroup } from '../../../components/list/RowGroup';
 import { Timeline } from '../../../components/Timeline';

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
@@ -9,6 +10,8 @@ import { describeTaxId } from '../../../entities/companies/describeTaxId';
 import { formatPhone } from '../../../entities/contacts/formatPhone';
 import { MissingRecordScreen } from '../../../entities/records/MissingRecordScreen';
 import { useRecord } from '../../../entities/records/useRecord';
+import { RelatedTasks } from '../../../entities/tasks/RelatedTasks';
+import { selectHasRelatedTasks } from '../../../entities/tasks/taskSelectors';
 import { CompanyContacts } from '../components/CompanyContacts';
 import { CompanyHistory } from '../components/CompanyHistory';
 import { CompanyQuickActions } from '../components/CompanyQuickActions';
@@ -22,7 +25,8 @@ function CompanyDetail({ company, onRefresh }) {
   const navigation = useNavigation();
   const lists = useCompanyRecords(company.id);
   const { archiveCompany, restoreCompany, deleteCompany } = useCompanyCommands(company);
-  const isUsed = Object.values(lists).some(list => list.records.length > 0);
+  const hasTasks = useSelector(state => selectHasRelatedTasks(state, company.id));
+  const isUsed = hasTasks || Object.values(lists).some(list => list.records.length > 0);
 
   const headerActions = (
     <RecordActions
@@ -64,6 +68,7 @@ function CompanyDetail({ company, onRefresh }) {
           />
         )}
         <CompanyContacts companyId={company.id} contacts={lists.contacts} />
+        <RelatedTasks relatedType="company" relatedId={company.id} />
         <CompanyHistory companyId={company.id} lists={lists} />
       </ScrollContent>
     </Screen>
@@ -74,7 +79,8 @@ export function CompanyDetailScreen({ route }) {
   const { t } = useTranslation();
   const { record, status, refresh } = useRecord('company', route.params.id);
 
-  if (!record)
-    {return <MissingRecordScreen title={t('crm.company.title')} status={status} onRetry={refresh} />;}
+  if (!record) {
+    return <MissingRecordScreen title={t('crm.company.title')} status={status} onRetry={refresh} />;
+  }
   return <CompanyDetail key={record.id} company={record} onRefresh={refresh} />;
 }

@@ -7,6 +7,7 @@ import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { MissingRecordScreen } from '../../../entities/records/MissingRecordScreen';
 import { useRecord } from '../../../entities/records/useRecord';
+import { RelatedTasks } from '../../../entities/tasks/RelatedTasks';
 import { ACTIVITY_LIST } from '../activityList';
 import { ContactChannels } from '../components/ContactChannels';
 import { CrmTimeline } from '../components/CrmTimeline';
@@ -42,6 +43,7 @@ function ContactDetail({ contact, onRefresh }) {
       <ScrollContent onRefresh={onRefresh}>
         <ProfileHeading record={contact} lines={[contact.role]} />
         <ContactChannels contact={contact} />
+        <RelatedTasks relatedType="contact" relatedId={contact.id} />
         <SectionHeader title={t('crm.segment.activity')} />
         <CrmTimeline activities={activities} />
       </ScrollContent>
@@ -53,7 +55,8 @@ export function ContactDetailScreen({ route }) {
   const { t } = useTranslation();
   const { record, status, refresh } = useRecord('contact', route.params.id);
 
-  if (!record)
-    {return <MissingRecordScreen title={t('crm.contact.title')} status={status} onRetry={refresh} />;}
+  if (!record) {
+    return <MissingRecordScreen title={t('crm.contact.title')} status={status} onRetry={refresh} />;
+  }
   return <ContactDetail key={record.id} contact={record} onRefresh={refresh} />;
 }

@@ -6,6 +6,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { StackHeader } from '../../../components/layout/StackHeader';
+import { ExpandableList } from '../../../components/list/ExpandableList';
 import { Notice } from '../../../components/Notice';
 import { Timeline } from '../../../components/Timeline';
 import { applyRunningProcess } from '../../../entities/opportunities/applyRunningProcess';
@@ -13,9 +14,9 @@ import { StepActionBar } from '../../../entities/processes/StepActionBar';
 import { useTargetProcesses } from '../../../entities/processes/useTargetProcesses';
 import { MissingRecordScreen } from '../../../entities/records/MissingRecordScreen';
 import { useRecord } from '../../../entities/records/useRecord';
+import { RelatedTasks } from '../../../entities/tasks/RelatedTasks';
 import { useCurrentUser } from '../../../entities/users/useCurrentUser';
 import { buildTimeline } from '../buildTimeline';
-import { ExpandableList } from '../components/ExpandableList';
 import { OpportunitySummary } from '../components/OpportunitySummary';
 import { OpportunityWorkflow } from '../components/OpportunityWorkflow';
 import { RecordActions } from '../components/RecordActions';
@@ -74,6 +75,7 @@ function OpportunityDetail({ record, onRefresh }) {
           processes={processes}
           canStart={canChange && !isInWorkflow(opportunity)}
         />
+        <RelatedTasks relatedType="opportunity" relatedId={opportunity.id} />
         <SectionHeader title={t('crm.opportunity.stageHistory')} />
         <ExpandableList
           items={buildTimeline({ opportunities: [opportunity] })}
@@ -90,9 +92,10 @@ export function OpportunityDetailScreen({ route }) {
   const { t } = useTranslation();
   const { record, status, refresh } = useRecord('opportunity', route.params.id);
 
-  if (!record)
-    {return (
+  if (!record) {
+    return (
       <MissingRecordScreen title={t('crm.opportunity.title')} status={status} onRetry={refresh} />
-    );}
+    );
+  }
   return <OpportunityDetail key={record.id} record={record} onRefresh={refresh} />;
 }

@@ -14,10 +14,9 @@ export function TaskSummary({ task }) {
   const formatters = useFormatters();
   const getUserName = useUserNames();
   const now = useNow();
-  const getName = userId => getUserName(userId, { isSelfYou: true });
   const columns = [
-    { label: t('tasks.field.assignee'), value: getName(task.assigneeId) },
-    { label: t('tasks.field.creator'), value: getName(task.creatorId) },
+    { label: t('tasks.field.assignee'), value: getUserName(task.assigneeId) },
+    { label: t('tasks.field.creator'), value: getUserName(task.creatorId) },
     { label: t('tasks.field.priority'), value: t(`tasks.priority.${task.priority}`) },
   ];
 
@@ -31,7 +30,7 @@ export function TaskSummary({ task }) {
         <Notice
           tone="success"
           title={t('tasks.section.done')}
-          message={`${getName(task.completedBy)} · ${formatters.formatRelativeDateTime(task.completedAt)}`}
+          message={`${getUserName(task.completedBy)} · ${formatters.formatRelativeDateTime(task.completedAt)}`}
         />
       )}
       <HeroCard

@@ -18,8 +18,8 @@ export function MemberRow({ member }) {
     <ListRow
       leading={<Avatar name={user.displayName} />}
       title={user.displayName}
-      subtitle={counts.filter(Boolean).join(' · ') || t('team.nothingOpen')}
-      trailing={
+      detail={counts.filter(Boolean).join(' · ') || t('team.nothingOpen')}
+      badge={
         overdueCount > 0 && (
           <Badge label={t('common.lateCount', { count: overdueCount })} tone="overdue" />
         )

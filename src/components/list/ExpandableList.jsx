@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RowGroup } from '../../../components/list/RowGroup';
-import { TextLink } from '../../../components/TextLink';
+import { RowGroup } from './RowGroup';
+import { TextLink } from '../TextLink';
 
 const PAGE_SIZE = 20;
 
@@ -30,7 +30,7 @@ export function ExpandableList({
     <>
       <Container>{items.slice(0, visibleCount).map(renderItem)}</Container>
       {items.length > visibleCount && (
-        <TextLink label={t('crm.showMore')} icon="chevron-down" onPress={showMore} />
+        <TextLink label={t('common.showMore')} icon="chevron-down" onPress={showMore} />
       )}
     </>
   );
