@@ -3,14 +3,18 @@ import { useRef } from 'react';
 
 import { useConfirmDiscard } from '../sheet/useConfirmDiscard';
 
-/** Asks before the screen closes with unsaved input. After a save, call `allowLeave` and navigate. */
-export function useDiscardGuard(hasUnsavedInput) {
+/**
+ * Asks before the screen closes with unsaved input. After a save, call `allowLeave` and navigate.
+ * The screen stays open while `isSaving`, because that navigation would otherwise close another one.
+ */
+export function useDiscardGuard(hasUnsavedInput, { isSaving = false } = {}) {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const isLeaveAllowedRef = useRef(false);
 
-  usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    if (isLeaveAllowedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  usePreventRemove(hasUnsavedInput || isSaving, async ({ data }) => {
+    const canLeave = isLeaveAllowedRef.current || (!isSaving && (await confirmDiscard()));
+    if (canLeave) navigation.dispatch(data.action);
   });
 
   function allowLeave() {

@@ -86,12 +86,15 @@ export function useFormSave(form, failedSave) {
     return result;
   }
 
-  /** Drops the save that the server rejected while this form was open. */
+  /**
+   * Drops the save that the server rejected while this form was open. In a form that reopened a
+   * failed save it is kept, because it has replaced that save and is the only copy of the input.
+   */
   function discardRejectedSave() {
     const saveId = failedSaveIdRef.current;
     failedSaveIdRef.current = undefined;
     setProblem(null);
-    if (saveId && saveId !== failedSave?.id) Promise.allSettled([sync.dismissFailedSave(saveId)]);
+    if (saveId && !failedSave) Promise.allSettled([sync.dismissFailedSave(saveId)]);
   }
 
   return {

@@ -28,7 +28,7 @@ export function useRecordForm(subject, recordValues) {
   const store = useStore();
   const form = useForm({ defaultValues: getInitialValues(recordValues, subject) });
   const formSave = useFormSave(form, subject.failedSave);
-  const { allowLeave } = useDiscardGuard(form.formState.isDirty);
+  const { allowLeave } = useDiscardGuard(form.formState.isDirty, { isSaving: formSave.isSaving });
 
   const discardRejectedSave = useEffectEvent(formSave.discardRejectedSave);
   useEffect(() => () => discardRejectedSave(), []);

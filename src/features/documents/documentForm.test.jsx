@@ -50,6 +50,21 @@ function findHeading(name) {
   return screen.findByRole('heading', { name });
 }
 
+/** The invoice and its PDF are saved offline and rejected later. The picker's copy is gone by then. */
+async function reopenFailedInvoice(user) {
+  const app = await fillInvoiceForm(user);
+  await attachPdfInForm(app.platform);
+  await app.setOnline(false);
+  await pressControl('Save and register');
+  await findHeading('pending number');
+  app.platform.files.purgeCache();
+  await server.addFault(TITLE_REJECTION);
+  await app.setOnline(true);
+  await pressControl('Review');
+  await pressControl('Edit my version');
+  await screen.findByDisplayValue('Oak boards');
+}
+
 test('acceptance check 2: a draft invoice saved as registered gets the number INV/2026/1', async () => {
   await server.setNow('2026-06-15T09:00:00Z');
   const { employee } = await server.createTeam();
@@ -152,20 +167,36 @@ test('an edit that conflicts with another user’s is reported as overwritten', 
   expect(await listDocuments(employee)).toMatchObject([{ title: 'Pine boards' }]);
 });
 
+test('a reopened change that is rejected again stays in Settings', async () => {
+  const { employee } = await server.createTeam();
+  await reopenFailedInvoice(employee);
+  await server.addFault({ method: 'POST', pathPrefix: '/documents', status: 422 });
+  await pressControl('Save and register');
+  await screen.findByText('The server didn’t accept this change.');
+
+  await pressControl('Back');
+
+  await pressControl('Edit my version');
+  expect(await screen.findByDisplayValue('Oak boards')).toBeOnTheScreen();
+});
+
+test('Back does not close the form during a save', async () => {
+  const { employee } = await server.createTeam();
+  await fillInvoiceForm(employee);
+  await server.addFault({ type: 'hold', method: 'POST', pathPrefix: '/documents' });
+  await pressControl('Save and register');
+  await screen.findByRole('button', { name: 'Save and register', busy: true });
+
+  await pressControl('Back');
+
+  expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
+  expect(screen.getByDisplayValue('Oak boards')).toBeOnTheScreen();
+});
+
 test('a failed change reopens the form with its input and its file', async () => {
   const { employee } = await server.createTeam();
-  const app = await fillInvoiceForm(employee);
-  await attachPdfInForm(app.platform);
-  await app.setOnline(false);
-  await pressControl('Save and register');
-  await findHeading('pending number');
-  app.platform.files.purgeCache();
-  await server.addFault(TITLE_REJECTION);
-  await app.setOnline(true);
+  await reopenFailedInvoice(employee);
 
-  await pressControl('Review');
-  await pressControl('Edit my version');
-  await screen.findByDisplayValue('Oak boards');
   await pressControl('Save and register');
 
   await findHeading('INV/2027/1');
