@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { openTab } from '../../../test/app/interactions';
+import { fillField, openTab, pressControl } from '../../../test/app/interactions';
 import { renderSignedInApp } from '../../../test/app/renderApp';
+import { createCompany } from '../../../test/server/fixtures/companies';
 import { createRegisteredDocument, shareDocument } from '../../../test/server/fixtures/documents';
 import { setUpTestServer } from '../../../test/server/setUpTestServer';
 import { waitForRequest } from '../../../test/sync/setUpDevices';
@@ -18,6 +19,36 @@ async function openListWithUncachedPage(user) {
   await screen.findByText('Courier services');
   await server.releaseResponses();
 }
+
+/** Pulls fail, and the detail's response arrives after a push, so it is shown without being cached. */
+async function openUncachedDetail({ employee, colleague }, document) {
+  const app = await renderSignedInApp(server, colleague);
+  await server.addFault({ method: 'GET', pathPrefix: '/sync', status: 500, count: null });
+  await shareDocument(employee, document, { sharedWithUserIds: [colleague.id] });
+  await server.addFault({ type: 'hold', method: 'GET', pathPrefix: `/documents/${document.id}` });
+  app.navigateTo('DocumentDetail', { id: document.id });
+  await waitForRequest(server, 'GET', `/documents/${document.id}`);
+  app.navigateTo('DocumentForm');
+  await fillField('Title', 'Courier services');
+  await pressControl('Save draft');
+  await screen.findByText('Courier services');
+  await server.releaseResponses();
+  await pressControl('Back');
+  await screen.findByText(document.title);
+}
+
+test('an uncached detail does not show a document that is no longer shared', async () => {
+  const team = await server.createTeam();
+  const document = await createRegisteredDocument(team.employee, { title: 'Oak boards' });
+  await openUncachedDetail(team, document);
+  await shareDocument(team.employee, document, { sharedWithUserIds: [] });
+
+  await server.clearFaults();
+  // Any write causes a pull at once, without its backoff.
+  await createCompany(team.employee);
+
+  await waitFor(() => expect(screen.queryByText('Oak boards')).toBeNull());
+});
 
 test('an uncached page does not list a document that is no longer shared', async () => {
   const { employee, colleague } = await server.createTeam();
