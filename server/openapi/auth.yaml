@@ -147,7 +147,7 @@ parameters:
 
 responses:
   Redirect:
-    description: To `redirect_uri`, with `state` and either `code` or `error`
+    description: To `redirect_uri`, with `state` and either `code` and `iss`, or `error`
     headers:
       Location: { schema: { type: string } }
   UnregisteredClient:

@@ -5,6 +5,7 @@ import helmet from 'helmet';
 import { createAuthenticator } from './http/authenticate.js';
 import { createRequestLogger } from './http/createRequestLogger.js';
 import { createUserRateLimiter } from './http/createUserRateLimiter.js';
+import { forbidCaching } from './http/forbidCaching.js';
 import { handleError } from './http/handleError.js';
 import { activityRoutes } from './modules/activities/routes.js';
 import { createAuthRoutes } from './modules/auth/routes.js';
@@ -47,7 +48,7 @@ export function createApp(dependencies) {
 
   app.use('/auth', createAuthRoutes(dependencies));
 
-  app.use(createAuthenticator(dependencies), createUserRateLimiter(config));
+  app.use(forbidCaching, createAuthenticator(dependencies), createUserRateLimiter(config));
   app.use(express.json({ limit: '1mb' }), requestValidator);
   app.use(
     syncRoutes,

@@ -33,6 +33,10 @@ export async function authorize(platform, { workspace, baseUrl, language }) {
       `the sign-in page for workspace=${workspace} returned no code for this request`,
     );
   }
+  // Another server's code must not reach this one, which could exchange it with the verifier.
+  if (result.get('iss') !== new URL(baseUrl).origin) {
+    throw new Error(`the code has iss=${result.get('iss')}, expected the origin of ${baseUrl}`);
+  }
 
   const httpClient = createHttpClient(platform, baseUrl);
   const tokens = await exchangeCode(httpClient, {

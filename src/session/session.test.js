@@ -1,5 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { signInOnPlatform } from '../../test/app/createSignedInPlatform';
+import { createTestPlatform } from '../../test/platform/createTestPlatform';
 import { attachPdf, createDraft } from '../../test/server/fixtures/documents';
 import { setUpTestServer } from '../../test/server/setUpTestServer';
 import { buildNewCompany } from '../../test/sync/changes';
@@ -93,4 +95,13 @@ test('removes tokens, cache and downloads on sign-out', async () => {
     [],
     [],
   ]);
+});
+
+test('does not exchange a code that another server issued', async () => {
+  const { employee } = await server.createTeam();
+  const platform = createTestPlatform({ apiBaseUrl: 'http://127.0.0.1:1' });
+  const { open } = platform.authSession;
+  platform.authSession.open = url => open(url.replace('http://127.0.0.1:1', server.url));
+
+  await expect(signInOnPlatform(platform, employee)).rejects.toThrow(`iss=${server.url}`);
 });

@@ -146,6 +146,15 @@ test('explains that a password is too short', async t => {
   assert.match(response.text, /Hasło jest za krótkie/);
 });
 
+test('explains that a password is too common', async t => {
+  const server = await startServerWithAccount(t);
+  const token = issueToken(server);
+
+  const response = await postPassword(server, token, '1QAZ2wsx3edc').expect(422);
+
+  assert.match(response.text, /zbyt popularne/);
+});
+
 test('keeps the link after a rejected password', async t => {
   const server = await startServerWithAccount(t);
   const token = issueToken(server);

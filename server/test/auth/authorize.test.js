@@ -12,14 +12,14 @@ import {
   startServerWithAccount,
 } from '../support/signIn.js';
 
-test('redirects to the app with a code and the state', async t => {
+test('redirects to the app with a code, the issuer and the state', async t => {
   const server = await startServerWithAccount(t);
 
   const response = await postSignInForm(server).expect(303);
 
   assert.match(
     response.headers.location,
-    /^app\.parafa\.mobile:\/auth\/callback\?code=[\w-]{43}&state=state-1$/,
+    /^app\.parafa\.mobile:\/auth\/callback\?code=[\w-]{43}&iss=https%3A%2F%2Fparafa\.example\.com&state=state-1$/,
   );
 });
 

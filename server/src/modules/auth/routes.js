@@ -6,13 +6,9 @@ import { createAuthorizeRoutes } from './pages/authorizeRoutes.js';
 import { createPageMiddleware, handlePageError } from './pages/pageMiddleware.js';
 import { createSignInLimiters } from './pages/signInLimiters.js';
 import { createTokenRoutes } from './tokenRoutes.js';
+import { forbidCaching } from '../../http/forbidCaching.js';
 
 const PAGE_PATHS = ['/authorize', '/activate'];
-
-function forbidCaching(_request, response, next) {
-  response.set({ 'Cache-Control': 'no-store', Pragma: 'no-cache' });
-  next();
-}
 
 /** The routes under `/auth`. None of them needs an access token. */
 export function createAuthRoutes(dependencies) {

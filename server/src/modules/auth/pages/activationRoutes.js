@@ -1,10 +1,10 @@
 import { MIN_PASSWORD_LENGTH } from '@parafa/domain/limits';
-import { checkPassword } from '@parafa/domain/users';
 import { Router } from 'express';
 
 import { readPageParameter, sendNotice, sendPage } from './sendPage.js';
 import { findAccountByActivationToken } from '../accounts.js';
 import { activateAccount } from '../activation.js';
+import { checkNewPassword } from '../passwords.js';
 import { readParameter } from '../readParameter.js';
 
 function sendActivationPage(request, response, error) {
@@ -39,7 +39,7 @@ export function createActivationRoutes(dependencies, limiters) {
   router.post('/activate', loadAccount, async (request, response) => {
     const { token, account } = response.locals;
     const password = readParameter(request.body, 'password');
-    const error = checkPassword(password);
+    const error = await checkNewPassword(password);
     if (error) return sendActivationPage(request, response.status(422), error);
 
     const isActivated = await activateAccount(dependencies, { token, password });

@@ -40,6 +40,14 @@ function checkParameters(parameters) {
   return null;
 }
 
+/**
+ * The app signs in to any `workspace@host` with one redirect URI, so it has to learn which server
+ * issued a code. Without TLS the server is local, and has several addresses.
+ */
+function getIssuer(request, { publicUrl }) {
+  return publicUrl.startsWith('https:') ? publicUrl : `${request.protocol}://${request.host}`;
+}
+
 function redirectToClient(response, { redirect_uri: redirectUri, state }, result) {
   const url = new URL(redirectUri);
   for (const [name, value] of Object.entries(result)) url.searchParams.set(name, value);
@@ -86,7 +94,7 @@ export function createAuthorizeRoutes(dependencies, limiters) {
       codeChallenge: parameters.code_challenge,
     });
     if (!code) return sendSignInPage(request, response.status(401), 'wrong_credentials');
-    redirectToClient(response, parameters, { code });
+    redirectToClient(response, parameters, { code, iss: getIssuer(request, dependencies.config) });
   });
   return router;
 }

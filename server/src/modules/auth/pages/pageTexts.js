@@ -30,6 +30,7 @@ export const PAGE_TEXTS = {
       wrong_credentials: 'Nieprawidłowa przestrzeń firmy, e-mail lub hasło.',
       rate_limited: 'Zbyt wiele nieudanych prób. Spróbuj ponownie za 15 minut.',
       password_too_short: `Hasło jest za krótkie. Wpisz co najmniej ${MIN_PASSWORD_LENGTH} znaków.`,
+      password_too_common: 'To hasło jest zbyt popularne i łatwo je odgadnąć. Wybierz inne.',
       password_too_long: `Hasło jest za długie. Wpisz najwyżej ${MAX_PASSWORD_LENGTH} znaków.`,
     },
     notices: {
@@ -78,6 +79,7 @@ export const PAGE_TEXTS = {
       wrong_credentials: 'The workspace, e-mail or password is incorrect.',
       rate_limited: 'Too many failed attempts. Try again in 15 minutes.',
       password_too_short: `This password is too short. Use at least ${MIN_PASSWORD_LENGTH} characters.`,
+      password_too_common: 'This password is too common and easy to guess. Choose another.',
       password_too_long: `This password is too long. Use at most ${MAX_PASSWORD_LENGTH} characters.`,
     },
     notices: {
