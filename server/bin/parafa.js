@@ -2,6 +2,10 @@
 import { ORGANISATION_DEFAULTS } from '@parafa/domain/organisations';
 import { Command } from 'commander';
 
+import { BackupError } from '../src/backup/BackupError.js';
+import { createBackup } from '../src/backup/createBackup.js';
+import { describeRestore } from '../src/backup/describeRestore.js';
+import { restoreBackup } from '../src/backup/restoreBackup.js';
 import { ConfigError, loadConfig } from '../src/config.js';
 import { migrateDatabase } from '../src/db/migrateDatabase.js';
 import { openDatabaseInDirectory } from '../src/db/openDatabaseInDirectory.js';
@@ -37,7 +41,6 @@ function createAction(operation) {
       const environment = { database, now: new Date(), publicUrl: config.publicUrl, migrations };
       console.log(database.runTransaction(() => operation(environment, options, command)));
     } catch (error) {
-      if (error instanceof ConfigError) command.error(`error: ${error.message}`);
       if (!(error instanceof ValidationError)) throw error;
       const lines = error.problem.errors.map(fieldError => describeFieldError(fieldError, command));
       command.error(lines.join('\n'));
@@ -64,6 +67,33 @@ function runResetPassword(environment, { workspace, email }, command) {
 
 function describeMigrations({ migrations }) {
   return migrations.length > 0 ? `Applied ${migrations.join(', ')}` : 'No pending migrations';
+}
+
+async function runBackup({ outputDirectory }) {
+  const { dataDirectory } = loadConfig(process.env);
+  const { fileCount, damagedPaths } = await createBackup({
+    dataDirectory,
+    outputDirectory,
+    now: new Date(),
+  });
+  console.log(`Wrote the backup to ${outputDirectory} (fileCount=${fileCount})`);
+  for (const filePath of damagedPaths) {
+    console.error(`error: ${filePath} is missing or damaged; copy it from an earlier backup`);
+    process.exitCode = 1;
+  }
+}
+
+async function runRestore({ inputDirectory }) {
+  const { dataDirectory } = loadConfig(process.env);
+  console.log(
+    describeRestore(await restoreBackup({ dataDirectory, inputDirectory, now: new Date() })),
+  );
+}
+
+/** An error that the operator can correct, such as a full disk, needs no stack trace. */
+function isOperatorError(error) {
+  const isSystemError = error.syscall !== undefined || error.name === 'SqliteError';
+  return error instanceof ConfigError || error instanceof BackupError || isSystemError;
 }
 
 const program = new Command('parafa').description(
@@ -94,4 +124,21 @@ program
   .description('apply the pending database migrations')
   .action(createAction(describeMigrations));
 
-await program.parseAsync();
+program
+  .command('backup')
+  .description('copy the database and the files, also while the server runs')
+  .requiredOption('--output-directory <path>', 'a new or empty directory')
+  .action(runBackup);
+
+program
+  .command('restore')
+  .description("verify a backup and replace the stopped server's data with it")
+  .requiredOption('--input-directory <path>', 'a directory that backup wrote')
+  .action(runRestore);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!isOperatorError(error)) throw error;
+  program.error(`error: ${error.message}`);
+}

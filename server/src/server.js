@@ -3,6 +3,7 @@ import pino from 'pino';
 
 import { ConfigError, loadConfig } from './config.js';
 import { createServer } from './createServer.js';
+import { lockDataDirectory } from './db/lockDataDirectory.js';
 import { migrateDatabase } from './db/migrateDatabase.js';
 import { openDatabaseInDirectory } from './db/openDatabaseInDirectory.js';
 
@@ -28,6 +29,7 @@ async function drainServer({ httpServer, close }) {
 async function runServer() {
   const config = loadConfig(process.env);
   const logger = pino({ level: config.logLevel }, pino.destination({ sync: false }));
+  const unlockDataDirectory = lockDataDirectory(config.dataDirectory);
   const database = openDatabaseInDirectory(config.dataDirectory);
   const migrations = await migrateDatabase(database);
   if (migrations.length > 0) logger.info({ migrations }, 'applied migrations');
@@ -44,6 +46,7 @@ async function runServer() {
   logger.info({ signal: await shutdownSignal }, 'shutting down');
   await drainServer(server);
   database.close();
+  unlockDataDirectory();
 }
 
 try {

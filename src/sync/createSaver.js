@@ -1,4 +1,4 @@
-import { addSave, discardSave, dismissFailedChange } from './queueRules';
+import { addSave, discardSave, dismissFailedChange, listFileKeys } from './queueRules';
 
 const RESPONSE_WAIT_MS = 2000;
 
@@ -18,14 +18,25 @@ function getSaveOutcome(queue, saveId) {
   return { status: saveId in queue.saves ? 'pending' : 'applied' };
 }
 
+async function writeWithCopies({ queue, files }, uploads, getNextQueue) {
+  try {
+    for (const upload of uploads) await files.keepCopy(upload);
+    await queue.update(getNextQueue);
+  } catch (error) {
+    // Nothing else would remove a copy that no save refers to.
+    const usedFileKeys = listFileKeys(queue.getQueue());
+    const fileKeys = uploads.map(upload => upload.fileKey);
+    await files.removeCopies(fileKeys.filter(fileKey => !usedFileKeys.includes(fileKey)));
+    throw error;
+  }
+}
+
 /** Puts the user's edits in the queue, and reports those that fail. */
 export function createSaver({ platform, store, queue, files, canSend }, requestSync) {
   const awaitedSaveIds = new Set();
 
   /** Resolves once the request is on disk. @param {import('./queueTypes').SaveRequest} request */
   async function enqueueSave({ label, changes, uploads = [], form = null, replacesSaveId }) {
-    for (const upload of uploads) await files.keepCopy(upload);
-
     const { generateId } = platform.crypto;
     const save = { id: generateId(), label, form, fileKeys: uploads.map(upload => upload.fileKey) };
     const createdAt = platform.clock.now().toISOString();
@@ -35,7 +46,7 @@ export function createSaver({ platform, store, queue, files, canSend }, requestS
       saveId: save.id,
       createdAt,
     }));
-    await queue.update(current =>
+    await writeWithCopies({ queue, files }, uploads, current =>
       addSave(dismissFailedChange(current, replacesSaveId), save, entries),
     );
     requestSync();

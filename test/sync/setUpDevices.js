@@ -6,7 +6,7 @@ import { selectFailedSaves, selectPendingSaves } from '../../src/sync/queueSelec
 import { createSignedInPlatform, signInOnPlatform } from '../app/createSignedInPlatform';
 
 /** The app without its screens: the real session, store and sync engine on one test platform. */
-function createDevice(platform) {
+export function createDevice(platform) {
   let manager = createSessionManager(platform);
   const getSession = () => manager.getState().session;
   const getState = () => getSession().store.getState();

@@ -49,6 +49,8 @@ export const ERROR_STATUSES = {
   rate_limited: 429,
 
   internal_error: 500,
+
+  storage_full: 507,
 };
 
 /** An error that the client receives as RFC 9457 problem JSON. */

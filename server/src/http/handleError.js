@@ -9,6 +9,8 @@ const CODES_BY_STATUS = {
   415: 'unsupported_media_type',
 };
 
+const STORAGE_FULL_ERROR_CODES = ['SQLITE_FULL', 'ENOSPC', 'EDQUOT'];
+
 const FIELD_CODES_BY_KEYWORD = { required: 'required', additionalProperties: 'unknown_field' };
 
 /** `/body/steps/0/name` with `required.openapi.validation` becomes `steps.0.name` and `required`. */
@@ -23,6 +25,12 @@ function toFieldError({ path, errorCode = '' }) {
 
 function toProblemError(error) {
   if (error instanceof ProblemError) return error;
+  if (STORAGE_FULL_ERROR_CODES.includes(error.code)) {
+    return new ProblemError(
+      'storage_full',
+      "the server's disk is full and nothing was saved; repeat the request later",
+    );
+  }
 
   const isSchemaViolation = error.status === 400 && Array.isArray(error.errors);
   if (isSchemaViolation) {

@@ -3,8 +3,10 @@ import { createReadStream } from 'node:fs';
 import { mkdir, open, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 
+export const FILES_DIRECTORY_NAME = 'files';
+
 export function getStoragePath(dataDirectory, storageName) {
-  return path.join(dataDirectory, 'files', storageName);
+  return path.join(dataDirectory, FILES_DIRECTORY_NAME, storageName);
 }
 
 /** Inside `dataDirectory`, because `moveToStorage` cannot rename across file systems. */
@@ -29,15 +31,23 @@ async function flushToDisk(filePath, flags) {
   }
 }
 
+export function flushFile(filePath) {
+  return flushToDisk(filePath, 'r+');
+}
+
+export async function flushDirectory(directory) {
+  // Windows cannot fsync a directory.
+  if (process.platform !== 'win32') await flushToDisk(directory, 'r');
+}
+
 /** Returns the file's storage name once it is durable: a phone deletes its copy after the response. */
 export async function moveToStorage(dataDirectory, temporaryPath) {
   const storageName = randomUUID();
   const storagePath = getStoragePath(dataDirectory, storageName);
   await mkdir(path.dirname(storagePath), { recursive: true });
-  await flushToDisk(temporaryPath, 'r+');
+  await flushFile(temporaryPath);
   await rename(temporaryPath, storagePath);
-  // Windows cannot fsync a directory.
-  if (process.platform !== 'win32') await flushToDisk(path.dirname(storagePath), 'r');
+  await flushDirectory(path.dirname(storagePath));
   return storageName;
 }
 
