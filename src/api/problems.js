@@ -35,3 +35,7 @@ export function findRejection(error) {
   const isFinal = problem !== null && problem.status < 500 && ![401, 429].includes(problem.status);
   return isFinal ? problem : null;
 }
+
+export function isServerDiskFull(error) {
+  return findProblem(error)?.code === 'storage_full';
+}

@@ -66,3 +66,14 @@ test('applies a change once when the storage is too full to dequeue it', async (
   expect((await employee.api.get('/companies')).items).toHaveLength(1);
   expect([...device.listPendingSaves(), ...device.listFailedSaves()]).toEqual([]);
 });
+
+test("keeps a change queued, with the reason, while the server's disk is full", async () => {
+  const { employee } = await server.createTeam();
+  const device = await startDevice(employee);
+  await server.addFault({ method: 'POST', pathPrefix: '/companies', status: 507, count: null });
+
+  await device.save(buildNewCompany());
+  await device.syncNow();
+
+  expect(device.listPendingSaves()).toMatchObject([{ changes: [{ isServerFull: true }] }]);
+});

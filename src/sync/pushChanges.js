@@ -1,10 +1,10 @@
 import { countFailedAttempt, failSave, findNextChange, removeAppliedChange } from './queueRules';
 import { sendChange } from './sendChange';
-import { findRejection } from '../api/problems';
+import { findRejection, isServerDiskFull } from '../api/problems';
 
 const FILE_MISSING_PROBLEM = { code: 'file_missing' };
 
-/** Resolves with `{ record }`, `{ problem }` for a rejection, or null when a retry may succeed. */
+/** Resolves with `{ record }`, `{ problem }` for a rejection, or `{ retryableError }`. */
 async function attemptChange({ api, files, queue }, change) {
   try {
     if (change.entity !== 'file') {
@@ -15,7 +15,7 @@ async function attemptChange({ api, files, queue }, change) {
     return isUploaded ? {} : { problem: FILE_MISSING_PROBLEM };
   } catch (error) {
     const rejection = findRejection(error);
-    if (!rejection) return null;
+    if (!rejection) return { retryableError: error };
 
     const { record, type, title, detail, ...problem } = rejection;
     return { problem, record: change.entity === 'file' ? undefined : record };
@@ -44,11 +44,12 @@ export async function pushChanges(dependencies) {
     if (!change) return;
 
     const result = await attemptChange(dependencies, change);
-    if (result) {
+    if (!result.retryableError) {
       await settleChange(dependencies, change, result);
     } else if (canSend()) {
       backoff.startWaiting(change.id, change.attempts + 1);
-      await queue.update(current => countFailedAttempt(current, change.id));
+      const isServerFull = isServerDiskFull(result.retryableError);
+      await queue.update(current => countFailedAttempt(current, change.id, { isServerFull }));
     }
   }
 }

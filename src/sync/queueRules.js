@@ -81,9 +81,10 @@ export function removeAppliedChange(queue, changeId) {
   });
 }
 
-export function countFailedAttempt(queue, changeId) {
+/** @param {{ isServerFull: boolean }} [cause] */
+export function countFailedAttempt(queue, changeId, cause) {
   const pendingChanges = queue.pendingChanges.map(change =>
-    change.id === changeId ? { ...change, attempts: change.attempts + 1 } : change,
+    change.id === changeId ? { ...change, ...cause, attempts: change.attempts + 1 } : change,
   );
   return { ...queue, pendingChanges };
 }

@@ -15,7 +15,7 @@
  */
 
 /**
- * @typedef {Change & { id: string, saveId: string, dependsOnIds: string[], createdAt: string, attempts: number }} PendingChange
+ * @typedef {Change & { id: string, saveId: string, dependsOnIds: string[], createdAt: string, attempts: number, isServerFull?: boolean }} PendingChange
  */
 
 /** @typedef {import('../platform/platformTypes').LocalFile & { fileKey: string }} Upload */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { describeProblem } from './describeFailure';
 import { placeFieldErrors } from './useFormSave';
-import { findRejection } from '../../api/problems';
+import { findRejection, isServerDiskFull } from '../../api/problems';
 import { useSession } from '../../session/SessionContext';
 import { useIsOnline } from '../records/useIsOnline';
 
@@ -37,7 +37,11 @@ export function useOnlineRequest(form) {
     setIsSending(true);
     setProblem(null);
     const result = await request(api).catch(error =>
-      showProblem(findRejection(error) ?? { code: 'request_failed' }),
+      showProblem(
+        findRejection(error) ?? {
+          code: isServerDiskFull(error) ? 'storage_full' : 'request_failed',
+        },
+      ),
     );
     // Even a request whose response was lost may have changed records.
     sync.syncNow();

@@ -16,6 +16,7 @@ export function FlaggedSaveCard({ save }) {
   const sync = useSync();
   const canRetry = useSelector(({ syncStatus }) => syncStatus.isOnline && !syncStatus.isSyncing);
   const discardSave = useConfirmedRemoval('discarding', sync.discardPendingSave);
+  const isServerFull = save.changes.some(change => change.isServerFull);
 
   return (
     <Card className="gap-2.5">
@@ -33,7 +34,7 @@ export function FlaggedSaveCard({ save }) {
           {describeChanges(t, save.changes)}
         </Text>
         <Text variant="small" color="muted">
-          {t('settings.flagged.message')}
+          {t(isServerFull ? 'settings.flagged.serverFull' : 'settings.flagged.message')}
         </Text>
       </View>
       <InputSummary changes={save.changes} />
