@@ -4,7 +4,7 @@ import { createContext } from '../records/createContext.js';
 
 /** Sets `request.context`. The organisation comes from the token, never from the request. */
 export function createAuthenticator({ database, clock, changeEvents }) {
-  return function authenticateRequest(request, response, next) {
+  return function authenticateRequest(request, _response, next) {
     const [, accessToken] = /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '') ?? [];
     const now = clock.now();
     const user = accessToken && findUserByAccessToken(database, accessToken, now);
@@ -12,8 +12,6 @@ export function createAuthenticator({ database, clock, changeEvents }) {
       throw new ProblemError('unauthorized', 'the Authorization header has no valid access token');
     }
 
-    // The HTTP caches of iOS and Android would otherwise keep records on disk after sign-out.
-    response.set('Cache-Control', 'no-store');
     request.context = createContext({ database, user, now, deviceId: request.get('X-Device-Id') });
     request.publishChange = () => changeEvents.emit('changed', user.orgId);
     next();
