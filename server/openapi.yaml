@@ -48,6 +48,21 @@ paths:
   /versions: { $ref: 'openapi/documents.yaml#/paths/versions' }
   /versions/{id}: { $ref: 'openapi/documents.yaml#/paths/version' }
 
+  /expenses: { $ref: 'openapi/expenses.yaml#/paths/claims' }
+  /expenses/{id}: { $ref: 'openapi/expenses.yaml#/paths/claim' }
+  /expenses/{id}/save-line: { $ref: 'openapi/expenses.yaml#/paths/saveLine' }
+  /expenses/{id}/remove-line: { $ref: 'openapi/expenses.yaml#/paths/removeLine' }
+  /expenses/{id}/submit: { $ref: 'openapi/expenses.yaml#/paths/submit' }
+  /expenses/{id}/withdraw: { $ref: 'openapi/expenses.yaml#/paths/withdraw' }
+  /expenses/{id}/approve: { $ref: 'openapi/expenses.yaml#/paths/approve' }
+  /expenses/{id}/reject: { $ref: 'openapi/expenses.yaml#/paths/reject' }
+  /expenses/{id}/mark-paid: { $ref: 'openapi/expenses.yaml#/paths/markPaid' }
+  /expenses/{id}/return: { $ref: 'openapi/expenses.yaml#/paths/return' }
+  /expense-categories: { $ref: 'openapi/expenseCategories.yaml#/paths/categories' }
+  /expense-categories/{id}: { $ref: 'openapi/expenseCategories.yaml#/paths/category' }
+  /mileage-rates: { $ref: 'openapi/mileageRates.yaml#/paths/rates' }
+  /mileage-rates/{id}: { $ref: 'openapi/mileageRates.yaml#/paths/rate' }
+
   /files: { $ref: 'openapi/files.yaml#/paths/files' }
   /files/{key}: { $ref: 'openapi/files.yaml#/paths/file' }
 

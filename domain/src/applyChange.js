@@ -1,5 +1,7 @@
 import { buildActivity, editActivity } from './activities.js';
 import { appendVersion, omitAttachment } from './attachments.js';
+import { CLAIM_COMMAND_REDUCERS } from './claimFlow.js';
+import { buildClaim, editClaim, omitLine, upsertLine } from './claims.js';
 import { buildComment, editComment } from './comments.js';
 import { buildCompany, editCompany } from './companies.js';
 import { buildContact, editContact } from './contacts.js';
@@ -11,6 +13,8 @@ import {
   setSharing,
   suspendStatus,
 } from './documents.js';
+import { buildExpenseCategory, editExpenseCategory } from './expenseCategories.js';
+import { buildMileageRate, editMileageRate } from './mileageRates.js';
 import { buildOpportunity, editOpportunity } from './opportunities.js';
 import { applyCancellation, applyDecision, applyReassignment, buildProcess } from './processes.js';
 import { buildTask, editTask, markTaskDone, markTaskOpen } from './tasks.js';
@@ -40,6 +44,15 @@ const REDUCERS = {
     'add-version': appendVersion,
     'remove-attachment': omitAttachment,
   },
+  expense_category: { create: buildExpenseCategory, update: editExpenseCategory },
+  expense_claim: {
+    create: buildClaim,
+    update: editClaim,
+    'save-line': upsertLine,
+    'remove-line': omitLine,
+    ...CLAIM_COMMAND_REDUCERS,
+  },
+  mileage_rate: { create: buildMileageRate, update: editMileageRate },
   opportunity: { create: buildOpportunity, update: editOpportunity },
   process: {
     create: (input, actor) => buildProcess(input, input.template, actor),

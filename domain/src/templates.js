@@ -11,7 +11,7 @@ export const TEMPLATE_CATEGORIES = [
   'custom',
 ];
 /** What a process can run on. The app names each as `templates.targetType.<type>`. */
-export const TARGET_TYPES = ['document', 'opportunity', 'none'];
+export const TARGET_TYPES = ['document', 'expense_claim', 'opportunity', 'none'];
 export const STEP_KINDS = ['task', 'approval'];
 export const TEMPLATE_FIELDS = [
   'name',

@@ -87,7 +87,7 @@ responses:
         schema: { anyOf: [{ $ref: '#/schemas/Comment' }, { type: 'null' }] }
 
 schemas:
-  CommentTargetType: { type: string, enum: [document, process, task] }
+  CommentTargetType: { type: string, enum: [document, expense_claim, process, task] }
 
   Comment:
     type: object

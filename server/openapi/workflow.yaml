@@ -211,7 +211,7 @@ responses:
         schema: { anyOf: [{ $ref: '#/schemas/Process' }, { type: 'null' }] }
 
 schemas:
-  TargetType: { type: string, enum: [document, opportunity, none] }
+  TargetType: { type: string, enum: [document, expense_claim, opportunity, none] }
 
   ProcessStatus: { type: string, enum: [running, completed, rejected, cancelled] }
 

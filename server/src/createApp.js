@@ -9,12 +9,15 @@ import { forbidCaching } from './http/forbidCaching.js';
 import { handleError } from './http/handleError.js';
 import { activityRoutes } from './modules/activities/routes.js';
 import { createAuthRoutes } from './modules/auth/routes.js';
+import { claimRoutes } from './modules/claims/routes.js';
 import { commentRoutes } from './modules/comments/routes.js';
 import { companyRoutes } from './modules/companies/routes.js';
 import { contactRoutes } from './modules/contacts/routes.js';
 import { documentRoutes } from './modules/documents/routes.js';
+import { expenseCategoryRoutes } from './modules/expenseCategories/routes.js';
 import { createFileRoutes } from './modules/files/routes.js';
 import { createInvoiceRoutes } from './modules/invoices/routes.js';
+import { mileageRateRoutes } from './modules/mileageRates/routes.js';
 import { opportunityRoutes } from './modules/opportunities/routes.js';
 import { organisationRoutes } from './modules/organisations/routes.js';
 import { syncRoutes } from './modules/sync/routes.js';
@@ -56,8 +59,11 @@ export function createApp(dependencies) {
     createFileRoutes(config),
     createInvoiceRoutes(config),
     workflowRoutes,
+    claimRoutes,
     commentRoutes,
     companyRoutes,
+    expenseCategoryRoutes,
+    mileageRateRoutes,
     taskRoutes,
     teamRoutes,
     contactRoutes,

@@ -8,6 +8,27 @@ function listParticipantIds(database, targetType, targetId) {
   );
 }
 
+function listClaimReaders(database, id) {
+  const claim = database.getRow(
+    `SELECT org_id AS orgId, status, user_id AS userId, approver_id AS approverId
+     FROM expense_claims WHERE id = @id`,
+    { id },
+  );
+  // A process outlives a claim that was withdrawn and then deleted.
+  if (!claim) return [];
+  if (claim.status === 'draft') return toReaders([claim.userId]);
+
+  return [
+    getManagerReader(database, claim.userId),
+    ...toReaders([
+      claim.userId,
+      claim.approverId,
+      getAdminsId(claim.orgId),
+      ...listParticipantIds(database, 'expense_claim', id),
+    ]),
+  ];
+}
+
 function listDocumentReaders(database, id) {
   const document = database.getRow(
     `SELECT org_id AS orgId, status, owner_id AS ownerId, addressee_id AS addresseeId,
@@ -74,6 +95,7 @@ function listCommentReaders(database, id) {
 export const READER_RULES = {
   comment: listCommentReaders,
   document: listDocumentReaders,
+  expense_claim: listClaimReaders,
   process: listProcessReaders,
   task: listTaskReaders,
 };

@@ -4,7 +4,8 @@ import { fileURLToPath } from 'node:url';
 import { assertValid, ValidationError } from './errors.js';
 
 const API_SPEC_PATH = fileURLToPath(new URL('../../openapi.yaml', import.meta.url));
-const MAX_BODY_VALUE_COUNT = 5000;
+/** The largest valid body is a claim of 200 lines, with 25 values each. */
+const MAX_BODY_VALUE_COUNT = 6000;
 
 /** The validator reports every error, which takes seconds for 1 MB of invalid array items. */
 function limitBodyValueCount({ body }, _response, next) {

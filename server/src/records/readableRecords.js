@@ -1,10 +1,13 @@
 import { canRead } from '../access/accessPredicate.js';
 import { ProblemError } from '../http/errors.js';
 import { findActivity } from '../modules/activities/repository.js';
+import { findClaim } from '../modules/claims/repository.js';
 import { findComment } from '../modules/comments/repository.js';
 import { findCompany } from '../modules/companies/repository.js';
 import { findContact } from '../modules/contacts/repository.js';
 import { findDocument } from '../modules/documents/repository.js';
+import { findExpenseCategory } from '../modules/expenseCategories/repository.js';
+import { findMileageRate } from '../modules/mileageRates/repository.js';
 import { findOpportunity } from '../modules/opportunities/repository.js';
 import { findOrganisation } from '../modules/organisations/repository.js';
 import { findTask } from '../modules/tasks/repository.js';
@@ -19,6 +22,9 @@ const RECORD_FINDERS = {
   company: findCompany,
   contact: findContact,
   document: findDocument,
+  expense_category: findExpenseCategory,
+  expense_claim: findClaim,
+  mileage_rate: findMileageRate,
   opportunity: findOpportunity,
   organisation: findOrganisation,
   process: findProcess,

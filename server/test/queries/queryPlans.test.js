@@ -20,6 +20,14 @@ const QUERIES_BY_PATH = {
   ],
   '/comments': [{ targetType: 'document' }, { targetType: 'document', targetId: ID }],
   '/companies': [{ q: 'lis' }, { active: true }, { taxId: '5260250274' }],
+  '/expenses': [
+    { q: 'fair' },
+    { status: ['submitted', 'approved'] },
+    { claimantId: ID },
+    { approverId: ID },
+  ],
+  '/expense-categories': [{ q: 'meals' }, { active: true }],
+  '/mileage-rates': [],
   '/tasks': [
     { q: 'oak' },
     { status: 'open' },
@@ -110,6 +118,8 @@ for (const [path, query, indexName] of [
   ['/documents', { counterpartyId: ID }, 'documents_by_counterparty'],
   ['/comments', { targetType: 'document', targetId: ID }, 'comments_by_target'],
   ['/companies', { taxId: '5260250274' }, 'companies_by_tax_id'],
+  ['/expenses', { claimantId: ID, status: 'draft' }, 'expense_claims_by_user'],
+  ['/expenses', { approverId: ID, status: 'submitted' }, 'expense_claims_by_approver'],
   ['/tasks', { assigneeId: ID, status: 'open' }, 'tasks_by_assignee'],
   ['/tasks', { creatorId: ID, status: 'open' }, 'tasks_by_creator'],
   ['/tasks', { relatedType: 'document', relatedId: ID }, 'tasks_by_related_record'],

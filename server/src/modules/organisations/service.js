@@ -10,6 +10,7 @@ import { collectErrors } from '@parafa/domain/validation';
 import { randomUUID } from 'node:crypto';
 
 import { listDefaultTemplates } from './defaultTemplates.js';
+import { listDefaultCategories, listDefaultMileageRates } from './expenseDefaults.js';
 import {
   findOrganisation,
   findOrganisationByWorkspace,
@@ -20,6 +21,9 @@ import { assertValid } from '../../http/errors.js';
 import { createContext } from '../../records/createContext.js';
 import { logWrite } from '../../records/logWrite.js';
 import { assertNoConflict } from '../../records/writeGuards.js';
+import { hasClaims } from '../claims/repository.js';
+import { createExpenseCategory } from '../expenseCategories/service.js';
+import { createMileageRate } from '../mileageRates/service.js';
 import { createTemplate } from '../templates/service.js';
 import { createUser } from '../users/service.js';
 
@@ -35,7 +39,8 @@ function assertValidOrganisation(database, organisation, admin) {
 }
 
 /**
- * Creates an organisation with its default templates and an admin who has no password yet.
+ * Creates an organisation with its default templates, expense categories and mileage rates, and an
+ * admin who has no password yet.
  *
  * @param {{ database: import('../../db/openDatabase.js').Database, now: Date }} environment
  */
@@ -62,6 +67,12 @@ export function createOrganisation({ database, now }, { adminEmail, adminName, .
     for (const template of listDefaultTemplates(organisation.language)) {
       createTemplate(context, { ...template, id: randomUUID() });
     }
+    for (const category of listDefaultCategories(organisation)) {
+      createExpenseCategory(context, { ...category, id: randomUUID() });
+    }
+    for (const rate of listDefaultMileageRates(organisation)) {
+      createMileageRate(context, { ...rate, id: randomUUID() });
+    }
   });
   return { orgId, adminId };
 }
@@ -71,7 +82,12 @@ export function updateOrganisation(context, input) {
   const previous = findOrganisation(database, orgId);
   assertNoConflict(context, 'organisation', orgId, input.baseUpdatedAt);
   const organisation = editOrganisation(previous, input);
-  assertValid(validateOrganisation(organisation));
+  const isCurrencyLocked =
+    organisation.currency !== previous.currency && hasClaims(database, orgId);
+  assertValid([
+    ...validateOrganisation(organisation),
+    ...collectErrors({ currency: isCurrencyLocked && 'currency_locked' }),
+  ]);
 
   const fields = getChangedFields(previous, organisation, ORGANISATION_FIELDS);
   if (!hasFields(fields)) return;

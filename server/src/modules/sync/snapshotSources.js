@@ -1,12 +1,16 @@
+import { OPEN_CLAIM_STATUSES } from '@parafa/domain/claimFlow';
 import { getSnapshotLimit } from '@parafa/domain/limits';
 import { getRecentWorkStart } from '@parafa/domain/teamActivity';
 
 import { findReadableRecord } from '../../records/readableRecords.js';
 import { listActivities } from '../activities/repository.js';
+import { listClaims } from '../claims/repository.js';
 import { listComments } from '../comments/repository.js';
 import { listRecentCompanies } from '../companies/repository.js';
 import { listRecentContacts } from '../contacts/repository.js';
 import { listDocuments } from '../documents/repository.js';
+import { listExpenseCategories } from '../expenseCategories/repository.js';
+import { listMileageRates } from '../mileageRates/repository.js';
 import { listOpportunities } from '../opportunities/repository.js';
 import { findOrganisation } from '../organisations/repository.js';
 import { listTasks } from '../tasks/repository.js';
@@ -34,16 +38,19 @@ function listCurrentUser(context) {
   return [{ entity: 'user', id, record: findReadableRecord(context, 'user', id) }];
 }
 
+function listTargetComments({ database, user }, target) {
+  const { items } = listComments(database, user, { ...target, limit: getSnapshotLimit('comment') });
+  return items.map(record => ({ entity: 'comment', id: record.id, record }));
+}
+
 /** A step can be decided offline only with its target and the target's comments at hand. */
 function listTargetWithComments(context, { targetType, targetId }) {
   const target = targetId && findReadableRecord(context, targetType, targetId);
   if (!target) return [];
 
-  const query = { targetType, targetId, limit: getSnapshotLimit('comment') };
-  const comments = listComments(context.database, context.user, query).items;
   return [
     { entity: targetType, id: targetId, record: target },
-    ...comments.map(record => ({ entity: 'comment', id: record.id, record })),
+    ...listTargetComments(context, { targetType, targetId }),
   ];
 }
 
@@ -74,6 +81,8 @@ export const SNAPSHOT_SOURCES = [
   { entity: 'organisation', listRecords: listOrganisation, listRelated: listCurrentUser },
   { entity: 'user', listRecords: listUsers },
   { entity: 'template', listRecords: listTemplates },
+  { entity: 'expense_category', listRecords: listExpenseCategories },
+  { entity: 'mileage_rate', listRecords: listMileageRates },
 
   {
     entity: 'process',
@@ -87,6 +96,19 @@ export const SNAPSHOT_SOURCES = [
     getFilter: ({ userId }) => ({ startedBy: userId, status: ['running'] }),
     listRelated: listTargetWithComments,
   },
+  {
+    entity: 'expense_claim',
+    listRecords: listClaims,
+    getFilter: ({ userId }) => ({ approverId: userId, status: ['submitted'] }),
+    listRelated: (context, { id }) =>
+      listTargetComments(context, { targetType: 'expense_claim', targetId: id }),
+  },
+  {
+    entity: 'expense_claim',
+    listRecords: listClaims,
+    getFilter: ({ userId }) => ({ claimantId: userId, status: OPEN_CLAIM_STATUSES }),
+  },
+  { entity: 'expense_claim', listRecords: listClaims, getFilter: () => ({ status: ['approved'] }) },
   {
     entity: 'document',
     listRecords: listDocuments,
@@ -110,6 +132,7 @@ export const SNAPSHOT_SOURCES = [
 
   defineRecentSource('document', listDocuments),
   defineRecentSource('process', listProcesses),
+  defineRecentSource('expense_claim', listClaims),
   defineRecentSource('task', listTasks),
   defineRecentSource('comment', listComments),
   defineRecentSource('company', listRecentCompanies),

@@ -1,3 +1,4 @@
+import { transferClaims } from './transferClaims.js';
 import { transferCompanies } from './transferCompanies.js';
 import { transferDirectReports } from './transferDirectReports.js';
 import { transferDocuments } from './transferDocuments.js';
@@ -15,6 +16,7 @@ import { transferTemplateSteps } from './transferTemplateSteps.js';
  */
 export const TRANSFERS = [
   transferDirectReports,
+  transferClaims,
   transferCompanies,
   transferDocuments,
   transferOpportunities,

@@ -1,3 +1,4 @@
+import { claimTarget } from './claimTarget.js';
 import { documentTarget } from './documentTarget.js';
 import { opportunityTarget } from './opportunityTarget.js';
 
@@ -11,4 +12,8 @@ import { opportunityTarget } from './opportunityTarget.js';
  */
 
 /** @type {Record<string, WorkflowTarget>} */
-export const WORKFLOW_TARGETS = { document: documentTarget, opportunity: opportunityTarget };
+export const WORKFLOW_TARGETS = {
+  document: documentTarget,
+  expense_claim: claimTarget,
+  opportunity: opportunityTarget,
+};

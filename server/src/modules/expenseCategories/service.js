@@ -1,0 +1,61 @@
+import {
+  buildExpenseCategory,
+  editExpenseCategory,
+  EXPENSE_CATEGORY_FIELDS,
+  validateExpenseCategory,
+} from '@parafa/domain/expenseCategories';
+import { getChangedFields, hasFields } from '@parafa/domain/records';
+
+import {
+  deleteExpenseCategoryRow,
+  isExpenseCategoryUsed,
+  listAllExpenseCategories,
+  saveExpenseCategory,
+} from './repository.js';
+import { assertValid } from '../../http/errors.js';
+import { logDeletion, logWrite } from '../../records/logWrite.js';
+import { getReadableRecord } from '../../records/readableRecords.js';
+import { assertIdUnused, assertNoConflict } from '../../records/writeGuards.js';
+
+function commitCategory(context, { action, previous, category }) {
+  const { database, orgId } = context;
+  assertValid(validateExpenseCategory(category, listAllExpenseCategories(database, orgId)));
+
+  const fields = getChangedFields(previous, category, EXPENSE_CATEGORY_FIELDS);
+  if (!hasFields(fields)) return;
+  saveExpenseCategory(database, { ...category, orgId });
+  logWrite(context, { entity: 'expense_category', id: category.id, action, fields });
+}
+
+export function createExpenseCategory(context, input) {
+  assertIdUnused(context, 'expense_category', input.id);
+  const category = buildExpenseCategory(input, context);
+  commitCategory(context, { action: 'create', previous: {}, category });
+}
+
+export function updateExpenseCategory(context, id, input) {
+  const previous = getReadableRecord(context, 'expense_category', id);
+  assertNoConflict(context, 'expense_category', id, input.baseUpdatedAt);
+  commitCategory(context, {
+    action: 'update',
+    previous,
+    category: editExpenseCategory(previous, input),
+  });
+}
+
+/** A category that a line uses is archived instead. */
+export function deleteExpenseCategory(context, id, { baseUpdatedAt }) {
+  const previous = getReadableRecord(context, 'expense_category', id);
+  assertNoConflict(context, 'expense_category', id, baseUpdatedAt);
+
+  if (isExpenseCategoryUsed(context.database, id)) {
+    commitCategory(context, {
+      action: 'archive',
+      previous,
+      category: { ...previous, active: false },
+    });
+    return;
+  }
+  logDeletion(context, { entity: 'expense_category', id });
+  deleteExpenseCategoryRow(context.database, id);
+}
