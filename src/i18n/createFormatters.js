@@ -82,6 +82,8 @@ function createNumberFormatters({ decimalSeparator, groupSeparator, addCurrency 
     formatNumber,
     formatFileSize,
     formatAmount,
+    formatFactor: formatDecimal,
+    formatFactorInput: factor => factor?.replace('.', decimalSeparator) ?? '',
     formatMoney: (amount, currency) => addCurrency(formatAmount(amount), currency),
     formatAmountInput: amount =>
       amount ? normalizeAmount(amount).replace('.', decimalSeparator) : '',

@@ -2,6 +2,7 @@ import { adminRoutes } from '../features/admin/routes';
 import { attachmentRoutes } from '../features/attachments/routes';
 import { crmRoutes } from '../features/crm/routes';
 import { documentRoutes } from '../features/documents/routes';
+import { expenseRoutes } from '../features/expenses/routes';
 import { settingsRoutes } from '../features/settings/routes';
 import { taskRoutes } from '../features/tasks/routes';
 import { teamRoutes } from '../features/team/routes';
@@ -23,6 +24,7 @@ const STACK_ROUTES = {
   ...attachmentRoutes,
   ...crmRoutes,
   ...documentRoutes,
+  ...expenseRoutes,
   ...settingsRoutes,
   ...taskRoutes,
   ...teamRoutes,

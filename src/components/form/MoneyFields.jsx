@@ -5,11 +5,15 @@ import { View } from 'react-native';
 import { AmountField } from './AmountField';
 import { SelectField } from './SelectField';
 
-/** An `AmountField` beside the form's `currency`. */
-export function MoneyFields({ currencyLabel, ...amountProps }) {
+/** An `AmountField` beside the form's `currency`. `baseCurrency` is offered first. */
+export function MoneyFields({
+  currencyLabel,
+  baseCurrency = COMMON_CURRENCIES[0],
+  ...amountProps
+}) {
   const { control, isDisabled } = amountProps;
   const currency = useWatch({ control, name: 'currency' });
-  const options = [...new Set([...COMMON_CURRENCIES, currency])].map(code => ({
+  const options = [...new Set([baseCurrency, ...COMMON_CURRENCIES, currency])].map(code => ({
     value: code,
     label: code,
   }));

@@ -60,6 +60,7 @@ export function GroupedList({
   renderItem,
   getKey = getItemId,
   header,
+  footer,
   empty,
   onRefresh,
   onEndReached,
@@ -90,7 +91,9 @@ export function GroupedList({
       getItemType={getEntryType}
       ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
       ListEmptyComponent={empty}
-      ListFooterComponent={isLoadingMore ? LoadingFooter : null}
+      ListFooterComponent={
+        isLoadingMore ? LoadingFooter : footer && <View className="gap-3">{footer}</View>
+      }
       contentContainerStyle={{ flexGrow: entries.length === 0 ? 1 : 0, ...padding }}
       maintainVisibleContentPosition={CONTENT_POSITION}
       refreshControl={refreshControl}

@@ -12,6 +12,7 @@ import { usePlatform } from '../../platform/PlatformContext';
  *
  * @param {object} props
  * @param {boolean} [props.isCameraFirst] Opens the camera at once, without the list of sources.
+ * @param {boolean} [props.isEveryImageDownscaled] Also an image that was picked as a file.
  * @param {(uploads: import('../../sync/queueTypes').Upload[]) => void} props.onPick Never gets an empty array.
  */
 export function FilePickerSheet({
@@ -20,6 +21,7 @@ export function FilePickerSheet({
   title,
   isCameraFirst = false,
   isMultiple = false,
+  isEveryImageDownscaled = false,
   mimeTypes,
   onPick,
 }) {
@@ -27,6 +29,7 @@ export function FilePickerSheet({
   const { system } = usePlatform();
   const { pickFiles, pickPhotos, openCamera, closeCamera, cameraRequest } = useFileSources({
     isMultiple,
+    isEveryImageDownscaled,
     mimeTypes,
     onPick,
   });

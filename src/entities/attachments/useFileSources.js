@@ -2,6 +2,7 @@ import { checkFile } from '@parafa/domain/attachments';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isImage } from './fileTypes';
 import { showToast } from '../../components/toast/showToast';
 import { usePlatform } from '../../platform/PlatformContext';
 
@@ -20,7 +21,7 @@ function reportRejectedFiles(t, rejectedFiles) {
  * The three sources of a file. Each passes the valid files to the `onPick` of the render in which
  * it started, because the owner may reset its state when the sheet closes.
  */
-export function useFileSources({ isMultiple, mimeTypes, onPick }) {
+export function useFileSources({ isMultiple, isEveryImageDownscaled, mimeTypes, onPick }) {
   const { t } = useTranslation();
   const { camera, pickers, images, crypto } = usePlatform();
   const [cameraRequest, setCameraRequest] = useState(null);
@@ -37,13 +38,17 @@ export function useFileSources({ isMultiple, mimeTypes, onPick }) {
   }
 
   /** One at a time, because each decoded photo takes tens of MB. */
-  async function downscalePhotos(photos) {
-    const downscaledPhotos = [];
-    for (const photo of photos) downscaledPhotos.push(await images.downscale(photo));
-    return downscaledPhotos;
+  async function downscalePhotos(files, isPhoto = () => true) {
+    const results = [];
+    for (const file of files) results.push(isPhoto(file) ? await images.downscale(file) : file);
+    return results;
   }
 
-  const pickFiles = () => deliverFiles(() => pickers.pickFiles({ isMultiple, mimeTypes }));
+  const pickFiles = () =>
+    deliverFiles(async () => {
+      const files = await pickers.pickFiles({ isMultiple, mimeTypes });
+      return isEveryImageDownscaled ? downscalePhotos(files, isImage) : files;
+    });
   const pickPhotos = () =>
     deliverFiles(async () => downscalePhotos(await pickers.pickPhotos({ isMultiple })));
 

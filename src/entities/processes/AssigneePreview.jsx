@@ -11,14 +11,14 @@ import { useUserNames } from '../users/useUserNames';
 const KIND_TONES = { task: 'info', approval: 'accent' };
 
 /** Who each step of `template` would go to if the signed-in user started it now. */
-export function AssigneePreview({ template }) {
+export function AssigneePreview({ template, requesterId }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const activeUsers = useSelector(selectActiveUsers);
   const getUserName = useUserNames();
 
   function describeStep(step) {
-    const start = { startedBy: user.id, requesterId: user.id };
+    const start = { startedBy: user.id, requesterId: requesterId ?? user.id };
     const name = getUserName(resolveAssigneeId(step, start, activeUsers), { isSelfYou: true });
     return `${name} · ${t('workflow.start.dueDays', { count: step.dueDays })}`;
   }

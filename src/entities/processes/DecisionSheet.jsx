@@ -1,9 +1,9 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { CommandSheet } from './CommandSheet';
 import { prepareDecision } from './processSaves';
 import { TextField } from '../../components/form/TextField';
+import { CommandSheet } from '../saves/CommandSheet';
 import { useUserNames } from '../users/useUserNames';
 
 /** @param {{ action: 'complete' | 'approve' | 'reject' }} props */
@@ -15,6 +15,7 @@ export function DecisionSheet({ action, process, target, ...sheetProps }) {
   return (
     <CommandSheet
       {...sheetProps}
+      textPrefix="workflow"
       action={action}
       title={t(`workflow.${action}.title`, { context: target?.type })}
       description={t(`workflow.${action}.description`, { name: getUserName(process.requesterId) })}

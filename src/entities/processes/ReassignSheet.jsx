@@ -4,10 +4,10 @@ import { useCallback } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { CommandSheet } from './CommandSheet';
 import { prepareReassignment } from './processSaves';
 import { TextField } from '../../components/form/TextField';
 import { useCachedRecord } from '../records/useRecord';
+import { CommandSheet } from '../saves/CommandSheet';
 import { UserField } from '../users/UserField';
 
 export function ReassignSheet({ process, ...sheetProps }) {
@@ -23,6 +23,7 @@ export function ReassignSheet({ process, ...sheetProps }) {
   return (
     <CommandSheet
       {...sheetProps}
+      textPrefix="workflow"
       action="reassign"
       title={t('workflow.reassign.title')}
       description={t('workflow.reassign.description', { context: step.kind })}

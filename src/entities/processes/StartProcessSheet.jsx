@@ -14,7 +14,8 @@ import { useConfirmDuplicate } from '../invoices/useConfirmDuplicate';
 import { useFormSave } from '../saves/useFormSave';
 import { useApplicableTemplates } from '../templates/useApplicableTemplates';
 
-export function StartProcessSheet({ isOpen, onClose, targetType, target }) {
+/** `requesterId` is for a process that the user starts on someone else's request. */
+export function StartProcessSheet({ isOpen, onClose, targetType, target, requesterId }) {
   const { t } = useTranslation();
   const { crypto } = usePlatform();
   const templates = useApplicableTemplates(targetType, target.type);
@@ -72,7 +73,7 @@ export function StartProcessSheet({ isOpen, onClose, targetType, target }) {
         documentType={target.type}
         isRequired
       />
-      {template && <AssigneePreview template={template} />}
+      {template && <AssigneePreview template={template} requesterId={requesterId} />}
     </Sheet>
   );
 }

@@ -1,15 +1,12 @@
-import { useRef } from 'react';
-
 import { DecisionSheet } from './DecisionSheet';
 import { prepareDecision } from './processSaves';
 import { canActOnProcess } from './processState';
 import { ReassignSheet } from './ReassignSheet';
 import { StepButtons } from './StepButtons';
-import { useProcessCommand } from './useProcessCommand';
 import { useSheetSnapshot } from './useSheetSnapshot';
+import { useCommand } from '../saves/useCommand';
+import { useTapThrottle } from '../saves/useTapThrottle';
 import { useCurrentUser } from '../users/useCurrentUser';
-
-const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /**
  * Shows no buttons when the user cannot act, or without a `process`. Keep it mounted then too, so
@@ -17,18 +14,13 @@ const DOUBLE_TAP_INTERVAL_MS = 500;
  */
 export function StepActionBar({ process, target }) {
   const user = useCurrentUser();
-  const runCommand = useProcessCommand();
+  const runCommand = useCommand('workflow');
   const { snapshot, openSheet, sheetProps } = useSheetSnapshot();
-  const isThrottledRef = useRef(false);
+  const throttleTap = useTapThrottle();
 
   // The next step can be the same user's, and its button can appear between the taps of a double tap.
   function decideStep(decision) {
-    if (isThrottledRef.current) return;
-    isThrottledRef.current = true;
-    setTimeout(() => {
-      isThrottledRef.current = false;
-    }, DOUBLE_TAP_INTERVAL_MS);
-    runCommand(prepareDecision({ process, target }, decision));
+    throttleTap(() => runCommand(prepareDecision({ process, target }, decision)));
   }
 
   return (

@@ -3,6 +3,7 @@ const DETAIL_ROUTE_NAMES = {
   company: 'CompanyDetail',
   contact: 'ContactDetail',
   document: 'DocumentDetail',
+  expense_claim: 'ClaimDetail',
   opportunity: 'OpportunityDetail',
   process: 'ProcessDetail',
   task: 'TaskDetail',

@@ -5,5 +5,13 @@
  * @type {{ key: string, routeName: string, icon: string, tone?: string }[]}
  */
 export const ADMIN_MENU_ITEMS = [
+  { key: 'payments', routeName: 'ClaimPayments', icon: 'cash-outline', tone: 'success' },
+  {
+    key: 'expenseCategories',
+    routeName: 'ExpenseCategories',
+    icon: 'pricetag-outline',
+    tone: 'success',
+  },
+  { key: 'mileageRates', routeName: 'MileageRates', icon: 'car-outline', tone: 'info' },
   { key: 'organisation', routeName: 'OrganisationForm', icon: 'business-outline' },
 ];

@@ -1,5 +1,6 @@
 import { canApprove, isAdmin } from '@parafa/domain/users';
 
+import { selectExpensesSubtitle } from './selectExpensesSubtitle';
 import { selectAttentionCount } from './syncBadge';
 
 /**
@@ -21,6 +22,15 @@ function selectSettingsSubtitle(state, t) {
 
 /** Each group is one card. @type {MenuItem[][]} */
 export const MENU_GROUPS = [
+  [
+    {
+      key: 'expenses',
+      routeName: 'Expenses',
+      icon: 'wallet-outline',
+      tone: 'success',
+      selectSubtitle: selectExpensesSubtitle,
+    },
+  ],
   [
     {
       key: 'team',

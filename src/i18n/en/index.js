@@ -7,6 +7,7 @@ import companies from './companies.json';
 import crm from './crm.json';
 import documents from './documents.json';
 import errors from './errors.json';
+import expenses from './expenses.json';
 import home from './home.json';
 import invoices from './invoices.json';
 import more from './more.json';
@@ -28,6 +29,7 @@ export const en = {
   crm,
   documents,
   errors,
+  expenses,
   home,
   invoices,
   more,

@@ -1,5 +1,7 @@
+import { ClaimPreview } from './ClaimPreview';
 import { DocumentPreview } from './DocumentPreview';
 import { OpportunityPreview } from './OpportunityPreview';
+import { CLAIM_APPEARANCE } from '../../claims/claimAppearance';
 import { DOCUMENT_TYPE_APPEARANCE } from '../../documents/documentAppearance';
 import { OPPORTUNITY_APPEARANCE } from '../../opportunities/opportunityAppearance';
 
@@ -19,6 +21,10 @@ import { OPPORTUNITY_APPEARANCE } from '../../opportunities/opportunityAppearanc
  * @property {string | null} currency
  */
 
+function summarizeClaim({ totalGross, currency }) {
+  return { appearance: CLAIM_APPEARANCE, reference: null, amount: totalGross, currency };
+}
+
 function summarizeDocument({ type, registerNo, amountGross, currency }) {
   const appearance = DOCUMENT_TYPE_APPEARANCE[type];
   return { appearance, reference: registerNo, amount: amountGross, currency };
@@ -31,5 +37,6 @@ function summarizeOpportunity({ companyName, value, currency }) {
 /** @type {Record<string, TargetKind>} By `targetType`, which is also the target's entity. */
 export const TARGET_KINDS = {
   document: { summarize: summarizeDocument, Preview: DocumentPreview },
+  expense_claim: { summarize: summarizeClaim, Preview: ClaimPreview },
   opportunity: { summarize: summarizeOpportunity, Preview: OpportunityPreview },
 };

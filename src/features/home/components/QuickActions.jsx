@@ -5,6 +5,12 @@ import { QuickAction, QuickActionRow } from '../../../components/QuickAction';
 
 const ACTIONS = [
   { key: 'document', icon: 'scan-outline', routeName: 'DocumentForm' },
+  {
+    key: 'receipt',
+    icon: 'receipt-outline',
+    routeName: 'ClaimLineForm',
+    params: { isCameraFirst: true },
+  },
   { key: 'task', icon: 'checkbox-outline', routeName: 'TaskForm' },
   { key: 'call', icon: 'call-outline', routeName: 'ActivityForm' },
   { key: 'process', icon: 'play-outline', routeName: 'ProcessForm' },
@@ -15,12 +21,12 @@ export function QuickActions() {
   const navigation = useNavigation();
   return (
     <QuickActionRow>
-      {ACTIONS.map(({ key, icon, routeName }) => (
+      {ACTIONS.map(({ key, icon, routeName, params }) => (
         <QuickAction
           key={key}
           label={t(`home.action.${key}`)}
           icon={icon}
-          onPress={() => navigation.navigate(routeName)}
+          onPress={() => navigation.navigate(routeName, params)}
         />
       ))}
     </QuickActionRow>

@@ -5,11 +5,13 @@ import { Screen } from '../../../components/layout/Screen';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { DetailSkeleton } from '../../../components/states/DetailSkeleton';
 import { ErrorState } from '../../../components/states/ErrorState';
+import { selectAwaitingClaims } from '../../../entities/claims/claimSelectors';
 import { selectAwaitingProcesses } from '../../../entities/processes/processSelectors';
 import { selectCacheStatus } from '../../../entities/records/useRecordList';
 import { useSync } from '../../../session/SessionContext';
 import { ApprovalsCounter } from '../components/ApprovalsCounter';
 import { DocumentsCounter } from '../components/DocumentsCounter';
+import { DraftsCounter } from '../components/DraftsCounter';
 import { HomeHeader } from '../components/HomeHeader';
 import { QuickActions } from '../components/QuickActions';
 import { RecentDocuments } from '../components/RecentDocuments';
@@ -18,7 +20,8 @@ import { UrgentHero } from '../components/UrgentHero';
 
 /** The first pull brings the user's own work first. Until it ends, finding none proves nothing. */
 function selectHomeStatus(state) {
-  return selectAwaitingProcesses(state).length > 0 ? 'ready' : selectCacheStatus(state);
+  const hasOwnWork = selectAwaitingProcesses(state).length + selectAwaitingClaims(state).length > 0;
+  return hasOwnWork ? 'ready' : selectCacheStatus(state);
 }
 
 export function HomeScreen() {
@@ -38,6 +41,7 @@ export function HomeScreen() {
             <CounterGrid>
               <ApprovalsCounter />
               <DocumentsCounter />
+              <DraftsCounter />
             </CounterGrid>
             <QuickActions />
             <RecentDocuments />

@@ -7,6 +7,7 @@
 
 const formatText = text => text;
 const formatAmount = (amount, { formatters }) => formatters.formatAmount(amount);
+const formatFactor = (factor, { formatters }) => formatters.formatFactor(factor);
 const formatDate = (date, { formatters }) => formatters.formatDate(date);
 const formatBoolean = (value, { t }) => t(value ? 'settings.input.yes' : 'settings.input.no');
 
@@ -59,7 +60,23 @@ export const FIELD_FORMATTERS = {
     sharedWithUserIds: (ids, context) => ids.map(id => formatUser(id, context)).join(', '),
     fileName: formatText,
   },
+  expense_category: { name: formatText },
+  expense_claim: {
+    title: formatText,
+    date: formatDate,
+    categoryId: createNameFormatter('expense_category'),
+    description: formatText,
+    amountGross: formatAmount,
+    currency: formatText,
+    exchangeRate: formatFactor,
+    vatAmount: formatAmount,
+    paymentMethod: createEnumFormatter('expenses.paymentMethod'),
+    route: formatText,
+    distanceKm: formatFactor,
+    reason: formatText,
+  },
   file: { fileName: formatText },
+  mileage_rate: { vehicle: formatText, ratePerKm: formatFactor, validFrom: formatDate },
   opportunity: {
     title: formatText,
     companyId: createNameFormatter('company'),

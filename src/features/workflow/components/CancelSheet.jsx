@@ -2,8 +2,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '../../../components/form/TextField';
-import { CommandSheet } from '../../../entities/processes/CommandSheet';
 import { prepareCancellation } from '../../../entities/processes/processSaves';
+import { CommandSheet } from '../../../entities/saves/CommandSheet';
 
 export function CancelSheet({ process, ...sheetProps }) {
   const { t } = useTranslation();
@@ -12,6 +12,7 @@ export function CancelSheet({ process, ...sheetProps }) {
   return (
     <CommandSheet
       {...sheetProps}
+      textPrefix="workflow"
       action="cancel"
       title={t('workflow.cancel.title')}
       description={t('workflow.cancel.description')}

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 
 import { Chip, ChipRow } from '../../../components/Chip';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { selectAwaitingClaims } from '../../../entities/claims/claimSelectors';
 import { selectAwaitingProcesses } from '../../../entities/processes/processSelectors';
 import { useCurrentUser } from '../../../entities/users/useCurrentUser';
 import { INBOX_VIEWS, listSegments } from '../inboxViews';
@@ -12,7 +13,9 @@ import { INBOX_VIEWS, listSegments } from '../inboxViews';
 export function InboxSwitch({ viewName, onChange }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const awaitingCount = useSelector(state => selectAwaitingProcesses(state).length);
+  const awaitingCount = useSelector(
+    state => selectAwaitingProcesses(state).length + selectAwaitingClaims(state).length,
+  );
   const options = listSegments(user).map(segment => ({
     value: segment,
     label: t(`workflow.inbox.view.${segment}`),

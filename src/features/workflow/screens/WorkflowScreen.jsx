@@ -5,6 +5,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/layout/Screen';
 import { TabHeader } from '../../../components/layout/TabHeader';
 import { GroupedList } from '../../../components/list/GroupedList';
+import { ClaimRow } from '../../../entities/claims/ClaimRow';
 import { StepRow } from '../../../entities/processes/StepRow';
 import { ListPlaceholder } from '../../../entities/records/ListPlaceholder';
 import { useNow } from '../../../entities/records/useNow';
@@ -23,8 +24,14 @@ export function WorkflowScreen({ navigation, route }) {
   const { list, sections } = useInbox(viewName, now);
   const isMine = INBOX_VIEWS[viewName].segment === 'mine';
   const renderItem = useCallback(
-    ({ item }) =>
-      isMine ? <StepRow process={item} now={now} /> : <ProcessRow process={item} now={now} />,
+    ({ item }) => {
+      if ('lines' in item) return <ClaimRow claim={item} />;
+      return isMine ? (
+        <StepRow process={item} now={now} />
+      ) : (
+        <ProcessRow process={item} now={now} />
+      );
+    },
     [isMine, now],
   );
   const openForm = () => navigation.navigate('ProcessForm');

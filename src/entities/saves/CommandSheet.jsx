@@ -2,19 +2,20 @@ import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useProcessCommand } from './useProcessCommand';
+import { useCommand } from './useCommand';
+import { showFieldErrors } from './useFormSave';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/sheet/Sheet';
 import { useGuardedClose } from '../../components/sheet/useGuardedClose';
-import { showFieldErrors } from '../saves/useFormSave';
 
 /**
- * The form of a command on a process. `children` are the fields of `form`.
+ * The form of a command, whose texts are under `<textPrefix>.<action>`. `children` are the fields of `form`.
  *
  * @param {{ action: string, prepareSave: (values: object) => object }} props
  */
 export function CommandSheet({
+  textPrefix,
   action,
   form,
   prepareSave,
@@ -24,7 +25,7 @@ export function CommandSheet({
   ...sheetProps
 }) {
   const { t } = useTranslation();
-  const runCommand = useProcessCommand();
+  const runCommand = useCommand(textPrefix);
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const requestClose = useGuardedClose({ hasInput: isDirty, isSaving: isSubmitting, onClose });
   const [hasFailed, setHasFailed] = useState(false);
@@ -39,12 +40,12 @@ export function CommandSheet({
   const actions = (
     <>
       <Button
-        label={t([`workflow.${action}.dismiss`, 'common.cancel'])}
+        label={t([`${textPrefix}.${action}.dismiss`, 'common.cancel'])}
         variant="secondary"
         onPress={requestClose}
       />
       <Button
-        label={t(`workflow.${action}.action`)}
+        label={t(`${textPrefix}.${action}.action`)}
         variant={isDestructive ? 'danger' : 'primary'}
         isBusy={isSubmitting}
         isDisabled={!sheetProps.isOpen}

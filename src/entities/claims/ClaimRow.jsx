@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { CLAIM_STATUS_APPEARANCE } from './claimAppearance';
+import { Badge } from '../../components/Badge';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/list/ListRow';
+import { PendingBadge } from '../../components/PendingBadge';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useUserNames } from '../users/useUserNames';
+
+/** Opens the claim's detail, unless `onPress` is given. Someone else's claim names its claimant. */
+export const ClaimRow = memo(function ClaimRow({ claim, onPress }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMoney, formatRelativeDate } = useFormatters();
+  const getUserName = useUserNames();
+  const isOwn = useSelector(state => state.userId === claim.userId);
+  const appearance = CLAIM_STATUS_APPEARANCE[claim.status];
+  const summary = [
+    formatMoney(claim.totalGross, claim.currency),
+    isOwn ? t('expenses.lineCount', { count: claim.lines.length }) : getUserName(claim.userId),
+  ];
+  const statusLabel = t(`expenses.status.${claim.isInProcess ? 'inProcess' : claim.status}`);
+
+  return (
+    <ListRow
+      leading={<IconTile {...appearance} />}
+      title={claim.title}
+      subtitle={summary.join(' · ')}
+      detail={formatRelativeDate(claim.history.at(-1)?.at ?? claim.createdAt, {
+        isSentenceStart: true,
+      })}
+      badge={
+        claim.isPending ? <PendingBadge /> : <Badge label={statusLabel} tone={appearance.tone} />
+      }
+      onPress={onPress ?? (() => navigation.navigate('ClaimDetail', { id: claim.id }))}
+    />
+  );
+});

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ClaimHistory } from './ClaimHistory';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { CommentThread } from '../../../entities/comments/CommentThread';
+import { useComments } from '../../../entities/comments/useComments';
+import { ProcessHistory } from '../../../entities/processes/ProcessHistory';
+
+/** For a claim that has been submitted at least once. */
+export function ClaimActivity({ claim, processes }) {
+  const { t } = useTranslation();
+  const { comments } = useComments('expense_claim', claim.id);
+  const [segment, setSegment] = useState('history');
+  const options = [
+    { value: 'history', label: t('expenses.detail.history') },
+    { value: 'comments', label: t('expenses.detail.comments'), count: comments.length },
+  ];
+
+  return (
+    <>
+      <SegmentedControl options={options} value={segment} onChange={setSegment} />
+      {segment === 'history' ? (
+        <>
+          <ProcessHistory processes={processes} />
+          <ClaimHistory history={claim.history} />
+        </>
+      ) : (
+        <CommentThread targetType="expense_claim" targetId={claim.id} label={claim.title} />
+      )}
+    </>
+  );
+}

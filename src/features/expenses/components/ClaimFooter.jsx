@@ -1,0 +1,39 @@
+import { MAX_CLAIM_LINE_COUNT } from '@parafa/domain/limits';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ClaimActivity } from './ClaimActivity';
+import { DashedButton } from '../../../components/DashedButton';
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/list/ListRow';
+import { RowGroup } from '../../../components/list/RowGroup';
+import { Notice } from '../../../components/Notice';
+
+/** What follows the lines on a claim's screen. */
+export function ClaimFooter({ claim, processes, isEditable }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isFull = claim.lines.length >= MAX_CLAIM_LINE_COUNT;
+
+  return (
+    <>
+      {claim.lines.length === 0 && (
+        <RowGroup>
+          <ListRow
+            leading={<IconTile icon="receipt-outline" tone="accent" />}
+            title={t('expenses.detail.noLines.title')}
+            subtitle={t('expenses.detail.noLines.message')}
+          />
+        </RowGroup>
+      )}
+      {isEditable && isFull && <Notice message={t('errors.field.too_many_lines')} />}
+      {isEditable && !isFull && (
+        <DashedButton
+          label={t('expenses.line.add')}
+          onPress={() => navigation.navigate('ClaimLineForm', { id: claim.id })}
+        />
+      )}
+      {claim.history.length > 0 && <ClaimActivity claim={claim} processes={processes} />}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import { Timeline, TimelineItem } from '../../../components/Timeline';
+import { useUserNames } from '../../../entities/users/useUserNames';
+import { useFormatters } from '../../../i18n/useFormatters';
+
+const ACTION_APPEARANCE = {
+  submit: { icon: 'paper-plane-outline', tone: 'info' },
+  withdraw: { icon: 'arrow-undo-outline', tone: 'neutral' },
+  approve: { icon: 'checkmark', tone: 'success' },
+  reject: { icon: 'close', tone: 'danger' },
+  'mark-paid': { icon: 'cash-outline', tone: 'accent' },
+  return: { icon: 'arrow-undo-outline', tone: 'danger' },
+};
+
+function describeActor(t, getUserName, entry) {
+  const name = getUserName(entry.userId);
+  if (entry.isOwnDecision) return t('expenses.history.ownDecision', { name });
+  if (entry.isByProcess) return t('expenses.history.byProcess', { name });
+  if (!entry.onBehalfOfId) return name;
+  return t('expenses.history.inPlaceOf', { name, approverName: getUserName(entry.onBehalfOfId) });
+}
+
+export function ClaimHistory({ history }) {
+  const { t } = useTranslation();
+  const { formatRelativeDateTime } = useFormatters();
+  const getUserName = useUserNames();
+
+  return (
+    <Timeline>
+      {history.map((entry, index) => (
+        <TimelineItem
+          key={index}
+          {...ACTION_APPEARANCE[entry.action]}
+          title={t(`expenses.history.${entry.action}`)}
+          subtitle={`${describeActor(t, getUserName, entry)} · ${formatRelativeDateTime(entry.at)}`}
+          note={entry.reason}
+        />
+      ))}
+    </Timeline>
+  );
+}

@@ -1,0 +1,113 @@
+import { isReceiptMissing, RECEIPT_THRESHOLD } from '@parafa/domain/claimLines';
+import { toMinorUnits } from '@parafa/domain/money';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FileThumbnail } from '../../../components/FileThumbnail';
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/list/ListRow';
+import { Notice } from '../../../components/Notice';
+import { Text } from '../../../components/Text';
+import { UploadProgress } from '../../../entities/attachments/UploadProgress';
+import { useThumbnailUri } from '../../../entities/attachments/useThumbnailUri';
+import { useCachedRecord } from '../../../entities/records/useRecord';
+import { useFormatters } from '../../../i18n/useFormatters';
+
+function LineIcon({ line }) {
+  if (line.receipt) return <ReceiptThumbnail receipt={line.receipt} />;
+  if (line.kind === 'mileage') return <IconTile icon="car-outline" tone="info" />;
+  return <IconTile icon="receipt-outline" tone={isReceiptMissing(line) ? 'danger' : 'neutral'} />;
+}
+
+function ReceiptThumbnail({ receipt }) {
+  return <FileThumbnail uri={useThumbnailUri(receipt)} width={40} />;
+}
+
+function LineAmount({ line }) {
+  const { formatAmount, formatMoney } = useFormatters();
+  return (
+    <>
+      <Text variant="bodyStrong" isTabular>
+        {formatAmount(line.convertedAmount)}
+      </Text>
+      {line.exchangeRate !== null && (
+        <Text variant="small" color="muted" isTabular>
+          {formatMoney(line.amountGross, line.currency)}
+        </Text>
+      )}
+    </>
+  );
+}
+
+/** A reviewer has no form to open, so the row also shows them the VAT and the exchange rate. */
+function useLineTexts(line, isEditable) {
+  const { t } = useTranslation();
+  const { formatShortDate, formatFactor, formatMoney } = useFormatters();
+  const { kind, exchangeRate, vatAmount } = line;
+  const source =
+    kind === 'mileage'
+      ? t('expenses.line.mileage', {
+          distance: formatFactor(line.distanceKm),
+          rate: formatFactor(line.ratePerKm),
+        })
+      : t(`expenses.paymentMethod.${line.paymentMethod}`);
+  const reviewFacts = [
+    toMinorUnits(vatAmount) > 0 &&
+      t('expenses.line.vat', { amount: formatMoney(vatAmount, line.currency) }),
+    exchangeRate && `${t('expenses.line.exchangeRate')} ${formatFactor(exchangeRate)}`,
+    kind === 'purchase' && !line.receipt && t('expenses.receipt.none'),
+  ];
+  const details = [line.route, line.description, ...(isEditable ? [] : reviewFacts)];
+  return {
+    subtitle: `${formatShortDate(line.date)} · ${source}`,
+    detail: details.filter(Boolean).join(' · '),
+  };
+}
+
+/** Opens the line's form while the user can edit it, and otherwise its receipt. */
+export function LineRow({ line, currency, isEditable, onAddReceipt }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMoney } = useFormatters();
+  const category = useCachedRecord('expense_category', line.categoryId);
+  const texts = useLineTexts(line, isEditable);
+  const openForm = () =>
+    navigation.navigate('ClaimLineForm', { id: line.claimId, lineId: line.id });
+  const openReceipt = () => navigation.navigate('FileViewer', { file: line.receipt });
+
+  return (
+    <View>
+      <ListRow
+        leading={<LineIcon line={line} />}
+        title={category?.name ?? t(`expenses.line.kind.${line.kind}`)}
+        {...texts}
+        trailing={<LineAmount line={line} />}
+        onPress={isEditable ? openForm : line.receipt && openReceipt}
+      />
+      {line.receipt && <UploadProgress fileKeys={[line.receiptKey]} />}
+      {isReceiptMissing(line) && (
+        <View className="px-3.5 pb-3">
+          <Notice
+            tone="danger"
+            message={t('expenses.receipt.required', {
+              amount: formatMoney(RECEIPT_THRESHOLD, currency),
+            })}
+            action={
+              isEditable && { label: t('expenses.receipt.add'), onPress: () => onAddReceipt(line) }
+            }
+          />
+        </View>
+      )}
+      {line.duplicateReason && (
+        <View className="px-3.5 pb-3">
+          <Notice
+            tone="warning"
+            icon="copy-outline"
+            message={t(`expenses.duplicate.${line.duplicateReason}`)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { HeroCard } from '../../../components/HeroCard';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { sumReimbursements } from '../claimGroups';
+
+export function PaymentsHero({ claims, personCount }) {
+  const { t } = useTranslation();
+  const { formatMoney, formatNumber } = useFormatters();
+  return (
+    <HeroCard
+      overline={t('expenses.payments.overline')}
+      amount={formatMoney(sumReimbursements(claims), claims[0].currency)}
+      columns={[
+        { label: t('expenses.payments.claims'), value: formatNumber(claims.length) },
+        { label: t('expenses.payments.people'), value: formatNumber(personCount) },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,100 @@
+import { calculateVatAmount, PAYMENT_METHODS, VAT_PERCENTAGES } from '@parafa/domain/claimLines';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Chip, ChipRow } from '../../../components/Chip';
+import { AmountField } from '../../../components/form/AmountField';
+import { ChoiceField } from '../../../components/form/ChoiceField';
+import { FormSection } from '../../../components/form/FormSection';
+import { MoneyFields } from '../../../components/form/MoneyFields';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { readAmount } from '../lineFormValues';
+
+/** A chosen percentage keeps the VAT in step with the gross amount, until the user types their own. */
+function useVatPercentage(form) {
+  const { formatAmountInput } = useFormatters();
+
+  function updateVatAmount() {
+    const { amountGross, vatPercentage } = form.getValues();
+    if (vatPercentage === null) return;
+    form.setValue(
+      'vatAmount',
+      formatAmountInput(calculateVatAmount(readAmount(amountGross), vatPercentage)),
+    );
+    form.clearErrors('vatAmount');
+  }
+
+  function setPercentage(percentage) {
+    form.setValue('vatPercentage', percentage, { shouldDirty: true });
+    updateVatAmount();
+  }
+
+  return { updateVatAmount, setPercentage };
+}
+
+function VatFields({ control, currency, onPercentageChange }) {
+  const { t } = useTranslation();
+  const selectedPercentage = useWatch({ control, name: 'vatPercentage' });
+  return (
+    <>
+      <AmountField
+        control={control}
+        name="vatAmount"
+        label={t('expenses.line.vatAmount')}
+        currency={currency}
+        rules={{ onChange: () => onPercentageChange(null) }}
+      />
+      <ChipRow isWrapping>
+        {VAT_PERCENTAGES.map(percentage => (
+          <Chip
+            key={percentage}
+            role="radio"
+            label={t('expenses.line.vatChip', { percentage })}
+            isSelected={percentage === selectedPercentage}
+            onPress={() => onPercentageChange(percentage)}
+          />
+        ))}
+      </ChipRow>
+    </>
+  );
+}
+
+export function PurchaseFields({ form, baseCurrency }) {
+  const { t } = useTranslation();
+  const { control } = form;
+  const currency = useWatch({ control, name: 'currency' });
+  const { updateVatAmount, setPercentage } = useVatPercentage(form);
+  const paymentOptions = PAYMENT_METHODS.map(value => ({
+    value,
+    label: t(`expenses.paymentMethod.${value}`),
+  }));
+
+  return (
+    <FormSection>
+      <MoneyFields
+        control={control}
+        name="amountGross"
+        label={t('expenses.line.amountGross')}
+        currencyLabel={t('expenses.line.currency')}
+        baseCurrency={baseCurrency}
+        rules={{ onChange: updateVatAmount }}
+      />
+      {currency !== baseCurrency && (
+        <AmountField
+          control={control}
+          name="exchangeRate"
+          label={t('expenses.line.exchangeRate')}
+          hint={t('expenses.line.exchangeRateHint', { currency, baseCurrency })}
+          currency={baseCurrency}
+        />
+      )}
+      <VatFields control={control} currency={currency} onPercentageChange={setPercentage} />
+      <ChoiceField
+        control={control}
+        name="paymentMethod"
+        label={t('expenses.line.paymentMethod')}
+        options={paymentOptions}
+      />
+    </FormSection>
+  );
+}

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { FormSection } from '../../../components/form/FormSection';
+import { TextField } from '../../../components/form/TextField';
+import { FormScreen } from '../../../components/layout/FormScreen';
+import { RecordFormLoader } from '../../../entities/saves/RecordFormLoader';
+import { useRecordForm } from '../../../entities/saves/useRecordForm';
+import { useOrganisation } from '../../../entities/users/useCurrentUser';
+import { prepareTitleSave } from '../claimSaves';
+import { SaveActions } from '../components/SaveActions';
+
+function ClaimForm({ subject }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { currency } = useOrganisation();
+  const { id, record } = subject;
+  const { form, submit, isSaving, errorMessage } = useRecordForm(subject, {
+    title: record?.title ?? '',
+  });
+
+  const saveClaim = () =>
+    submit(
+      (values, target) => prepareTitleSave(values, target, currency),
+      () => (record ? navigation.goBack() : navigation.replace('ClaimDetail', { id })),
+    );
+
+  return (
+    <FormScreen
+      title={record ? t('expenses.action.rename') : t('expenses.list.add')}
+      actions={
+        <SaveActions
+          label={record ? t('common.save') : t('expenses.form.create')}
+          errorMessage={errorMessage}
+          isSaving={isSaving}
+          onSave={saveClaim}
+        />
+      }
+    >
+      <FormSection>
+        <TextField
+          control={form.control}
+          name="title"
+          label={t('expenses.form.title')}
+          placeholder={t('expenses.form.placeholder')}
+          hint={!record && t('expenses.form.hint')}
+          autoFocus
+          returnKeyType="done"
+          onSubmitEditing={saveClaim}
+        />
+      </FormSection>
+    </FormScreen>
+  );
+}
+
+export function ClaimFormScreen() {
+  const { t } = useTranslation();
+  return (
+    <RecordFormLoader entity="expense_claim" title={t('expenses.claim')}>
+      {subject => <ClaimForm subject={subject} />}
+    </RecordFormLoader>
+  );
+}

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/list/ListRow';
+import { Notice } from '../../../components/Notice';
+import { PendingBadge } from '../../../components/PendingBadge';
+import { useOrganisation } from '../../../entities/users/useCurrentUser';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { groupRates } from '../claimGroups';
+import { CatalogueList } from '../components/CatalogueList';
+import { useRateList } from '../hooks/useCatalogue';
+import { useToday } from '../hooks/useToday';
+
+function RateRow({ rate }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate, formatFactor } = useFormatters();
+  const { id, ratePerKm, currency, validFrom } = rate;
+  const summary = [
+    t('expenses.line.ratePerKm', { rate: formatFactor(ratePerKm), currency }),
+    t('expenses.rates.from', { date: formatDate(validFrom) }),
+  ];
+  return (
+    <ListRow
+      leading={<IconTile icon="speedometer-outline" tone={rate.active ? 'info' : 'neutral'} />}
+      title={rate.vehicle}
+      subtitle={summary.join(' · ')}
+      badge={rate.isPending && <PendingBadge />}
+      hasChevron
+      onPress={() => navigation.navigate('MileageRateForm', { id })}
+    />
+  );
+}
+
+function renderRate({ item }) {
+  return <RateRow rate={item} />;
+}
+
+export function RatesScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { currency } = useOrganisation();
+  const list = useRateList();
+  const sections = groupRates(list.records, { date: useToday(), currency });
+  const hasPolishRates = list.records.some(rate => rate.currency === 'PLN');
+
+  return (
+    <CatalogueList
+      title={t('expenses.rates.title')}
+      list={list}
+      header={
+        hasPolishRates && (
+          <Notice
+            tone="warning"
+            title={t('expenses.rates.checkTitle')}
+            message={t('expenses.rates.checkMessage')}
+          />
+        )
+      }
+      sections={sections.map(section => ({
+        ...section,
+        title: t(`expenses.rates.section.${section.key}`),
+      }))}
+      renderItem={renderRate}
+      emptyState={{
+        icon: 'car-outline',
+        title: t('expenses.rates.empty.title'),
+        message: t('expenses.rates.empty.message', { currency }),
+      }}
+      addAction={{
+        label: t('expenses.rates.add'),
+        onPress: () => navigation.navigate('MileageRateForm'),
+      }}
+    />
+  );
+}
