@@ -12,8 +12,7 @@ function deactivateUser(admin, leaver, successor) {
 
 test("locks the organisation's currency after the first claim", async t => {
   const { admin, employee } = await createClaimTeam(t);
-  const { updatedAt } = (await admin.get('/organisation')).body;
-  await createClaim(employee);
+  const { updatedAt } = await createClaim(employee);
 
   const response = await admin.patch('/organisation', {
     baseUpdatedAt: updatedAt,

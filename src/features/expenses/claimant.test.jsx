@@ -18,7 +18,7 @@ async function openDraft(lineFields) {
   const claim = await createClaim(employee, lineFields);
   const app = await renderSignedInApp(server, employee);
   app.navigateTo('ClaimDetail', { id: claim.id });
-  return { ...app, employee };
+  return { ...app, employee, claim };
 }
 
 async function saveLine() {
@@ -119,14 +119,14 @@ test('uploads a receipt from Home once, after a restart with an emptied cache di
 });
 
 test('adds a line without a given claim to the newest draft, in the last category', async () => {
-  const { employee, navigateTo } = await openDraft([{}]);
+  const { employee, claim, navigateTo } = await openDraft([{}]);
   navigateTo('ClaimLineForm');
   await fillField('Gross amount', '5');
 
   await saveLine();
 
-  const [{ lines }] = await listClaims(employee);
-  expect(lines.map(line => line.categoryId)).toEqual([lines[0].categoryId, lines[0].categoryId]);
+  const { categoryId } = claim.lines[0];
+  await expectClaims(employee, [{ lines: [{ categoryId }, { categoryId }] }]);
 });
 
 test('shows a field error for the ambiguous amount 1,234', async () => {
