@@ -1,7 +1,7 @@
 import { createSearchKey, createSortKey } from '@parafa/domain/search';
 
 /** Records are immutable, so a value derived from one is computed once and dropped with it. */
-function memoizeByRecord(getValue) {
+export function memoizeByRecord(getValue) {
   const values = new WeakMap();
   return record => {
     let value = values.get(record);

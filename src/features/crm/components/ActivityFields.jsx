@@ -9,7 +9,6 @@ import { SelectField } from '../../../components/form/SelectField';
 import { TextField } from '../../../components/form/TextField';
 import { CompanyField } from '../../../entities/companies/CompanyField';
 import { CONTACT_LIST } from '../../../entities/contacts/contactList';
-import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 import { useLinkedRecords } from '../hooks/useLinkedRecords';
 
 function ContactField({ control }) {
@@ -36,7 +35,6 @@ export function ActivityFields({ form, isBodyFocused }) {
   const typeOptions = ACTIVITY_TYPES.map(type => ({
     value: type,
     label: t(`crm.activity.type.${type}`),
-    icon: `${ACTIVITY_APPEARANCE[type].icon}-outline`,
   }));
 
   function handleCompanyChange() {

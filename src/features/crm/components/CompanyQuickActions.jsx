@@ -31,7 +31,7 @@ export function CompanyQuickActions({ company: { id: companyId, phone } }) {
         }
       />
       <QuickAction
-        label={t('crm.opportunity.shortTitle')}
+        label={t('crm.opportunity.title')}
         icon="trending-up-outline"
         onPress={() => navigation.navigate('OpportunityForm', { companyId })}
       />

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -22,6 +22,8 @@ export function CrmScreen() {
   const [segment, setSegment] = useState('companies');
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [query, setQuery] = useState('');
+  // A search also changes a list's filter and header, which must switch together with its rows.
+  const deferredQuery = useDeferredValue(query.trim());
   const SegmentList = SEGMENT_LISTS[segment];
   const options = Object.keys(SEGMENT_LISTS).map(value => ({
     value,
@@ -55,7 +57,7 @@ export function CrmScreen() {
           />
         )}
       </View>
-      <SegmentList search={{ query: query.trim(), clearQuery: () => setQuery('') }} />
+      <SegmentList search={{ query: deferredQuery, clearQuery: () => setQuery('') }} />
     </Screen>
   );
 }
