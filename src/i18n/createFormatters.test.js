@@ -47,6 +47,7 @@ test.each([
   ['pl', '18450.00', 'PLN', '18 450,00 zł'],
   ['pl', '-100.5', 'EUR', '-100,50 EUR'],
   ['en', '9999999999.99', 'USD', 'USD 9,999,999,999.99'],
+  ['en', '19999999999.98', 'USD', 'USD 19,999,999,999.98'],
 ])('formats money in %s: %s %s', (language, amount, currency, expected) => {
   const text = createTestFormatters(language).formatMoney(amount, currency);
 
