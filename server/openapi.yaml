@@ -27,6 +27,10 @@ paths:
   /users/{id}/deactivate: { $ref: 'openapi/users.yaml#/paths/deactivate' }
   /users/{id}/reactivate: { $ref: 'openapi/users.yaml#/paths/reactivate' }
 
+  /bookings: { $ref: 'openapi/bookings.yaml#/paths/bookings' }
+  /bookings/{id}: { $ref: 'openapi/bookings.yaml#/paths/booking' }
+  /bookings/{id}/cancel: { $ref: 'openapi/bookings.yaml#/paths/cancel' }
+
   /companies: { $ref: 'openapi/companies.yaml#/paths/companies' }
   /companies/{id}: { $ref: 'openapi/companies.yaml#/paths/company' }
   /companies/{id}/archive: { $ref: 'openapi/companies.yaml#/paths/archive' }
@@ -47,6 +51,9 @@ paths:
   /documents/{id}/remove-attachment: { $ref: 'openapi/documents.yaml#/paths/removeAttachment' }
   /versions: { $ref: 'openapi/documents.yaml#/paths/versions' }
   /versions/{id}: { $ref: 'openapi/documents.yaml#/paths/version' }
+
+  /events: { $ref: 'openapi/events.yaml#/paths/events' }
+  /events/{id}: { $ref: 'openapi/events.yaml#/paths/event' }
 
   /expenses: { $ref: 'openapi/expenses.yaml#/paths/claims' }
   /expenses/{id}: { $ref: 'openapi/expenses.yaml#/paths/claim' }
@@ -71,6 +78,9 @@ paths:
 
   /comments: { $ref: 'openapi/comments.yaml#/paths/comments' }
   /comments/{id}: { $ref: 'openapi/comments.yaml#/paths/comment' }
+
+  /resources: { $ref: 'openapi/resources.yaml#/paths/resources' }
+  /resources/{id}: { $ref: 'openapi/resources.yaml#/paths/resource' }
 
   /tasks: { $ref: 'openapi/tasks.yaml#/paths/tasks' }
   /tasks/{id}: { $ref: 'openapi/tasks.yaml#/paths/task' }

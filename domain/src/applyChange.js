@@ -2,6 +2,7 @@ import { buildActivity, editActivity } from './activities.js';
 import { appendVersion, omitAttachment } from './attachments.js';
 import { CLAIM_COMMAND_REDUCERS } from './claimFlow.js';
 import { buildClaim, editClaim, omitLine, upsertLine } from './claims.js';
+import { buildBooking, editBooking, markCancelled } from './bookings.js';
 import { buildComment, editComment } from './comments.js';
 import { buildCompany, editCompany } from './companies.js';
 import { buildContact, editContact } from './contacts.js';
@@ -13,10 +14,12 @@ import {
   setSharing,
   suspendStatus,
 } from './documents.js';
+import { buildEvent, editEvent } from './events.js';
 import { buildExpenseCategory, editExpenseCategory } from './expenseCategories.js';
 import { buildMileageRate, editMileageRate } from './mileageRates.js';
 import { buildOpportunity, editOpportunity } from './opportunities.js';
 import { applyCancellation, applyDecision, applyReassignment, buildProcess } from './processes.js';
+import { buildResource, editResource } from './resources.js';
 import { buildTask, editTask, markTaskDone, markTaskOpen } from './tasks.js';
 import { buildTemplate, editTemplate } from './templates.js';
 
@@ -26,6 +29,7 @@ import { buildTemplate, editTemplate } from './templates.js';
  */
 const REDUCERS = {
   activity: { create: buildActivity, update: editActivity },
+  booking: { create: buildBooking, update: editBooking, cancel: markCancelled },
   comment: { create: buildComment, update: editComment },
   company: {
     create: buildCompany,
@@ -44,6 +48,7 @@ const REDUCERS = {
     'add-version': appendVersion,
     'remove-attachment': omitAttachment,
   },
+  event: { create: buildEvent, update: editEvent },
   expense_category: { create: buildExpenseCategory, update: editExpenseCategory },
   expense_claim: {
     create: buildClaim,
@@ -62,6 +67,7 @@ const REDUCERS = {
     reassign: applyReassignment,
     cancel: applyCancellation,
   },
+  resource: { create: buildResource, update: editResource },
   task: {
     create: buildTask,
     update: editTask,

@@ -21,6 +21,18 @@ parameters:
     in: query
     allowReserved: true
     schema: { $ref: '#/schemas/Timestamp' }
+  RangeStart:
+    name: from
+    in: query
+    description: Only records that end after this time
+    allowReserved: true
+    schema: { $ref: '#/schemas/Timestamp' }
+  RangeEnd:
+    name: to
+    in: query
+    description: Only records that start before this time
+    allowReserved: true
+    schema: { $ref: '#/schemas/Timestamp' }
   IdempotencyKey:
     name: Idempotency-Key
     in: header
@@ -80,3 +92,13 @@ schemas:
       errors: { type: array, items: { $ref: '#/schemas/FieldError' } }
       record: { type: [object, 'null'], description: 'On 409, the record as it is now' }
       changedBy: { $ref: '#/schemas/NullableId' }
+      conflictingBooking:
+        type: object
+        description: With `booking_overlap`, the earliest booking in the way
+        required: [id, resourceId, userId, start, end]
+        properties:
+          id: { $ref: '#/schemas/Id' }
+          resourceId: { $ref: '#/schemas/Id' }
+          userId: { $ref: '#/schemas/Id' }
+          start: { $ref: '#/schemas/Timestamp' }
+          end: { $ref: '#/schemas/Timestamp' }

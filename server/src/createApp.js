@@ -9,17 +9,20 @@ import { forbidCaching } from './http/forbidCaching.js';
 import { handleError } from './http/handleError.js';
 import { activityRoutes } from './modules/activities/routes.js';
 import { createAuthRoutes } from './modules/auth/routes.js';
+import { bookingRoutes } from './modules/bookings/routes.js';
 import { claimRoutes } from './modules/claims/routes.js';
 import { commentRoutes } from './modules/comments/routes.js';
 import { companyRoutes } from './modules/companies/routes.js';
 import { contactRoutes } from './modules/contacts/routes.js';
 import { documentRoutes } from './modules/documents/routes.js';
+import { eventRoutes } from './modules/events/routes.js';
 import { expenseCategoryRoutes } from './modules/expenseCategories/routes.js';
 import { createFileRoutes } from './modules/files/routes.js';
 import { createInvoiceRoutes } from './modules/invoices/routes.js';
 import { mileageRateRoutes } from './modules/mileageRates/routes.js';
 import { opportunityRoutes } from './modules/opportunities/routes.js';
 import { organisationRoutes } from './modules/organisations/routes.js';
+import { resourceRoutes } from './modules/resources/routes.js';
 import { syncRoutes } from './modules/sync/routes.js';
 import { taskRoutes } from './modules/tasks/routes.js';
 import { teamRoutes } from './modules/team/routes.js';
@@ -59,9 +62,12 @@ export function createApp(dependencies) {
     createFileRoutes(config),
     createInvoiceRoutes(config),
     workflowRoutes,
-    claimRoutes,
+    bookingRoutes,
     commentRoutes,
     companyRoutes,
+    eventRoutes,
+    resourceRoutes,
+    claimRoutes,
     expenseCategoryRoutes,
     mileageRateRoutes,
     taskRoutes,

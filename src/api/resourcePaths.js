@@ -1,15 +1,18 @@
 /** The API collection of each entity. */
 export const RESOURCE_PATHS = {
   activity: '/activities',
+  booking: '/bookings',
   comment: '/comments',
   company: '/companies',
   contact: '/contacts',
   document: '/documents',
+  event: '/events',
   expense_category: '/expense-categories',
   expense_claim: '/expenses',
   mileage_rate: '/mileage-rates',
   opportunity: '/opportunities',
   process: '/workflow/instances',
+  resource: '/resources',
   task: '/tasks',
   template: '/templates',
   user: '/users',

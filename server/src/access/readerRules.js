@@ -51,6 +51,14 @@ function listDocumentReaders(database, id) {
   ];
 }
 
+function listEventReaders(database, id) {
+  const { orgId, ownerId, attendeeIds } = database.getRow(
+    'SELECT org_id AS orgId, owner_id AS ownerId, attendee_ids AS attendeeIds FROM events WHERE id = @id',
+    { id },
+  );
+  return toReaders([ownerId, ...JSON.parse(attendeeIds), getAdminsId(orgId)]);
+}
+
 function listTargetReaders(database, { orgId, targetType, targetId }) {
   if (targetType === 'none') return [];
   return READER_RULES[targetType]?.(database, targetId) ?? toReaders([getEveryoneId(orgId)]);
@@ -95,6 +103,7 @@ function listCommentReaders(database, id) {
 export const READER_RULES = {
   comment: listCommentReaders,
   document: listDocumentReaders,
+  event: listEventReaders,
   expense_claim: listClaimReaders,
   process: listProcessReaders,
   task: listTaskReaders,

@@ -17,6 +17,8 @@ export const ERROR_STATUSES = {
   conflict: 409,
   id_in_use: 409,
   approval_given: 409,
+  booking_cancelled: 409,
+  booking_of_event: 409,
   claim_in_process: 409,
   claim_locked: 409,
   claim_not_approved: 409,
@@ -41,6 +43,7 @@ export const ERROR_STATUSES = {
   unsupported_media_type: 415,
 
   validation_failed: 422,
+  booking_overlap: 422,
   idempotency_key_reused: 422,
   invoice_invalid: 422,
   invoice_version_unsupported: 422,

@@ -1,15 +1,18 @@
 import { canRead } from '../access/accessPredicate.js';
 import { ProblemError } from '../http/errors.js';
 import { findActivity } from '../modules/activities/repository.js';
+import { findBooking } from '../modules/bookings/repository.js';
 import { findClaim } from '../modules/claims/repository.js';
 import { findComment } from '../modules/comments/repository.js';
 import { findCompany } from '../modules/companies/repository.js';
 import { findContact } from '../modules/contacts/repository.js';
 import { findDocument } from '../modules/documents/repository.js';
+import { findEvent } from '../modules/events/repository.js';
 import { findExpenseCategory } from '../modules/expenseCategories/repository.js';
 import { findMileageRate } from '../modules/mileageRates/repository.js';
 import { findOpportunity } from '../modules/opportunities/repository.js';
 import { findOrganisation } from '../modules/organisations/repository.js';
+import { findResource } from '../modules/resources/repository.js';
 import { findTask } from '../modules/tasks/repository.js';
 import { findTemplate } from '../modules/templates/repository.js';
 import { findUserFor } from '../modules/users/repository.js';
@@ -18,16 +21,19 @@ import { findProcess } from '../modules/workflow/repository.js';
 /** Each takes `(database, id, user)`. `user` matters only where a field is hidden from some readers. */
 const RECORD_FINDERS = {
   activity: findActivity,
+  booking: findBooking,
   comment: findComment,
   company: findCompany,
   contact: findContact,
   document: findDocument,
+  event: findEvent,
   expense_category: findExpenseCategory,
   expense_claim: findClaim,
   mileage_rate: findMileageRate,
   opportunity: findOpportunity,
   organisation: findOrganisation,
   process: findProcess,
+  resource: findResource,
   task: findTask,
   template: findTemplate,
   user: findUserFor,

@@ -9,7 +9,11 @@ import { pullChanges, pullChangesAfter } from '../support/sync.js';
 import { ADMIN_APPROVAL, startDocumentProcess } from '../support/workflow.js';
 
 const ID = randomUUID();
+const WEEK = { from: '2027-01-11T00:00:00Z', to: '2027-01-18T00:00:00Z' };
 const QUERIES_BY_PATH = {
+  '/bookings': [{ q: 'call' }, WEEK, { resourceId: ID, ...WEEK }, { bookedBy: ID }],
+  '/events': [{ q: 'review' }, WEEK, { participantId: ID, ...WEEK }],
+  '/resources': [{ q: 'room' }, { kind: 'room', active: true }],
   '/documents': [
     { q: 'oak' },
     { type: 'invoice' },
@@ -114,6 +118,10 @@ for (const role of ['employee', 'admin']) {
 }
 
 for (const [path, query, indexName] of [
+  ['/bookings', WEEK, 'bookings_by_start'],
+  ['/bookings', { resourceId: ID, ...WEEK }, 'bookings_by_start'],
+  ['/events', WEEK, 'events_by_end'],
+  ['/events', { participantId: ID, ...WEEK }, 'event_participants'],
   ['/documents', { ownerId: ID, status: 'draft' }, 'documents_by_owner'],
   ['/documents', { counterpartyId: ID }, 'documents_by_counterparty'],
   ['/comments', { targetType: 'document', targetId: ID }, 'comments_by_target'],

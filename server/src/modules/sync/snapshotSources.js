@@ -4,15 +4,18 @@ import { getRecentWorkStart } from '@parafa/domain/teamActivity';
 
 import { findReadableRecord } from '../../records/readableRecords.js';
 import { listActivities } from '../activities/repository.js';
+import { listBookings } from '../bookings/repository.js';
 import { listClaims } from '../claims/repository.js';
 import { listComments } from '../comments/repository.js';
 import { listRecentCompanies } from '../companies/repository.js';
 import { listRecentContacts } from '../contacts/repository.js';
 import { listDocuments } from '../documents/repository.js';
+import { listEvents } from '../events/repository.js';
 import { listExpenseCategories } from '../expenseCategories/repository.js';
 import { listMileageRates } from '../mileageRates/repository.js';
 import { listOpportunities } from '../opportunities/repository.js';
 import { findOrganisation } from '../organisations/repository.js';
+import { listResources } from '../resources/repository.js';
 import { listTasks } from '../tasks/repository.js';
 import { listTeamDocuments, listTeamProcesses, listTeamTasks } from '../team/repository.js';
 import { listTemplates } from '../templates/repository.js';
@@ -80,6 +83,7 @@ function defineRecentSource(entity, listRecords) {
 export const SNAPSHOT_SOURCES = [
   { entity: 'organisation', listRecords: listOrganisation, listRelated: listCurrentUser },
   { entity: 'user', listRecords: listUsers },
+  { entity: 'resource', listRecords: listResources },
   { entity: 'template', listRecords: listTemplates },
   { entity: 'expense_category', listRecords: listExpenseCategories },
   { entity: 'mileage_rate', listRecords: listMileageRates },
@@ -115,6 +119,17 @@ export const SNAPSHOT_SOURCES = [
     getFilter: ({ userId }) => ({ ownerId: userId, status: ['draft'] }),
   },
   {
+    entity: 'event',
+    listRecords: listEvents,
+    getFilter: ({ userId, now }) => ({ participantId: userId, from: now }),
+  },
+  // Everyone's bookings, so that the phone can check an overlap offline.
+  {
+    entity: 'booking',
+    listRecords: listBookings,
+    getFilter: ({ now }) => ({ status: 'active', from: now }),
+  },
+  {
     entity: 'task',
     listRecords: listTasks,
     getFilter: ({ userId }) => ({ assigneeId: userId, status: 'open' }),
@@ -134,6 +149,11 @@ export const SNAPSHOT_SOURCES = [
   defineRecentSource('process', listProcesses),
   defineRecentSource('expense_claim', listClaims),
   defineRecentSource('task', listTasks),
+  {
+    ...defineRecentSource('event', listEvents),
+    getFilter: ({ userId }) => ({ participantId: userId }),
+  },
+  defineRecentSource('booking', listBookings),
   defineRecentSource('comment', listComments),
   defineRecentSource('company', listRecentCompanies),
   defineRecentSource('contact', listRecentContacts),

@@ -1,0 +1,87 @@
+import { createBooking } from '../../../server/src/modules/bookings/service.js';
+import { createEvent } from '../../../server/src/modules/events/service.js';
+import { createResource } from '../../../server/src/modules/resources/service.js';
+
+const RESOURCES = {
+  roomA: { name: 'Sala A', kind: 'room', capacity: 12 },
+  roomB: { name: 'Sala B', kind: 'room', capacity: 6 },
+  showroom: { name: 'Salon wystawowy', kind: 'room', capacity: 30 },
+  car: { name: 'Škoda Octavia', kind: 'vehicle', capacity: 5 },
+  van: { name: 'Ford Transit', kind: 'vehicle', capacity: 3 },
+  projector: { name: 'Projektor', kind: 'equipment' },
+  rangefinder: { name: 'Dalmierz laserowy', kind: 'equipment' },
+};
+
+const SALES_TEAM = ['employee', 'seller', 'designer', 'admin'];
+
+/** Days from today, start, end, owner, title, resource, attendees, and how many days later it ends. */
+// prettier-ignore
+const EVENT_ROWS = [
+  [-7, '10:00', '11:00', 'approver', 'Przegląd sprzedaży', 'roomA', SALES_TEAM],
+  [-5, '09:00', '10:30', 'director', 'Plan produkcji', 'roomA', ['approver', 'foreman', 'admin']],
+  [-4, '12:00', '15:00', 'employee', 'Pomiary w Galerii Łódź', 'car', ['designer', 'approver']],
+  [-3, '08:30', '09:30', 'admin', 'Zamknięcie miesiąca', null, ['accountant', 'approver']],
+  [-2, '14:00', '15:30', 'seller', 'Prezentacja kolekcji', 'showroom', ['employee', 'approver']],
+  [-1, '11:00', '12:00', 'approver', 'Oferta dla szkoły', 'roomB', ['employee']],
+  [0, '10:00', '11:00', 'approver', 'Przegląd sprzedaży', 'roomA', SALES_TEAM],
+  [0, '10:30', '12:00', 'employee', 'Rozmowa z tartakiem', null, ['approver']],
+  [0, '13:30', '15:00', 'approver', 'Wizyta w Hotelu Bałtyk', 'car', ['seller']],
+  [0, '16:00', '16:45', 'approver', 'Rozmowa z Piotrem', null, ['employee']],
+  [1, '09:00', '10:00', 'admin', 'Szkolenie BHP', 'showroom', ['approver', 'employee', 'colleague']],
+  [1, '12:00', '13:30', 'designer', 'Wybór tkanin', 'roomB', ['approver', 'employee']],
+  [2, '08:00', '18:00', 'approver', 'Targi w Poznaniu', 'van', ['employee', 'seller'], 2],
+  [3, '14:00', '15:00', 'director', 'Budżet na kwartał', 'roomA', ['approver', 'admin']],
+  [7, '10:00', '11:00', 'approver', 'Przegląd sprzedaży', 'roomA', SALES_TEAM],
+];
+
+/** Days from today, start, end, user, purpose, resource. */
+// prettier-ignore
+const BOOKING_ROWS = [
+  [0, '08:00', '17:00', 'foreman', 'Dostawa do Karpacza', 'van'],
+  [0, '13:00', '14:30', 'admin', 'Rozmowy rekrutacyjne', 'roomA'],
+  [1, '09:00', '10:00', 'admin', 'Szkolenie BHP', 'projector'],
+  [1, '14:00', '16:00', 'employee', 'Pomiary u klienta', 'rangefinder'],
+  [5, '08:00', '12:00', 'approver', 'Odbiór próbek', 'car'],
+];
+
+export function planCalendar({ timeline, users, getId }) {
+  const getTimestamp = (dayOffset, time) =>
+    new Date(timeline.getDate(-dayOffset, time).getTime()).toISOString();
+
+  for (const [key, resource] of Object.entries(RESOURCES)) {
+    timeline.addAction({
+      daysAgo: 135,
+      by: 'admin',
+      run: context => createResource(context, { id: getId('resource', key), ...resource }),
+    });
+  }
+
+  EVENT_ROWS.forEach(
+    ([dayOffset, start, end, by, title, resource, attendees, dayCount = 0], index) => {
+      const input = {
+        id: getId('event', index),
+        title,
+        start: getTimestamp(dayOffset, start),
+        end: getTimestamp(dayOffset + dayCount, end),
+        resourceId: resource && getId('resource', resource),
+        attendeeIds: attendees.map(key => users[key].id),
+      };
+      timeline.addAction({
+        daysAgo: 9 - dayOffset,
+        by,
+        run: context => createEvent(context, input),
+      });
+    },
+  );
+
+  BOOKING_ROWS.forEach(([dayOffset, start, end, by, purpose, resource], index) => {
+    const input = {
+      id: getId('booking', index),
+      resourceId: getId('resource', resource),
+      start: getTimestamp(dayOffset, start),
+      end: getTimestamp(dayOffset, end),
+      purpose,
+    };
+    timeline.addAction({ daysAgo: 2, by, run: context => createBooking(context, input) });
+  });
+}

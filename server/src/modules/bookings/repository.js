@@ -1,0 +1,78 @@
+import { getBookingSearchValues, MAX_BOOKING_DAY_COUNT } from '@parafa/domain/bookings';
+import { isOverlapping } from '@parafa/domain/periods';
+
+import { listNewestFirst } from '../../db/pages.js';
+import { updateSearchIndex } from '../../db/searchIndex.js';
+import { hasRange, normalizeRange } from '../../records/periodInput.js';
+
+const SELECT_BOOKING = `
+  SELECT id, org_id AS orgId, resource_id AS resourceId, user_id AS userId, start_at AS start,
+    end_at AS "end", purpose, status, event_id AS eventId, created_at AS createdAt,
+    updated_at AS updatedAt
+  FROM bookings`;
+
+/** The limit on a booking's duration bounds the index range. The extra day covers a clock change. */
+const RANGE_CONDITION = `bookings.sequence IN (
+  SELECT sequence FROM bookings
+  WHERE org_id = @orgId AND end_at > @from AND start_at < @to
+    AND start_at > strftime('%Y-%m-%dT%H:%M:%fZ', @from, '-${MAX_BOOKING_DAY_COUNT + 1} days'))`;
+
+const BOOKING_LIST = {
+  entity: 'booking',
+  selectSql: SELECT_BOOKING,
+  toRecord: row => row,
+  filters: {
+    resourceId: { sql: 'bookings.resource_id = @resourceId' },
+    bookedBy: { sql: 'bookings.user_id = @bookedBy' },
+    status: { sql: 'bookings.status = @status' },
+    from: { sql: RANGE_CONDITION },
+    to: { sql: 'bookings.start_at < @to' },
+  },
+};
+
+export function findBooking(database, id) {
+  return database.getRow(`${SELECT_BOOKING} WHERE id = @id`, { id });
+}
+
+export function findActiveBookingOfEvent(database, eventId) {
+  const sql = `${SELECT_BOOKING} WHERE event_id = @eventId AND status = 'active'`;
+  return database.getRow(sql, { eventId });
+}
+
+/**
+ * A resource's active bookings are disjoint, so if any overlaps `booking`, the first that ends
+ * after its start does. That is one index seek, however long the history.
+ */
+export function findOverlappingBooking(database, booking) {
+  const nextBooking = database.getRow(
+    `${SELECT_BOOKING}
+     WHERE resource_id = @resourceId AND status = 'active' AND end_at > @start AND id <> @id
+     ORDER BY end_at LIMIT 1`,
+    booking,
+  );
+  return nextBooking && isOverlapping(nextBooking, booking) ? nextBooking : undefined;
+}
+
+export function listBookings(database, user, query) {
+  return listNewestFirst(
+    database,
+    user,
+    BOOKING_LIST,
+    hasRange(query) ? normalizeRange(query) : query,
+  );
+}
+
+export function saveBooking(database, booking) {
+  database.execute(
+    `INSERT INTO bookings (id, org_id, resource_id, user_id, start_at, end_at, purpose, status, event_id, created_at)
+     VALUES (@id, @orgId, @resourceId, @userId, @start, @end, @purpose, @status, @eventId, @createdAt)
+     ON CONFLICT (id) DO UPDATE SET resource_id = @resourceId, user_id = @userId, start_at = @start,
+       end_at = @end, purpose = @purpose, status = @status`,
+    booking,
+  );
+  updateSearchIndex(
+    database,
+    { entity: 'booking', id: booking.id },
+    getBookingSearchValues(booking),
+  );
+}
