@@ -11,6 +11,7 @@ import { planTemplates } from './templates.mjs';
 import { planWorkflow } from './workflow.mjs';
 import { hashTestPassword, seedOrganisation } from '../seedOrganisation.mjs';
 import { DEMO_WORKSPACE, EMPTY_WORKSPACE, ROLE_HOLDERS } from '../testLogins.mjs';
+import { planCalendar } from './calendar.mjs';
 
 /** Each module adds its dated actions to `demo.timeline`. */
 const PLANNERS = [
@@ -21,6 +22,7 @@ const PLANNERS = [
   planWorkflow,
   planTasks,
   planComments,
+  planCalendar,
 ];
 
 const ORGANISATION_AGE_MS = 140 * 24 * 60 * 60 * 1000;

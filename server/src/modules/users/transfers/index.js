@@ -1,3 +1,4 @@
+import { transferCalendar } from './transferCalendar.js';
 import { transferClaims } from './transferClaims.js';
 import { transferCompanies } from './transferCompanies.js';
 import { transferDirectReports } from './transferDirectReports.js';
@@ -23,4 +24,5 @@ export const TRANSFERS = [
   transferSteps,
   transferTasks,
   transferTemplateSteps,
+  transferCalendar,
 ];
