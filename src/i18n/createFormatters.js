@@ -1,6 +1,7 @@
 import { normalizeAmount } from '@parafa/domain/money';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
 import { isSameYear } from 'date-fns/isSameYear';
 import { enGB } from 'date-fns/locale/en-GB';
 import { pl } from 'date-fns/locale/pl';
@@ -45,7 +46,18 @@ function createDateFormatters({ dateLocale }, t, clock) {
     return isSentenceStart ? t(key) : t(key).toLowerCase();
   }
 
+  /** A period within one day, its closing midnight included, shows its date only with `hasDate`. */
+  function formatPeriod({ start, end }, { hasDate = false } = {}) {
+    const formatMoment = value => `${formatShortDate(value)}, ${formatTime(value)}`;
+    if (!isSameDay(toDate(start), toDate(end) - 1))
+      return `${formatMoment(start)} – ${formatMoment(end)}`;
+    return `${hasDate ? formatMoment(start) : formatTime(start)}–${formatTime(end)}`;
+  }
+
   return {
+    formatPeriod,
+    formatMonth: value =>
+      formatPattern(value, 'LLLL yyyy').replace(/^./, letter => letter.toUpperCase()),
     formatDate,
     formatShortDate,
     formatTime,

@@ -1,8 +1,10 @@
 import { adminRoutes } from '../features/admin/routes';
 import { attachmentRoutes } from '../features/attachments/routes';
+import { calendarRoutes } from '../features/calendar/routes';
 import { crmRoutes } from '../features/crm/routes';
 import { documentRoutes } from '../features/documents/routes';
 import { expenseRoutes } from '../features/expenses/routes';
+import { resourceRoutes } from '../features/resources/routes';
 import { settingsRoutes } from '../features/settings/routes';
 import { taskRoutes } from '../features/tasks/routes';
 import { teamRoutes } from '../features/team/routes';
@@ -22,9 +24,11 @@ import { workflowRoutes } from '../features/workflow/routes';
 const STACK_ROUTES = {
   ...adminRoutes,
   ...attachmentRoutes,
+  ...calendarRoutes,
   ...crmRoutes,
   ...documentRoutes,
   ...expenseRoutes,
+  ...resourceRoutes,
   ...settingsRoutes,
   ...taskRoutes,
   ...teamRoutes,

@@ -12,3 +12,9 @@ export function openTab(name) {
 export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
+
+/** Opens the date or time picker of the control `name`, and confirms `date`. */
+export async function pickDate(name, date) {
+  await pressControl(name);
+  fireEvent(await screen.findByTestId('date-time-picker'), 'confirm', date);
+}

@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { buildPeriod, createBooking, createEvent, createTeamWithRoom } from '../support/calendar.js';
+import {
+  buildPeriod,
+  createBooking,
+  createEvent,
+  createTeamWithRoom,
+} from '../support/calendar.js';
 import { listValues } from '../support/records.js';
 
 function deactivateEmployee({ admin, employee, colleague }) {
@@ -16,8 +21,14 @@ test("hands a leaver's upcoming events and bookings to the successor", async t =
 
   await deactivateEmployee(team);
 
-  assert.deepEqual(await listValues(colleague, '/events', 'ownerId', { participantId: colleague.id }), [colleague.id]);
-  assert.deepEqual(await listValues(colleague, '/bookings', 'userId'), [colleague.id, colleague.id]);
+  assert.deepEqual(
+    await listValues(colleague, '/events', 'ownerId', { participantId: colleague.id }),
+    [colleague.id],
+  );
+  assert.deepEqual(await listValues(colleague, '/bookings', 'userId'), [
+    colleague.id,
+    colleague.id,
+  ]);
 });
 
 test('leaves past events and bookings with the leaver', async t => {

@@ -12,12 +12,22 @@ export function combineDateAndTime(date, time) {
   return set(date, { ...timeParts, seconds: 0, milliseconds: 0 }).toISOString();
 }
 
-/** The value is an ISO timestamp or null. */
-export function DateTimeField({ control, name, label, hint, isClearable = false, isDisabled }) {
+/** The value is an ISO timestamp or null. With `onChange`, the caller stores a picked value. */
+export function DateTimeField({
+  control,
+  name,
+  label,
+  hint,
+  isClearable = false,
+  isDisabled,
+  hasError = false,
+  onChange,
+}) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const date = field.value ? parseISO(field.value) : null;
-  const sharedProps = { date, isDisabled, hasError: fieldState.invalid };
+  const sharedProps = { date, isDisabled, hasError: hasError || fieldState.invalid };
+  const setValue = onChange ?? field.onChange;
   return (
     <Field label={label} hint={hint} error={fieldState.error}>
       <View className="flex-row gap-2.5">
@@ -27,7 +37,7 @@ export function DateTimeField({ control, name, label, hint, isClearable = false,
             mode="date"
             label={`${label}: ${t('common.date')}`}
             placeholder={t('common.date')}
-            onPick={picked => field.onChange(combineDateAndTime(picked, date ?? picked))}
+            onPick={picked => setValue(combineDateAndTime(picked, date ?? picked))}
             onClear={isClearable ? () => field.onChange(null) : undefined}
           />
         </View>
@@ -38,7 +48,7 @@ export function DateTimeField({ control, name, label, hint, isClearable = false,
             label={`${label}: ${t('common.time')}`}
             placeholder={t('common.time')}
             trailingIcon={null}
-            onPick={picked => field.onChange(combineDateAndTime(date ?? picked, picked))}
+            onPick={picked => setValue(combineDateAndTime(date ?? picked, picked))}
           />
         </View>
       </View>

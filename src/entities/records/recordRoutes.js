@@ -1,11 +1,15 @@
 /** The route that shows each entity. It takes `{ id }`. */
 const DETAIL_ROUTE_NAMES = {
+  booking: 'BookingDetail',
+  document: 'DocumentDetail',
+  event: 'EventDetail',
   company: 'CompanyDetail',
   contact: 'ContactDetail',
   document: 'DocumentDetail',
   expense_claim: 'ClaimDetail',
   opportunity: 'OpportunityDetail',
   process: 'ProcessDetail',
+  resource: 'ResourceDetail',
   task: 'TaskDetail',
 };
 

@@ -13,5 +13,6 @@ export const ADMIN_MENU_ITEMS = [
     tone: 'success',
   },
   { key: 'mileageRates', routeName: 'MileageRates', icon: 'car-outline', tone: 'info' },
+  { key: 'resources', routeName: 'AdminResources', icon: 'key-outline', tone: 'warning' },
   { key: 'organisation', routeName: 'OrganisationForm', icon: 'business-outline' },
 ];

@@ -2,6 +2,10 @@ import { canApprove, isAdmin } from '@parafa/domain/users';
 
 import { selectExpensesSubtitle } from './selectExpensesSubtitle';
 import { selectAttentionCount } from './syncBadge';
+import { getDayPeriod, toDay } from '../../components/calendar/days';
+import { isInCalendar } from '../../entities/events/eventList';
+import { selectMyOpenTasks } from '../../entities/tasks/taskSelectors';
+import { selectRecords } from '../../sync/overlay';
 
 /**
  * A row of the menu. Its texts are `more.menu.<key>.title` and `more.menu.<key>.subtitle`.
@@ -12,8 +16,21 @@ import { selectAttentionCount } from './syncBadge';
  * @property {string} icon
  * @property {string} [tone]
  * @property {(user: object) => boolean} [isAllowed] Without it, every user sees the row.
- * @property {(state: object, t: Function) => string | null} [selectSubtitle] A live subtitle, which replaces the fixed one.
+ * @property {(state: object, t: Function, now: string) => string | null} [selectSubtitle] A live subtitle, which replaces the fixed one.
  */
+
+function selectCalendarSubtitle(state, t, now) {
+  const today = getDayPeriod(toDay(now));
+  const events = selectRecords(state, 'event').filter(event =>
+    isInCalendar(event, state.userId, today),
+  );
+  const tasks = selectMyOpenTasks(state);
+  const parts = [
+    events.length > 0 && t('calendar.todayCount', { count: events.length }),
+    tasks.length > 0 && t('calendar.openTaskCount', { count: tasks.length }),
+  ];
+  return parts.filter(Boolean).join(' · ') || null;
+}
 
 function selectSettingsSubtitle(state, t) {
   const count = selectAttentionCount(state);
@@ -24,6 +41,13 @@ function selectSettingsSubtitle(state, t) {
 export const MENU_GROUPS = [
   [
     {
+      key: 'calendar',
+      routeName: 'Calendar',
+      icon: 'calendar-outline',
+      tone: 'info',
+      selectSubtitle: selectCalendarSubtitle,
+    },
+    { key: 'resources', routeName: 'Resources', icon: 'key-outline', tone: 'warning' },
       key: 'expenses',
       routeName: 'Expenses',
       icon: 'wallet-outline',

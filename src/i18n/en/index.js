@@ -1,6 +1,7 @@
 import admin from './admin.json';
 import attachments from './attachments.json';
 import auth from './auth.json';
+import calendar from './calendar.json';
 import comments from './comments.json';
 import common from './common.json';
 import companies from './companies.json';
@@ -12,6 +13,7 @@ import home from './home.json';
 import invoices from './invoices.json';
 import more from './more.json';
 import navigation from './navigation.json';
+import resources from './resources.json';
 import settings from './settings.json';
 import tasks from './tasks.json';
 import team from './team.json';
@@ -23,6 +25,7 @@ export const en = {
   admin,
   attachments,
   auth,
+  calendar,
   comments,
   common,
   companies,
@@ -34,6 +37,7 @@ export const en = {
   invoices,
   more,
   navigation,
+  resources,
   settings,
   templates,
   tasks,

@@ -16,6 +16,7 @@ import { HomeHeader } from '../components/HomeHeader';
 import { QuickActions } from '../components/QuickActions';
 import { RecentDocuments } from '../components/RecentDocuments';
 import { SyncNotice } from '../components/SyncNotice';
+import { TodaySection } from '../components/TodaySection';
 import { UrgentHero } from '../components/UrgentHero';
 
 /** The first pull brings the user's own work first. Until it ends, finding none proves nothing. */
@@ -44,6 +45,7 @@ export function HomeScreen() {
               <DraftsCounter />
             </CounterGrid>
             <QuickActions />
+            <TodaySection />
             <RecentDocuments />
           </>
         )}

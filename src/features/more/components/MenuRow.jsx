@@ -4,12 +4,14 @@ import { useSelector } from 'react-redux';
 
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/list/ListRow';
+import { useNow } from '../../../entities/records/useNow';
 
 /** @param {{ item: import('../menuGroups').MenuItem }} props */
 export function MenuRow({ item }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const liveSubtitle = useSelector(state => item.selectSubtitle?.(state, t));
+  const now = useNow();
+  const liveSubtitle = useSelector(state => item.selectSubtitle?.(state, t, now));
 
   return (
     <ListRow

@@ -9,10 +9,15 @@ const formatText = text => text;
 const formatAmount = (amount, { formatters }) => formatters.formatAmount(amount);
 const formatFactor = (factor, { formatters }) => formatters.formatFactor(factor);
 const formatDate = (date, { formatters }) => formatters.formatDate(date);
+const formatDateTime = (timestamp, { formatters }) => formatters.formatDateTime(timestamp);
 const formatBoolean = (value, { t }) => t(value ? 'settings.input.yes' : 'settings.input.no');
 
 function formatUser(id, { t, findRecord }) {
   return findRecord('user', id)?.displayName ?? t('users.unknown');
+}
+
+function formatUsers(ids, context) {
+  return ids.map(id => formatUser(id, context)).join(', ');
 }
 
 function createNameFormatter(entity) {
@@ -35,6 +40,11 @@ export const FIELD_FORMATTERS = {
     contactId: createNameFormatter('contact'),
     body: formatText,
     at: (at, { formatters }) => formatters.formatDateTime(at),
+  booking: {
+    resourceId: createNameFormatter('resource'),
+    start: formatDateTime,
+    end: formatDateTime,
+    purpose: formatText,
   },
   comment: { body: formatText },
   company: { name: formatText, taxId: formatText, phone: formatText, address: formatText },
@@ -57,9 +67,15 @@ export const FIELD_FORMATTERS = {
     currency: formatText,
     dueDate: formatDate,
     isSharedWithCompany: formatBoolean,
-    sharedWithUserIds: (ids, context) => ids.map(id => formatUser(id, context)).join(', '),
+    sharedWithUserIds: formatUsers,
     fileName: formatText,
   },
+  event: {
+    title: formatText,
+    resourceId: createNameFormatter('resource'),
+    start: formatDateTime,
+    end: formatDateTime,
+    attendeeIds: formatUsers,
   expense_category: { name: formatText },
   expense_claim: {
     title: formatText,
@@ -93,6 +109,7 @@ export const FIELD_FORMATTERS = {
     comment: formatText,
     reason: formatText,
   },
+  resource: { name: formatText, kind: createEnumFormatter('resources.kind'), capacity: formatText },
   task: {
     title: formatText,
     description: formatText,

@@ -14,7 +14,11 @@ export function transferCalendar(context, { leaver, successor }) {
   );
   for (const id of eventIds) {
     const previous = findEvent(database, id);
-    commitEvent(context, { action: 'transfer', previous, event: { ...previous, ownerId: successor.id } });
+    commitEvent(context, {
+      action: 'transfer',
+      previous,
+      event: { ...previous, ownerId: successor.id },
+    });
   }
 
   const bookingIds = database.getValues(
@@ -23,6 +27,10 @@ export function transferCalendar(context, { leaver, successor }) {
   );
   for (const id of bookingIds) {
     const previous = findBooking(database, id);
-    commitBooking(context, { action: 'transfer', previous, booking: { ...previous, userId: successor.id } });
+    commitBooking(context, {
+      action: 'transfer',
+      previous,
+      booking: { ...previous, userId: successor.id },
+    });
   }
 }

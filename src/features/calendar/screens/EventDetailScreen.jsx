@@ -1,0 +1,99 @@
+import { canManageEvent, listEventParticipantIds } from '@parafa/domain/events';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar } from '../../../components/Avatar';
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { toDay } from '../../../components/calendar/days';
+import { ActionBar } from '../../../components/layout/ActionBar';
+import { Screen } from '../../../components/layout/Screen';
+import { ScrollContent } from '../../../components/layout/ScrollContent';
+import { SectionHeading } from '../../../components/layout/SectionHeading';
+import { StackHeader } from '../../../components/layout/StackHeader';
+import { ListRow } from '../../../components/list/ListRow';
+import { RowGroup } from '../../../components/list/RowGroup';
+import { PendingBadge } from '../../../components/PendingBadge';
+import { AwaitingBadge } from '../../../entities/bookings/AwaitingBadge';
+import { PeriodHero } from '../../../entities/bookings/PeriodHero';
+import { MissingRecordScreen } from '../../../entities/records/MissingRecordScreen';
+import { useCachedRecord, useRecord } from '../../../entities/records/useRecord';
+import { ResourceRow } from '../../../entities/resources/ResourceRow';
+import { useCurrentUser } from '../../../entities/users/useCurrentUser';
+import { useUserNames } from '../../../entities/users/useUserNames';
+import { useEventDeletion } from '../hooks/useEventDeletion';
+
+function Participants({ event }) {
+  const { t } = useTranslation();
+  const getUserName = useUserNames();
+  const ids = listEventParticipantIds(event);
+  return (
+    <>
+      <SectionHeading
+        title={t('calendar.attendees')}
+        hint={t('calendar.peopleCount', { count: ids.length })}
+      />
+      <RowGroup>
+        {ids.map(id => (
+          <ListRow
+            key={id}
+            leading={<Avatar name={getUserName(id)} />}
+            title={getUserName(id)}
+            trailing={id === event.ownerId && <Badge label={t('calendar.organiser')} />}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+function EventDetail({ event, onRefresh }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const resource = useCachedRecord('resource', event.resourceId);
+  const deleteEvent = useEventDeletion(event);
+
+  return (
+    <Screen>
+      <StackHeader title={t('calendar.event')} />
+      <ScrollContent onRefresh={onRefresh}>
+        {event.isPending && (
+          <View className="flex-row">{resource ? <AwaitingBadge /> : <PendingBadge />}</View>
+        )}
+        <PeriodHero title={event.title} period={event} />
+        {resource && (
+          <RowGroup>
+            <ResourceRow
+              resource={resource}
+              hasChevron
+              onPress={() =>
+                navigation.push('ResourceDetail', { id: resource.id, day: toDay(event.start) })
+              }
+            />
+          </RowGroup>
+        )}
+        <Participants event={event} />
+      </ScrollContent>
+      {canManageEvent(user, event) && (
+        <ActionBar>
+          <Button variant="dangerOutline" label={t('common.delete')} onPress={deleteEvent} />
+          <Button
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('EventForm', { id: event.id })}
+          />
+        </ActionBar>
+      )}
+    </Screen>
+  );
+}
+
+export function EventDetailScreen({ route }) {
+  const { t } = useTranslation();
+  const { record, status, refresh } = useRecord('event', route.params.id);
+
+  if (!record)
+    return <MissingRecordScreen title={t('calendar.event')} status={status} onRetry={refresh} />;
+  return <EventDetail event={record} onRefresh={refresh} />;
+}
