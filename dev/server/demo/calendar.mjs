@@ -3,13 +3,13 @@ import { createEvent } from '../../../server/src/modules/events/service.js';
 import { createResource } from '../../../server/src/modules/resources/service.js';
 
 const RESOURCES = {
-  roomA: { name: 'Sala A', kind: 'room', capacity: 12 },
-  roomB: { name: 'Sala B', kind: 'room', capacity: 6 },
-  showroom: { name: 'Salon wystawowy', kind: 'room', capacity: 30 },
+  roomA: { name: 'Room A', kind: 'room', capacity: 12 },
+  roomB: { name: 'Room B', kind: 'room', capacity: 6 },
+  showroom: { name: 'Showroom', kind: 'room', capacity: 30 },
   car: { name: 'Škoda Octavia', kind: 'vehicle', capacity: 5 },
   van: { name: 'Ford Transit', kind: 'vehicle', capacity: 3 },
-  projector: { name: 'Projektor', kind: 'equipment' },
-  rangefinder: { name: 'Dalmierz laserowy', kind: 'equipment' },
+  projector: { name: 'Projector', kind: 'equipment' },
+  rangefinder: { name: 'Laser rangefinder', kind: 'equipment' },
 };
 
 const SALES_TEAM = ['employee', 'seller', 'designer', 'admin'];
@@ -17,31 +17,31 @@ const SALES_TEAM = ['employee', 'seller', 'designer', 'admin'];
 /** Days from today, start, end, owner, title, resource, attendees, and how many days later it ends. */
 // prettier-ignore
 const EVENT_ROWS = [
-  [-7, '10:00', '11:00', 'approver', 'Przegląd sprzedaży', 'roomA', SALES_TEAM],
-  [-5, '09:00', '10:30', 'director', 'Plan produkcji', 'roomA', ['approver', 'foreman', 'admin']],
-  [-4, '12:00', '15:00', 'employee', 'Pomiary w Galerii Łódź', 'car', ['designer', 'approver']],
-  [-3, '08:30', '09:30', 'admin', 'Zamknięcie miesiąca', null, ['accountant', 'approver']],
-  [-2, '14:00', '15:30', 'seller', 'Prezentacja kolekcji', 'showroom', ['employee', 'approver']],
-  [-1, '11:00', '12:00', 'approver', 'Oferta dla szkoły', 'roomB', ['employee']],
-  [0, '10:00', '11:00', 'approver', 'Przegląd sprzedaży', 'roomA', SALES_TEAM],
-  [0, '10:30', '12:00', 'employee', 'Rozmowa z tartakiem', null, ['approver']],
-  [0, '13:30', '15:00', 'approver', 'Wizyta w Hotelu Bałtyk', 'car', ['seller']],
-  [0, '16:00', '16:45', 'approver', 'Rozmowa z Piotrem', null, ['employee']],
-  [1, '09:00', '10:00', 'admin', 'Szkolenie BHP', 'showroom', ['approver', 'employee', 'colleague']],
-  [1, '12:00', '13:30', 'designer', 'Wybór tkanin', 'roomB', ['approver', 'employee']],
-  [2, '08:00', '18:00', 'approver', 'Targi w Poznaniu', 'van', ['employee', 'seller'], 2],
-  [3, '14:00', '15:00', 'director', 'Budżet na kwartał', 'roomA', ['approver', 'admin']],
-  [7, '10:00', '11:00', 'approver', 'Przegląd sprzedaży', 'roomA', SALES_TEAM],
+  [-7, '10:00', '11:00', 'approver', 'Sales review', 'roomA', SALES_TEAM],
+  [-5, '09:00', '10:30', 'director', 'Production plan', 'roomA', ['approver', 'foreman', 'admin']],
+  [-4, '12:00', '15:00', 'employee', 'Survey at Galeria Łódź', 'car', ['designer', 'approver']],
+  [-3, '08:30', '09:30', 'admin', 'Month-end close', null, ['accountant', 'approver']],
+  [-2, '14:00', '15:30', 'seller', 'New range demo', 'showroom', ['employee', 'approver']],
+  [-1, '11:00', '12:00', 'approver', 'Offer for the school', 'roomB', ['employee']],
+  [0, '10:00', '11:00', 'approver', 'Sales review', 'roomA', SALES_TEAM],
+  [0, '10:30', '12:00', 'employee', 'Supplier call', null, ['approver']],
+  [0, '13:30', '15:00', 'approver', 'Visit at Hotel Bałtyk', 'car', ['seller']],
+  [0, '16:00', '16:45', 'approver', 'One-to-one with Piotr', null, ['employee']],
+  [1, '09:00', '10:00', 'admin', 'Safety training', 'showroom', ['approver', 'employee', 'colleague']],
+  [1, '12:00', '13:30', 'designer', 'Fabric choice', 'roomB', ['approver', 'employee']],
+  [2, '08:00', '18:00', 'approver', 'Trade fair in Poznań', 'van', ['employee', 'seller'], 2],
+  [3, '14:00', '15:00', 'director', 'Budget meeting', 'roomA', ['approver', 'admin']],
+  [7, '10:00', '11:00', 'approver', 'Sales review', 'roomA', SALES_TEAM],
 ];
 
 /** Days from today, start, end, user, purpose, resource. */
 // prettier-ignore
 const BOOKING_ROWS = [
-  [0, '08:00', '17:00', 'foreman', 'Dostawa do Karpacza', 'van'],
-  [0, '13:00', '14:30', 'admin', 'Rozmowy rekrutacyjne', 'roomA'],
-  [1, '09:00', '10:00', 'admin', 'Szkolenie BHP', 'projector'],
-  [1, '14:00', '16:00', 'employee', 'Pomiary u klienta', 'rangefinder'],
-  [5, '08:00', '12:00', 'approver', 'Odbiór próbek', 'car'],
+  [0, '08:00', '17:00', 'foreman', 'Delivery to Karpacz', 'van'],
+  [0, '13:00', '14:30', 'admin', 'Job interviews', 'roomA'],
+  [1, '09:00', '10:00', 'admin', 'Safety training', 'projector'],
+  [1, '14:00', '16:00', 'employee', 'Survey at a customer', 'rangefinder'],
+  [5, '08:00', '12:00', 'approver', 'Collecting samples', 'car'],
 ];
 
 export function planCalendar({ timeline, users, getId }) {

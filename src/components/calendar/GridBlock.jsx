@@ -23,42 +23,49 @@ import { Text } from '../Text';
 
 const LINE_HEIGHT = 18;
 const COMPACT_LINE_HEIGHT = 14;
+/** Wider than a column, so that the block's edge clips a word with no room lost to an ellipsis. */
+const UNWRAPPED_LINE_WIDTH = 280;
 const VERTICAL_PADDING = 10;
 const DRAFT_CLASSES = {
   danger: 'border border-dashed border-danger',
   success: 'border border-dashed border-success',
 };
 
-/** @param {{ item: GridItem, height: number, isCompact: boolean }} props `isCompact` is for a week's narrow columns. */
-export function GridBlock({ item, height, isCompact }) {
-  const { formatPeriod } = useFormatters();
-  const { fillClass, color } = TONES[item.tone];
-  const lineCount = Math.max(
-    1,
-    Math.floor((height - VERTICAL_PADDING) / (isCompact ? COMPACT_LINE_HEIGHT : LINE_HEIGHT)),
-  );
-  const titleLineCount = isCompact ? lineCount : Math.ceil(lineCount / 2);
-  const textProps = { color, maxFontSizeMultiplier: MAX_GRID_FONT_SCALE };
-  const isPressable = item.onPress !== undefined;
+function countLines(height, lineHeight) {
+  return Math.max(1, Math.floor((height - VERTICAL_PADDING) / lineHeight));
+}
 
+/** One word a line, because a column this narrow would break most words in the middle. */
+function CompactContent({ item, height, color }) {
+  const lineCount = countLines(height, COMPACT_LINE_HEIGHT);
+  const lines = lineCount === 1 ? [item.title] : item.title.split(/\s+/, lineCount);
+  return lines.map((line, index) => (
+    <View key={index} style={{ width: UNWRAPPED_LINE_WIDTH }}>
+      <Text
+        variant="tab"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+      >
+        {line}
+      </Text>
+    </View>
+  ));
+}
+
+function FullContent({ item, height, color }) {
+  const { formatPeriod } = useFormatters();
+  const lineCount = countLines(height, LINE_HEIGHT);
+  const titleLineCount = Math.ceil(lineCount / 2);
+  const textProps = { color, maxFontSizeMultiplier: MAX_GRID_FONT_SCALE };
   return (
-    <Pressable
-      role={isPressable ? 'button' : undefined}
-      aria-label={[item.title, formatPeriod(item, { hasDate: true }), item.subtitle]
-        .filter(Boolean)
-        .join(', ')}
-      onPress={item.onPress}
-      className={`flex-1 overflow-hidden py-1 ${isCompact ? 'rounded-md px-[3px]' : 'rounded-[10px] px-2.5'} ${fillClass} ${isPressable ? 'active:opacity-60' : ''} ${item.isDraft ? DRAFT_CLASSES[item.tone] : ''}`}
-    >
+    <>
       <View className="flex-row gap-1">
-        {item.isPending && !isCompact && (
-          <Icon name="cloud-upload-outline" size={15} color={color} />
-        )}
+        {item.isPending && <Icon name="cloud-upload-outline" size={15} color={color} />}
         <Text
           {...textProps}
-          variant={isCompact ? 'tab' : 'smallStrong'}
+          variant="smallStrong"
           numberOfLines={titleLineCount}
-          ellipsizeMode={isCompact ? 'clip' : 'tail'}
           className="flex-1"
         >
           {item.title}
@@ -69,6 +76,29 @@ export function GridBlock({ item, height, isCompact }) {
           {[formatPeriod(item), item.subtitle].filter(Boolean).join(' · ')}
         </Text>
       )}
+    </>
+  );
+}
+
+/** @param {{ item: GridItem, height: number, isCompact: boolean }} props `isCompact` is for a week's narrow columns. */
+export function GridBlock({ item, height, isCompact }) {
+  const { formatPeriod } = useFormatters();
+  const { fillClass, color } = TONES[item.tone];
+  const Content = isCompact ? CompactContent : FullContent;
+  const shapeClass = isCompact ? 'rounded-md px-[3px]' : 'rounded-[10px] px-2.5';
+  const pressClass = item.onPress ? 'active:opacity-60' : '';
+  const draftClass = item.isDraft ? DRAFT_CLASSES[item.tone] : '';
+
+  return (
+    <Pressable
+      role={item.onPress && 'button'}
+      aria-label={[item.title, formatPeriod(item, { hasDate: true }), item.subtitle]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={item.onPress}
+      className={`flex-1 overflow-hidden py-1 ${shapeClass} ${fillClass} ${pressClass} ${draftClass}`}
+    >
+      <Content item={item} height={height} color={color} />
     </Pressable>
   );
 }

@@ -4,13 +4,15 @@ import { describeResource, KIND_APPEARANCE } from './resourceAppearance';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/list/ListRow';
 
-export function ResourceRow({ resource, ...rowProps }) {
+/** An `availability` badge shares a line with the description, and wraps below it on a narrow phone. */
+export function ResourceRow({ resource, availability, ...rowProps }) {
   const { t } = useTranslation();
+  const description = describeResource(t, resource);
   return (
     <ListRow
       leading={<IconTile {...KIND_APPEARANCE[resource.kind]} />}
       title={resource.name}
-      subtitle={describeResource(t, resource)}
+      {...(availability ? { detail: description, badge: availability } : { subtitle: description })}
       {...rowProps}
     />
   );

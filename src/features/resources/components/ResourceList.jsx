@@ -22,7 +22,7 @@ export function ResourceList({ bookings, now }) {
   const renderItem = ({ item }) => (
     <ResourceRow
       resource={item}
-      trailing={
+      availability={
         list.status === 'ready' && (
           <AvailabilityBadge resource={item} bookings={bookings} now={now} />
         )

@@ -44,7 +44,7 @@ function ResourceDetail({ resource, initialDay, onRefresh }) {
         <RowGroup>
           <ResourceRow
             resource={resource}
-            trailing={<AvailabilityBadge resource={resource} bookings={bookings} now={now} />}
+            availability={<AvailabilityBadge resource={resource} bookings={bookings} now={now} />}
           />
         </RowGroup>
         <WeekStrip
@@ -74,9 +74,10 @@ export function ResourceDetailScreen({ route }) {
   const { t } = useTranslation();
   const { record, status, refresh } = useRecord('resource', route.params.id);
 
-  if (!record)
+  if (!record) {
     return (
       <MissingRecordScreen title={t('resources.resource')} status={status} onRetry={refresh} />
     );
+  }
   return <ResourceDetail resource={record} initialDay={route.params.day} onRefresh={refresh} />;
 }
