@@ -1,3 +1,5 @@
+import { getChangedFields, hasFields } from '@parafa/domain/records';
+
 /** @typedef {import('./queueTypes').Change} Change */
 
 function referTo(entity, record) {
@@ -26,4 +28,16 @@ export function buildCommand(entity, record, action, options) {
 /** @returns {Change} */
 export function buildDelete(entity, record) {
   return { ...referTo(entity, record), op: 'delete' };
+}
+
+/**
+ * What saves a form's `fields`: a create with `id`, or an update of those that differ from `record`.
+ *
+ * @returns {Change[]}
+ */
+export function buildFormChanges(entity, fields, { id, record }, options) {
+  if (!record) return [buildCreate(entity, id, fields, options)];
+
+  const payload = getChangedFields(record, fields, Object.keys(fields));
+  return hasFields(payload) ? [buildUpdate(entity, record, payload, options)] : [];
 }

@@ -1,11 +1,10 @@
 /** The route that shows each entity. It takes `{ id }`. */
 const DETAIL_ROUTE_NAMES = {
   booking: 'BookingDetail',
-  document: 'DocumentDetail',
-  event: 'EventDetail',
   company: 'CompanyDetail',
   contact: 'ContactDetail',
   document: 'DocumentDetail',
+  event: 'EventDetail',
   expense_claim: 'ClaimDetail',
   opportunity: 'OpportunityDetail',
   process: 'ProcessDetail',

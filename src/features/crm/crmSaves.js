@@ -7,22 +7,19 @@ import {
   validateOpportunity,
 } from '@parafa/domain/opportunities';
 import { normalizePhoneField } from '@parafa/domain/phones';
-import { getChangedFields, hasFields, pickFields } from '@parafa/domain/records';
+import { pickFields } from '@parafa/domain/records';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 
-import { buildCreate, buildUpdate } from '../../sync/changes';
+import { buildFormChanges } from '../../sync/changes';
 
 /*
  * Each `prepare…` function returns a form's SaveRequest with its validation `errors`. `target` is
  * `{ id, record }` from `useRecordForm`, and `company` is the record that `values.companyId` names.
  */
 
-function buildChanges(entity, fields, { id, record }, company) {
-  const options = { localFields: { companyName: company?.name ?? record?.companyName ?? '' } };
-  if (!record) return [buildCreate(entity, id, fields, options)];
-
-  const payload = getChangedFields(record, fields, Object.keys(fields));
-  return hasFields(payload) ? [buildUpdate(entity, record, payload, options)] : [];
+function buildChanges(entity, fields, target, company) {
+  const companyName = company?.name ?? target.record?.companyName ?? '';
+  return buildFormChanges(entity, fields, target, { localFields: { companyName } });
 }
 
 export function prepareContactSave(values, target, company) {

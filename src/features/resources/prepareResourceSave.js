@@ -1,8 +1,8 @@
-import { getChangedFields, pickFields } from '@parafa/domain/records';
+import { pickFields } from '@parafa/domain/records';
 import { editResource, RESOURCE_FIELDS, validateResource } from '@parafa/domain/resources';
 import { isBlank } from '@parafa/domain/validation';
 
-import { buildCreate, buildUpdate } from '../../sync/changes';
+import { buildFormChanges } from '../../sync/changes';
 
 export function toResourceValues({ name = '', kind = 'room', capacity, active = true } = {}) {
   return { name, kind, capacity: String(capacity ?? ''), active };
@@ -12,8 +12,9 @@ export function toResourceValues({ name = '', kind = 'room', capacity, active = 
 export function prepareResourceSave(values, { id, record }) {
   const capacity = isBlank(values.capacity) ? null : Number(values.capacity);
   const resource = editResource(record, { ...values, capacity });
-  const change = record
-    ? buildUpdate('resource', record, getChangedFields(record, resource, RESOURCE_FIELDS))
-    : buildCreate('resource', id, pickFields(resource, RESOURCE_FIELDS));
-  return { label: resource.name, changes: [change], errors: validateResource(resource) };
+  return {
+    label: resource.name,
+    changes: buildFormChanges('resource', pickFields(resource, RESOURCE_FIELDS), { id, record }),
+    errors: validateResource(resource),
+  };
 }

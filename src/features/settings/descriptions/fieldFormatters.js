@@ -39,7 +39,8 @@ export const FIELD_FORMATTERS = {
     companyId: createNameFormatter('company'),
     contactId: createNameFormatter('contact'),
     body: formatText,
-    at: (at, { formatters }) => formatters.formatDateTime(at),
+    at: formatDateTime,
+  },
   booking: {
     resourceId: createNameFormatter('resource'),
     start: formatDateTime,
