@@ -49,8 +49,9 @@ function createDateFormatters({ dateLocale }, t, clock) {
   /** A period within one day, its closing midnight included, shows its date only with `hasDate`. */
   function formatPeriod({ start, end }, { hasDate = false } = {}) {
     const formatMoment = value => `${formatShortDate(value)}, ${formatTime(value)}`;
-    if (!isSameDay(toDate(start), toDate(end) - 1))
+    if (!isSameDay(toDate(start), toDate(end) - 1)) {
       return `${formatMoment(start)} – ${formatMoment(end)}`;
+    }
     return `${hasDate ? formatMoment(start) : formatTime(start)}–${formatTime(end)}`;
   }
 

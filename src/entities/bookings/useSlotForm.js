@@ -26,8 +26,9 @@ export function useSlotForm(subject, recordValues, prepareSave) {
   const conflict = end > start ? findConflictingBooking(otherBookings, slot) : undefined;
 
   function changeSlot(fields) {
-    for (const [name, value] of Object.entries(fields))
+    for (const [name, value] of Object.entries(fields)) {
       form.setValue(name, value, { shouldDirty: true });
+    }
     form.clearErrors(SLOT_FIELDS);
     setIsEditedSinceSave(true);
   }

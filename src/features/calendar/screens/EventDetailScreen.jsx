@@ -93,7 +93,8 @@ export function EventDetailScreen({ route }) {
   const { t } = useTranslation();
   const { record, status, refresh } = useRecord('event', route.params.id);
 
-  if (!record)
+  if (!record) {
     return <MissingRecordScreen title={t('calendar.event')} status={status} onRetry={refresh} />;
+  }
   return <EventDetail event={record} onRefresh={refresh} />;
 }

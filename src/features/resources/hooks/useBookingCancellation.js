@@ -25,7 +25,8 @@ export function useBookingCancellation(booking, resourceName) {
     });
     if (!isConfirmed) return;
     const changes = [buildCommand('booking', booking, 'cancel')];
-    if (await save({ label: resourceName, changes }))
+    if (await save({ label: resourceName, changes })) {
       showToast({ message: t('resources.toast.cancelled') });
+    }
   };
 }

@@ -13,8 +13,9 @@ export function useBookingItems(bookings, resourceId) {
     .filter(booking => booking.resourceId === resourceId)
     .map(booking => {
       const [title, name] = [booking.purpose, getUserName(booking.userId)].filter(Boolean);
-      if (booking.isPending)
+      if (booking.isPending) {
         return { ...booking, title, subtitle: t('resources.awaiting'), tone: 'warning' };
+      }
       return {
         ...booking,
         title,

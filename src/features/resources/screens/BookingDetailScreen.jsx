@@ -24,8 +24,9 @@ import { useBookingCancellation } from '../hooks/useBookingCancellation';
 
 function StatusBadge({ booking }) {
   const { t } = useTranslation();
-  if (booking.status === 'cancelled')
+  if (booking.status === 'cancelled') {
     return <Badge tone="danger" label={t('resources.cancelled')} />;
+  }
   return booking.isPending ? (
     <AwaitingBadge />
   ) : (
@@ -70,8 +71,9 @@ export function BookingDetailScreen({ route, navigation }) {
   const { record: booking, status, refresh } = useRecord('booking', route.params.id);
   const resource = useCachedRecord('resource', booking?.resourceId);
 
-  if (!booking)
+  if (!booking) {
     return <MissingRecordScreen title={t('resources.booking')} status={status} onRetry={refresh} />;
+  }
   const userName = getUserName(booking.userId);
 
   return (
