@@ -1,8 +1,8 @@
 import { buildActivity, editActivity } from './activities.js';
 import { appendVersion, omitAttachment } from './attachments.js';
+import { buildBooking, editBooking, markCancelled } from './bookings.js';
 import { CLAIM_COMMAND_REDUCERS } from './claimFlow.js';
 import { buildClaim, editClaim, omitLine, upsertLine } from './claims.js';
-import { buildBooking, editBooking, markCancelled } from './bookings.js';
 import { buildComment, editComment } from './comments.js';
 import { buildCompany, editCompany } from './companies.js';
 import { buildContact, editContact } from './contacts.js';

@@ -48,6 +48,7 @@ export const MENU_GROUPS = [
       selectSubtitle: selectCalendarSubtitle,
     },
     { key: 'resources', routeName: 'Resources', icon: 'key-outline', tone: 'warning' },
+    {
       key: 'expenses',
       routeName: 'Expenses',
       icon: 'wallet-outline',

@@ -77,6 +77,7 @@ export const FIELD_FORMATTERS = {
     start: formatDateTime,
     end: formatDateTime,
     attendeeIds: formatUsers,
+  },
   expense_category: { name: formatText },
   expense_claim: {
     title: formatText,
