@@ -70,6 +70,17 @@ test('fills the form from an invoice, with the company that has its tax ID', asy
   });
 });
 
+test('finds a seller that only the server has', async () => {
+  const { employee } = await server.createTeam();
+  const app = await openNewForm(employee);
+  await server.addFault({ pathPrefix: '/sync', status: 500, count: null });
+  await createCompany(employee, { name: 'Sawmill', taxId: '5537993084' });
+
+  await pickInvoice(app);
+
+  expect(await screen.findByText('Sawmill')).toBeOnTheScreen();
+});
+
 test('adds an unknown seller as the counterparty on request', async () => {
   const { employee } = await server.createTeam();
   await pickInvoice(await openNewForm(employee));

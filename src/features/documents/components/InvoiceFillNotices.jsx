@@ -13,14 +13,15 @@ export function InvoiceFillNotices({ invoiceFill }) {
   const { fill, applyConflictingValues, selectCreatedSeller } = invoiceFill;
 
   if (!fill) return null;
-  if (fill.isReading)
-    {return <Notice icon="hourglass-outline" message={t('invoices.fill.reading')} />;}
+  if (fill.isReading) {
+    return <Notice icon="hourglass-outline" message={t('invoices.fill.reading')} />;
+  }
   if (fill.problem) {
     const cause = t(`invoices.problem.${fill.problem.code}`, { field: fill.problem.field });
     return (
       <Notice
         tone="warning"
-        title={t('invoices.fill.failedTitle')}
+        title={t('invoices.fill.failedTitle', { fileName: fill.file.fileName })}
         message={t('invoices.fill.failed', { cause })}
       />
     );
