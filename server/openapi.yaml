@@ -91,6 +91,9 @@ paths:
   /team/processes: { $ref: 'openapi/team.yaml#/paths/processes' }
   /team/tasks: { $ref: 'openapi/team.yaml#/paths/tasks' }
 
+  /products: { $ref: 'openapi/products.yaml#/paths/products' }
+  /products/{id}: { $ref: 'openapi/products.yaml#/paths/product' }
+
   /templates: { $ref: 'openapi/templates.yaml#/paths/templates' }
   /templates/{id}: { $ref: 'openapi/templates.yaml#/paths/template' }
 

@@ -31,7 +31,7 @@ export function createPreviewPlatform() {
     camera: previewCamera,
     pickers: previewPickers,
     images: { downscale: downscaleImage },
-    sharing: { shareFile: downloadFile },
+    sharing: { shareFile: downloadFile, shareText: showTextToCopy },
     haptics: { signalSuccess() {}, signalWarning() {} },
     system: {
       getLanguageCode: () => navigator.language.split('-')[0],
@@ -80,4 +80,8 @@ function subscribeToForeground(listener) {
 
 async function downloadFile(file) {
   Object.assign(document.createElement('a'), { href: file.uri, download: file.fileName }).click();
+}
+
+async function showTextToCopy(text) {
+  window.prompt('On a phone, this opens the share sheet.', text);
 }

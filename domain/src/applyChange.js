@@ -21,6 +21,7 @@ import { buildOpportunity, editOpportunity } from './opportunities.js';
 import { applyCancellation, applyDecision, applyReassignment, buildProcess } from './processes.js';
 import { buildResource, editResource } from './resources.js';
 import { buildTask, editTask, markTaskDone, markTaskOpen } from './tasks.js';
+import { buildProduct, editProduct } from './products.js';
 import { buildTemplate, editTemplate } from './templates.js';
 
 /**
@@ -74,6 +75,7 @@ const REDUCERS = {
     complete: (task, _input, actor) => markTaskDone(task, actor),
     reopen: markTaskOpen,
   },
+  product: { create: buildProduct, update: editProduct },
   template: { create: buildTemplate, update: editTemplate },
 };
 

@@ -22,6 +22,7 @@ import { createInvoiceRoutes } from './modules/invoices/routes.js';
 import { mileageRateRoutes } from './modules/mileageRates/routes.js';
 import { opportunityRoutes } from './modules/opportunities/routes.js';
 import { organisationRoutes } from './modules/organisations/routes.js';
+import { productRoutes } from './modules/products/routes.js';
 import { resourceRoutes } from './modules/resources/routes.js';
 import { syncRoutes } from './modules/sync/routes.js';
 import { taskRoutes } from './modules/tasks/routes.js';
@@ -75,6 +76,7 @@ export function createApp(dependencies) {
     contactRoutes,
     opportunityRoutes,
     activityRoutes,
+    productRoutes,
     templateRoutes,
     userRoutes,
     organisationRoutes,

@@ -12,6 +12,7 @@ export const RESOURCE_PATHS = {
   mileage_rate: '/mileage-rates',
   opportunity: '/opportunities',
   process: '/workflow/instances',
+  product: '/products',
   resource: '/resources',
   task: '/tasks',
   template: '/templates',

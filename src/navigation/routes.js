@@ -4,10 +4,13 @@ import { calendarRoutes } from '../features/calendar/routes';
 import { crmRoutes } from '../features/crm/routes';
 import { documentRoutes } from '../features/documents/routes';
 import { expenseRoutes } from '../features/expenses/routes';
+import { productRoutes } from '../features/products/routes';
 import { resourceRoutes } from '../features/resources/routes';
 import { settingsRoutes } from '../features/settings/routes';
 import { taskRoutes } from '../features/tasks/routes';
 import { teamRoutes } from '../features/team/routes';
+import { templateRoutes } from '../features/templates/routes';
+import { userRoutes } from '../features/users/routes';
 import { workflowRoutes } from '../features/workflow/routes';
 
 /**
@@ -28,10 +31,13 @@ const STACK_ROUTES = {
   ...crmRoutes,
   ...documentRoutes,
   ...expenseRoutes,
+  ...productRoutes,
   ...resourceRoutes,
   ...settingsRoutes,
   ...taskRoutes,
   ...teamRoutes,
+  ...templateRoutes,
+  ...userRoutes,
   ...workflowRoutes,
 };
 

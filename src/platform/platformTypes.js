@@ -124,6 +124,7 @@
 /**
  * @typedef {object} Sharing
  * @property {(file: LocalFile) => Promise<void>} shareFile The recipient sees the name in `uri`.
+ * @property {(text: string) => Promise<void>} shareText
  */
 
 /**

@@ -109,10 +109,15 @@ function createFakeImages(files) {
 
 function createFakeSharing() {
   const sharedFiles = [];
+  const sharedTexts = [];
   return {
     sharedFiles,
+    sharedTexts,
     async shareFile(file) {
       sharedFiles.push(file);
+    },
+    async shareText(text) {
+      sharedTexts.push(text);
     },
   };
 }

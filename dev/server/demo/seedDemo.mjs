@@ -5,6 +5,7 @@ import { planCompanies } from './companies.mjs';
 import { planCrm } from './crm.mjs';
 import { planDocuments } from './documents.mjs';
 import { PEOPLE } from './people.mjs';
+import { planProducts } from './products.mjs';
 import { createTimeline } from './support/createTimeline.mjs';
 import { planTasks } from './tasks.mjs';
 import { planTemplates } from './templates.mjs';
@@ -21,6 +22,7 @@ const PLANNERS = [
   planTemplates,
   planWorkflow,
   planTasks,
+  planProducts,
   planComments,
   planCalendar,
 ];

@@ -13,6 +13,7 @@ export const ENTITY_TABLES = {
   opportunity: 'opportunities',
   organisation: 'organisations',
   process: 'processes',
+  product: 'products',
   resource: 'resources',
   task: 'tasks',
   template: 'templates',

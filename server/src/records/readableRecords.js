@@ -14,6 +14,7 @@ import { findOpportunity } from '../modules/opportunities/repository.js';
 import { findOrganisation } from '../modules/organisations/repository.js';
 import { findResource } from '../modules/resources/repository.js';
 import { findTask } from '../modules/tasks/repository.js';
+import { findProduct } from '../modules/products/repository.js';
 import { findTemplate } from '../modules/templates/repository.js';
 import { findUserFor } from '../modules/users/repository.js';
 import { findProcess } from '../modules/workflow/repository.js';
@@ -33,6 +34,7 @@ const RECORD_FINDERS = {
   opportunity: findOpportunity,
   organisation: findOrganisation,
   process: findProcess,
+  product: findProduct,
   resource: findResource,
   task: findTask,
   template: findTemplate,

@@ -42,6 +42,7 @@ const QUERIES_BY_PATH = {
   '/contacts': [{ q: 'lis' }, { companyId: ID }],
   '/opportunities': [{ q: 'hotel' }, { companyId: ID }, { stage: 'won' }, { isOpen: true }],
   '/activities': [{ q: 'sample' }, { companyId: ID }, { contactId: ID }],
+  '/products': [{ q: 'oak' }, { active: true, kind: 'service' }],
   '/templates': [{ q: 'invoice' }],
   '/users': [{ q: 'test' }],
   '/workflow/instances': [

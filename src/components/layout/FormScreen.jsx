@@ -10,18 +10,30 @@ import { StackHeader } from './StackHeader';
 /** Room under the caret for the field's frame and its error. */
 const CARET_CLEARANCE = 48;
 
-export function FormScreen({ title, headerActions, actions, caption, children }) {
+/** With `isScrollable={false}` the children fill the screen and do their own scrolling. */
+export function FormScreen({
+  title,
+  headerActions,
+  actions,
+  caption,
+  isScrollable = true,
+  children,
+}) {
   const { bottom } = useSafeAreaInsets();
   const [barHeight, setBarHeight] = useState(0);
   return (
     <Screen>
       <StackHeader title={title} actions={headerActions} />
-      <KeyboardAwareScrollView
-        bottomOffset={Math.max(barHeight - bottom, 0) + CARET_CLEARANCE}
-        keyboardShouldPersistTaps="handled"
-      >
-        <View className="gap-3 px-4 pb-6">{children}</View>
-      </KeyboardAwareScrollView>
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={Math.max(barHeight - bottom, 0) + CARET_CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+        >
+          <View className="gap-3 px-4 pb-6">{children}</View>
+        </KeyboardAwareScrollView>
+      ) : (
+        children
+      )}
       {/* The keyboard covers the home bar, so the bar's bottom inset slides behind it. */}
       <KeyboardStickyView
         offset={{ opened: bottom }}

@@ -2,13 +2,11 @@ import { resolveAssigneeId } from '@parafa/domain/assignees';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { Badge } from '../../components/Badge';
+import { StepKindBadge } from './StepKindBadge';
 import { Timeline, TimelineItem } from '../../components/Timeline';
 import { selectActiveUsers } from '../users/selectActiveUsers';
 import { useCurrentUser } from '../users/useCurrentUser';
 import { useUserNames } from '../users/useUserNames';
-
-const KIND_TONES = { task: 'info', approval: 'accent' };
 
 /** Who each step of `template` would go to if the signed-in user started it now. */
 export function AssigneePreview({ template, requesterId }) {
@@ -31,7 +29,7 @@ export function AssigneePreview({ template, requesterId }) {
           number={step.order}
           title={step.name}
           subtitle={describeStep(step)}
-          trailing={<Badge label={t(`workflow.kind.${step.kind}`)} tone={KIND_TONES[step.kind]} />}
+          trailing={<StepKindBadge kind={step.kind} />}
         />
       ))}
     </Timeline>

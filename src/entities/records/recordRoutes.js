@@ -8,6 +8,7 @@ const DETAIL_ROUTE_NAMES = {
   expense_claim: 'ClaimDetail',
   opportunity: 'OpportunityDetail',
   process: 'ProcessDetail',
+  product: 'ProductDetail',
   resource: 'ResourceDetail',
   task: 'TaskDetail',
 };

@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 import { createNameComparator } from '../records/recordKeys';
 import { useRecordList } from '../records/useRecordList';
 
-const TEMPLATE_LIST = {
+export const TEMPLATE_LIST = {
   entity: 'template',
   compare: createNameComparator(template => template.name),
 };

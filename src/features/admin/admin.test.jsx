@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
+import { createSignedInPlatform } from '../../../test/app/createSignedInPlatform';
 import { fillField, openTab, pressControl } from '../../../test/app/interactions';
-import { renderSignedInApp } from '../../../test/app/renderApp';
+import { renderApp, renderSignedInApp } from '../../../test/app/renderApp';
 import { setUpTestServer } from '../../../test/server/setUpTestServer';
 
 const server = setUpTestServer();
@@ -14,6 +16,29 @@ test('acceptance check 11: More shows an employee no Admin entry', async () => {
 
   await screen.findByText('Settings');
   expect(screen.queryByText('Admin')).toBeNull();
+});
+
+function launchFromLink(url) {
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(url);
+}
+
+test('opens Admin from a deep link for an admin', async () => {
+  const { admin } = await server.createTeam();
+  launchFromLink('app.parafa.mobile://admin');
+
+  renderApp(await createSignedInPlatform(server, admin));
+
+  expect(await screen.findByText('Company details')).toBeOnTheScreen();
+});
+
+test('leaves an employee on Home after a deep link to Admin', async () => {
+  const { employee } = await server.createTeam();
+  launchFromLink('app.parafa.mobile://admin');
+
+  renderApp(await createSignedInPlatform(server, employee));
+
+  await screen.findByRole('tab', { name: 'Home', selected: true });
+  expect(screen.queryByText('Company details')).toBeNull();
 });
 
 test('renames the organisation', async () => {

@@ -23,6 +23,18 @@ test('opens the app after signing in to a workspace typed in any letter case', a
   expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
 });
 
+test("signs in to a firm's own server with workspace@host", async () => {
+  const { workspace, employee } = await server.createTeam();
+  const platform = createTestPlatform({ apiBaseUrl: null });
+  platform.authSession.setCredentials(employee);
+  renderApp(platform);
+
+  await fillField('Company workspace', `${workspace}@${server.url}`);
+  await pressControl('Sign in');
+
+  expect(await screen.findByText('Recent documents')).toBeOnTheScreen();
+});
+
 test('reports a refused sign-in', async () => {
   const { workspace, employee } = await server.createTeam();
 

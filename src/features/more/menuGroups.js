@@ -1,6 +1,7 @@
 import { canApprove, isAdmin } from '@parafa/domain/users';
 
 import { selectExpensesSubtitle } from './selectExpensesSubtitle';
+import { selectProductsSubtitle } from './selectProductsSubtitle';
 import { selectAttentionCount } from './syncBadge';
 import { getDayPeriod, toDay } from '../../components/calendar/days';
 import { isInCalendar } from '../../entities/events/eventList';
@@ -54,6 +55,13 @@ export const MENU_GROUPS = [
       icon: 'wallet-outline',
       tone: 'success',
       selectSubtitle: selectExpensesSubtitle,
+    },
+    {
+      key: 'products',
+      routeName: 'Products',
+      icon: 'cube-outline',
+      tone: 'accent',
+      selectSubtitle: selectProductsSubtitle,
     },
   ],
   [

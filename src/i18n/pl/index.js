@@ -13,6 +13,7 @@ import home from './home.json';
 import invoices from './invoices.json';
 import more from './more.json';
 import navigation from './navigation.json';
+import products from './products.json';
 import resources from './resources.json';
 import settings from './settings.json';
 import tasks from './tasks.json';
@@ -37,6 +38,7 @@ export const pl = {
   invoices,
   more,
   navigation,
+  products,
   resources,
   settings,
   templates,

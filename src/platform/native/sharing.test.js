@@ -1,4 +1,5 @@
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
 import { sharing } from './sharing';
 
@@ -11,4 +12,12 @@ test('shares a file with its type and name', async () => {
     mimeType: 'text/csv',
     dialogTitle: 'Raport.csv',
   });
+});
+
+test('shares text as the message of the share sheet', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+
+  await sharing.shareText('https://parafa.example.pl');
+
+  expect(share).toHaveBeenCalledWith({ message: 'https://parafa.example.pl' });
 });

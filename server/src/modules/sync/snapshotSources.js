@@ -18,6 +18,7 @@ import { findOrganisation } from '../organisations/repository.js';
 import { listResources } from '../resources/repository.js';
 import { listTasks } from '../tasks/repository.js';
 import { listTeamDocuments, listTeamProcesses, listTeamTasks } from '../team/repository.js';
+import { listRecentProducts } from '../products/repository.js';
 import { listTemplates } from '../templates/repository.js';
 import { listUsers } from '../users/repository.js';
 import { listProcesses } from '../workflow/repository.js';
@@ -155,6 +156,7 @@ export const SNAPSHOT_SOURCES = [
   },
   defineRecentSource('booking', listBookings),
   defineRecentSource('comment', listComments),
+  defineRecentSource('product', listRecentProducts),
   defineRecentSource('company', listRecentCompanies),
   defineRecentSource('contact', listRecentContacts),
   // The phone sums the pipeline itself, so it needs every open opportunity.

@@ -12,7 +12,7 @@ import { AttachmentsField } from '../../../entities/attachments/AttachmentsField
 import { CompanyField } from '../../../entities/companies/CompanyField';
 import { TemplateField } from '../../../entities/processes/TemplateField';
 import { UserField } from '../../../entities/users/UserField';
-import { useTypeOptions } from '../hooks/useTypeOptions';
+import { useTypeOptions } from '../../../entities/documents/useTypeOptions';
 
 function MetadataFields({ control, type, isDraft, counterpartyName }) {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '../../../components/Chip';
 import { FilterChip } from '../../../components/FilterChip';
-import { useTypeOptions } from '../hooks/useTypeOptions';
+import { useTypeOptions } from '../../../entities/documents/useTypeOptions';
 
 export function DocumentFilterChips({ filters, onChange }) {
   const { t } = useTranslation();

@@ -15,6 +15,7 @@ import { DraftsCounter } from '../components/DraftsCounter';
 import { HomeHeader } from '../components/HomeHeader';
 import { QuickActions } from '../components/QuickActions';
 import { RecentDocuments } from '../components/RecentDocuments';
+import { SetupChecklist } from '../components/SetupChecklist';
 import { SyncNotice } from '../components/SyncNotice';
 import { TodaySection } from '../components/TodaySection';
 import { UrgentHero } from '../components/UrgentHero';
@@ -38,6 +39,7 @@ export function HomeScreen() {
         {status === 'unavailable' && <ErrorState onRetry={sync.syncNow} />}
         {status === 'ready' && (
           <>
+            <SetupChecklist />
             <UrgentHero />
             <CounterGrid>
               <ApprovalsCounter />

@@ -120,4 +120,19 @@ export const FIELD_FORMATTERS = {
     priority: createEnumFormatter('tasks.priority'),
     relatedType: createEnumFormatter('tasks.relatedType'),
   },
+  product: {
+    name: formatText,
+    code: formatText,
+    kind: createEnumFormatter('products.kind'),
+    unit: formatText,
+    netPrice: formatAmount,
+    vatRate: formatAmount,
+    active: formatBoolean,
+  },
+  template: {
+    name: formatText,
+    category: createEnumFormatter('templates.category'),
+    active: formatBoolean,
+    steps: steps => steps.map(step => step.name).join(' → '),
+  },
 };

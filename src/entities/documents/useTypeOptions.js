@@ -1,7 +1,7 @@
 import { DOCUMENT_TYPES } from '@parafa/domain/documents';
 import { useTranslation } from 'react-i18next';
 
-import { DOCUMENT_TYPE_APPEARANCE } from '../../../entities/documents/documentAppearance';
+import { DOCUMENT_TYPE_APPEARANCE } from './documentAppearance';
 
 export function useTypeOptions() {
   const { t } = useTranslation();

@@ -1,0 +1,48 @@
+import { getGrossPrice, validatePrice } from '@parafa/domain/products';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AmountField } from '../../../components/form/AmountField';
+import { FormSection } from '../../../components/form/FormSection';
+import { Text } from '../../../components/Text';
+import { useOrganisation } from '../../../entities/users/useCurrentUser';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { parsePrice } from '../productSaves';
+
+export function PriceFields({ control }) {
+  const { t } = useTranslation();
+  const { currency } = useOrganisation();
+  const { formatMoney } = useFormatters();
+  const price = parsePrice(useWatch({ control }));
+  const isValid = validatePrice(price).length === 0;
+
+  return (
+    <FormSection title={t('products.form.price')}>
+      <View className="flex-row gap-2.5">
+        <View className="flex-[3]">
+          <AmountField
+            control={control}
+            name="netPrice"
+            label={t('products.field.netPrice')}
+            currency={currency}
+          />
+        </View>
+        <View className="flex-[2]">
+          <AmountField
+            control={control}
+            name="vatRate"
+            label={t('products.field.vatRate')}
+            currency="%"
+          />
+        </View>
+      </View>
+      <View accessible className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text color="muted">{t('products.field.grossPrice')}</Text>
+        <Text variant="heading" isTabular>
+          {isValid ? formatMoney(getGrossPrice(price), currency) : '—'}
+        </Text>
+      </View>
+    </FormSection>
+  );
+}

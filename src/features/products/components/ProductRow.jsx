@@ -1,0 +1,36 @@
+import { getGrossPrice } from '@parafa/domain/products';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/list/ListRow';
+import { PendingBadge } from '../../../components/PendingBadge';
+import { Text } from '../../../components/Text';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { PRODUCT_KIND_APPEARANCE } from '../productAppearance';
+
+export function ProductRow({ product }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatAmount } = useFormatters();
+
+  return (
+    <ListRow
+      leading={<IconTile {...PRODUCT_KIND_APPEARANCE[product.kind]} />}
+      title={product.name}
+      subtitle={`${product.code} · ${product.unit}`}
+      badge={product.isPending && <PendingBadge />}
+      trailing={
+        <>
+          <Text variant="bodyStrong" isTabular>
+            {formatAmount(product.netPrice)}
+          </Text>
+          <Text variant="small" color="muted" isTabular className="text-right">
+            {t('products.list.gross', { amount: formatAmount(getGrossPrice(product)) })}
+          </Text>
+        </>
+      }
+      onPress={() => navigation.navigate('ProductDetail', { id: product.id })}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { parseAmountInput } from '@parafa/domain/money';
+import { editProduct, PRODUCT_FIELDS, toCodeKey, validateProduct } from '@parafa/domain/products';
+import { getChangedFields, pickFields } from '@parafa/domain/records';
+
+import { buildCreate, buildUpdate } from '../../sync/changes';
+
+const STANDARD_VAT_RATE = '23';
+
+export function toProductValues(product, { formatAmountInput, formatNumber }) {
+  return {
+    kind: product?.kind ?? 'product',
+    name: product?.name ?? '',
+    code: product?.code ?? '',
+    unit: product?.unit ?? '',
+    netPrice: product ? formatAmountInput(product.netPrice) : '',
+    vatRate: product
+      ? formatNumber(Number(product.vatRate), { maxFractionDigits: 2 })
+      : STANDARD_VAT_RATE,
+  };
+}
+
+/** Text that is not a number stays as typed, so that validation rejects it. */
+export function parsePrice({ netPrice, vatRate }) {
+  return {
+    netPrice: parseAmountInput(netPrice) ?? netPrice,
+    vatRate: parseAmountInput(vatRate) ?? vatRate,
+  };
+}
+
+/** @param {object[]} cachedProducts The server checks the code against all the others. */
+export function prepareProductSave(values, { id, record }, cachedProducts) {
+  const product = editProduct({ id, ...record }, { ...values, ...parsePrice(values) });
+  const codeOwner = cachedProducts.find(({ code }) => toCodeKey(code) === toCodeKey(product.code));
+  const change = record
+    ? buildUpdate('product', record, getChangedFields(record, product, PRODUCT_FIELDS))
+    : buildCreate('product', id, pickFields(product, PRODUCT_FIELDS));
+  return {
+    label: product.name,
+    changes: [change],
+    errors: validateProduct(product, codeOwner?.id),
+  };
+}

@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/list/ListRow';
+import { PendingBadge } from '../../../components/PendingBadge';
+import { CATEGORY_APPEARANCE } from '../categoryAppearance';
+
+export function TemplateRow({ template }) {
+  const navigation = useNavigation();
+  const { icon, tone } = CATEGORY_APPEARANCE[template.category];
+
+  return (
+    <ListRow
+      leading={<IconTile icon={icon} tone={template.active ? tone : 'neutral'} />}
+      title={template.name}
+      subtitle={template.steps.map(step => step.name).join(' → ')}
+      badge={template.isPending && <PendingBadge />}
+      hasChevron
+      onPress={() => navigation.navigate('TemplateForm', { id: template.id })}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { useCallback } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { Sheet } from '../../../components/sheet/Sheet';
+import { showToast } from '../../../components/toast/showToast';
+import { useOnlineRequest } from '../../../entities/saves/useOnlineRequest';
+import { selectActiveUsers } from '../../../entities/users/selectActiveUsers';
+import { UserField } from '../../../entities/users/UserField';
+import { prepareDeactivationRequest } from '../userRequests';
+
+export function DeactivationSheet({ leaver, ...sheetProps }) {
+  const { t } = useTranslation();
+  const activeUsers = useSelector(selectActiveUsers);
+  const form = useForm({ defaultValues: { successorId: leaver.managerId } });
+  const { submit, isSending, errorMessage } = useOnlineRequest(form);
+  const isCandidate = useCallback(user => user.id !== leaver.id, [leaver.id]);
+
+  async function deactivateUser() {
+    const response = await submit(values =>
+      prepareDeactivationRequest(values, leaver, activeUsers),
+    );
+    if (!response) return;
+    sheetProps.onClose();
+    showToast({ message: t('users.deactivate.done') });
+  }
+
+  return (
+    <Sheet
+      {...sheetProps}
+      title={t('users.deactivate.title')}
+      description={t('users.deactivate.description', { name: leaver.displayName })}
+      actions={
+        <>
+          <Button label={t('common.cancel')} variant="secondary" onPress={sheetProps.onClose} />
+          <Button
+            label={t('users.deactivate.confirm')}
+            variant="danger"
+            isBusy={isSending}
+            onPress={deactivateUser}
+          />
+        </>
+      }
+    >
+      {errorMessage && <Notice tone="danger" message={errorMessage} />}
+      <UserField
+        control={form.control}
+        name="successorId"
+        label={t('users.deactivate.successor')}
+        hint={t('users.deactivate.successorHint')}
+        filter={isCandidate}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FloatingButton } from '../../../components/layout/FloatingButton';
+import { Screen } from '../../../components/layout/Screen';
+import { StackHeader } from '../../../components/layout/StackHeader';
+import { GroupedList } from '../../../components/list/GroupedList';
+import { SearchField } from '../../../components/SearchField';
+import { ListPlaceholder } from '../../../entities/records/ListPlaceholder';
+import { useRecordList } from '../../../entities/records/useRecordList';
+import { OfflineNotice } from '../../../entities/saves/OfflineNotice';
+import { USER_LIST } from '../../../entities/users/userList';
+import { UserRow } from '../components/UserRow';
+import { getAccountStatus } from '../getAccountStatus';
+
+const SECTION_STATUSES = ['invited', 'active', 'deactivated'];
+
+function renderUser({ item }) {
+  return <UserRow user={item} />;
+}
+
+export function UsersScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  // Every user is in the cache.
+  const list = useRecordList(USER_LIST, { query, params: null });
+  const sections = SECTION_STATUSES.map(status => {
+    const items = list.records.filter(user => getAccountStatus(user) === status);
+    return { key: status, title: `${t(`users.section.${status}`)} · ${items.length}`, items };
+  });
+
+  return (
+    <Screen>
+      <StackHeader title={t('admin.menu.users.title')} />
+      <View className="gap-3 px-4 pb-3">
+        <OfflineNotice message={t('users.offline')} />
+        <SearchField
+          value={query}
+          onChangeText={setQuery}
+          placeholder={t('users.searchPlaceholder')}
+        />
+      </View>
+      <GroupedList
+        sections={sections}
+        renderItem={renderUser}
+        empty={<ListPlaceholder list={list} onClearFilters={() => setQuery('')} />}
+        onRefresh={list.refresh}
+        hasFloatingButton
+      />
+      <FloatingButton label={t('users.add')} onPress={() => navigation.navigate('UserForm')} />
+    </Screen>
+  );
+}
