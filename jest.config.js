@@ -18,7 +18,11 @@ function createProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/domain/src'],
     testMatch: ['**/*.test.{js,jsx}'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
-    moduleNameMapper: { '\\.css$': '<rootDir>/test/emptyModule.js' },
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/test/emptyModule.js',
+      // Its CommonJS build uses the old JSX transform. Metro bundles the source too.
+      '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src/index.tsx',
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
       '/node_modules/react-native-reanimated/plugin/',

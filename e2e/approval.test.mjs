@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { PDFDocument } from 'pdf-lib';
 
+import { findText } from './support/findText.mjs';
 import { signIn } from './support/signIn.mjs';
 import { startPreview } from './support/startPreview.mjs';
 import { EMPTY_WORKSPACE, getTestLogin } from '../dev/server/testLogins.mjs';
@@ -17,10 +18,6 @@ async function openSignedInPhone(t, personKey) {
   t.after(() => phone.context.close());
   await signIn(phone, getTestLogin(personKey, EMPTY_WORKSPACE));
   return phone;
-}
-
-function findText(page, text) {
-  return page.getByText(text).filter({ visible: true }).first();
 }
 
 async function createPdf() {

@@ -19,9 +19,9 @@ import { buildExpenseCategory, editExpenseCategory } from './expenseCategories.j
 import { buildMileageRate, editMileageRate } from './mileageRates.js';
 import { buildOpportunity, editOpportunity } from './opportunities.js';
 import { applyCancellation, applyDecision, applyReassignment, buildProcess } from './processes.js';
+import { buildProduct, editProduct } from './products.js';
 import { buildResource, editResource } from './resources.js';
 import { buildTask, editTask, markTaskDone, markTaskOpen } from './tasks.js';
-import { buildProduct, editProduct } from './products.js';
 import { buildTemplate, editTemplate } from './templates.js';
 
 /**

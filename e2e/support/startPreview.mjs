@@ -6,11 +6,13 @@ import { startMetro } from './startMetro.mjs';
 import { seedDemo } from '../../dev/server/demo/seedDemo.mjs';
 import { startFakeServer } from '../../dev/server/startFakeServer.mjs';
 
-/**
- * Starts Metro, Chromium and an in-memory server with the demo workspaces. The server follows the
- * system clock, as the preview does.
- */
-export async function startPreview() {
+/** An in-memory server with the demo workspaces. It follows the system clock, as the preview does. */
+function startDemoServer({ previewOrigins }) {
+  return startFakeServer({ previewOrigins, initialNow: null, seed: seedDemo });
+}
+
+/** Starts Metro, Chromium and a server. */
+export async function startPreview({ startServer = startDemoServer } = {}) {
   const executablePath = findChromium();
   const stopFunctions = [];
 
@@ -21,17 +23,18 @@ export async function startPreview() {
   try {
     const metro = await startMetro();
     stopFunctions.push(metro.stop);
-    const server = await startFakeServer({
-      previewOrigins: [metro.origin],
-      initialNow: null,
-      seed: seedDemo,
-    });
+    const server = await startServer({ previewOrigins: [metro.origin] });
     stopFunctions.push(server.stop);
     const browser = await chromium.launch({ executablePath });
     stopFunctions.push(() => browser.close());
 
     const url = `${metro.origin}/preview.html?${new URLSearchParams({ api: server.url })}`;
-    return { serverUrl: server.url, openPhone: options => openPhone(browser, url, options), stop };
+    return {
+      server,
+      serverUrl: server.url,
+      openPhone: options => openPhone(browser, url, options),
+      stop,
+    };
   } catch (error) {
     await stop();
     throw error;

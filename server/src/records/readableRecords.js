@@ -12,9 +12,9 @@ import { findExpenseCategory } from '../modules/expenseCategories/repository.js'
 import { findMileageRate } from '../modules/mileageRates/repository.js';
 import { findOpportunity } from '../modules/opportunities/repository.js';
 import { findOrganisation } from '../modules/organisations/repository.js';
+import { findProduct } from '../modules/products/repository.js';
 import { findResource } from '../modules/resources/repository.js';
 import { findTask } from '../modules/tasks/repository.js';
-import { findProduct } from '../modules/products/repository.js';
 import { findTemplate } from '../modules/templates/repository.js';
 import { findUserFor } from '../modules/users/repository.js';
 import { findProcess } from '../modules/workflow/repository.js';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { useOnlineRequest } from './useOnlineRequest';
+import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 
 /**
  * The form of a screen that saves straight to the server, and asks before discarding input.

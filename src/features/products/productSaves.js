@@ -1,8 +1,8 @@
 import { parseAmountInput } from '@parafa/domain/money';
 import { editProduct, PRODUCT_FIELDS, toCodeKey, validateProduct } from '@parafa/domain/products';
-import { getChangedFields, pickFields } from '@parafa/domain/records';
+import { pickFields } from '@parafa/domain/records';
 
-import { buildCreate, buildUpdate } from '../../sync/changes';
+import { buildFormChanges } from '../../sync/changes';
 
 const STANDARD_VAT_RATE = '23';
 
@@ -31,12 +31,10 @@ export function parsePrice({ netPrice, vatRate }) {
 export function prepareProductSave(values, { id, record }, cachedProducts) {
   const product = editProduct({ id, ...record }, { ...values, ...parsePrice(values) });
   const codeOwner = cachedProducts.find(({ code }) => toCodeKey(code) === toCodeKey(product.code));
-  const change = record
-    ? buildUpdate('product', record, getChangedFields(record, product, PRODUCT_FIELDS))
-    : buildCreate('product', id, pickFields(product, PRODUCT_FIELDS));
+  const changes = buildFormChanges('product', pickFields(product, PRODUCT_FIELDS), { id, record });
   return {
     label: product.name,
-    changes: [change],
+    changes,
     errors: validateProduct(product, codeOwner?.id),
   };
 }

@@ -42,7 +42,7 @@ test('finds a product without Polish letters while offline', async () => {
   await app.setOnline(false);
   app.navigateTo('Products');
 
-  await fillField('Name or code', 'lozko');
+  await fillField('Search', 'lozko');
 
   await waitFor(() => expect(screen.queryByText('Oak table')).toBeNull());
   expect(screen.getByText('Łóżko')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
-import { getChangedFields, pickFields } from '@parafa/domain/records';
+import { pickFields } from '@parafa/domain/records';
 import { editTemplate, TEMPLATE_FIELDS, validateTemplate } from '@parafa/domain/templates';
 
-import { buildCreate, buildUpdate } from '../../sync/changes';
+import { buildFormChanges } from '../../sync/changes';
 
 const NEW_TEMPLATE = {
   name: '',
@@ -19,13 +19,7 @@ export function toTemplateValues(template = NEW_TEMPLATE) {
 
 export function prepareTemplateSave(values, { id, record }) {
   const template = editTemplate({ id }, values);
-  const fields = toTemplateValues(template);
-  const change = record
-    ? buildUpdate(
-        'template',
-        record,
-        getChangedFields(toTemplateValues(record), fields, TEMPLATE_FIELDS),
-      )
-    : buildCreate('template', id, fields);
-  return { label: template.name, changes: [change], errors: validateTemplate(template) };
+  const target = { id, record: record && { ...record, ...toTemplateValues(record) } };
+  const changes = buildFormChanges('template', toTemplateValues(template), target);
+  return { label: template.name, changes, errors: validateTemplate(template) };
 }

@@ -8,6 +8,15 @@ import { setUpTestServer } from '../../../test/server/setUpTestServer';
 
 const server = setUpTestServer();
 
+// react-native-draggable-flatlist calls InteractionManager, which React Native has deprecated.
+beforeAll(() => {
+  const { warn } = console;
+  jest.spyOn(console, 'warn').mockImplementation((message, ...details) => {
+    if (!String(message).startsWith('InteractionManager has been deprecated'))
+      warn(message, ...details);
+  });
+});
+
 async function openEditor(admin, template) {
   const app = await renderSignedInApp(server, admin);
   app.navigateTo('TemplateForm', { id: template?.id });
@@ -75,7 +84,7 @@ test('saves the order after a drag', async () => {
   await openEditor(admin, template);
   const { data, onDragEnd } = screen.UNSAFE_getByType(DraggableFlatList).props;
 
-  act(() => onDragEnd({ data: [...data].reverse(), from: 0, to: 1 }));
+  await act(() => onDragEnd({ data: [...data].reverse(), from: 0, to: 1 }));
   await pressControl('Save');
 
   await waitFor(async () =>

@@ -19,9 +19,9 @@ async function submitNewUser(email) {
 }
 
 async function chooseUser(fieldName, user) {
-  await pressControl(new RegExp(`^${fieldName}`));
+  await pressControl(fieldName);
   await pressControl(new RegExp(user.displayName));
-  await screen.findByRole('button', { name: `${fieldName}, ${user.displayName}` });
+  await screen.findByRole('button', { name: fieldName, value: { text: user.displayName } });
 }
 
 test('shares the activation link of a new user', async () => {
@@ -41,7 +41,7 @@ test('shares the activation link of a new user', async () => {
 test("adds a user once when the first attempt's response is lost", async () => {
   const { admin } = await server.createTeam();
   await openAsAdmin(admin, 'UserForm');
-  await server.addFault(FAULT);
+  await server.addFault({ type: 'drop', method: 'POST', pathPrefix: '/users' });
   await submitNewUser('lucja@example.pl');
   await screen.findByText(/The server didn’t answer/);
 

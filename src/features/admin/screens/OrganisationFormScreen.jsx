@@ -8,8 +8,8 @@ import { FormScreen } from '../../../components/layout/FormScreen';
 import { showToast } from '../../../components/toast/showToast';
 import { OfflineNotice } from '../../../entities/saves/OfflineNotice';
 import { SaveActions } from '../../../entities/saves/SaveActions';
-import { useOrganisation } from '../../../entities/users/useCurrentUser';
 import { useOnlineForm } from '../../../entities/saves/useOnlineForm';
+import { useOrganisation } from '../../../entities/users/useCurrentUser';
 import { prepareOrganisationRequest } from '../prepareOrganisationRequest';
 
 /** The current value is offered even when it is not a common one. */

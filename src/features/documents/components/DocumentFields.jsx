@@ -10,9 +10,9 @@ import { FormSection } from '../../../components/form/FormSection';
 import { TextField } from '../../../components/form/TextField';
 import { AttachmentsField } from '../../../entities/attachments/AttachmentsField';
 import { CompanyField } from '../../../entities/companies/CompanyField';
+import { useTypeOptions } from '../../../entities/documents/useTypeOptions';
 import { TemplateField } from '../../../entities/processes/TemplateField';
 import { UserField } from '../../../entities/users/UserField';
-import { useTypeOptions } from '../../../entities/documents/useTypeOptions';
 
 function MetadataFields({ control, type, isDraft, counterpartyName }) {
   const { t } = useTranslation();
