@@ -50,7 +50,7 @@ function isVatRate(vatRate) {
 
 function checkNetPrice({ netPrice, vatRate }) {
   if (!isAmount(netPrice)) return 'invalid_amount';
-  if (toMinorUnits(netPrice) < 0) return 'negative_price';
+  if (toMinorUnits(netPrice) < 0) return 'negative_amount';
   const isGrossTooLarge = isVatRate(vatRate) && !isAmount(getGrossPrice({ netPrice, vatRate }));
   return isGrossTooLarge ? 'price_too_large' : null;
 }

@@ -19,7 +19,7 @@ for (const [netPrice, vatRate, grossPrice] of [
 for (const [field, value, code] of [
   ['netPrice', '', 'required'],
   ['netPrice', '1.234', 'invalid_amount'],
-  ['netPrice', '-1.00', 'negative_price'],
+  ['netPrice', '-1.00', 'negative_amount'],
   ['netPrice', '9999999999.99', 'price_too_large'],
   ['vatRate', '-1', 'invalid_vat_rate'],
   ['vatRate', '100', 'invalid_vat_rate'],

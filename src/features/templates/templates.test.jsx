@@ -13,7 +13,7 @@ beforeAll(() => {
   const { warn } = console;
   jest.spyOn(console, 'warn').mockImplementation((message, ...details) => {
     if (!String(message).startsWith('InteractionManager has been deprecated'))
-      warn(message, ...details);
+      {warn(message, ...details);}
   });
 });
 

@@ -19,17 +19,13 @@ export function ProductRow({ product }) {
       leading={<IconTile {...PRODUCT_KIND_APPEARANCE[product.kind]} />}
       title={product.name}
       subtitle={`${product.code} · ${product.unit}`}
-      badge={product.isPending && <PendingBadge />}
-      trailing={
-        <>
-          <Text variant="bodyStrong" isTabular>
-            {formatAmount(product.netPrice)}
-          </Text>
-          <Text variant="small" color="muted" isTabular className="text-right">
-            {t('products.list.gross', { amount: formatAmount(getGrossPrice(product)) })}
-          </Text>
-        </>
+      detail={t('products.list.gross', { amount: formatAmount(getGrossPrice(product)) })}
+      badge={
+        <Text variant="bodyStrong" isTabular>
+          {formatAmount(product.netPrice)}
+        </Text>
       }
+      trailing={product.isPending && <PendingBadge />}
       onPress={() => navigation.navigate('ProductDetail', { id: product.id })}
     />
   );

@@ -6,7 +6,7 @@ import { StepFields } from './StepFields';
 import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../components/sheet/ConfirmProvider';
 import { Sheet } from '../../../components/sheet/Sheet';
-import { useConfirmDiscard } from '../../../components/sheet/useConfirmDiscard';
+import { useGuardedClose } from '../../../components/sheet/useGuardedClose';
 import { showFieldErrors } from '../../../entities/saves/useFormSave';
 import { toStep, toStepValues } from '../stepValues';
 
@@ -19,13 +19,11 @@ function toFormError(error) {
 export function StepSheet({ step, index, stepCount, isNew, onSave, onRemove, ...sheetProps }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const confirmDiscard = useConfirmDiscard();
   const form = useForm({ defaultValues: toStepValues(step, index) });
-  const hasInput = form.formState.isDirty;
-
-  async function cancelEditing() {
-    if (!hasInput || (await confirmDiscard())) sheetProps.onClose();
-  }
+  const cancelEditing = useGuardedClose({
+    hasInput: form.formState.isDirty,
+    onClose: sheetProps.onClose,
+  });
 
   function saveStep(values) {
     const editedStep = toStep(values);

@@ -11,7 +11,7 @@ export function UserRow({ user }) {
     <ListRow
       leading={<Avatar name={user.displayName} />}
       title={user.displayName}
-      subtitle={`${t(`users.role.${user.role}`)} · ${user.email}`}
+      subtitle={t(`users.role.${user.role}`)}
       hasChevron
       onPress={() => navigation.push('UserDetail', { id: user.id })}
     />
