@@ -12,8 +12,9 @@ const server = setUpTestServer();
 beforeAll(() => {
   const { warn } = console;
   jest.spyOn(console, 'warn').mockImplementation((message, ...details) => {
-    if (!String(message).startsWith('InteractionManager has been deprecated'))
-      {warn(message, ...details);}
+    if (!String(message).startsWith('InteractionManager has been deprecated')) {
+      warn(message, ...details);
+    }
   });
 });
 
