@@ -16,6 +16,7 @@ const COMMENT_ROWS = [
   ['document', 'stocktaking', 4, '09:35', 'foreman', 'The paint shop will be counted first.'],
   ['task', 'signAnnex', 2, '12:20', 'admin', 'The lawyers have no more remarks, so it is ready to sign.'],
   ['task', 'moisture', 1, '08:45', 'employee', 'Two pallets are measured, both at 8%. The meter is back tomorrow.'],
+  ['expense_claim', 'hotelVisit', 2, '09:15', 'seller', 'Both parking fees are right: one in town and one at the hotel.'],
   ['process', 'extractor', 1, '15:10', 'employee', 'The supplier holds this price until the end of the month.'],
 ];
 

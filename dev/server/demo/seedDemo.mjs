@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { planClaims } from './claims.mjs';
 import { planComments } from './comments.mjs';
 import { planCompanies } from './companies.mjs';
 import { planCrm } from './crm.mjs';
@@ -21,6 +22,7 @@ const PLANNERS = [
   planDocuments,
   planTemplates,
   planWorkflow,
+  planClaims,
   planTasks,
   planProducts,
   planComments,
