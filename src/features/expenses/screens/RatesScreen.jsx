@@ -17,15 +17,12 @@ function RateRow({ rate }) {
   const navigation = useNavigation();
   const { formatDate, formatFactor } = useFormatters();
   const { id, ratePerKm, currency, validFrom } = rate;
-  const summary = [
-    t('expenses.line.ratePerKm', { rate: formatFactor(ratePerKm), currency }),
-    t('expenses.rates.from', { date: formatDate(validFrom) }),
-  ];
   return (
     <ListRow
       leading={<IconTile icon="speedometer-outline" tone={rate.active ? 'info' : 'neutral'} />}
       title={rate.vehicle}
-      subtitle={summary.join(' · ')}
+      subtitle={t('expenses.line.ratePerKm', { rate: formatFactor(ratePerKm), currency })}
+      detail={t('expenses.rates.from', { date: formatDate(validFrom) })}
       badge={rate.isPending && <PendingBadge />}
       hasChevron
       onPress={() => navigation.navigate('MileageRateForm', { id })}
