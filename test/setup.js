@@ -1,9 +1,13 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { configure } from '@testing-library/react-native';
+import { setMaxListeners } from 'node:events';
 
 // App tests wait for a real server in another process.
 configure({ asyncUtilTimeout: 15_000 });
+
+// Every request in flight listens to the session's abort signal, and Node warns above 10 listeners.
+setMaxListeners(50);
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
