@@ -131,7 +131,7 @@ responses:
 schemas:
   TaskStatus: { type: string, enum: [open, done] }
   TaskPriority: { type: string, enum: [low, normal, high] }
-  RelatedType: { type: string, enum: [document, company, contact, opportunity] }
+  RelatedType: { type: string, enum: [document, company, contact, opportunity, expense_claim] }
   NullableRelatedType: { anyOf: [{ $ref: '#/schemas/RelatedType' }, { type: 'null' }] }
 
   Task:

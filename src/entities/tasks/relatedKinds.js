@@ -1,3 +1,5 @@
+import { CLAIM_APPEARANCE } from '../claims/claimAppearance';
+import { CLAIM_LIST } from '../claims/claimList';
 import { COMPANY_LIST } from '../companies/companyList';
 import { CONTACT_LIST } from '../contacts/contactList';
 import { describeRegisterNumber } from '../documents/describeRegisterNumber';
@@ -42,5 +44,11 @@ export const RELATED_KINDS = {
     appearance: OPPORTUNITY_APPEARANCE,
     getTitle: opportunity => opportunity.title,
     getSubtitle: opportunity => opportunity.companyName,
+  },
+  expense_claim: {
+    list: CLAIM_LIST,
+    appearance: CLAIM_APPEARANCE,
+    getTitle: claim => claim.title,
+    getSubtitle: (claim, t) => t(`expenses.status.${claim.status}`),
   },
 };

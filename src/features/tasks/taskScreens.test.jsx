@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 
 import { fillField, pressControl } from '../../../test/app/interactions';
 import { renderSignedInApp } from '../../../test/app/renderApp';
@@ -79,6 +80,28 @@ test.each([
 
   expect(await screen.findByRole('checkbox', { name: 'Call back' })).toBeOnTheScreen();
   await waitForServerRecords(employee, '/tasks', [{ relatedType, relatedId: id }]);
+});
+
+test('a task on an expense claim opens that claim', async () => {
+  const { employee } = await server.createTeam();
+  const claim = await employee.api.post('/expenses', { id: randomUUID(), title: 'Trade fair' });
+  const task = await createTask(employee, { relatedType: 'expense_claim', relatedId: claim.id });
+  await openScreen(employee, 'TaskDetail', { id: task.id });
+
+  await pressControl(/Trade fair/);
+
+  expect(await screen.findByRole('checkbox', { name: task.title })).toBeOnTheScreen();
+});
+
+test('Home leads with an overdue task when no decision waits', async () => {
+  const { employee } = await server.createTeam();
+  await createTask(employee, { dueAt: '2026-01-01T12:00:00Z' });
+
+  await renderSignedInApp(server, employee);
+
+  expect(await screen.findByRole('button', { name: /Needs you first/ })).toHaveTextContent(
+    /Send the sample/,
+  );
 });
 
 test('accepting the share offer lets the assignee read the document', async () => {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { DueTaskHero } from './DueTaskHero';
 import { HeroCard } from '../../../components/HeroCard';
 import { selectAwaitingClaims } from '../../../entities/claims/claimSelectors';
 import { selectAwaitingProcesses } from '../../../entities/processes/processSelectors';
@@ -73,5 +74,9 @@ export function UrgentHero() {
 
   if (process) return <UrgentStepHero process={process} />;
   if (claim) return <ClaimHero claim={claim} />;
-  return <HeroCard overline={t('home.hero.calmOverline')} title={t('home.hero.calmTitle')} />;
+  return (
+    <DueTaskHero>
+      <HeroCard overline={t('home.hero.calmOverline')} title={t('home.hero.calmTitle')} />
+    </DueTaskHero>
+  );
 }
