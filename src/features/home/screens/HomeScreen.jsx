@@ -17,6 +17,7 @@ import { QuickActions } from '../components/QuickActions';
 import { RecentDocuments } from '../components/RecentDocuments';
 import { SetupChecklist } from '../components/SetupChecklist';
 import { SyncNotice } from '../components/SyncNotice';
+import { TasksCounter } from '../components/TasksCounter';
 import { TodaySection } from '../components/TodaySection';
 import { UrgentHero } from '../components/UrgentHero';
 
@@ -42,6 +43,7 @@ export function HomeScreen() {
             <SetupChecklist />
             <UrgentHero />
             <CounterGrid>
+              <TasksCounter />
               <ApprovalsCounter />
               <DocumentsCounter />
               <DraftsCounter />
