@@ -28,7 +28,7 @@ export function TaskViewChips({ view, onChange }) {
         <Chip
           role="checkbox"
           label={t('tasks.view.done')}
-          icon={isShowingDone ? 'checkmark-circle' : 'checkmark-circle-outline'}
+          icon={isShowingDone ? 'checkmark' : undefined}
           isSelected={isShowingDone}
           onPress={() => onChange({ ...view, status: isShowingDone ? 'open' : 'done' })}
         />
