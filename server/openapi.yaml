@@ -79,6 +79,13 @@ paths:
   /comments: { $ref: 'openapi/comments.yaml#/paths/comments' }
   /comments/{id}: { $ref: 'openapi/comments.yaml#/paths/comment' }
 
+  /reports/pipeline: { $ref: 'openapi/reports.yaml#/paths/pipeline' }
+  /reports/pipeline/opportunities: { $ref: 'openapi/reports.yaml#/paths/pipelineOpportunities' }
+  /reports/spending: { $ref: 'openapi/reports.yaml#/paths/spending' }
+  /reports/spending/lines: { $ref: 'openapi/reports.yaml#/paths/spendingLines' }
+  /reports/workflow: { $ref: 'openapi/reports.yaml#/paths/workflow' }
+  /reports/workflow/steps: { $ref: 'openapi/reports.yaml#/paths/workflowSteps' }
+
   /resources: { $ref: 'openapi/resources.yaml#/paths/resources' }
   /resources/{id}: { $ref: 'openapi/resources.yaml#/paths/resource' }
 

@@ -23,6 +23,7 @@ import { mileageRateRoutes } from './modules/mileageRates/routes.js';
 import { opportunityRoutes } from './modules/opportunities/routes.js';
 import { organisationRoutes } from './modules/organisations/routes.js';
 import { productRoutes } from './modules/products/routes.js';
+import { reportRoutes } from './modules/reports/routes.js';
 import { resourceRoutes } from './modules/resources/routes.js';
 import { syncRoutes } from './modules/sync/routes.js';
 import { taskRoutes } from './modules/tasks/routes.js';
@@ -68,6 +69,7 @@ export function createApp(dependencies) {
     commentRoutes,
     companyRoutes,
     eventRoutes,
+    reportRoutes,
     resourceRoutes,
     expenseCategoryRoutes,
     mileageRateRoutes,

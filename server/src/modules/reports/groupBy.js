@@ -1,0 +1,10 @@
+/** `Map.groupBy`, which Node 20 lacks. */
+export function groupBy(items, getKey) {
+  const itemsByKey = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!itemsByKey.has(key)) itemsByKey.set(key, []);
+    itemsByKey.get(key).push(item);
+  }
+  return itemsByKey;
+}
