@@ -1,3 +1,4 @@
+import { isBelowThreshold } from './thresholds.js';
 import { isAdmin } from './users.js';
 import {
   checkRequired,
@@ -63,9 +64,27 @@ export function validateCancellation({ reason }) {
   return collectErrors({ reason: checkRequiredText(reason) });
 }
 
+function buildStep({ templateId, ...step }, input) {
+  const isSkipped = isBelowThreshold(step, input.comparableAmount);
+  return {
+    ...step,
+    instanceId: input.id,
+    assigneeId: null,
+    status: isSkipped ? 'skipped' : 'waiting',
+    isBelowThreshold: isSkipped,
+    activatedAt: null,
+    dueAt: null,
+    finishedAt: null,
+    finishedBy: null,
+    comment: null,
+    reassignments: [],
+  };
+}
+
 /**
  * Copies the template's steps, so that later edits to the template leave the process as it is.
- * The server then gives each step its id and assignee, and activates the first.
+ * The server then gives each step its id and assignee, and activates the first. A step whose
+ * `minAmount` is above `input.comparableAmount` is skipped from the start, and gets no assignee.
  */
 export function buildProcess(input, template, { userId, now }) {
   return {
@@ -84,18 +103,7 @@ export function buildProcess(input, template, { userId, now }) {
     finishedAt: null,
     cancelledBy: null,
     cancelReason: null,
-    steps: template.steps.map(({ templateId, ...step }) => ({
-      ...step,
-      instanceId: input.id,
-      assigneeId: null,
-      status: 'waiting',
-      activatedAt: null,
-      dueAt: null,
-      finishedAt: null,
-      finishedBy: null,
-      comment: null,
-      reassignments: [],
-    })),
+    steps: template.steps.map(step => buildStep(step, input)),
   };
 }
 

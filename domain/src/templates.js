@@ -1,6 +1,14 @@
 import { MAX_TEMPLATE_STEP_COUNT } from './limits.js';
+import { normalizeAmount } from './money.js';
 import { pickFields } from './records.js';
-import { checkRequiredName, checkText, collectErrors, prefixErrors } from './validation.js';
+import { checkMinAmount } from './thresholds.js';
+import {
+  checkRequiredName,
+  checkText,
+  collectErrors,
+  prefixErrors,
+  trimToNull,
+} from './validation.js';
 
 export const TEMPLATE_CATEGORIES = [
   'sales',
@@ -34,6 +42,7 @@ function buildTemplateStep(input, index, templateId) {
     assigneeRole: input.assigneeRole ?? null,
     assigneeUserId: input.assigneeUserId ?? null,
     dueDays: input.dueDays,
+    minAmount: normalizeAmount(trimToNull(input.minAmount)),
   };
 }
 
@@ -54,7 +63,7 @@ export function buildTemplate(input, { now }) {
   );
 }
 
-export function validateTemplateStep(step) {
+export function validateTemplateStep(step, index) {
   const hasOneAssignee = (step.assigneeRole === null) !== (step.assigneeUserId === null);
   const hasValidDueDays =
     Number.isInteger(step.dueDays) && step.dueDays >= 0 && step.dueDays <= MAX_DUE_DAYS;
@@ -63,6 +72,7 @@ export function validateTemplateStep(step) {
     instructions: checkText(step.instructions),
     assigneeRole: !hasOneAssignee && 'role_or_user_required',
     dueDays: !hasValidDueDays && 'invalid_due_days',
+    minAmount: checkMinAmount(step.minAmount, index),
   });
 }
 
@@ -76,7 +86,7 @@ export function validateTemplate(template) {
   return [
     ...collectErrors({ name: checkRequiredName(template.name), steps: checkSteps(template.steps) }),
     ...template.steps.flatMap((step, index) =>
-      prefixErrors(`steps.${index}`, validateTemplateStep(step)),
+      prefixErrors(`steps.${index}`, validateTemplateStep(step, index)),
     ),
   ];
 }

@@ -24,6 +24,7 @@ CREATE TABLE template_steps (
   assignee_role TEXT,
   assignee_user_id TEXT REFERENCES users (id),
   due_days INTEGER NOT NULL,
+  min_amount INTEGER CHECK (min_amount IS NULL OR (min_amount > 0 AND step_order > 1)),
   PRIMARY KEY (template_id, step_order),
   CHECK ((assignee_role IS NULL) != (assignee_user_id IS NULL))
 ) STRICT;
@@ -69,7 +70,9 @@ CREATE TABLE steps (
   assignee_role TEXT,
   assignee_user_id TEXT REFERENCES users (id),
   due_days INTEGER NOT NULL,
-  assignee_id TEXT NOT NULL REFERENCES users (id),
+  min_amount INTEGER,
+  is_below_threshold INTEGER NOT NULL,
+  assignee_id TEXT REFERENCES users (id),
   status TEXT NOT NULL CHECK (status IN ('waiting', 'active', 'done', 'approved', 'rejected', 'skipped')),
   activated_at TEXT,
   due_at TEXT,
@@ -78,6 +81,8 @@ CREATE TABLE steps (
   comment TEXT,
   reassignments TEXT NOT NULL,
   UNIQUE (process_id, step_order),
+  CHECK (is_below_threshold = (assignee_id IS NULL)),
+  CHECK (status = 'skipped' OR NOT is_below_threshold),
   CHECK (status != 'rejected' OR comment IS NOT NULL)
 ) STRICT;
 CREATE INDEX steps_by_assignee ON steps (assignee_id, status);

@@ -128,6 +128,11 @@ schemas:
       assigneeRole: { type: [string, 'null'], enum: [employee, approver, admin, null] }
       assigneeUserId: { $ref: 'common.yaml#/schemas/NullableId' }
       dueDays: { type: integer }
+      minAmount:
+        type: [string, 'null']
+        description: >-
+          A positive decimal in the organisation's currency, not allowed on the first step. The step
+          is skipped when the magnitude of the target's amount in that currency is lower.
 
   NewTemplate:
     type: object

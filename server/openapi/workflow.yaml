@@ -276,6 +276,8 @@ schemas:
         assigneeRole,
         assigneeUserId,
         dueDays,
+        minAmount,
+        isBelowThreshold,
         assigneeId,
         status,
         activatedAt,
@@ -295,7 +297,11 @@ schemas:
       assigneeRole: { type: [string, 'null'], enum: [employee, approver, admin, null] }
       assigneeUserId: { $ref: 'common.yaml#/schemas/NullableId' }
       dueDays: { type: integer }
-      assigneeId: { $ref: 'common.yaml#/schemas/Id' }
+      minAmount: { $ref: 'common.yaml#/schemas/NullableDecimal' }
+      isBelowThreshold:
+        type: boolean
+        description: The target's amount was below `minAmount`, so the step is skipped and has no assignee.
+      assigneeId: { $ref: 'common.yaml#/schemas/NullableId' }
       status: { type: string, enum: [waiting, active, done, approved, rejected, skipped] }
       activatedAt: { $ref: 'common.yaml#/schemas/NullableTimestamp' }
       dueAt: { $ref: 'common.yaml#/schemas/NullableTimestamp' }

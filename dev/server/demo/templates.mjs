@@ -2,7 +2,7 @@ import { createTemplate } from '../../../server/src/modules/templates/service.js
 
 const TEMPLATE_DAYS_AGO = 139;
 
-/** A step: name, kind, assignee (a person's key, or `manager` of the starter), due days, instructions. */
+/** A step: name, kind, assignee (a person's key, or `manager` of the starter), due days, instructions, minimum amount. */
 // prettier-ignore
 const TEMPLATES = {
   materials: {
@@ -10,6 +10,7 @@ const TEMPLATES = {
     steps: [
       ['Check the delivery', 'task', 'employee', 2, 'Compare the quantity and quality with the order.'],
       ['Approve the cost', 'approval', 'manager', 2, 'Check the prices against the contract and the budget.'],
+      ['Board approval', 'approval', 'director', 3, 'Confirm a purchase of this size.', '15000.00'],
       ['Schedule payment', 'task', 'admin', 3, 'Add the transfer to the next payment run.'],
     ],
   },
@@ -37,12 +38,12 @@ const TEMPLATES = {
 };
 
 export function planTemplates({ timeline, users, getId }) {
-  function toStep([name, kind, assignee, dueDays, instructions]) {
+  function toStep([name, kind, assignee, dueDays, instructions, minAmount]) {
     const assignment =
       assignee === 'manager'
         ? { assigneeRole: 'approver' }
         : { assigneeUserId: users[assignee].id };
-    return { name, kind, dueDays, instructions, ...assignment };
+    return { name, kind, dueDays, instructions, minAmount, ...assignment };
   }
 
   for (const [key, template] of Object.entries(TEMPLATES)) {

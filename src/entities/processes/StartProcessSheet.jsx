@@ -13,11 +13,13 @@ import { usePlatform } from '../../platform/PlatformContext';
 import { useConfirmDuplicate } from '../invoices/useConfirmDuplicate';
 import { useFormSave } from '../saves/useFormSave';
 import { useApplicableTemplates } from '../templates/useApplicableTemplates';
+import { useOrganisation } from '../users/useCurrentUser';
 
 /** `requesterId` is for a process that the user starts on someone else's request. */
 export function StartProcessSheet({ isOpen, onClose, targetType, target, requesterId }) {
   const { t } = useTranslation();
   const { crypto } = usePlatform();
+  const { currency: baseCurrency } = useOrganisation();
   const templates = useApplicableTemplates(targetType, target.type);
   const form = useForm({ values: { templateId: templates.length === 1 ? templates[0].id : null } });
   const formSave = useFormSave(form);
@@ -31,7 +33,7 @@ export function StartProcessSheet({ isOpen, onClose, targetType, target, request
     // Starting a workflow registers a draft document.
     if (template && targetType === 'document' && !(await confirmDuplicate(target))) return;
     const status = await formSave.submit(() =>
-      prepareStart({ id: crypto.generateId(), template, targetType, target }),
+      prepareStart({ id: crypto.generateId(), template, targetType, target, baseCurrency }),
     );
     if (status === null) return;
     onClose();
@@ -73,7 +75,14 @@ export function StartProcessSheet({ isOpen, onClose, targetType, target, request
         documentType={target.type}
         isRequired
       />
-      {template && <AssigneePreview template={template} requesterId={requesterId} />}
+      {template && (
+        <AssigneePreview
+          template={template}
+          targetType={targetType}
+          target={target}
+          requesterId={requesterId}
+        />
+      )}
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import { isStepOverdue } from '@parafa/domain/processes';
 import { useTranslation } from 'react-i18next';
 
 import { LateBadge } from './LateBadge';
+import { useThresholdLabels } from './useThresholdLabels';
 import { Badge } from '../../components/Badge';
 import { Text } from '../../components/Text';
 import { TimelineItem } from '../../components/Timeline';
@@ -23,9 +24,11 @@ function useStepSubtitle(step) {
   const { t } = useTranslation();
   const { formatRelativeDateTime } = useFormatters();
   const getUserName = useUserNames();
+  const { describeSkip } = useThresholdLabels();
   const userId = step.finishedBy ?? step.assigneeId;
   const name = getUserName(userId, { isSelfYou: true });
 
+  if (step.isBelowThreshold) return describeSkip(step);
   if (step.status === 'skipped') return t('workflow.history.skipped');
   if (!userId) return t('workflow.history.unassigned');
   if (step.finishedAt) {

@@ -36,12 +36,12 @@ function listRemovedAttachments(files, saved) {
  * The SaveRequest of the document form, with its validation `errors`.
  *
  * @param {{ id: string, record?: object, currentRecord?: object }} target From `useRecordForm`.
- * @param {{ isDraftSave: boolean, company?: object, template?: object, generateId: () => string }} options
+ * @param {{ isDraftSave: boolean, company?: object, template?: object, baseCurrency: string, generateId: () => string }} options
  *   A draft save neither registers nor starts a workflow. `company` and `template` are the records
  *   that `values` names.
  */
 export function prepareDocumentSave(values, { id, record, currentRecord }, options) {
-  const { isDraftSave, company, template, generateId } = options;
+  const { isDraftSave, company, template, baseCurrency, generateId } = options;
   const document = toDraftDocument(values, id);
   const base = record ?? document;
   const saved = currentRecord ?? document;
@@ -58,7 +58,13 @@ export function prepareDocumentSave(values, { id, record, currentRecord }, optio
     ...uploads.map(file => buildAddVersion(base, { id: generateId(), file })),
     !isDraftSave && saved.status === 'draft' && buildCommand('document', base, 'register'),
     isStartingProcess &&
-      buildProcessStart({ id: generateId(), template, targetType: 'document', target: document }),
+      buildProcessStart({
+        id: generateId(),
+        template,
+        targetType: 'document',
+        target: document,
+        baseCurrency,
+      }),
   ];
   return { errors, label: document.title, uploads, changes: changes.filter(Boolean) };
 }

@@ -114,6 +114,37 @@ test('saves the order after the "Move up" accessibility action', async () => {
   );
 });
 
+const THRESHOLD_STEPS = [
+  { name: 'Approve the cost', assigneeRole: 'approver' },
+  { name: 'Board approval', assigneeRole: 'admin', minAmount: '20000.00' },
+];
+
+test('saves a threshold typed with a space and a comma', async () => {
+  const { admin } = await server.createTeam();
+  const template = await createTemplate(admin);
+  await openEditor(admin, template);
+  await pressControl(/Approve the payment/);
+
+  await fillField('Only from amount', '20 000,5');
+  await pressControl('Done');
+  await screen.findByText('From PLN 20,000.50');
+  await pressControl('Save');
+
+  await waitFor(async () =>
+    expect((await admin.api.get(`/templates/${template.id}`)).steps[1].minAmount).toBe('20000.50'),
+  );
+});
+
+test('shows an error on a step with a threshold that is dragged to the first position', async () => {
+  const { admin } = await server.createTeam();
+  await openEditor(admin, await createTemplate(admin, { steps: THRESHOLD_STEPS }));
+  const { data, onDragEnd } = screen.UNSAFE_getByType(DraggableFlatList).props;
+
+  await act(() => onDragEnd({ data: [...data].reverse(), from: 1, to: 0 }));
+
+  expect(await screen.findByText(/The first step always applies/)).toBeOnTheScreen();
+});
+
 test('moves a used template to the archive instead of deleting it', async () => {
   const { admin, employee } = await server.createTeam();
   const template = await createTemplate(admin);

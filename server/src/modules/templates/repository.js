@@ -1,3 +1,4 @@
+import { fromMinorUnits, toMinorUnits } from '@parafa/domain/money';
 import { getTemplateSearchValues } from '@parafa/domain/templates';
 
 import { listNewestFirst } from '../../db/pages.js';
@@ -9,7 +10,7 @@ const SELECT_TEMPLATE = `
     (SELECT json_group_array(json_object(
         'id', step.id, 'templateId', template_id, 'order', step_order, 'name', step.name, 'kind', kind,
         'instructions', instructions, 'assigneeRole', assignee_role,
-        'assigneeUserId', assignee_user_id, 'dueDays', due_days
+        'assigneeUserId', assignee_user_id, 'dueDays', due_days, 'minAmount', min_amount
       ) ORDER BY step_order)
      FROM template_steps AS step WHERE template_id = templates.id) AS steps
   FROM templates`;
@@ -20,7 +21,10 @@ function toTemplate(row) {
     active: Boolean(row.active),
     targetTypes: JSON.parse(row.targetTypes),
     documentTypes: JSON.parse(row.documentTypes),
-    steps: JSON.parse(row.steps),
+    steps: JSON.parse(row.steps).map(step => ({
+      ...step,
+      minAmount: step.minAmount && fromMinorUnits(step.minAmount),
+    })),
   };
 }
 
@@ -57,10 +61,10 @@ export function saveTemplate(database, template) {
   for (const step of template.steps) {
     database.execute(
       `INSERT INTO template_steps (template_id, step_order, id, org_id, name, kind, instructions,
-         assignee_role, assignee_user_id, due_days)
+         assignee_role, assignee_user_id, due_days, min_amount)
        VALUES (@templateId, @order, @id, @orgId, @name, @kind, @instructions,
-         @assigneeRole, @assigneeUserId, @dueDays)`,
-      { ...step, orgId: template.orgId },
+         @assigneeRole, @assigneeUserId, @dueDays, @minAmount)`,
+      { ...step, orgId: template.orgId, minAmount: step.minAmount && toMinorUnits(step.minAmount) },
     );
   }
   updateSearchIndex(

@@ -1,3 +1,4 @@
+import { fromMinorUnits, toMinorUnits } from '@parafa/domain/money';
 import { getProcessSearchValues } from '@parafa/domain/processes';
 
 import { decodeCursor, encodeCursor } from '../../db/cursors.js';
@@ -7,6 +8,7 @@ import { updateSearchIndex } from '../../db/searchIndex.js';
 const STEP_JSON = `json_object(
   'id', steps.id, 'instanceId', process_id, 'order', step_order, 'name', steps.name, 'kind', kind,
   'instructions', instructions, 'assigneeRole', assignee_role, 'assigneeUserId', assignee_user_id,
+  'minAmount', min_amount, 'isBelowThreshold', is_below_threshold,
   'dueDays', due_days, 'assigneeId', assignee_id, 'status', steps.status, 'activatedAt', activated_at,
   'dueAt', due_at, 'finishedAt', steps.finished_at, 'finishedBy', finished_by, 'comment', comment,
   'reassignments', json(reassignments))`;
@@ -21,8 +23,16 @@ const SELECT_PROCESS = `
      WHERE process_id = processes.id) AS steps
   FROM processes`;
 
+function toStep(row) {
+  return {
+    ...row,
+    minAmount: row.minAmount && fromMinorUnits(row.minAmount),
+    isBelowThreshold: Boolean(row.isBelowThreshold),
+  };
+}
+
 function toProcess(row) {
-  return { ...row, steps: JSON.parse(row.steps) };
+  return { ...row, steps: JSON.parse(row.steps).map(toStep) };
 }
 
 export const PROCESS_LIST = {
@@ -74,7 +84,7 @@ export function listOwnSteps(database, user, { status, cursor, limit }) {
     { userId: user.id, status, beforeSequence, rowCount: limit + 1 },
   );
   return {
-    items: rows.slice(0, limit).map(row => JSON.parse(row.step)),
+    items: rows.slice(0, limit).map(row => toStep(JSON.parse(row.step))),
     nextCursor: rows.length > limit ? encodeCursor([rows[limit - 1].sequence]) : null,
   };
 }
@@ -83,15 +93,21 @@ function saveStep(database, step) {
   database.execute(
     `INSERT INTO steps (id, org_id, process_id, step_order, name, kind, instructions, assignee_role,
        assignee_user_id, due_days, assignee_id, status, activated_at, due_at, finished_at, finished_by,
-       comment, reassignments)
+       min_amount, is_below_threshold, comment, reassignments)
      VALUES (@id, @orgId, @instanceId, @order, @name, @kind, @instructions, @assigneeRole,
        @assigneeUserId, @dueDays, @assigneeId, @status, @activatedAt, @dueAt, @finishedAt, @finishedBy,
-       @comment, @reassignments)
+       @minAmount, @isBelowThreshold, @comment, @reassignments)
      ON CONFLICT (id) DO UPDATE SET assignee_user_id = @assigneeUserId, assignee_id = @assigneeId,
        status = @status, activated_at = @activatedAt, due_at = @dueAt, finished_at = @finishedAt,
        finished_by = @finishedBy, comment = @comment, reassignments = @reassignments`,
-    { ...step, reassignments: JSON.stringify(step.reassignments) },
+    {
+      ...step,
+      reassignments: JSON.stringify(step.reassignments),
+      minAmount: step.minAmount && toMinorUnits(step.minAmount),
+      isBelowThreshold: Number(step.isBelowThreshold),
+    },
   );
+  if (step.isBelowThreshold) return;
   database.execute(
     'INSERT OR IGNORE INTO process_participants (process_id, user_id) VALUES (@instanceId, @assigneeId)',
     step,

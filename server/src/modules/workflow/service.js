@@ -20,6 +20,7 @@ import { isTemplateApplicable } from '@parafa/domain/templates';
 import { checkText, collectErrors } from '@parafa/domain/validation';
 import { randomUUID } from 'node:crypto';
 
+import { findComparableAmount } from './findComparableAmount.js';
 import { findProcessIdOfStep, indexProcess, saveProcess } from './repository.js';
 import { refreshReaders } from '../../access/readerIndex.js';
 import { assertPermitted, assertValid, ProblemError } from '../../http/errors.js';
@@ -62,7 +63,7 @@ function createSteps(context, process) {
   return process.steps.map(step => ({
     ...step,
     id: randomUUID(),
-    assigneeId: resolveAssigneeId(step, process, activeUsers),
+    assigneeId: step.isBelowThreshold ? null : resolveAssigneeId(step, process, activeUsers),
   }));
 }
 
@@ -83,8 +84,9 @@ export function startProcess(context, input) {
   });
   assertValid(collectErrors({ templateId: !isApplicable && 'template_not_applicable' }));
 
+  const comparableAmount = findComparableAmount(context, input);
   const unassigned = {
-    ...buildProcess({ ...input, title: target.title }, template, context),
+    ...buildProcess({ ...input, title: target.title, comparableAmount }, template, context),
     requesterId: target.requesterId,
   };
   const assigned = { ...unassigned, steps: createSteps(context, unassigned) };

@@ -10,7 +10,7 @@ import { useConfirmDuplicate } from '../../../entities/invoices/useConfirmDuplic
 import { useCachedRecord } from '../../../entities/records/useRecord';
 import { useRecordForm } from '../../../entities/saves/useRecordForm';
 import { useApplicableTemplates } from '../../../entities/templates/useApplicableTemplates';
-import { useOrganisation } from '../../../entities/users/useCurrentUser';
+import { selectOrganisation, useOrganisation } from '../../../entities/users/useCurrentUser';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { selectRecord } from '../../../sync/overlay';
@@ -59,6 +59,7 @@ export function useDocumentForm(subject) {
         isDraftSave,
         company: selectRecord(store.getState(), 'company', values.counterpartyId),
         template,
+        baseCurrency: selectOrganisation(store.getState()).currency,
         generateId,
       });
     const { changes = [] } = prepareSave(form.getValues(), { id, record, currentRecord });

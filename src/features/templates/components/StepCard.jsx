@@ -1,3 +1,4 @@
+import { checkMinAmount } from '@parafa/domain/thresholds';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -5,6 +6,7 @@ import { Field } from '../../../components/form/Field';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { StepKindBadge } from '../../../entities/processes/StepKindBadge';
+import { useThresholdLabels } from '../../../entities/processes/useThresholdLabels';
 import { SHADOWS } from '../../../theme/shadows';
 import { useAssigneeLabel } from '../hooks/useAssigneeLabel';
 
@@ -13,13 +15,16 @@ const INDEX_OFFSETS = { moveUp: -1, moveDown: 1 };
 export function StepCard({ step, index, stepCount, error, isDragged, onDrag, onMove, onPress }) {
   const { t } = useTranslation();
   const getAssigneeLabel = useAssigneeLabel();
+  const threshold = useThresholdLabels().describeThreshold(step);
+  // Shown at once, because a drag or a removal can make this step the first.
+  const thresholdErrorCode = checkMinAmount(step.minAmount, index);
   const moveActions = [index > 0 && 'moveUp', index < stepCount - 1 && 'moveDown']
     .filter(Boolean)
     .map(name => ({ name, label: t(`templates.step.${name}`) }));
 
   return (
     <View className="px-4 pb-2.5">
-      <Field error={error}>
+      <Field error={thresholdErrorCode ? { type: thresholdErrorCode } : error}>
         <View
           className="flex-row rounded-card border border-border bg-surface"
           style={isDragged && { boxShadow: SHADOWS.floating }}
@@ -49,6 +54,11 @@ export function StepCard({ step, index, stepCount, error, isDragged, onDrag, onM
               <Text variant="small" color="muted">
                 {`${getAssigneeLabel(step)} · ${t('workflow.start.dueDays', { count: step.dueDays })}`}
               </Text>
+              {threshold && (
+                <Text variant="smallStrong" color="warning">
+                  {threshold}
+                </Text>
+              )}
             </View>
           </Pressable>
           {/* A screen reader reorders with the card's actions instead. */}

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ThresholdField } from './ThresholdField';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { SelectField } from '../../../components/form/SelectField';
 import { TextField } from '../../../components/form/TextField';
@@ -67,6 +68,7 @@ export function StepFields({ control, stepCount }) {
           </View>
         )}
       </View>
+      <ThresholdField control={control} />
       <TextField
         control={control}
         name="instructions"

@@ -8,6 +8,7 @@ import { useConfirm } from '../../../components/sheet/ConfirmProvider';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { useGuardedClose } from '../../../components/sheet/useGuardedClose';
 import { showFieldErrors } from '../../../entities/saves/useFormSave';
+import { useFormatters } from '../../../i18n/useFormatters';
 import { toStep, toStepValues } from '../stepValues';
 
 /** The form always has a role unless it names a user, so only that field can lack the assignee. */
@@ -19,7 +20,8 @@ function toFormError(error) {
 export function StepSheet({ step, index, stepCount, isNew, onSave, onRemove, ...sheetProps }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const form = useForm({ defaultValues: toStepValues(step, index) });
+  const formatters = useFormatters();
+  const form = useForm({ defaultValues: toStepValues(step, index, formatters) });
   const cancelEditing = useGuardedClose({
     hasInput: form.formState.isDirty,
     onClose: sheetProps.onClose,
@@ -27,7 +29,7 @@ export function StepSheet({ step, index, stepCount, isNew, onSave, onRemove, ...
 
   function saveStep(values) {
     const editedStep = toStep(values);
-    const errors = validateTemplateStep(editedStep).map(toFormError);
+    const errors = validateTemplateStep(editedStep, values.index).map(toFormError);
     if (errors.length > 0) {
       showFieldErrors(form, errors);
       return;
