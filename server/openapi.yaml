@@ -16,6 +16,14 @@ paths:
   /auth/revoke: { $ref: 'openapi/auth.yaml#/paths/revoke' }
   /auth/activate: { $ref: 'openapi/auth.yaml#/paths/activate' }
 
+  /account/password: { $ref: 'openapi/account.yaml#/paths/password' }
+  /account/sessions: { $ref: 'openapi/account.yaml#/paths/sessions' }
+  /account/sessions/{id}: { $ref: 'openapi/account.yaml#/paths/session' }
+
+  /history/{entity}/{id}: { $ref: 'openapi/history.yaml#/paths/history' }
+
+  /search: { $ref: 'openapi/search.yaml#/paths/search' }
+
   /sync: { $ref: 'openapi/sync.yaml#/paths/sync' }
 
   /organisation: { $ref: 'openapi/organisation.yaml#/paths/organisation' }

@@ -35,6 +35,7 @@ export function createPreviewPlatform() {
     haptics: { signalSuccess() {}, signalWarning() {} },
     system: {
       getLanguageCode: () => navigator.language.split('-')[0],
+      getDeviceName: () => 'Browser preview',
       openSettings: async () => window.alert('On a phone, this opens the system settings.'),
       openUrl: async url => window.alert(`On a phone, this opens ${url}`),
       setAppearance(appearance) {

@@ -1,3 +1,5 @@
+import { MAX_NAME_LENGTH } from './limits.js';
+
 const MAX_TERM_COUNT = 12;
 const SEPARATED_NUMBER_PATTERN = /^(?:pl|00)? ?\d[\d ]{3,}$/;
 
@@ -16,6 +18,11 @@ export function foldText(text) {
 /** The text that the server indexes and the phone scans. Every word follows a space. */
 export function createSearchKey(values) {
   return ` ${foldText(values.filter(Boolean).join(' '))}`;
+}
+
+/** The part of typed text that is searched for. */
+export function toSearchText(query) {
+  return query.trim().slice(0, MAX_NAME_LENGTH);
 }
 
 /**

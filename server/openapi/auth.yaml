@@ -189,6 +189,9 @@ schemas:
       code: { type: string }
       redirect_uri: { type: string }
       code_verifier: { type: string }
+      device_name:
+        type: string
+        description: Names the device in the user's list of sessions. Only 200 characters are kept.
 
   RefreshGrant:
     type: object

@@ -7,6 +7,7 @@ import { createRequestLogger } from './http/createRequestLogger.js';
 import { createUserRateLimiter } from './http/createUserRateLimiter.js';
 import { forbidCaching } from './http/forbidCaching.js';
 import { handleError } from './http/handleError.js';
+import { createAccountRoutes } from './modules/account/routes.js';
 import { activityRoutes } from './modules/activities/routes.js';
 import { createAuthRoutes } from './modules/auth/routes.js';
 import { bookingRoutes } from './modules/bookings/routes.js';
@@ -18,6 +19,7 @@ import { documentRoutes } from './modules/documents/routes.js';
 import { eventRoutes } from './modules/events/routes.js';
 import { expenseCategoryRoutes } from './modules/expenseCategories/routes.js';
 import { createFileRoutes } from './modules/files/routes.js';
+import { historyRoutes } from './modules/history/routes.js';
 import { createInvoiceRoutes } from './modules/invoices/routes.js';
 import { mileageRateRoutes } from './modules/mileageRates/routes.js';
 import { opportunityRoutes } from './modules/opportunities/routes.js';
@@ -25,6 +27,7 @@ import { organisationRoutes } from './modules/organisations/routes.js';
 import { productRoutes } from './modules/products/routes.js';
 import { reportRoutes } from './modules/reports/routes.js';
 import { resourceRoutes } from './modules/resources/routes.js';
+import { searchRoutes } from './modules/search/routes.js';
 import { syncRoutes } from './modules/sync/routes.js';
 import { taskRoutes } from './modules/tasks/routes.js';
 import { teamRoutes } from './modules/team/routes.js';
@@ -60,6 +63,8 @@ export function createApp(dependencies) {
   app.use(express.json({ limit: '1mb' }), requestValidator);
   app.use(
     syncRoutes,
+    searchRoutes,
+    historyRoutes,
     documentRoutes,
     createFileRoutes(config),
     createInvoiceRoutes(config),
@@ -80,6 +85,7 @@ export function createApp(dependencies) {
     activityRoutes,
     productRoutes,
     templateRoutes,
+    createAccountRoutes(),
     userRoutes,
     organisationRoutes,
   );

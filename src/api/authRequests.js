@@ -14,17 +14,22 @@ function postForm(httpClient, path, fields) {
   );
 }
 
-async function requestTokens(httpClient, path, fields) {
-  const { data } = assertApiResponse(await postForm(httpClient, path, fields));
+function readTokens(response) {
+  const { data } = assertApiResponse(response);
   return { accessToken: data.access_token, refreshToken: data.refresh_token };
 }
 
-export function exchangeCode(httpClient, { code, codeVerifier, redirectUri }) {
+async function requestTokens(httpClient, path, fields) {
+  return readTokens(await postForm(httpClient, path, fields));
+}
+
+export function exchangeCode(httpClient, { code, codeVerifier, redirectUri, deviceName }) {
   return requestTokens(httpClient, '/auth/token', {
     grant_type: 'authorization_code',
     code,
     code_verifier: codeVerifier,
     redirect_uri: redirectUri,
+    device_name: deviceName,
   });
 }
 
@@ -37,6 +42,12 @@ export function refreshTokens(httpClient, refreshToken) {
 
 export function revokeTokens(httpClient, refreshToken) {
   return postForm(httpClient, '/auth/revoke', { token: refreshToken });
+}
+
+/** @param {import('./schema').PasswordChange} passwords */
+export async function postPasswordChange(httpClient, accessToken, passwords) {
+  const headers = { Authorization: `Bearer ${accessToken}` };
+  return readTokens(await httpClient.post('/account/password', passwords, { headers }));
 }
 
 export async function fetchCurrentUser(httpClient, accessToken) {

@@ -1,9 +1,10 @@
-import { refreshTokens } from './authRequests';
+import { postPasswordChange, refreshTokens } from './authRequests';
 import { createHttpClient } from './createHttpClient';
 import { assertApiResponse, findProblem } from './problems';
 
 /**
- * An axios instance that sends the access token and refreshes it once on a 401.
+ * An axios instance that sends the access token and refreshes it once on a 401. It also has
+ * `changePassword`, which replaces the tokens.
  *
  * @param {object} options
  * @param {() => import('./authRequests').Tokens} options.getTokens
@@ -35,6 +36,19 @@ export function createApiClient({
     }
   }
 
+  /**
+   * The server revokes the old tokens before the new ones arrive. A request that gets 401 in between
+   * waits for them as for a refresh, because refreshing with the old token would end the session.
+   */
+  async function changePassword(passwords) {
+    await (pendingRefresh ??= renewTokens());
+    const change = postPasswordChange(authClient, getTokens().accessToken, passwords).then(saveTokens);
+    pendingRefresh = Promise.allSettled([change]).then(() => {
+      pendingRefresh = null;
+    });
+    await change;
+  }
+
   client.interceptors.request.use(config => {
     config.headers.set('Authorization', `Bearer ${getTokens().accessToken}`);
     return { ...config, signal: config.signal ?? signal };
@@ -53,5 +67,5 @@ export function createApiClient({
     return client.request({ ...config, data, isRetry: true });
   });
 
-  return client;
+  return Object.assign(client, { changePassword });
 }

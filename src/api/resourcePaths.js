@@ -18,3 +18,5 @@ export const RESOURCE_PATHS = {
   template: '/templates',
   user: '/users',
 };
+
+export const SESSIONS_PATH = '/account/sessions';

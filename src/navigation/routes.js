@@ -1,3 +1,4 @@
+import { accountRoutes } from '../features/account/routes';
 import { adminRoutes } from '../features/admin/routes';
 import { attachmentRoutes } from '../features/attachments/routes';
 import { calendarRoutes } from '../features/calendar/routes';
@@ -6,6 +7,8 @@ import { documentRoutes } from '../features/documents/routes';
 import { expenseRoutes } from '../features/expenses/routes';
 import { productRoutes } from '../features/products/routes';
 import { resourceRoutes } from '../features/resources/routes';
+import { historyRoutes } from '../features/history/routes';
+import { searchRoutes } from '../features/search/routes';
 import { settingsRoutes } from '../features/settings/routes';
 import { taskRoutes } from '../features/tasks/routes';
 import { teamRoutes } from '../features/team/routes';
@@ -25,6 +28,7 @@ import { workflowRoutes } from '../features/workflow/routes';
 
 /** @type {Record<string, StackRoute>} */
 const STACK_ROUTES = {
+  ...accountRoutes,
   ...adminRoutes,
   ...attachmentRoutes,
   ...calendarRoutes,
@@ -33,6 +37,8 @@ const STACK_ROUTES = {
   ...expenseRoutes,
   ...productRoutes,
   ...resourceRoutes,
+  ...historyRoutes,
+  ...searchRoutes,
   ...settingsRoutes,
   ...taskRoutes,
   ...teamRoutes,

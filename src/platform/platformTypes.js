@@ -130,6 +130,7 @@
 /**
  * @typedef {object} System
  * @property {() => string} getLanguageCode The device's first language, such as `pl`.
+ * @property {() => string} getDeviceName As its user knows it, such as `iPhone 15`. Empty if unknown.
  * @property {() => Promise<void>} openSettings
  * @property {(url: string) => Promise<void>} openUrl For `tel:` and `mailto:`. Rejects when no app handles it.
  * @property {(appearance: 'system' | 'light' | 'dark') => void} setAppearance Themes native views.

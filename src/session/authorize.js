@@ -43,6 +43,7 @@ export async function authorize(platform, { workspace, baseUrl, language }) {
     code: result.get('code'),
     codeVerifier,
     redirectUri,
+    deviceName: platform.system.getDeviceName(),
   });
   const user = await fetchCurrentUser(httpClient, tokens.accessToken);
   return { baseUrl, workspace, userId: user.id, tokens };

@@ -20,6 +20,16 @@ export function createReader({ api, cache }) {
     return { ...data, isCached: cacheChanges(changes, requestRevision) };
   }
 
+  /** `matches` holds `{ entity, id, record }` for the newest matches of every searchable entity. */
+  async function fetchSearchMatches(q) {
+    const requestRevision = cache.getRevision();
+    const { data } = await api.get('/search', { params: { q } });
+    const matches = Object.entries(data).flatMap(([entity, page]) =>
+      page.items.map(record => ({ entity, id: record.id, record })),
+    );
+    return { matches, isCached: cacheChanges(matches, requestRevision) };
+  }
+
   async function requestRecord(entity, id) {
     try {
       return (await api.get(`${RESOURCE_PATHS[entity]}/${encodeURIComponent(id)}`)).data;
@@ -36,5 +46,5 @@ export function createReader({ api, cache }) {
     return { record, isCached: cacheChanges([{ entity, id, record }], requestRevision) };
   }
 
-  return { fetchPage, fetchRecord };
+  return { fetchPage, fetchRecord, fetchSearchMatches };
 }

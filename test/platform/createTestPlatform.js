@@ -129,6 +129,7 @@ function createFakeSystem(language) {
     appearance: 'system',
     isSplashScreenHidden: false,
     getLanguageCode: () => language,
+    getDeviceName: () => 'Pixel 8',
     async openSettings() {
       system.openSettingsCount += 1;
     },

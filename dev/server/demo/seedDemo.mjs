@@ -4,6 +4,7 @@ import { planClaims } from './claims.mjs';
 import { planComments } from './comments.mjs';
 import { planCompanies } from './companies.mjs';
 import { planCrm } from './crm.mjs';
+import { planDevices } from './devices.mjs';
 import { planDocuments } from './documents.mjs';
 import { PEOPLE } from './people.mjs';
 import { planProducts } from './products.mjs';
@@ -19,6 +20,7 @@ import { planCalendar } from './calendar.mjs';
 const PLANNERS = [
   planCompanies,
   planCrm,
+  planDevices,
   planDocuments,
   planTemplates,
   planWorkflow,

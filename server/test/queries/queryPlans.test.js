@@ -43,6 +43,8 @@ const QUERIES_BY_PATH = {
   '/opportunities': [{ q: 'hotel' }, { companyId: ID }, { stage: 'won' }, { isOpen: true }],
   '/activities': [{ q: 'sample' }, { companyId: ID }, { contactId: ID }],
   '/products': [{ q: 'oak' }, { active: true, kind: 'service' }],
+  '/search': [{ q: 'oak' }],
+  '/account/sessions': [],
   '/templates': [{ q: 'invoice' }],
   '/users': [{ q: 'test' }],
   '/workflow/instances': [
@@ -105,6 +107,17 @@ for (const role of ['employee', 'admin']) {
       assert.deepEqual(planLines.filter(isFullScan), []);
     });
   }
+
+  test(`lists a history for an ${role} without a full table scan`, async t => {
+    const team = await createTeam(t);
+    const { document } = await startDocumentProcess({ admin: team.admin, starter: team.employee });
+
+    const planLines = await collectPlanLines(t, team.server, () =>
+      team[role].get(`/history/document/${document.id}`).expect(200),
+    );
+
+    assert.deepEqual(planLines.filter(isFullScan), []);
+  });
 
   test(`syncs an ${role} without a full table scan`, async t => {
     const team = await createTeam(t);

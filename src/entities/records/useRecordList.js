@@ -1,8 +1,8 @@
-import { MAX_NAME_LENGTH } from '@parafa/domain/limits';
+import { toSearchText } from '@parafa/domain/search';
 import { useDeferredValue, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
-import { searchRecords, sortRecords } from './listRecords';
+import { mergeRecords, searchRecords, sortRecords } from './listRecords';
 import { useServerPages } from './useServerPages';
 import { useSync } from '../../session/SessionContext';
 import { selectRecords } from '../../sync/overlay';
@@ -24,13 +24,6 @@ export function selectCacheStatus(state) {
   return state.syncStatus.isOnline && !state.syncStatus.hasPullFailed ? 'loading' : 'unavailable';
 }
 
-function mergeRecords(cachedRecords, uncachedRecords) {
-  if (uncachedRecords.length === 0) return cachedRecords;
-  return [
-    ...new Map([...uncachedRecords, ...cachedRecords].map(record => [record.id, record])).values(),
-  ];
-}
-
 /**
  * A list from the cache at once, which the server extends while online.
  *
@@ -43,7 +36,7 @@ function mergeRecords(cachedRecords, uncachedRecords) {
 export function useRecordList(definition, { query = '', filter, params = NO_PARAMS } = {}) {
   const { entity, compare, getSearchKey } = definition;
   const sync = useSync();
-  const searchText = useDeferredValue(query).trim().slice(0, MAX_NAME_LENGTH);
+  const searchText = toSearchText(useDeferredValue(query));
   const cachedRecords = useSelector(state => selectRecords(state, entity));
   const cacheStatus = useSelector(selectCacheStatus);
   const pages = useServerPages(entity, params && { ...params, q: searchText || undefined });

@@ -7,7 +7,7 @@ import { useSync } from '../../session/SessionContext';
 import { selectResetCount } from '../../store/cacheSlice';
 import { selectConfirmedTable, selectIsSuperseded } from '../../sync/overlay';
 
-const SEARCH_DEBOUNCE_MS = 250;
+export const SEARCH_DEBOUNCE_MS = 250;
 const NO_RECORDS = [];
 
 /** The cache already holds the most recent records, so this pages on until it finds others. */

@@ -3,11 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { describeProblem } from './describeFailure';
 import { placeFieldErrors } from './useFormSave';
-import { findRejection, isServerDiskFull } from '../../api/problems';
+import { findProblem, findRejection, isServerDiskFull } from '../../api/problems';
 import { useSession } from '../../session/SessionContext';
 import { useIsOnline } from '../records/useIsOnline';
 
 /** @typedef {(api: import('axios').AxiosInstance) => Promise<object>} OnlineRequest */
+
+function toProblem(error) {
+  if (isServerDiskFull(error) || findProblem(error)?.status === 429) return findProblem(error);
+  return findRejection(error) ?? { code: 'request_failed' };
+}
 
 /**
  * For a request that needs a connection and bypasses the queue. `send` and `submit` resolve with
@@ -37,11 +42,7 @@ export function useOnlineRequest(form) {
     setIsSending(true);
     setProblem(null);
     const result = await request(api).catch(error =>
-      showProblem(
-        findRejection(error) ?? {
-          code: isServerDiskFull(error) ? 'storage_full' : 'request_failed',
-        },
-      ),
+      showProblem(toProblem(error)),
     );
     // Even a request whose response was lost may have changed records.
     sync.syncNow();

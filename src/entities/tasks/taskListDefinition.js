@@ -1,6 +1,6 @@
-import { TASK_PRIORITIES } from '@parafa/domain/tasks';
+import { getTaskSearchValues, TASK_PRIORITIES } from '@parafa/domain/tasks';
 
-import { compareStrings } from '../records/recordKeys';
+import { compareStrings, createSearchKeyGetter } from '../records/recordKeys';
 
 /** Sorts after every timestamp. */
 const NO_DUE_TIME = 'none';
@@ -16,4 +16,4 @@ export function compareTasks(first, second) {
   );
 }
 
-export const TASK_LIST = { entity: 'task', compare: compareTasks };
+export const TASK_LIST = { entity: 'task', compare: compareTasks, getSearchKey: createSearchKeyGetter(getTaskSearchValues) };

@@ -1,3 +1,4 @@
+import account from './account.json';
 import admin from './admin.json';
 import attachments from './attachments.json';
 import auth from './auth.json';
@@ -9,12 +10,15 @@ import crm from './crm.json';
 import documents from './documents.json';
 import errors from './errors.json';
 import expenses from './expenses.json';
+import fields from './fields.json';
+import history from './history.json';
 import home from './home.json';
 import invoices from './invoices.json';
 import more from './more.json';
 import navigation from './navigation.json';
 import products from './products.json';
 import resources from './resources.json';
+import search from './search.json';
 import settings from './settings.json';
 import tasks from './tasks.json';
 import team from './team.json';
@@ -23,6 +27,7 @@ import users from './users.json';
 import workflow from './workflow.json';
 
 export const en = {
+  account,
   admin,
   attachments,
   auth,
@@ -34,12 +39,15 @@ export const en = {
   documents,
   errors,
   expenses,
+  fields,
+  history,
   home,
   invoices,
   more,
   navigation,
   products,
   resources,
+  search,
   settings,
   templates,
   tasks,

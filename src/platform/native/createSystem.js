@@ -1,6 +1,13 @@
+import * as Device from 'expo-device';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
-import { Appearance, Linking } from 'react-native';
+import { Appearance, Linking, Platform } from 'react-native';
+
+/** iOS 16 and later give every device a generic name, and Android's model name is often a code. */
+function getDeviceName() {
+  const preferredName = Platform.OS === 'ios' ? Device.modelName : Device.deviceName;
+  return preferredName ?? Device.modelName ?? '';
+}
 
 /** Keeps the splash screen visible until `hideSplashScreen`, so it runs before the first render. */
 export function createSystem() {
@@ -8,6 +15,7 @@ export function createSystem() {
 
   return {
     getLanguageCode: () => getLocales()[0].languageCode ?? 'en',
+    getDeviceName,
     openSettings: () => Linking.openSettings(),
     openUrl: url => Linking.openURL(url),
     setAppearance: appearance =>

@@ -1,8 +1,9 @@
 import * as SplashScreen from 'expo-splash-screen';
-import { Appearance, Linking } from 'react-native';
+import { Appearance, Linking, Platform } from 'react-native';
 
 import { createSystem } from './createSystem';
 
+jest.mock('expo-device', () => ({ deviceName: 'Assigned name', modelName: 'Model name' }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'pl' }, { languageCode: 'en' }],
 }));
@@ -12,6 +13,12 @@ beforeEach(() => jest.clearAllMocks());
 
 test('returns the first language of the device', () => {
   expect(createSystem().getLanguageCode()).toBe('pl');
+});
+
+test('names the device by its model on iOS, and by its assigned name on Android', () => {
+  const expectedName = Platform.select({ ios: 'Model name', android: 'Assigned name' });
+
+  expect(createSystem().getDeviceName()).toBe(expectedName);
 });
 
 test('opens the settings of the app', async () => {

@@ -28,7 +28,8 @@ export async function issueAuthorizationCode({ database, clock }, credentials, g
 }
 
 /** Returns a token pair, or null. A second exchange revokes the session that the first started. */
-export function exchangeAuthorizationCode(database, { code, redirectUri, codeVerifier }, now) {
+export function exchangeAuthorizationCode(database, grant, now) {
+  const { code, redirectUri, codeVerifier, deviceName } = grant;
   const codeHash = hashToken(code);
   const stored = database.getRow(
     `SELECT user_id AS userId, redirect_uri AS redirectUri, code_challenge AS codeChallenge,
@@ -53,7 +54,7 @@ export function exchangeAuthorizationCode(database, { code, redirectUri, codeVer
     return null;
   }
 
-  const tokens = startSession(database, stored.userId, now);
+  const tokens = startSession(database, stored.userId, now, deviceName);
   database.execute(
     'UPDATE authorization_codes SET session_id = @sessionId WHERE code_hash = @codeHash',
     { sessionId: tokens.sessionId, codeHash },

@@ -1,12 +1,10 @@
+import { MAX_NAME_LENGTH } from '@parafa/domain/limits';
 import express, { Router } from 'express';
 
 import { CLIENT_ID, exchangeAuthorizationCode } from './authorizationCodes.js';
 import { readParameter } from './readParameter.js';
 import {
-  ACCESS_TOKEN_LIFETIME_SECONDS,
-  revokeSessionByToken,
-  rotateRefreshToken,
-} from './tokens.js';
+ revokeSessionByToken, rotateRefreshToken, toTokenResponse } from './tokens.js';
 import { ProblemError } from '../../http/errors.js';
 
 function getRequiredParameter(body, name) {
@@ -25,12 +23,7 @@ function assertKnownClient(clientId) {
 function runGrant(database, grantTokens, errorDescription) {
   const tokens = database.runTransaction(grantTokens);
   if (!tokens) throw new ProblemError('invalid_grant', errorDescription);
-  return {
-    access_token: tokens.accessToken,
-    token_type: 'Bearer',
-    expires_in: ACCESS_TOKEN_LIFETIME_SECONDS,
-    refresh_token: tokens.refreshToken,
-  };
+  return toTokenResponse(tokens);
 }
 
 function grantByCode({ database, clock }, body) {
@@ -39,6 +32,7 @@ function grantByCode({ database, clock }, body) {
     code: getRequiredParameter(body, 'code'),
     redirectUri: getRequiredParameter(body, 'redirect_uri'),
     codeVerifier: getRequiredParameter(body, 'code_verifier'),
+    deviceName: readParameter(body, 'device_name').trim().slice(0, MAX_NAME_LENGTH) || null,
   };
   return runGrant(
     database,

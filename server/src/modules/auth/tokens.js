@@ -30,12 +30,22 @@ function issueTokenPair(database, { sessionId, predecessorHash }, now) {
   return { sessionId, accessToken: access.token, refreshToken: refresh.token };
 }
 
-export function startSession(database, userId, now) {
+/** The body of RFC 6749, section 5.1. */
+export function toTokenResponse({ accessToken, refreshToken }) {
+  return {
+    access_token: accessToken,
+    token_type: 'Bearer',
+    expires_in: ACCESS_TOKEN_LIFETIME_SECONDS,
+    refresh_token: refreshToken,
+  };
+}
+
+export function startSession(database, userId, now, deviceName = null) {
   const sessionId = randomUUID();
   database.execute(
-    `INSERT INTO sessions (id, auth_subject, created_at)
-     SELECT @sessionId, auth_subject, @now FROM users WHERE id = @userId`,
-    { sessionId, userId, now: now.toISOString() },
+    `INSERT INTO sessions (id, auth_subject, device_name, created_at)
+     SELECT @sessionId, auth_subject, @deviceName, @now FROM users WHERE id = @userId`,
+    { sessionId, userId, deviceName, now: now.toISOString() },
   );
   return issueTokenPair(database, { sessionId, predecessorHash: null }, now);
 }
@@ -90,11 +100,8 @@ export function rotateRefreshToken(database, refreshToken, now) {
   }
 
   database.execute(
-    'UPDATE sessions SET last_used_refresh_hash = @tokenHash WHERE id = @sessionId',
-    {
-      tokenHash,
-      sessionId,
-    },
+    'UPDATE sessions SET last_used_refresh_hash = @tokenHash, refreshed_at = @now WHERE id = @sessionId',
+    { tokenHash, sessionId, now: now.toISOString() },
   );
   return issueTokenPair(database, { sessionId, predecessorHash: tokenHash }, now);
 }

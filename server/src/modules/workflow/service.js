@@ -124,7 +124,8 @@ export function decideStep(context, stepId, input) {
   assertValid(validateDecision(decision, input));
 
   const decided = applyDecision(process, { ...input, stepId }, context);
-  const fields = { stepName: step.name, comment: input.comment };
+  const onBehalfOfId = step.assigneeId === context.userId ? undefined : step.assigneeId;
+  const fields = { stepName: step.name, comment: input.comment, onBehalfOfId };
   commitProcess(context, { action: decision, process: assignActiveStep(context, decided), fields });
 }
 

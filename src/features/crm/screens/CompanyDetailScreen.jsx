@@ -8,6 +8,7 @@ import { StackHeader } from '../../../components/layout/StackHeader';
 import { Notice } from '../../../components/Notice';
 import { describeTaxId } from '../../../entities/companies/describeTaxId';
 import { formatPhone } from '../../../entities/contacts/formatPhone';
+import { HistoryLink } from '../../../entities/history/HistoryLink';
 import { MissingRecordScreen } from '../../../entities/records/MissingRecordScreen';
 import { useRecord } from '../../../entities/records/useRecord';
 import { RelatedTasks } from '../../../entities/tasks/RelatedTasks';
@@ -70,6 +71,7 @@ function CompanyDetail({ company, onRefresh }) {
         <CompanyContacts companyId={company.id} contacts={lists.contacts} />
         <RelatedTasks relatedType="company" relatedId={company.id} />
         <CompanyHistory companyId={company.id} lists={lists} />
+<HistoryLink entity="company" id={company.id} />
       </ScrollContent>
     </Screen>
   );

@@ -9,6 +9,7 @@ import { StackHeader } from '../../../components/layout/StackHeader';
 import { ExpandableList } from '../../../components/list/ExpandableList';
 import { Notice } from '../../../components/Notice';
 import { Timeline } from '../../../components/Timeline';
+import { HistoryLink } from '../../../entities/history/HistoryLink';
 import { applyRunningProcess } from '../../../entities/opportunities/applyRunningProcess';
 import { StepActionBar } from '../../../entities/processes/StepActionBar';
 import { useTargetProcesses } from '../../../entities/processes/useTargetProcesses';
@@ -82,6 +83,7 @@ function OpportunityDetail({ record, onRefresh }) {
           renderItem={entry => <StageChangeEntry key={entry.key} entry={entry} />}
           Container={Timeline}
         />
+<HistoryLink entity="opportunity" id={opportunity.id} />
       </ScrollContent>
       <StepActionBar process={runningProcess} target={opportunity} />
     </Screen>

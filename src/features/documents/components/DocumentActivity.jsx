@@ -7,6 +7,7 @@ import { RowGroup } from '../../../components/list/RowGroup';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { CommentThread } from '../../../entities/comments/CommentThread';
 import { useComments } from '../../../entities/comments/useComments';
+import { RecordHistory } from '../../../entities/history/RecordHistory';
 import { ProcessHistory } from '../../../entities/processes/ProcessHistory';
 
 function WorkflowHistory({ processes }) {
@@ -30,16 +31,17 @@ export function DocumentActivity({ document, processes }) {
   const options = [
     { value: 'workflow', label: t('documents.detail.workflow') },
     { value: 'comments', label: t('documents.detail.comments'), count: comments.length },
+    { value: 'history', label: t('history.title') },
   ];
 
   return (
     <>
       <SegmentedControl options={options} value={segment} onChange={setSegment} />
-      {segment === 'workflow' ? (
-        <WorkflowHistory processes={processes} />
-      ) : (
+      {segment === 'workflow' && <WorkflowHistory processes={processes} />}
+      {segment === 'comments' && (
         <CommentThread targetType="document" targetId={document.id} label={document.title} />
       )}
+{segment === 'history' && <RecordHistory entity="document" record={document} processes={processes} />}
     </>
   );
 }

@@ -1,17 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Timeline, TimelineItem } from '../../../components/Timeline';
+import { getActionAppearance } from '../../../entities/history/getActionAppearance';
 import { useUserNames } from '../../../entities/users/useUserNames';
 import { useFormatters } from '../../../i18n/useFormatters';
-
-const ACTION_APPEARANCE = {
-  submit: { icon: 'paper-plane-outline', tone: 'info' },
-  withdraw: { icon: 'arrow-undo-outline', tone: 'neutral' },
-  approve: { icon: 'checkmark', tone: 'success' },
-  reject: { icon: 'close', tone: 'danger' },
-  'mark-paid': { icon: 'cash-outline', tone: 'accent' },
-  return: { icon: 'arrow-undo-outline', tone: 'danger' },
-};
 
 function describeActor(t, getUserName, entry) {
   const name = getUserName(entry.userId);
@@ -31,7 +23,7 @@ export function ClaimHistory({ history }) {
       {history.map((entry, index) => (
         <TimelineItem
           key={index}
-          {...ACTION_APPEARANCE[entry.action]}
+          {...getActionAppearance(entry.action)}
           title={t(`expenses.history.${entry.action}`)}
           subtitle={`${describeActor(t, getUserName, entry)} · ${formatRelativeDateTime(entry.at)}`}
           note={entry.reason}

@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { getHours } from 'date-fns/getHours';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar } from '../../../components/Avatar';
+import { IconButton } from '../../../components/IconButton';
 import { TabHeader } from '../../../components/layout/TabHeader';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../entities/records/useNow';
@@ -17,6 +19,7 @@ function getDayPeriod(now) {
 
 export function HomeHeader() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatWeekday, formatShortDate } = useFormatters();
   const { displayName } = useCurrentUser();
   const organisation = useOrganisation();
@@ -24,7 +27,7 @@ export function HomeHeader() {
   const [firstName] = displayName.split(' ');
 
   return (
-    <TabHeader>
+    <TabHeader actions={<IconButton icon="search-outline" label={t('search.title')} onPress={() => navigation.navigate('Search')} />}>
       <Avatar name={displayName} />
       <View className="flex-1">
         <Text variant="heading" role="heading" numberOfLines={2}>

@@ -1,6 +1,6 @@
 import { isBlank } from '@parafa/domain/validation';
 
-import { FIELD_FORMATTERS } from './fieldFormatters';
+import { FIELD_FORMATTERS } from '../../../entities/fields/fieldFormatters';
 
 function describeFields({ entity, op, action, payload, localFields }, context) {
   const { t } = context;
@@ -14,14 +14,14 @@ function describeFields({ entity, op, action, payload, localFields }, context) {
       const value = isBlank(input[name])
         ? t('settings.input.cleared')
         : formatValue(input[name], context);
-      return t('settings.input.field', { label: t(`settings.fields.${name}`), value });
+      return t('settings.input.field', { label: t(`fields.label.${name}`), value });
     });
 }
 
 /**
  * What the user entered in `changes`, as one line of text for each field.
  *
- * @param {import('./fieldFormatters').FormatContext} context
+ * @param {import('../../../entities/fields/fieldFormatters').FormatContext} context
  */
 export function describeInput(changes, context) {
   return [...new Set(changes.flatMap(change => describeFields(change, context)))];

@@ -1,6 +1,6 @@
 import { describeChanges } from './describeChanges';
 import { describeInput } from './describeInput';
-import { FIELD_FORMATTERS } from './fieldFormatters';
+import { FIELD_FORMATTERS } from '../../../entities/fields/fieldFormatters';
 import { createFormatters } from '../../../i18n/createFormatters';
 import { createI18n, LANGUAGES } from '../../../i18n/createI18n';
 
@@ -43,5 +43,5 @@ test.each(LANGUAGES)('has a label for every field in language=%s', language => {
   const i18n = createI18n(language);
   const fieldNames = Object.values(FIELD_FORMATTERS).flatMap(Object.keys);
 
-  expect(fieldNames.filter(name => !i18n.exists(`settings.fields.${name}`))).toEqual([]);
+  expect(fieldNames.filter(name => !i18n.exists(`fields.label.${name}`))).toEqual([]);
 });

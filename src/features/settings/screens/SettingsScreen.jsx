@@ -5,6 +5,7 @@ import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { useSync } from '../../../session/SessionContext';
 import { AboutSection } from '../components/AboutSection';
+import { AccountSection } from '../components/AccountSection';
 import { AttentionSection } from '../components/AttentionSection';
 import { PendingSection } from '../components/PendingSection';
 import { PreferencesSection } from '../components/PreferencesSection';
@@ -23,6 +24,7 @@ export function SettingsScreen() {
         <AttentionSection />
         <PendingSection />
         <PreferencesSection />
+        <AccountSection />
         <AboutSection />
         <SignOutButton />
       </ScrollContent>

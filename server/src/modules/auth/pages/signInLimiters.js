@@ -10,7 +10,7 @@ import { hashToken } from '../tokens.js';
 export const MAX_FAILURES_PER_ACCOUNT = 10;
 /** High enough for a whole office behind one address. */
 export const MAX_FAILURES_PER_ADDRESS = 200;
-const WINDOW_MS = 15 * 60 * 1000;
+export const FAILURE_WINDOW_MS = 15 * 60 * 1000;
 
 /** Hashed, so that a long input does not occupy memory for the whole window. */
 function getAccountKey({ workspace, email }) {
@@ -28,7 +28,7 @@ export function readCredentials(request) {
 /** Counts failed sign-ins. Past a limit, it sets `request.isRateLimited` for the route to respond. */
 export function createSignInLimiters() {
   const options = {
-    windowMs: WINDOW_MS,
+    windowMs: FAILURE_WINDOW_MS,
     skipSuccessfulRequests: true,
     legacyHeaders: false,
     // Without TRUST_PROXY, ignoring the forwarding headers is intended.

@@ -1,7 +1,7 @@
 /**
  * @typedef {object} FormatContext
  * @property {import('i18next').TFunction} t
- * @property {ReturnType<typeof import('../../../i18n/createFormatters').createFormatters>} formatters
+ * @property {ReturnType<typeof import('../../i18n/createFormatters').createFormatters>} formatters
  * @property {(entity: string, id: string) => object | undefined} findRecord
  */
 
@@ -10,7 +10,7 @@ const formatAmount = (amount, { formatters }) => formatters.formatAmount(amount)
 const formatFactor = (factor, { formatters }) => formatters.formatFactor(factor);
 const formatDate = (date, { formatters }) => formatters.formatDate(date);
 const formatDateTime = (timestamp, { formatters }) => formatters.formatDateTime(timestamp);
-const formatBoolean = (value, { t }) => t(value ? 'settings.input.yes' : 'settings.input.no');
+const formatBoolean = (value, { t }) => t(value ? 'fields.value.yes' : 'fields.value.no');
 
 function formatUser(id, { t, findRecord }) {
   return findRecord('user', id)?.displayName ?? t('users.unknown');
@@ -21,16 +21,16 @@ function formatUsers(ids, context) {
 }
 
 function createNameFormatter(entity) {
-  return (id, { t, findRecord }) => findRecord(entity, id)?.name ?? t('settings.input.unavailable');
+  return (id, { t, findRecord }) => findRecord(entity, id)?.name ?? t('fields.value.unavailable');
 }
 
 function createEnumFormatter(keyPrefix) {
-  return (value, { t }) => t([`${keyPrefix}.${value}`, 'settings.input.unavailable']);
+  return (value, { t }) => t([`${keyPrefix}.${value}`, 'fields.value.unavailable']);
 }
 
 /**
- * By entity, the payload fields that users entered, each as `(value, FormatContext) => string`.
- * A field's label is `settings.fields.<name>`. One that is not listed is never shown, so that no id
+ * By entity, the fields that can be put into words, each as `(value, FormatContext) => string`.
+ * A field's label is `fields.label.<name>`. One that is not listed is never shown, so that no id
  * or enum value reaches the screen.
  */
 export const FIELD_FORMATTERS = {
@@ -48,7 +48,7 @@ export const FIELD_FORMATTERS = {
     purpose: formatText,
   },
   comment: { body: formatText },
-  company: { name: formatText, taxId: formatText, phone: formatText, address: formatText },
+  company: { name: formatText, taxId: formatText, phone: formatText, address: formatText, ownerId: formatUser },
   contact: {
     name: formatText,
     companyId: createNameFormatter('company'),
@@ -70,6 +70,9 @@ export const FIELD_FORMATTERS = {
     isSharedWithCompany: formatBoolean,
     sharedWithUserIds: formatUsers,
     fileName: formatText,
+    registerNo: formatText,
+    status: createEnumFormatter('documents.status'),
+    ownerId: formatUser,
   },
   event: {
     title: formatText,
@@ -91,6 +94,9 @@ export const FIELD_FORMATTERS = {
     paymentMethod: createEnumFormatter('expenses.paymentMethod'),
     route: formatText,
     distanceKm: formatFactor,
+    totalGross: formatAmount,
+    status: createEnumFormatter('expenses.status'),
+    approverId: formatUser,
     reason: formatText,
   },
   file: { fileName: formatText },
@@ -102,6 +108,8 @@ export const FIELD_FORMATTERS = {
     currency: formatText,
     stage: createEnumFormatter('crm.stage'),
     expectedClose: formatDate,
+    approvalStatus: createEnumFormatter('crm.approval'),
+    ownerId: formatUser,
   },
   process: {
     templateId: createNameFormatter('template'),

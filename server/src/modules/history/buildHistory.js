@@ -1,0 +1,96 @@
+import { getChangedFields, pickFields } from '@parafa/domain/records';
+
+import { HISTORY_FIELDS, LINE_HISTORY_FIELDS } from './historyFields.js';
+
+function isUnset(value) {
+  return !value || value.length === 0;
+}
+
+function listChanges(previous, next, fieldNames) {
+  return Object.entries(getChangedFields(previous, next, fieldNames))
+    .map(([field, newValue]) => ({ field, oldValue: previous[field] ?? null, newValue }))
+    .filter(({ oldValue, newValue }) => !isUnset(oldValue) || !isUnset(newValue));
+}
+
+/** The record's values after the event. A claim's lines are under `lines`. */
+function applyEvent(values, { entity, action, fields }) {
+  const { line, lines = values.lines ?? [] } = fields;
+  const otherLines = lines.filter(({ id }) => id !== line?.id);
+  return {
+    ...values,
+    ...pickFields(fields, HISTORY_FIELDS[entity]),
+    lines: action === 'save-line' ? [...otherLines, line] : otherLines,
+  };
+}
+
+function createEntry({ entity, action, userId, occurredAt }, details) {
+  const defaults = { onBehalfOfId: null, subject: null, comment: null, changes: [] };
+  return { entity, action, userId, occurredAt, ...defaults, ...details };
+}
+
+function createProcessEntry(event) {
+  const { name, stepName, comment, reason, assigneeId, successorId, onBehalfOfId } = event.fields;
+  return createEntry(event, {
+    onBehalfOfId: onBehalfOfId ?? null,
+    subject: stepName ?? name ?? null,
+    comment: comment ?? reason ?? null,
+    changes: listChanges({}, { assigneeId: assigneeId ?? successorId }, ['assigneeId']),
+  });
+}
+
+function createLineEntry(event, previous, changes) {
+  const { line } = event.fields;
+  const previousLine = previous.lines.find(({ id }) => id === line.id);
+  return createEntry(event, {
+    action: previousLine ? event.action : 'add-line',
+    subject: line.description || line.route || null,
+    changes: [...listChanges(previousLine ?? {}, line, LINE_HISTORY_FIELDS), ...changes],
+  });
+}
+
+function createRecordEntry(event, previous, next) {
+  const { entity, action, fields, userId } = event;
+  const changes = listChanges(previous, next, HISTORY_FIELDS[entity]);
+  if (fields.line) return createLineEntry(event, previous, changes);
+
+  const isDecision = action === 'approve' || action === 'reject';
+  return createEntry(event, {
+    onBehalfOfId: isDecision && userId !== next.approverId ? next.approverId : null,
+    subject: fields.fileName ?? null,
+    comment: fields.rejectReason ?? null,
+    changes,
+  });
+}
+
+/** Withdrawing a claim makes it a draft, but happens while others can still read it. */
+function isDraftEvent({ action }, values) {
+  return values.status === 'draft' && action !== 'withdraw';
+}
+
+/**
+ * Turns audit events, oldest first, into the entries that `readerId` may see. The events of a draft
+ * are for its owner at the time. For anyone else, an old value is the last one that was not private.
+ *
+ * @param {{ readerId: string, claimantId?: string }} options A claim's owner is not in its events.
+ */
+export function buildHistory(events, { readerId, claimantId }) {
+  const entries = [];
+  let values = {};
+  let visibleValues = {};
+
+  for (const event of events) {
+    if (event.entity === 'process') {
+      entries.push(createProcessEntry(event));
+      continue;
+    }
+    values = applyEvent(values, event);
+    if (isDraftEvent(event, values) && (claimantId ?? values.ownerId) !== readerId) continue;
+
+    // The process's own `create` event reports the start, with the template's name.
+    if (event.action !== 'start-workflow') {
+      entries.push(createRecordEntry(event, visibleValues, values));
+    }
+    visibleValues = values;
+  }
+  return entries;
+}

@@ -1,0 +1,9 @@
+import { Router } from 'express';
+
+import { searchRecords } from './service.js';
+
+export const searchRoutes = Router();
+
+searchRoutes.get('/search', ({ context, query }, response) => {
+  response.json(searchRecords(context, query));
+});

@@ -1,0 +1,57 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
+import { FormScreen } from '../../../components/layout/FormScreen';
+import { Notice } from '../../../components/Notice';
+import { showToast } from '../../../components/toast/showToast';
+import { OfflineNotice } from '../../../entities/saves/OfflineNotice';
+import { SaveActions } from '../../../entities/saves/SaveActions';
+import { useOnlineRequest } from '../../../entities/saves/useOnlineRequest';
+import { PasswordField } from '../components/PasswordField';
+import { preparePasswordRequest } from '../preparePasswordRequest';
+
+export function ChangePasswordScreen({ navigation }) {
+  const { t } = useTranslation();
+  const form = useForm({ defaultValues: { currentPassword: '', newPassword: '' } });
+  const { submit, isSending, errorMessage } = useOnlineRequest(form);
+  const { allowLeave } = useDiscardGuard(form.formState.isDirty, { isSaving: isSending });
+
+  async function changePassword() {
+    if (!(await submit(preparePasswordRequest))) return;
+    allowLeave();
+    navigation.goBack();
+    showToast({ message: t('account.password.changed') });
+  }
+
+  return (
+    <FormScreen
+      title={t('account.password.title')}
+      actions={
+        <SaveActions errorMessage={errorMessage} isBusy={isSending} onPress={changePassword} />
+      }
+    >
+      <OfflineNotice message={t('account.password.offline')} />
+      <PasswordField
+        control={form.control}
+        name="currentPassword"
+        label={t('account.password.current')}
+        hint={t('account.password.forgotten')}
+        autoComplete="current-password"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('newPassword')}
+      />
+      <PasswordField
+        control={form.control}
+        name="newPassword"
+        label={t('account.password.new')}
+        hint={t('account.password.newHint')}
+        autoComplete="new-password"
+        returnKeyType="done"
+        onSubmitEditing={changePassword}
+      />
+      <Notice message={t('account.password.effect')} />
+    </FormScreen>
+  );
+}

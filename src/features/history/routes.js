@@ -1,0 +1,5 @@
+import { HistoryScreen } from './screens/HistoryScreen';
+
+export const historyRoutes = {
+  History: { component: HistoryScreen },
+};

@@ -1,0 +1,34 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { SectionHeader } from '../../../components/layout/SectionHeader';
+import { DetailRow } from '../../../components/list/DetailRow';
+import { RowGroup } from '../../../components/list/RowGroup';
+import { SESSIONS_PATH } from '../../../api/resourcePaths';
+import { useOnlineList } from '../../../entities/records/useOnlineList';
+
+export function AccountSection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  // Both of its screens can sign devices out, so the count loads again on return.
+  const devices = useOnlineList(SESSIONS_PATH, useIsFocused());
+
+  return (
+    <>
+      <SectionHeader title={t('account.title')} />
+      <RowGroup>
+        <DetailRow
+          icon="key-outline"
+          label={t('account.password.title')}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+        <DetailRow
+          icon="phone-portrait-outline"
+          label={t('account.devices.title')}
+          value={devices.items?.length}
+          onPress={() => navigation.navigate('Devices')}
+        />
+      </RowGroup>
+    </>
+  );
+}
