@@ -42,7 +42,9 @@ export function createApiClient({
    */
   async function changePassword(passwords) {
     await (pendingRefresh ??= renewTokens());
-    const change = postPasswordChange(authClient, getTokens().accessToken, passwords).then(saveTokens);
+    const change = postPasswordChange(authClient, getTokens().accessToken, passwords).then(
+      saveTokens,
+    );
     pendingRefresh = Promise.allSettled([change]).then(() => {
       pendingRefresh = null;
     });

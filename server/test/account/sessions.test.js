@@ -20,7 +20,8 @@ async function signInDevice(server, deviceName) {
     supertest(server.url)[method](path).auth(tokens.access_token, { type: 'bearer' });
   return {
     tokens,
-    listSessions: async () => (await sendRequest('get', '/account/sessions').expect(200)).body.items,
+    listSessions: async () =>
+      (await sendRequest('get', '/account/sessions').expect(200)).body.items,
     delete: path => sendRequest('delete', path).expect(204),
   };
 }
@@ -37,10 +38,13 @@ test("lists only the user's own devices, the current one first", async t => {
 
   const sessions = await phone.listSessions();
 
-  assert.deepEqual(sessions.map(session => [session.deviceName, session.isCurrent]), [
-    ['Pixel 8', true],
-    ['iPad Air', false],
-  ]);
+  assert.deepEqual(
+    sessions.map(session => [session.deviceName, session.isCurrent]),
+    [
+      ['Pixel 8', true],
+      ['iPad Air', false],
+    ],
+  );
 });
 
 test('reports the last token refresh as the last use', async t => {
@@ -75,7 +79,10 @@ test('revokes every session but the current one', async t => {
 
   await phone.delete('/account/sessions');
 
-  assert.deepEqual((await phone.listSessions()).map(session => session.deviceName), ['Pixel 8']);
+  assert.deepEqual(
+    (await phone.listSessions()).map(session => session.deviceName),
+    ['Pixel 8'],
+  );
 });
 
 test("revokes no other user's session", async t => {

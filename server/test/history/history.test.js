@@ -95,7 +95,10 @@ test('reports a restore once, with no user', async t => {
   const entries = await listEntries(employee, 'document', document);
 
   const restores = entries.filter(entry => entry.action === 'restore_backup');
-  assert.deepEqual(restores.map(entry => entry.userId), [null]);
+  assert.deepEqual(
+    restores.map(entry => entry.userId),
+    [null],
+  );
 });
 
 test("shows a draft's earlier content to its owner", async t => {
@@ -113,7 +116,10 @@ test("hides a draft's events and earlier content from an admin", async t => {
 
   const entries = await listEntries(admin, 'document', document);
 
-  assert.deepEqual(entries.map(entry => entry.action), ['register']);
+  assert.deepEqual(
+    entries.map(entry => entry.action),
+    ['register'],
+  );
   assert.doesNotMatch(JSON.stringify(entries), /Private wording/);
 });
 
@@ -127,7 +133,10 @@ test('hides what a withdrawn claim held before it was submitted again', async t 
 
   const entries = await listEntries(approver, 'expense_claim', claim);
 
-  assert.deepEqual(entries.map(entry => entry.action), ['submit', 'withdraw', 'submit']);
+  assert.deepEqual(
+    entries.map(entry => entry.action),
+    ['submit', 'withdraw', 'submit'],
+  );
   assert.doesNotMatch(JSON.stringify(entries), /Private wording|47\.00/);
 });
 

@@ -10,6 +10,7 @@ export function ScrollContent({ onRefresh, hasFloatingButton = false, children }
     <ScrollView
       contentContainerStyle={{ flexGrow: 1, gap: 12, ...padding }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       refreshControl={refreshControl}
     >
       {children}

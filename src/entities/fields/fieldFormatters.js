@@ -48,7 +48,13 @@ export const FIELD_FORMATTERS = {
     purpose: formatText,
   },
   comment: { body: formatText },
-  company: { name: formatText, taxId: formatText, phone: formatText, address: formatText, ownerId: formatUser },
+  company: {
+    name: formatText,
+    taxId: formatText,
+    phone: formatText,
+    address: formatText,
+    ownerId: formatUser,
+  },
   contact: {
     name: formatText,
     companyId: createNameFormatter('company'),

@@ -6,10 +6,6 @@ const STATUS_FIELDS = ['status', 'approvalStatus'];
 /** Any other action's name already says what became of the status. */
 const ACTIONS_WITH_STATUS = ['update', 'add-version', 'finish-workflow'];
 
-function isEmpty(value) {
-  return isBlank(value) || value.length === 0;
-}
-
 /** An action without a text of its own reads as an edit. */
 export function describeAction(t, { entity, action, subject }) {
   const prefix = entity === 'process' ? 'history.processAction' : 'history.action';
@@ -36,7 +32,9 @@ export function describeFieldChanges({ entity, action, changes }, context) {
     .filter(({ field }) => !STATUS_FIELDS.includes(field) || ACTIONS_WITH_STATUS.includes(action))
     .map(({ field, oldValue, newValue }) => ({
       label: context.t(`fields.label.${field}`),
-      oldText: isEmpty(oldValue) ? null : formatters[field](oldValue, context),
-      newText: isEmpty(newValue) ? context.t('history.empty') : formatters[field](newValue, context),
+      oldText: isBlank(oldValue) ? null : formatters[field](oldValue, context),
+      newText: isBlank(newValue)
+        ? context.t('history.empty')
+        : formatters[field](newValue, context),
     }));
 }

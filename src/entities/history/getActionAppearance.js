@@ -26,4 +26,3 @@ const ACTION_APPEARANCE = {
 export function getActionAppearance(action) {
   return ACTION_APPEARANCE[action] ?? EDIT_APPEARANCE;
 }
-

@@ -41,9 +41,7 @@ export function useOnlineRequest(form) {
     isSendingRef.current = true;
     setIsSending(true);
     setProblem(null);
-    const result = await request(api).catch(error =>
-      showProblem(toProblem(error)),
-    );
+    const result = await request(api).catch(error => showProblem(toProblem(error)));
     // Even a request whose response was lost may have changed records.
     sync.syncNow();
     isSendingRef.current = false;

@@ -16,4 +16,8 @@ export function compareTasks(first, second) {
   );
 }
 
-export const TASK_LIST = { entity: 'task', compare: compareTasks, getSearchKey: createSearchKeyGetter(getTaskSearchValues) };
+export const TASK_LIST = {
+  entity: 'task',
+  compare: compareTasks,
+  getSearchKey: createSearchKeyGetter(getTaskSearchValues),
+};

@@ -3,8 +3,7 @@ import express, { Router } from 'express';
 
 import { CLIENT_ID, exchangeAuthorizationCode } from './authorizationCodes.js';
 import { readParameter } from './readParameter.js';
-import {
- revokeSessionByToken, rotateRefreshToken, toTokenResponse } from './tokens.js';
+import { revokeSessionByToken, rotateRefreshToken, toTokenResponse } from './tokens.js';
 import { ProblemError } from '../../http/errors.js';
 
 function getRequiredParameter(body, name) {

@@ -10,11 +10,15 @@ export function DeviceRow({ device, onSignOut }) {
   const { t } = useTranslation();
   const { formatDate, formatRelativeDateTime } = useFormatters();
   const name = device.deviceName ?? t('account.devices.unnamed');
-  const lastUse = t('account.devices.lastUsed', { time: formatRelativeDateTime(device.lastUsedAt) });
+  const lastUse = t('account.devices.lastUsed', {
+    time: formatRelativeDateTime(device.lastUsedAt),
+  });
 
   return (
     <ListRow
-      leading={<IconTile icon="phone-portrait-outline" tone={device.isCurrent ? 'success' : 'info'} />}
+      leading={
+        <IconTile icon="phone-portrait-outline" tone={device.isCurrent ? 'success' : 'info'} />
+      }
       title={name}
       subtitle={device.isCurrent ? t('account.devices.inUse') : lastUse}
       detail={t('account.devices.signedIn', { date: formatDate(device.signedInAt) })}

@@ -29,7 +29,11 @@ export function OtherDevices({ devices, onSignedOut }) {
       {Boolean(errorMessage) && <Notice tone="danger" message={errorMessage} />}
       <RowGroup>
         {devices.map(device => (
-          <DeviceRow key={device.id} device={device} onSignOut={name => signOutDevice(device.id, name)} />
+          <DeviceRow
+            key={device.id}
+            device={device}
+            onSignOut={name => signOutDevice(device.id, name)}
+          />
         ))}
       </RowGroup>
       <Text variant="small" color="muted">

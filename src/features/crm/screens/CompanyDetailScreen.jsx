@@ -71,7 +71,7 @@ function CompanyDetail({ company, onRefresh }) {
         <CompanyContacts companyId={company.id} contacts={lists.contacts} />
         <RelatedTasks relatedType="company" relatedId={company.id} />
         <CompanyHistory companyId={company.id} lists={lists} />
-<HistoryLink entity="company" id={company.id} />
+        <HistoryLink entity="company" id={company.id} />
       </ScrollContent>
     </Screen>
   );

@@ -83,7 +83,7 @@ function OpportunityDetail({ record, onRefresh }) {
           renderItem={entry => <StageChangeEntry key={entry.key} entry={entry} />}
           Container={Timeline}
         />
-<HistoryLink entity="opportunity" id={opportunity.id} />
+        <HistoryLink entity="opportunity" id={opportunity.id} />
       </ScrollContent>
       <StepActionBar process={runningProcess} target={opportunity} />
     </Screen>

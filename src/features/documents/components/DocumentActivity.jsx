@@ -41,7 +41,9 @@ export function DocumentActivity({ document, processes }) {
       {segment === 'comments' && (
         <CommentThread targetType="document" targetId={document.id} label={document.title} />
       )}
-{segment === 'history' && <RecordHistory entity="document" record={document} processes={processes} />}
+      {segment === 'history' && (
+        <RecordHistory entity="document" record={document} processes={processes} />
+      )}
     </>
   );
 }

@@ -8,8 +8,8 @@ import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/list/ListRow';
 import { RowGroup } from '../../../components/list/RowGroup';
 import { Notice } from '../../../components/Notice';
-import { RelatedTasks } from '../../../entities/tasks/RelatedTasks';
 import { HistoryLink } from '../../../entities/history/HistoryLink';
+import { RelatedTasks } from '../../../entities/tasks/RelatedTasks';
 
 /** What follows the lines on a claim's screen. */
 export function ClaimFooter({ claim, processes, isEditable }) {
@@ -37,7 +37,7 @@ export function ClaimFooter({ claim, processes, isEditable }) {
       )}
       {claim.history.length > 0 && <ClaimActivity claim={claim} processes={processes} />}
       <RelatedTasks relatedType="expense_claim" relatedId={claim.id} />
-<HistoryLink entity="expense_claim" id={claim.id} />
+      <HistoryLink entity="expense_claim" id={claim.id} />
     </>
   );
 }

@@ -27,7 +27,15 @@ export function HomeHeader() {
   const [firstName] = displayName.split(' ');
 
   return (
-    <TabHeader actions={<IconButton icon="search-outline" label={t('search.title')} onPress={() => navigation.navigate('Search')} />}>
+    <TabHeader
+      actions={
+        <IconButton
+          icon="search-outline"
+          label={t('search.title')}
+          onPress={() => navigation.navigate('Search')}
+        />
+      }
+    >
       <Avatar name={displayName} />
       <View className="flex-1">
         <Text variant="heading" role="heading" numberOfLines={2}>

@@ -9,9 +9,9 @@ import { RowGroup } from '../../../components/list/RowGroup';
 import { Notice } from '../../../components/Notice';
 import { PendingBadge } from '../../../components/PendingBadge';
 import { Text } from '../../../components/Text';
+import { PRODUCT_KIND_APPEARANCE } from '../../../entities/products/productAppearance';
 import { useOrganisation } from '../../../entities/users/useCurrentUser';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { PRODUCT_KIND_APPEARANCE } from '../productAppearance';
 
 export function ProductSummary({ product }) {
   const { t } = useTranslation();

@@ -1,14 +1,7 @@
-import { getProductSearchValues } from '@parafa/domain/products';
 import { useCallback, useState } from 'react';
 
-import { createNameComparator, createSearchKeyGetter } from '../../../entities/records/recordKeys';
+import { PRODUCT_LIST } from '../../../entities/products/productList';
 import { useRecordList } from '../../../entities/records/useRecordList';
-
-const PRODUCT_LIST = {
-  entity: 'product',
-  compare: createNameComparator(product => product.name),
-  getSearchKey: createSearchKeyGetter(getProductSearchValues),
-};
 
 /** The field values that each view matches, on the phone and as query parameters. */
 export const PRODUCT_VIEWS = {

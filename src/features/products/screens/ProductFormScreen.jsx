@@ -6,13 +6,13 @@ import { useSelector } from 'react-redux';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { TextField } from '../../../components/form/TextField';
 import { FormScreen } from '../../../components/layout/FormScreen';
+import { PRODUCT_KIND_APPEARANCE } from '../../../entities/products/productAppearance';
 import { RecordFormLoader } from '../../../entities/saves/RecordFormLoader';
 import { SaveActions } from '../../../entities/saves/SaveActions';
 import { useRecordForm } from '../../../entities/saves/useRecordForm';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { selectRecords } from '../../../sync/overlay';
 import { PriceFields } from '../components/PriceFields';
-import { PRODUCT_KIND_APPEARANCE } from '../productAppearance';
 import { prepareProductSave, toProductValues } from '../productSaves';
 
 function ProductForm({ subject }) {

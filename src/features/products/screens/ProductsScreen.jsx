@@ -9,9 +9,9 @@ import { StackHeader } from '../../../components/layout/StackHeader';
 import { GroupedList } from '../../../components/list/GroupedList';
 import { SearchField } from '../../../components/SearchField';
 import { EmptyState } from '../../../components/states/EmptyState';
+import { ProductRow } from '../../../entities/products/ProductRow';
 import { ListPlaceholder } from '../../../entities/records/ListPlaceholder';
 import { useCurrentUser, useOrganisation } from '../../../entities/users/useCurrentUser';
-import { ProductRow } from '../components/ProductRow';
 import { PRODUCT_VIEWS, useProductSearch } from '../hooks/useProductSearch';
 
 function renderProduct({ item }) {

@@ -11,7 +11,11 @@ export function SearchHeader(fieldProps) {
   const navigation = useNavigation();
   return (
     <View className="flex-row items-center gap-2 pb-2.5 pl-3.5 pr-4 pt-1">
-      <IconButton icon="chevron-back" label={t('common.back')} onPress={() => navigation.goBack()} />
+      <IconButton
+        icon="chevron-back"
+        label={t('common.back')}
+        onPress={() => navigation.goBack()}
+      />
       <View className="flex-1">
         <SearchField {...fieldProps} />
       </View>

@@ -1,10 +1,10 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { SESSIONS_PATH } from '../../../api/resourcePaths';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { DetailRow } from '../../../components/list/DetailRow';
 import { RowGroup } from '../../../components/list/RowGroup';
-import { SESSIONS_PATH } from '../../../api/resourcePaths';
 import { useOnlineList } from '../../../entities/records/useOnlineList';
 
 export function AccountSection() {

@@ -2,12 +2,12 @@ import { getGrossPrice } from '@parafa/domain/products';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { IconTile } from '../../../components/IconTile';
-import { ListRow } from '../../../components/list/ListRow';
-import { PendingBadge } from '../../../components/PendingBadge';
-import { Text } from '../../../components/Text';
-import { useFormatters } from '../../../i18n/useFormatters';
-import { PRODUCT_KIND_APPEARANCE } from '../productAppearance';
+import { PRODUCT_KIND_APPEARANCE } from './productAppearance';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/list/ListRow';
+import { PendingBadge } from '../../components/PendingBadge';
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../i18n/useFormatters';
 
 export function ProductRow({ product }) {
   const { t } = useTranslation();
