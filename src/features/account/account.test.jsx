@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createSignedInPlatform } from '../../../test/app/createSignedInPlatform';
 import { fillField, pressControl } from '../../../test/app/interactions';
@@ -9,7 +9,7 @@ const server = setUpTestServer();
 
 async function openFromSettings(user, rowName) {
   const app = await renderSignedInApp(server, user);
-  await app.navigateTo('Settings');
+  app.navigateTo('Settings');
   await pressControl(rowName);
   return app;
 }
@@ -56,6 +56,18 @@ test('signs out another device', async () => {
   await openFromSettings(employee, /Signed-in devices/);
 
   await pressControl('Sign out: Pixel 8');
+  await pressControl('Yes, sign out');
+
+  await waitFor(() => expect(screen.getAllByText('Pixel 8')).toHaveLength(1));
+});
+
+test('signs out all other devices', async () => {
+  const { employee } = await server.createTeam();
+  await createSignedInPlatform(server, employee);
+  await createSignedInPlatform(server, employee);
+  await openFromSettings(employee, /Signed-in devices/);
+
+  await pressControl('Sign out all other devices');
   await pressControl('Yes, sign out');
 
   expect(await screen.findByText('No other devices')).toBeOnTheScreen();

@@ -14,7 +14,7 @@ function editRecord(user, path, record, fields) {
 
 async function openCompany(user, company) {
   const app = await renderSignedInApp(server, user);
-  await app.navigateTo('CompanyDetail', { id: company.id });
+  app.navigateTo('CompanyDetail', { id: company.id });
   return app;
 }
 
@@ -22,7 +22,7 @@ test("adds another user's edit to a document's open history, in words", async ()
   const { admin, employee } = await server.createTeam();
   const document = await createRegisteredDocument(employee, { docDate: '2027-01-08' });
   const app = await renderSignedInApp(server, employee);
-  await app.navigateTo('DocumentDetail', { id: document.id });
+  app.navigateTo('DocumentDetail', { id: document.id });
   await pressControl('History', 'tab');
   await screen.findByText('Added');
 

@@ -1,6 +1,6 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
-import { SEARCH_KINDS } from './searchKinds';
+import { SEARCH_LISTS } from './searchLists';
 import { mergeRecords, searchRecords } from '../../entities/records/listRecords';
 import { selectIsSuperseded, selectRecords } from '../../sync/overlay';
 
@@ -44,8 +44,8 @@ export const selectResultGroups = createSelector(
   ],
   (cache, queue, userId, searchText, uncachedMatches) => {
     if (searchText === '') return [];
-    return Object.values(SEARCH_KINDS)
-      .map(({ list }) => buildGroup({ cache, queue, userId }, list, searchText, uncachedMatches))
+    return Object.values(SEARCH_LISTS)
+      .map(list => buildGroup({ cache, queue, userId }, list, searchText, uncachedMatches))
       .filter(group => group.records.length > 0);
   },
   // The default memoizer would keep a result for every text that was typed.

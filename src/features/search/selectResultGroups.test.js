@@ -1,6 +1,7 @@
 import { selectResultGroups } from './selectResultGroups';
 import { updateCache } from '../../store/cacheSlice';
 import { createStore } from '../../store/createStore';
+import { replaceQueue } from '../../store/queueSlice';
 
 function toChange(name) {
   return { entity: 'company', id: name, record: { id: name, name } };
@@ -8,6 +9,7 @@ function toChange(name) {
 
 function listMatchNames(cachedChanges, uncachedMatches = []) {
   const store = createStore('user-1');
+  store.dispatch(replaceQueue({ pendingChanges: [], failedChanges: [] }));
   store.dispatch(updateCache({ changes: cachedChanges }));
   const groups = selectResultGroups(store.getState(), 'meble', uncachedMatches);
   return groups.flatMap(group => group.records.map(record => record.name));

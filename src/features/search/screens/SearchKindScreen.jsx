@@ -10,13 +10,14 @@ import { OfflineNotice } from '../../../entities/saves/OfflineNotice';
 import { NothingFound } from '../components/NothingFound';
 import { SearchHeader } from '../components/SearchHeader';
 import { SEARCH_KINDS } from '../searchKinds';
+import { SEARCH_LISTS } from '../searchLists';
 
 /** Every match of one kind. */
 export function SearchKindScreen({ route: { params } }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState(params.query);
   const kind = SEARCH_KINDS[params.entity];
-  const list = useRecordList(kind.list, { query });
+  const list = useRecordList(SEARCH_LISTS[params.entity], { query });
   const now = useNow();
   const renderItem = useCallback(({ item }) => kind.renderRow(item, now), [kind, now]);
   const title = t(`search.kind.${params.entity}.title`);
