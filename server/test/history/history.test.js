@@ -7,6 +7,7 @@ import { createClaim, createClaimTeam, runClaimCommand } from '../support/claims
 import { addTeam, createTeam } from '../support/createTeam.js';
 import { createOpportunity } from '../support/crm.js';
 import { createDraft, createRegisteredDocument } from '../support/documents.js';
+import { addVersion } from '../support/files.js';
 import { createCompany, listValues, patchRecord } from '../support/records.js';
 import { MANAGER_APPROVAL, runStepCommand, startDocumentProcess } from '../support/workflow.js';
 
@@ -85,6 +86,16 @@ test("reports a change to a claim's line", async t => {
     { field: 'amountGross', oldValue: '40.00', newValue: '45.00' },
     { field: 'totalGross', oldValue: '40.00', newValue: '45.00' },
   ]);
+});
+
+test("reports a new file's version number", async t => {
+  const { employee } = await createTeam(t);
+  const document = await createRegisteredDocument(employee);
+  await addVersion(employee, document);
+
+  const [entry] = await listEntries(employee, 'document', document);
+
+  assert.deepEqual(entry.changes, [{ field: 'versionNo', oldValue: null, newValue: 1 }]);
 });
 
 test('reports a restore once, with no user', async t => {

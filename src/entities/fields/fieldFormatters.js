@@ -76,6 +76,7 @@ export const FIELD_FORMATTERS = {
     isSharedWithCompany: formatBoolean,
     sharedWithUserIds: formatUsers,
     fileName: formatText,
+    versionNo: String,
     registerNo: formatText,
     status: createEnumFormatter('documents.status'),
     ownerId: formatUser,

@@ -58,7 +58,7 @@ function createRecordEntry(event, previous, next) {
     onBehalfOfId: isDecision && userId !== next.approverId ? next.approverId : null,
     subject: fields.fileName ?? null,
     comment: fields.rejectReason ?? null,
-    changes,
+    changes: [...listChanges({}, fields, ['versionNo']), ...changes],
   });
 }
 
