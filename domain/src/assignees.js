@@ -9,11 +9,20 @@ function findManager(activeUsers, userId) {
   return activeUsers.find(user => user.id === managerId);
 }
 
+/** A deactivated starter has no manager in `activeUsers`, so the step keeps the approver it has. */
+function findStarterApprover(step, starterId, activeUsers) {
+  const isStarterActive = activeUsers.some(user => user.id === starterId);
+  if (isStarterActive) return findManager(activeUsers, starterId);
+  return activeUsers.find(user => user.id === step.assigneeId && canApprove(user));
+}
+
 function findNominee(step, starterId, activeUsers) {
   if (step.assigneeUserId) return activeUsers.find(user => user.id === step.assigneeUserId);
-  const manager =
-    step.assigneeRole === 'approver' ? findManager(activeUsers, starterId) : undefined;
-  return manager ?? activeUsers.find(user => user.role === step.assigneeRole);
+  const approver =
+    step.assigneeRole === 'approver'
+      ? findStarterApprover(step, starterId, activeUsers)
+      : undefined;
+  return approver ?? activeUsers.find(user => user.role === step.assigneeRole);
 }
 
 /** The requester's manager, or else another admin. The requester only when there is neither. */

@@ -126,6 +126,18 @@ test('activates a waiting step that named the leaver for the successor', async t
   assert.equal(advanced.steps[1].assigneeId, successor.id);
 });
 
+test("activates a later approval of the leaver's process for their former manager", async t => {
+  const { server, orgId, admin, colleague, successor: manager } = await createTeamWithSuccessor(t);
+  const starter = addUser(server, { orgId, managerId: manager.id });
+  const steps = [ADMIN_APPROVAL, MANAGER_APPROVAL];
+  const { process } = await startDocumentProcess({ admin, starter, steps });
+  await postDeactivation(admin, starter, colleague).expect(200);
+
+  const advanced = await runStepCommand(admin, process, 'approve');
+
+  assert.equal(advanced.steps[1].assigneeId, manager.id);
+});
+
 test('leaves a finished step with the leaver', async t => {
   const { admin, approver, employee, successor } = await createTeamWithSuccessor(t);
   const steps = [MANAGER_APPROVAL, ADMIN_APPROVAL, buildTaskStep(approver)];
