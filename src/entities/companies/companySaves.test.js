@@ -24,3 +24,9 @@ test('updates only the changed fields', () => {
 
   expect(prepareCompanySave(values, { record }).changes[0].payload).toEqual({ address: 'Gdynia' });
 });
+
+test('queues no change for an unedited company', () => {
+  const record = { id: 'company-1', name: 'Hotel Bałtyk', taxId: null, phone: null, address: null };
+
+  expect(prepareCompanySave(toCompanyValues(record), { record }).changes).toEqual([]);
+});
