@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createSignedInPlatform } from '../../../test/app/createSignedInPlatform';
@@ -52,4 +52,22 @@ test('renames the organisation', async () => {
   await pressControl('Save');
 
   expect(await screen.findByText('Tartak Lis')).toBeOnTheScreen();
+});
+
+test('shows and keeps a time zone that the form does not offer', async () => {
+  const { admin } = await server.createTeam();
+  const { updatedAt } = await admin.api.get('/organisation');
+  await admin.api.patch('/organisation', { timeZone: 'Asia/Tokyo', baseUpdatedAt: updatedAt });
+  (await renderSignedInApp(server, admin)).navigateTo('OrganisationForm');
+  await screen.findByText('Asia/Tokyo');
+
+  await fillField('Company name', 'Tartak Lis');
+  await pressControl('Save');
+
+  await waitFor(async () =>
+    expect(await admin.api.get('/organisation')).toMatchObject({
+      name: 'Tartak Lis',
+      timeZone: 'Asia/Tokyo',
+    }),
+  );
 });

@@ -9,7 +9,8 @@ export function prepareOrganisationRequest(values, { record, baseUpdatedAt }) {
   const organisation = editOrganisation(record, values);
   const fields = getChangedFields(record, organisation, ORGANISATION_FIELDS);
   return {
-    errors: validateOrganisation(organisation),
+    // Hermes knows fewer time zone names than the server, so an unchanged value is not checked again.
+    errors: validateOrganisation(organisation).filter(({ field }) => field in fields),
     request: api => api.patch('/organisation', { ...fields, baseUpdatedAt }),
   };
 }
