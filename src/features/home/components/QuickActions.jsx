@@ -12,9 +12,7 @@ const ACTIONS = [
     params: { isCameraFirst: true },
   },
   { key: 'booking', icon: 'calendar-outline', routeName: 'Resources' },
-  { key: 'task', icon: 'checkbox-outline', routeName: 'TaskForm' },
   { key: 'call', icon: 'call-outline', routeName: 'ActivityForm' },
-  { key: 'process', icon: 'play-outline', routeName: 'ProcessForm' },
 ];
 
 export function QuickActions() {
