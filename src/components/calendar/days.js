@@ -32,6 +32,11 @@ export function getDayPeriod(firstDay, lastDay = firstDay) {
   };
 }
 
+export function getWeekPeriod(day) {
+  const weekDays = listWeekDays(day);
+  return getDayPeriod(weekDays[0], weekDays.at(-1));
+}
+
 export function toTimestamp(day, hours, minutes = 0) {
   return set(parseISO(day), { hours, minutes }).toISOString();
 }

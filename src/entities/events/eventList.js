@@ -1,12 +1,11 @@
 import { listEventParticipantIds } from '@parafa/domain/events';
-import { MAX_PAGE_SIZE } from '@parafa/domain/limits';
 import { compareByStart, isOverlapping } from '@parafa/domain/periods';
 import { useCallback } from 'react';
 
 import { useRecordList } from '../records/useRecordList';
 import { useCurrentUser } from '../users/useCurrentUser';
 
-const EVENT_LIST = { entity: 'event', compare: compareByStart };
+const EVENT_LIST = { entity: 'event', compare: compareByStart, isLoadedInFull: true };
 
 /** An admin may read every event, but their calendar holds only their own. */
 export function isInCalendar(event, userId, period) {
@@ -17,6 +16,6 @@ export function isInCalendar(event, userId, period) {
 export function useMyEvents({ start, end }, { isCacheOnly = false } = {}) {
   const { id } = useCurrentUser();
   const filter = useCallback(event => isInCalendar(event, id, { start, end }), [id, start, end]);
-  const params = { participantId: id, from: start, to: end, limit: MAX_PAGE_SIZE };
+  const params = { participantId: id, from: start, to: end };
   return useRecordList(EVENT_LIST, { filter, params: isCacheOnly ? null : params });
 }

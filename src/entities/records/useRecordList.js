@@ -14,6 +14,7 @@ import { selectRecords } from '../../sync/overlay';
  * @property {string} entity
  * @property {(first: object, second: object) => number} compare
  * @property {(record: object) => string} [getSearchKey] From `createSearchKeyGetter`.
+ * @property {boolean} [isLoadedInFull] For a date range on a grid, which has no end to scroll to.
  */
 
 const NO_PARAMS = {};
@@ -39,7 +40,11 @@ export function useRecordList(definition, { query = '', filter, params = NO_PARA
   const searchText = toSearchText(useDeferredValue(query));
   const cachedRecords = useSelector(state => selectRecords(state, entity));
   const cacheStatus = useSelector(selectCacheStatus);
-  const pages = useServerPages(entity, params && { ...params, q: searchText || undefined });
+  const pages = useServerPages(
+    entity,
+    params && { ...params, q: searchText || undefined },
+    definition,
+  );
 
   const sortedRecords = useMemo(() => {
     const allRecords = mergeRecords(cachedRecords, pages.uncachedRecords);

@@ -2,6 +2,7 @@ import { MAX_PAGE_SIZE } from '@parafa/domain/limits';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { shallowEqual, useSelector, useStore } from 'react-redux';
 
+import { fetchAllPages } from './fetchAllPages';
 import { useIsOnline } from './useIsOnline';
 import { useSync } from '../../session/SessionContext';
 import { selectResetCount } from '../../store/cacheSlice';
@@ -40,8 +41,9 @@ function useCurrentRecords(entity, uncachedRecords) {
 /**
  * Asks the server for the first page of a list while online, and for more on request. The records
  * go to the cache; those that could not are in `uncachedRecords`. Null `params` turn it off.
+ * With `isLoadedInFull`, it asks for every page at once.
  */
-export function useServerPages(entity, params) {
+export function useServerPages(entity, params, { isLoadedInFull = false } = {}) {
   const sync = useSync();
   const store = useStore();
   const isEnabled = useIsOnline() && params !== null;
@@ -59,7 +61,10 @@ export function useServerPages(entity, params) {
     let isCurrent = true;
 
     async function loadFirstPage() {
-      const page = await sync.fetchPage(entity, firstPageParams).catch(() => null);
+      const request = isLoadedInFull
+        ? fetchAllPages(sync, entity, firstPageParams)
+        : sync.fetchPage(entity, firstPageParams);
+      const page = await request.catch(() => null);
       const result = page
         ? appendPage(NO_RECORDS, page)
         : { nextCursor: '', uncachedRecords: NO_RECORDS };
@@ -70,7 +75,7 @@ export function useServerPages(entity, params) {
       isCurrent = false;
       clearTimeout(timer);
     };
-  }, [sync, entity, paramsJson, requestKey, isEnabled]);
+  }, [sync, entity, paramsJson, requestKey, isEnabled, isLoadedInFull]);
 
   const loadMore = useCallback(async () => {
     if (!isEnabled || !state || state.nextCursor === null || isLoadingMoreRef.current) return;

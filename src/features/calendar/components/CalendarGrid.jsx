@@ -7,7 +7,7 @@ import { DayBars } from './DayBars';
 import { DayChips } from './DayChips';
 import { WeekTaskCounts } from './WeekTaskCounts';
 import {
-  getDayPeriod,
+  getWeekPeriod,
   listBusyDays,
   listOnDay,
   listWeekDays,
@@ -31,7 +31,7 @@ export function CalendarGrid({ day, now, isWeek, onChangeDay, onOpenDay }) {
   const isOnline = useIsOnline();
   const today = toDay(now);
   const weekDays = listWeekDays(day);
-  const week = getDayPeriod(weekDays[0], weekDays.at(-1));
+  const week = getWeekPeriod(day);
   const events = useEventItems(week);
   const taskItems = useTaskItems(week, now);
   const longItems = events.items.filter(isDayLong);
