@@ -1,34 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useSave } from './useSave';
-import { useConfirm } from '../../components/sheet/ConfirmProvider';
+import { useConfirmedDeletion } from './useConfirmedDeletion';
 import { showToast } from '../../components/toast/showToast';
 import { buildDelete } from '../../sync/changes';
 
 /**
- * Returns `deleteRecord(record, textKey)`, which asks first, queues the deletion of a record that
- * has a `name`, and closes the screen. `textKey` holds `title`, `message` and `done`.
+ * Returns `deleteRecord(record, textKey, name)`, which asks first, queues the deletion and closes
+ * the screen. `textKey` holds `title`, `message` and `done`.
  *
- * @param {() => void} [onBeforeClose]
+ * @param {() => void} [allowLeave] From the screen's form, whose input goes with the record.
  */
-export function useDeleteRecord(entity, onBeforeClose) {
+export function useDeleteRecord(entity, allowLeave) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const confirm = useConfirm();
-  const save = useSave();
+  const deleteAfterConfirmation = useConfirmedDeletion(allowLeave);
 
-  return async function deleteRecord(record, textKey) {
-    const isConfirmed = await confirm({
-      title: t(`${textKey}.title`),
-      message: t(`${textKey}.message`, { name: record.name }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    if (!(await save({ label: record.name, changes: [buildDelete(entity, record)] }))) return;
-    onBeforeClose?.();
-    navigation.goBack();
-    showToast({ message: t(`${textKey}.done`) });
+  return async function deleteRecord(record, textKey, name = record.name) {
+    const isDeleted = await deleteAfterConfirmation(
+      { title: t(`${textKey}.title`), message: t(`${textKey}.message`, { name }) },
+      { label: name, changes: [buildDelete(entity, record)] },
+    );
+    if (isDeleted) showToast({ message: t(`${textKey}.done`) });
   };
 }

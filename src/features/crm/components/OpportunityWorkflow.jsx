@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DashedButton } from '../../../components/DashedButton';
-import { SectionHeader } from '../../../components/layout/SectionHeader';
+import { SectionHeading } from '../../../components/layout/SectionHeading';
 import { ProcessHistory } from '../../../entities/processes/ProcessHistory';
 import { StartProcessSheet } from '../../../entities/processes/StartProcessSheet';
 
@@ -12,7 +12,7 @@ export function OpportunityWorkflow({ opportunity, processes, canStart }) {
 
   return (
     <>
-      {(canStart || processes.length > 0) && <SectionHeader title={t('navigation.workflow')} />}
+      {(canStart || processes.length > 0) && <SectionHeading title={t('navigation.workflow')} />}
       <ProcessHistory processes={processes} />
       {canStart && (
         <DashedButton

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDeleteRecord } from './useDeleteRecord';
 import { showToast } from '../../../components/toast/showToast';
+import { useDeleteRecord } from '../../../entities/saves/useDeleteRecord';
 import { useSave } from '../../../entities/saves/useSave';
 import { buildCommand } from '../../../sync/changes';
 
@@ -18,6 +18,6 @@ export function useCompanyCommands(company) {
   return {
     archiveCompany: () => sendCommand('archive', t('crm.company.archivedToast')),
     restoreCompany: () => sendCommand('unarchive', t('crm.company.restoredToast')),
-    deleteCompany: () => deleteRecord(company, company.name),
+    deleteCompany: () => deleteRecord(company, 'crm.company.deletion'),
   };
 }

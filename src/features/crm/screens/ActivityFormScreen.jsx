@@ -7,12 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/IconButton';
 import { showToast } from '../../../components/toast/showToast';
 import { RecordFormLoader } from '../../../entities/saves/RecordFormLoader';
+import { useDeleteRecord } from '../../../entities/saves/useDeleteRecord';
 import { useRecordForm } from '../../../entities/saves/useRecordForm';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { ActivityFields } from '../components/ActivityFields';
 import { CrmForm } from '../components/CrmForm';
 import { prepareActivitySave } from '../crmSaves';
-import { useDeleteRecord } from '../hooks/useDeleteRecord';
 import { useSelectedCompany } from '../hooks/useSelectedCompany';
 
 /** A new activity takes the route's `companyId`, `contactId` and `type`. */
@@ -32,7 +32,7 @@ function ActivityForm({ subject }) {
   const initialValues = useActivityValues(record);
   const recordForm = useRecordForm(subject, initialValues);
   const company = useSelectedCompany(recordForm.form.control);
-  const deleteRecord = useDeleteRecord('activity', { onBeforeLeave: recordForm.allowLeave });
+  const deleteRecord = useDeleteRecord('activity', recordForm.allowLeave);
   const getLabel = ({ type }) =>
     [t(`crm.activity.type.${type}`), company?.name].filter(Boolean).join(' · ');
 
@@ -53,7 +53,7 @@ function ActivityForm({ subject }) {
       icon="trash-outline"
       color="danger"
       label={t('crm.activity.delete')}
-      onPress={() => deleteRecord(record, getLabel(record))}
+      onPress={() => deleteRecord(record, 'crm.activity.deletion', getLabel(record))}
     />
   );
 

@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
-import { SectionHeader } from '../../../components/layout/SectionHeader';
+import { SectionHeading } from '../../../components/layout/SectionHeading';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { MissingRecordScreen } from '../../../entities/records/MissingRecordScreen';
 import { useRecord } from '../../../entities/records/useRecord';
+import { useDeleteRecord } from '../../../entities/saves/useDeleteRecord';
 import { RelatedTasks } from '../../../entities/tasks/RelatedTasks';
 import { ACTIVITY_LIST } from '../activityList';
 import { ContactChannels } from '../components/ContactChannels';
 import { CrmTimeline } from '../components/CrmTimeline';
 import { ProfileHeading } from '../components/ProfileHeading';
 import { RecordActions } from '../components/RecordActions';
-import { useDeleteRecord } from '../hooks/useDeleteRecord';
 import { useLinkedRecords } from '../hooks/useLinkedRecords';
 
 function ContactDetail({ contact, onRefresh }) {
@@ -31,7 +31,7 @@ function ContactDetail({ contact, onRefresh }) {
           icon: 'trash-outline',
           title: t('crm.contact.delete'),
           isDanger: true,
-          onPress: () => deleteRecord(contact, contact.name),
+          onPress: () => deleteRecord(contact, 'crm.contact.deletion'),
         },
       ]}
     />
@@ -44,7 +44,7 @@ function ContactDetail({ contact, onRefresh }) {
         <ProfileHeading record={contact} lines={[contact.role]} />
         <ContactChannels contact={contact} />
         <RelatedTasks relatedType="contact" relatedId={contact.id} />
-        <SectionHeader title={t('crm.segment.activity')} />
+        <SectionHeading title={t('crm.segment.activity')} />
         <CrmTimeline activities={activities} />
       </ScrollContent>
     </Screen>

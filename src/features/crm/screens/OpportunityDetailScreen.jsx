@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
-import { SectionHeader } from '../../../components/layout/SectionHeader';
+import { SectionHeading } from '../../../components/layout/SectionHeading';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { ExpandableList } from '../../../components/list/ExpandableList';
 import { Notice } from '../../../components/Notice';
@@ -15,6 +15,7 @@ import { StepActionBar } from '../../../entities/processes/StepActionBar';
 import { useTargetProcesses } from '../../../entities/processes/useTargetProcesses';
 import { MissingRecordScreen } from '../../../entities/records/MissingRecordScreen';
 import { useRecord } from '../../../entities/records/useRecord';
+import { useDeleteRecord } from '../../../entities/saves/useDeleteRecord';
 import { RelatedTasks } from '../../../entities/tasks/RelatedTasks';
 import { useCurrentUser } from '../../../entities/users/useCurrentUser';
 import { buildTimeline } from '../buildTimeline';
@@ -24,7 +25,6 @@ import { RecordActions } from '../components/RecordActions';
 import { StageChangeEntry } from '../components/StageChangeEntry';
 import { StageControls } from '../components/StageControls';
 import { useCanChangeOpportunity } from '../hooks/useCanChangeOpportunity';
-import { useDeleteRecord } from '../hooks/useDeleteRecord';
 
 function OpportunityActions({ opportunity, hasProcesses }) {
   const { t } = useTranslation();
@@ -41,7 +41,7 @@ function OpportunityActions({ opportunity, hasProcesses }) {
           icon: 'trash-outline',
           title: t('crm.opportunity.delete'),
           isDanger: true,
-          onPress: () => deleteRecord(opportunity, opportunity.title),
+          onPress: () => deleteRecord(opportunity, 'crm.opportunity.deletion', opportunity.title),
         },
       ]}
     />
@@ -77,7 +77,7 @@ function OpportunityDetail({ record, onRefresh }) {
           canStart={canChange && !isInWorkflow(opportunity)}
         />
         <RelatedTasks relatedType="opportunity" relatedId={opportunity.id} />
-        <SectionHeader title={t('crm.opportunity.stageHistory')} />
+        <SectionHeading title={t('crm.opportunity.stageHistory')} />
         <ExpandableList
           items={buildTimeline({ opportunities: [opportunity] })}
           renderItem={entry => <StageChangeEntry key={entry.key} entry={entry} />}

@@ -5,8 +5,8 @@ import { FormSection } from '../../../components/form/FormSection';
 import { SwitchField } from '../../../components/form/SwitchField';
 import { IconButton } from '../../../components/IconButton';
 import { FormScreen } from '../../../components/layout/FormScreen';
+import { useConfirmedDeletion } from '../../../entities/saves/useConfirmedDeletion';
 import { buildDelete } from '../../../sync/changes';
-import { useConfirmedDeletion } from '../hooks/useConfirmedDeletion';
 
 /** The frame of the category and rate forms. `recordForm` is the result of `useRecordForm`. */
 export function CatalogueForm({

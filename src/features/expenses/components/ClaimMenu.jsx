@@ -7,9 +7,9 @@ import { IconButton } from '../../../components/IconButton';
 import { ActionSheet } from '../../../components/sheet/ActionSheet';
 import { showToast } from '../../../components/toast/showToast';
 import { StartProcessSheet } from '../../../entities/processes/StartProcessSheet';
+import { useConfirmedDeletion } from '../../../entities/saves/useConfirmedDeletion';
 import { useCurrentUser } from '../../../entities/users/useCurrentUser';
 import { buildDelete } from '../../../sync/changes';
-import { useConfirmedDeletion } from '../hooks/useConfirmedDeletion';
 
 export function ClaimMenu({ claim, isEditable }) {
   const { t } = useTranslation();

@@ -8,6 +8,7 @@ import { FormScreen } from '../../../components/layout/FormScreen';
 import { Notice } from '../../../components/Notice';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { RecordFormLoader } from '../../../entities/saves/RecordFormLoader';
+import { useConfirmedDeletion } from '../../../entities/saves/useConfirmedDeletion';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { prepareLineRemoval } from '../claimSaves';
 import { LineDetailFields } from '../components/LineDetailFields';
@@ -15,7 +16,6 @@ import { MileageFields } from '../components/MileageFields';
 import { PurchaseFields } from '../components/PurchaseFields';
 import { ReceiptField } from '../components/ReceiptField';
 import { SaveActions } from '../components/SaveActions';
-import { useConfirmedDeletion } from '../hooks/useConfirmedDeletion';
 import { useLineForm } from '../hooks/useLineForm';
 
 function DeleteLineButton({ claim, line, allowLeave }) {

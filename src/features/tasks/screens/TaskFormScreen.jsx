@@ -1,15 +1,13 @@
 import { TASK_PRIORITIES } from '@parafa/domain/tasks';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button } from '../../../components/Button';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { FormSection } from '../../../components/form/FormSection';
 import { TextField } from '../../../components/form/TextField';
 import { FormScreen } from '../../../components/layout/FormScreen';
-import { Notice } from '../../../components/Notice';
 import { RecordFormLoader } from '../../../entities/saves/RecordFormLoader';
+import { SaveActions } from '../../../entities/saves/SaveActions';
 import { UserField } from '../../../entities/users/UserField';
 import { DocumentAccessNotice } from '../components/DocumentAccessNotice';
 import { DueField } from '../components/DueField';
@@ -66,16 +64,7 @@ function TaskFields({ control }) {
 function TaskForm({ subject }) {
   const { t } = useTranslation();
   const { control, saveTask, isSaving, errorMessage } = useTaskForm(subject);
-  const actions = (
-    <>
-      {errorMessage && (
-        <View className="w-full">
-          <Notice tone="danger" message={errorMessage} />
-        </View>
-      )}
-      <Button label={t('common.save')} isBusy={isSaving} onPress={saveTask} />
-    </>
-  );
+  const actions = <SaveActions errorMessage={errorMessage} isBusy={isSaving} onPress={saveTask} />;
 
   return (
     <FormScreen

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '../../../components/sheet/ConfirmProvider';
-import { useSave } from '../../../entities/saves/useSave';
+import { useSave } from './useSave';
+import { useConfirm } from '../../components/sheet/ConfirmProvider';
 
 /**
  * Returns a function that asks the `question`, queues the `request` and leaves the screen.
@@ -17,8 +17,8 @@ export function useConfirmedDeletion(allowLeave) {
 
   return async function deleteAfterConfirmation(question, request) {
     const isConfirmed = await confirm({
-      ...question,
       confirmLabel: t('common.delete'),
+      ...question,
       isDestructive: true,
     });
     if (!isConfirmed || !(await save(request))) return false;
