@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { assertFieldError } from '../support/assertions.js';
@@ -8,6 +9,11 @@ import { getRecord } from '../support/records.js';
 
 function deactivateUser(admin, leaver, successor) {
   return admin.post(`/users/${leaver.id}/deactivate`, { successorId: successor.id }).expect(200);
+}
+
+async function updateUser(admin, user, fields) {
+  const { updatedAt } = await getRecord(admin, '/users', user);
+  await admin.patch(`/users/${user.id}`, { baseUpdatedAt: updatedAt, ...fields }).expect(200);
 }
 
 test("locks the organisation's currency after the first claim", async t => {
@@ -40,4 +46,47 @@ test('does not make the successor the approver of their own claim', async t => {
   await deactivateUser(admin, approver, successor);
 
   assert.equal((await getRecord(successor, '/expenses', claim)).approverId, admin.id);
+});
+
+test("routes the only admin's own claim to the manager that they are given", async t => {
+  const { admin, approver, submitClaim } = await createClaimTeam(t);
+  const claim = await submitClaim(admin);
+
+  await updateUser(admin, admin, { managerId: approver.id });
+
+  assert.equal((await getRecord(admin, '/expenses', claim)).approverId, approver.id);
+});
+
+test("routes the only admin's own claim to a new second admin", async t => {
+  const { admin, submitClaim } = await createClaimTeam(t);
+  const claim = await submitClaim(admin);
+  const user = {
+    id: randomUUID(),
+    displayName: 'Ola Bąk',
+    email: 'ola@example.com',
+    role: 'admin',
+  };
+
+  await admin.post('/users', user).expect(201);
+
+  assert.equal((await getRecord(admin, '/expenses', claim)).approverId, user.id);
+});
+
+test('routes a submitted claim again when its approver becomes an employee', async t => {
+  const { admin, approver, employee, submitClaim } = await createClaimTeam(t);
+  const claim = await submitClaim();
+  await updateUser(admin, employee, { managerId: null });
+
+  await updateUser(admin, approver, { role: 'employee' });
+
+  assert.equal((await getRecord(admin, '/expenses', claim)).approverId, admin.id);
+});
+
+test("keeps a submitted claim with its approver when the claimant's manager changes", async t => {
+  const { admin, approver, employee, submitClaim } = await createClaimTeam(t);
+  const claim = await submitClaim();
+
+  await updateUser(admin, employee, { managerId: admin.id });
+
+  assert.equal((await getRecord(admin, '/expenses', claim)).approverId, approver.id);
 });

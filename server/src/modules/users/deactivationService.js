@@ -8,6 +8,7 @@ import { assertValid, ProblemError } from '../../http/errors.js';
 import { getReadableRecord } from '../../records/readableRecords.js';
 import { assertNoConflict } from '../../records/writeGuards.js';
 import { revokeUserTokens } from '../auth/tokens.js';
+import { rerouteClaims } from '../claims/rerouteClaims.js';
 
 export function deactivateUser(context, id, { successorId, baseUpdatedAt }) {
   const { database, orgId } = context;
@@ -39,4 +40,5 @@ export function reactivateUser(context, id, { baseUpdatedAt }) {
   const managerError = checkManager(previous, listActiveUsers(context.database, context.orgId));
   const user = { ...previous, active: true, managerId: managerError ? null : previous.managerId };
   commitUser(context, { action: 'reactivate', previous, user });
+  rerouteClaims(context, id);
 }

@@ -2,6 +2,7 @@ import { getChangedFields, hasFields, pickFields } from '@parafa/domain/records'
 import {
   buildUser,
   editUser,
+  isAdmin,
   listAccessChangeUserIds,
   USER_FIELDS,
   validateUser,
@@ -22,6 +23,7 @@ import { logWrite } from '../../records/logWrite.js';
 import { getReadableRecord } from '../../records/readableRecords.js';
 import { assertIdUnused, assertNoConflict } from '../../records/writeGuards.js';
 import { issueActivationUrl } from '../auth/activation.js';
+import { rerouteClaims } from '../claims/rerouteClaims.js';
 
 function assertValidUser({ database, orgId }, user) {
   const emailOwnerId = findUserIdByEmail(database, { orgId, email: user.email });
@@ -43,6 +45,7 @@ export function createUser(context, input) {
     action: 'create',
     fields: pickFields(user, USER_FIELDS),
   });
+  if (isAdmin(user)) rerouteClaims(context, user.id);
 }
 
 export function assertUserActive({ id, active }) {
@@ -75,6 +78,7 @@ export function updateUser(context, id, input) {
   const user = editUser(previous, input);
   assertValidUser(context, user);
   commitUser(context, { action: 'update', previous, user });
+  rerouteClaims(context, id);
 }
 
 export function createActivationLink(context, id, publicUrl) {
