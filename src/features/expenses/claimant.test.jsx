@@ -161,6 +161,16 @@ test('converts a line in a foreign currency at the typed rate', async () => {
   await expectClaims(employee, [{ totalGross: '42.93' }]);
 });
 
+test('clears the exchange rate when the currency changes', async () => {
+  await openDraft([{ currency: 'EUR', exchangeRate: '4.25' }]);
+  await pressControl(/Meals/);
+  await pressControl(/^Currency/);
+
+  await pressControl('CZK', 'radio');
+
+  await waitFor(() => expect(screen.getByLabelText('Exchange rate')).toHaveDisplayValue(''));
+});
+
 test("saves mileage at the vehicle's rate", async () => {
   const { employee } = await openDraft([]);
   await pressControl('Add line');

@@ -1,4 +1,5 @@
 import { calculateVatAmount, PAYMENT_METHODS, VAT_PERCENTAGES } from '@parafa/domain/claimLines';
+import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -32,6 +33,15 @@ function useVatPercentage(form) {
   return { updateVatAmount, setPercentage };
 }
 
+/** An exchange rate belongs to one currency, and would convert any other at a wrong value. */
+function useExchangeRateReset(form, currency) {
+  const previousCurrencyRef = useRef(currency);
+  useEffect(() => {
+    if (currency !== previousCurrencyRef.current) form.setValue('exchangeRate', '');
+    previousCurrencyRef.current = currency;
+  }, [form, currency]);
+}
+
 function VatFields({ control, currency, onPercentageChange }) {
   const { t } = useTranslation();
   const selectedPercentage = useWatch({ control, name: 'vatPercentage' });
@@ -63,6 +73,7 @@ export function PurchaseFields({ form, baseCurrency }) {
   const { t } = useTranslation();
   const { control } = form;
   const currency = useWatch({ control, name: 'currency' });
+  useExchangeRateReset(form, currency);
   const { updateVatAmount, setPercentage } = useVatPercentage(form);
   const paymentOptions = PAYMENT_METHODS.map(value => ({
     value,
