@@ -1,5 +1,5 @@
 import { extractTax, isFactor, multiplyAmount, multiplyFactors } from './decimals.js';
-import { fromMinorUnits, isAmount, toMinorUnits } from './money.js';
+import { fromMinorUnits, isAmount, normalizeAmount, toMinorUnits } from './money.js';
 import {
   checkAmount,
   checkCurrency,
@@ -44,19 +44,13 @@ function isPositiveAmount(amount) {
   return isAmount(amount) && toMinorUnits(amount) > 0;
 }
 
-/** An invalid amount stays as it is, so that validation reports it. */
-function normalizeAmount(text) {
-  const amount = trimToNull(text);
-  return isAmount(amount) ? fromMinorUnits(toMinorUnits(amount)) : amount;
-}
-
 function buildPurchaseFields(input, baseCurrency) {
   const currency = trimToNull(input.currency) ?? baseCurrency;
   return {
-    amountGross: normalizeAmount(input.amountGross),
+    amountGross: normalizeAmount(trimToNull(input.amountGross)),
     currency,
     exchangeRate: currency === baseCurrency ? null : trimToNull(input.exchangeRate),
-    vatAmount: normalizeAmount(input.vatAmount) ?? '0.00',
+    vatAmount: normalizeAmount(trimToNull(input.vatAmount)) ?? '0.00',
     paymentMethod: input.paymentMethod ?? 'private_card',
     receiptKey: input.receiptKey ?? null,
     receipt: input.receipt ?? null,

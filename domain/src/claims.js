@@ -1,11 +1,7 @@
 import { buildLine, isReceiptMissing, validateLine } from './claimLines.js';
 import { MAX_CLAIM_LINE_COUNT } from './limits.js';
-import { fromMinorUnits, isAmount, toMinorUnits } from './money.js';
+import { isAmount, sumAmounts } from './money.js';
 import { checkRequiredName, collectErrors, prefixErrors } from './validation.js';
-
-export function sumAmounts(amounts) {
-  return fromMinorUnits(amounts.reduce((sum, amount) => sum + toMinorUnits(amount), 0));
-}
 
 /** Each line is converted and rounded before it is added. An invalid line counts as zero. */
 export function sumLines(lines) {

@@ -1,4 +1,4 @@
-import { fromMinorUnits, isAmount, isCurrencyCode, toMinorUnits } from './money.js';
+import { isAmount, isCurrencyCode, normalizeAmount, sumAmounts } from './money.js';
 import { getLocalName, readText, XmlFileError } from './xml.js';
 
 const DECIMAL_PATTERN = /^-?\d{1,16}(\.\d{1,8})?$/;
@@ -35,7 +35,7 @@ export function readDecimal(element, path) {
 
 export function readAmount(element, path) {
   const amount = readValue(element, path, isAmount, 'a decimal(12,2) amount such as 1234.50');
-  return amount && fromMinorUnits(toMinorUnits(amount));
+  return normalizeAmount(amount);
 }
 
 export function readFlag(element, path) {
@@ -49,11 +49,12 @@ export function readRequired(readElement, element, path) {
 }
 
 /** The sum of those elements at `paths` that are present, or null if none is. */
-export function sumAmounts(element, paths) {
+export function readTotal(element, paths) {
   const amounts = paths.map(path => readAmount(element, path)).filter(Boolean);
   if (amounts.length === 0) return null;
-  const total = fromMinorUnits(amounts.reduce((sum, amount) => sum + toMinorUnits(amount), 0));
-  if (!isAmount(total))
-    {throw createValueError(element, paths[0], 'is part of a total that exceeds decimal(12,2)');}
+  const total = sumAmounts(amounts);
+  if (!isAmount(total)) {
+    throw createValueError(element, paths[0], 'is part of a total that exceeds decimal(12,2)');
+  }
   return total;
 }

@@ -7,7 +7,7 @@ import {
   readDecimal,
   readFlag,
   readRequired,
-  sumAmounts,
+  readTotal,
 } from './invoiceValues.js';
 import { MAX_INVOICE_LINE_COUNT } from './limits.js';
 import { getLocalName, listElements, readText, readXmlRoot, XmlFileError } from './xml.js';
@@ -130,8 +130,8 @@ function readPayment(body) {
 function readTotals(body) {
   return {
     currency: readRequired(readCurrency, body, 'KodWaluty'),
-    amountNet: sumAmounts(body, NET_TOTAL_PATHS),
-    amountVat: sumAmounts(body, VAT_TOTAL_PATHS),
+    amountNet: readTotal(body, NET_TOTAL_PATHS),
+    amountVat: readTotal(body, VAT_TOTAL_PATHS),
     amountGross: readRequired(readAmount, body, 'P_15'),
     amountDue: readAmount(body, 'Rozliczenie/DoZaplaty'),
     orderAmountGross: readAmount(body, 'Zamowienie/WartoscZamowienia'),

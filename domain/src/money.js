@@ -43,6 +43,10 @@ export function fromMinorUnits(minorUnits) {
   return `${minorUnits < 0 ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
 }
 
+export function sumAmounts(amounts) {
+  return fromMinorUnits(amounts.reduce((sum, amount) => sum + toMinorUnits(amount), 0));
+}
+
 /** Gives a valid amount two decimal places. Any other value is left for `checkAmount`. */
 export function normalizeAmount(amount) {
   return isAmount(amount) ? fromMinorUnits(toMinorUnits(amount)) : amount;
@@ -61,5 +65,5 @@ export function parseAmountInput(text) {
 
   const [, sign, integerPart, fractionDigits = '0'] = match;
   const amount = `${sign}${integerPart.replace(/\D/g, '')}.${fractionDigits}`;
-  return isAmount(amount) ? fromMinorUnits(toMinorUnits(amount)) : null;
+  return isAmount(amount) ? normalizeAmount(amount) : null;
 }

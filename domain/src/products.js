@@ -1,4 +1,4 @@
-import { fromMinorUnits, isAmount, toMinorUnits } from './money.js';
+import { fromMinorUnits, isAmount, normalizeAmount, toMinorUnits } from './money.js';
 import { pickFields } from './records.js';
 import { checkRequired, checkRequiredName, collectErrors } from './validation.js';
 
@@ -8,11 +8,6 @@ export const PRODUCT_FIELDS = ['code', 'name', 'kind', 'unit', 'netPrice', 'vatR
 /** 100.00%, in the hundredths of a percent that `toMinorUnits` gives for a rate. */
 const FULL_RATE = 10_000n;
 
-/** Gives a valid decimal two fraction digits, and leaves any other value for validation. */
-function normalizeDecimal(value) {
-  return isAmount(value) ? fromMinorUnits(toMinorUnits(value)) : value;
-}
-
 export function editProduct(product, input) {
   const edited = { ...product, ...pickFields(input, PRODUCT_FIELDS) };
   return {
@@ -20,8 +15,8 @@ export function editProduct(product, input) {
     code: edited.code.trim(),
     name: edited.name.trim(),
     unit: edited.unit.trim(),
-    netPrice: normalizeDecimal(edited.netPrice),
-    vatRate: normalizeDecimal(edited.vatRate),
+    netPrice: normalizeAmount(edited.netPrice),
+    vatRate: normalizeAmount(edited.vatRate),
   };
 }
 

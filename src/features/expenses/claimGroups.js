@@ -1,5 +1,5 @@
-import { sumAmounts } from '@parafa/domain/claims';
 import { listRatesInForce } from '@parafa/domain/mileageRates';
+import { sumAmounts } from '@parafa/domain/money';
 
 const OWN_SECTION_KEYS = ['toCorrect', 'draft', 'submitted', 'approved', 'paid'];
 const TEAM_SECTION_KEYS = ['awaiting', 'submitted', 'approved', 'rejected', 'paid'];

@@ -1,11 +1,11 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { lightFormat } from 'date-fns/lightFormat';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useStore } from 'react-redux';
 
 import { useConfirmApprovalLoss } from './useConfirmApprovalLoss';
 import { useInvoiceFill } from './useInvoiceFill';
+import { toDay } from '../../../components/calendar/days';
 import { useConfirmDuplicate } from '../../../entities/invoices/useConfirmDuplicate';
 import { useCachedRecord } from '../../../entities/records/useRecord';
 import { useRecordForm } from '../../../entities/saves/useRecordForm';
@@ -28,7 +28,7 @@ function useRecordValues(record) {
   const { formatAmountInput } = useFormatters();
   const { type, counterpartyId } = useRoute().params ?? {};
   if (record) return toFormValues(record, { currency, formatAmountInput });
-  const today = lightFormat(clock.now(), 'yyyy-MM-dd');
+  const today = toDay(clock.now());
   return getDefaultValues({ type, counterpartyId, today, currency });
 }
 

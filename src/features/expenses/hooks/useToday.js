@@ -1,8 +1,7 @@
-import { lightFormat } from 'date-fns/lightFormat';
-
+import { toDay } from '../../../components/calendar/days';
 import { usePlatform } from '../../../platform/PlatformContext';
 
 /** The phone's date, as `YYYY-MM-DD`. */
 export function useToday() {
-  return lightFormat(usePlatform().clock.now(), 'yyyy-MM-dd');
+  return toDay(usePlatform().clock.now());
 }
