@@ -142,6 +142,18 @@ test('returns one approved claim with a reason', async () => {
   await expectStatuses(employee, ['rejected']);
 });
 
+test('warns offline that the claims to pay may be out of date', async () => {
+  const { admin, approver, employee } = await server.createTeam();
+  await runClaimCommand(approver, await submitClaim(employee), 'approve');
+  const { navigateTo, setOnline } = await renderSignedInApp(server, admin);
+  navigateTo('ClaimPayments');
+  await screen.findByText(employee.displayName);
+
+  await setOnline(false);
+
+  expect(await screen.findByText(/someone may have paid these already/)).toBeOnTheScreen();
+});
+
 test('adds an expense category', async () => {
   const { admin } = await server.createTeam();
   (await renderSignedInApp(server, admin)).navigateTo('ExpenseCategories');

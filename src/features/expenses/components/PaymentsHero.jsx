@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { HeroCard } from '../../../components/HeroCard';
+import { OfflineNotice } from '../../../entities/saves/OfflineNotice';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { sumReimbursements } from '../claimGroups';
 
@@ -8,13 +9,16 @@ export function PaymentsHero({ claims, personCount }) {
   const { t } = useTranslation();
   const { formatMoney, formatNumber } = useFormatters();
   return (
-    <HeroCard
-      overline={t('expenses.payments.overline')}
-      amount={formatMoney(sumReimbursements(claims), claims[0].currency)}
-      columns={[
-        { label: t('expenses.payments.claims'), value: formatNumber(claims.length) },
-        { label: t('expenses.payments.people'), value: formatNumber(personCount) },
-      ]}
-    />
+    <>
+      <HeroCard
+        overline={t('expenses.payments.overline')}
+        amount={formatMoney(sumReimbursements(claims), claims[0].currency)}
+        columns={[
+          { label: t('expenses.payments.claims'), value: formatNumber(claims.length) },
+          { label: t('expenses.payments.people'), value: formatNumber(personCount) },
+        ]}
+      />
+      <OfflineNotice message={t('expenses.payments.offline')} />
+    </>
   );
 }
