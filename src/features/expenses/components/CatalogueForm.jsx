@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { SaveActions } from './SaveActions';
 import { FormSection } from '../../../components/form/FormSection';
 import { SwitchField } from '../../../components/form/SwitchField';
 import { IconButton } from '../../../components/IconButton';
 import { FormScreen } from '../../../components/layout/FormScreen';
+import { SaveActions } from '../../../entities/saves/SaveActions';
 import { useConfirmedDeletion } from '../../../entities/saves/useConfirmedDeletion';
 import { buildDelete } from '../../../sync/changes';
 
@@ -46,8 +46,8 @@ export function CatalogueForm({
         <SaveActions
           label={t('common.save')}
           errorMessage={errorMessage}
-          isSaving={isSaving}
-          onSave={() => submit(prepareSave)}
+          isBusy={isSaving}
+          onPress={() => submit(prepareSave)}
         />
       }
     >

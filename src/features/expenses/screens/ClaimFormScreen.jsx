@@ -5,10 +5,10 @@ import { FormSection } from '../../../components/form/FormSection';
 import { TextField } from '../../../components/form/TextField';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import { RecordFormLoader } from '../../../entities/saves/RecordFormLoader';
+import { SaveActions } from '../../../entities/saves/SaveActions';
 import { useRecordForm } from '../../../entities/saves/useRecordForm';
 import { useOrganisation } from '../../../entities/users/useCurrentUser';
 import { prepareTitleSave } from '../claimSaves';
-import { SaveActions } from '../components/SaveActions';
 
 function ClaimForm({ subject }) {
   const { t } = useTranslation();
@@ -32,8 +32,8 @@ function ClaimForm({ subject }) {
         <SaveActions
           label={record ? t('common.save') : t('expenses.form.create')}
           errorMessage={errorMessage}
-          isSaving={isSaving}
-          onSave={saveClaim}
+          isBusy={isSaving}
+          onPress={saveClaim}
         />
       }
     >

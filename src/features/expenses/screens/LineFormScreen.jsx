@@ -8,6 +8,7 @@ import { FormScreen } from '../../../components/layout/FormScreen';
 import { Notice } from '../../../components/Notice';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { RecordFormLoader } from '../../../entities/saves/RecordFormLoader';
+import { SaveActions } from '../../../entities/saves/SaveActions';
 import { useConfirmedDeletion } from '../../../entities/saves/useConfirmedDeletion';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { prepareLineRemoval } from '../claimSaves';
@@ -15,7 +16,6 @@ import { LineDetailFields } from '../components/LineDetailFields';
 import { MileageFields } from '../components/MileageFields';
 import { PurchaseFields } from '../components/PurchaseFields';
 import { ReceiptField } from '../components/ReceiptField';
-import { SaveActions } from '../components/SaveActions';
 import { useLineForm } from '../hooks/useLineForm';
 
 function DeleteLineButton({ claim, line, allowLeave }) {
@@ -70,8 +70,8 @@ function LineForm({ subject, lineId, isCameraFirst }) {
         <SaveActions
           label={t('expenses.line.save')}
           errorMessage={lineForm.errorMessage}
-          isSaving={lineForm.isSaving}
-          onSave={lineForm.saveLine}
+          isBusy={lineForm.isSaving}
+          onPress={lineForm.saveLine}
         />
       }
     >
