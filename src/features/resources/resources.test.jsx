@@ -185,6 +185,18 @@ test('cancels my booking after a question', async () => {
   );
 });
 
+test('warns offline that a past day may lack bookings', async () => {
+  const { admin, employee } = await server.createTeam();
+  const room = await createResource(admin);
+  const app = await renderSignedInApp(server, employee);
+  app.navigateTo('ResourceDetail', { id: room.id, day: '2026-05-15' });
+  await screen.findByText('Room A');
+
+  await app.setOnline(false);
+
+  expect(await screen.findByText(/older bookings may be missing/)).toBeOnTheScreen();
+});
+
 test('lets an admin add a resource', async () => {
   const { admin } = await server.createTeam();
   (await renderSignedInApp(server, admin)).navigateTo('Admin');

@@ -18,9 +18,8 @@ import { ScrollingTimeGrid } from '../../../components/calendar/ScrollingTimeGri
 import { WeekStrip } from '../../../components/calendar/WeekStrip';
 import { FloatingButton } from '../../../components/layout/FloatingButton';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
-import { Notice } from '../../../components/Notice';
 import { ListPlaceholder } from '../../../entities/records/ListPlaceholder';
-import { useIsOnline } from '../../../entities/records/useIsOnline';
+import { OfflineNotice } from '../../../entities/saves/OfflineNotice';
 import { useEventItems } from '../hooks/useEventItems';
 import { useTaskItems } from '../hooks/useTaskItems';
 
@@ -28,7 +27,6 @@ import { useTaskItems } from '../hooks/useTaskItems';
 export function CalendarGrid({ day, now, isWeek, onChangeDay, onOpenDay }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const today = toDay(now);
   const weekDays = listWeekDays(day);
   const week = getWeekPeriod(day);
@@ -57,9 +55,7 @@ export function CalendarGrid({ day, now, isWeek, onChangeDay, onOpenDay }) {
         {isWeek && <WeekTaskCounts days={weekDays} items={taskItems} onOpenDay={onOpenDay} />}
         {isWeek && <DayBars days={weekDays} items={longItems} />}
         {!isWeek && <DayChips items={listOnDay([...longItems, ...taskItems], day)} />}
-        {!isOnline && day < today && (
-          <Notice tone="warning" icon="cloud-offline-outline" message={t('calendar.offlinePast')} />
-        )}
+        {day < today && <OfflineNotice message={t('calendar.offlinePast')} />}
       </View>
       <ScrollingTimeGrid
         key={isWeek}

@@ -18,6 +18,7 @@ import { MissingRecordScreen } from '../../../entities/records/MissingRecordScre
 import { useNow } from '../../../entities/records/useNow';
 import { useRecord } from '../../../entities/records/useRecord';
 import { ResourceRow } from '../../../entities/resources/ResourceRow';
+import { OfflineNotice } from '../../../entities/saves/OfflineNotice';
 import { AvailabilityBadge } from '../components/AvailabilityBadge';
 import { useBookingItems } from '../hooks/useBookingItems';
 
@@ -53,6 +54,7 @@ function ResourceDetail({ resource, initialDay, onRefresh }) {
           markedDays={listBusyDays(items, day)}
           onChange={setDay}
         />
+        {day < toDay(now) && <OfflineNotice message={t('resources.offlinePast')} />}
       </View>
       <ScrollingTimeGrid
         days={[day]}
