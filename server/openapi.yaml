@@ -81,6 +81,7 @@ paths:
   /files: { $ref: 'openapi/files.yaml#/paths/files' }
   /files/{key}: { $ref: 'openapi/files.yaml#/paths/file' }
 
+  /imports/{kind}: { $ref: 'openapi/imports.yaml#/paths/import' }
   /invoices/duplicate: { $ref: 'openapi/invoices.yaml#/paths/duplicate' }
   /invoices/parse: { $ref: 'openapi/invoices.yaml#/paths/parse' }
 

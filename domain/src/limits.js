@@ -1,6 +1,9 @@
 export const MAX_NAME_LENGTH = 200;
 export const MAX_TEXT_LENGTH = 10_000;
 export const MAX_FILE_SIZE_BYTES = 25 * 1024 * 1024;
+export const MAX_IMPORT_ROW_COUNT = 50_000;
+export const MAX_IMPORT_COLUMN_COUNT = 200;
+export const MAX_IMPORT_UNPACKED_SIZE_BYTES = 50 * 1024 * 1024;
 export const MAX_INVOICE_SIZE_BYTES = 3 * 1024 * 1024;
 export const MAX_INVOICE_LINE_COUNT = 10_000;
 export const MAX_PAGE_SIZE = 200;

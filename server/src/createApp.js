@@ -20,6 +20,7 @@ import { eventRoutes } from './modules/events/routes.js';
 import { expenseCategoryRoutes } from './modules/expenseCategories/routes.js';
 import { createFileRoutes } from './modules/files/routes.js';
 import { historyRoutes } from './modules/history/routes.js';
+import { createImportRoutes } from './modules/imports/routes.js';
 import { createInvoiceRoutes } from './modules/invoices/routes.js';
 import { mileageRateRoutes } from './modules/mileageRates/routes.js';
 import { opportunityRoutes } from './modules/opportunities/routes.js';
@@ -67,6 +68,7 @@ export function createApp(dependencies) {
     historyRoutes,
     documentRoutes,
     createFileRoutes(config),
+    createImportRoutes(dependencies),
     createInvoiceRoutes(config),
     workflowRoutes,
     bookingRoutes,

@@ -1,43 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { io } from 'socket.io-client';
 
-import { startSession } from '../../src/modules/auth/tokens.js';
 import { addTeam, createTeam } from '../support/createTeam.js';
 import { createDraft } from '../support/documents.js';
+import { createAccessToken, openSocket, recordEvents, waitForEvent } from '../support/sockets.js';
 import { waitUntil } from '../support/waitUntil.js';
-
-function openSocket(t, server, accessToken) {
-  const socket = io(server.url, {
-    transports: ['websocket'],
-    auth: { accessToken },
-    reconnection: false,
-    forceNew: true,
-  });
-  t.after(() => socket.close());
-  return socket;
-}
-
-function waitForEvent(socket, eventName) {
-  return new Promise(resolve => socket.once(eventName, resolve));
-}
-
-function createAccessToken({ database, clock }, user) {
-  return startSession(database, user.id, clock.now()).accessToken;
-}
-
-/** Returns a list that receives the arguments of each `changed` event. */
-async function recordChangeEvents(t, server, user) {
-  const socket = openSocket(t, server, createAccessToken(server, user));
-  const events = [];
-  socket.on('changed', (...eventArguments) => events.push(eventArguments));
-  await waitForEvent(socket, 'connect');
-  return events;
-}
 
 test('announces a write with an event that carries no data', async t => {
   const { server, employee, colleague } = await createTeam(t);
-  const events = await recordChangeEvents(t, server, colleague);
+  const events = await recordEvents(t, server, colleague, 'changed');
 
   await createDraft(employee);
 
@@ -47,7 +18,7 @@ test('announces a write with an event that carries no data', async t => {
 
 test('announces a write that follows another within the throttle interval', async t => {
   const { server, employee, colleague } = await createTeam(t);
-  const events = await recordChangeEvents(t, server, colleague);
+  const events = await recordEvents(t, server, colleague, 'changed');
 
   await Promise.all([createDraft(employee), createDraft(employee)]);
 
@@ -57,8 +28,8 @@ test('announces a write that follows another within the throttle interval', asyn
 
 test("does not announce another organisation's write", async t => {
   const { server, employee } = await createTeam(t);
-  const foreignEvents = await recordChangeEvents(t, server, addTeam(server).admin);
-  const ownEvents = await recordChangeEvents(t, server, employee);
+  const foreignEvents = await recordEvents(t, server, addTeam(server).admin, 'changed');
+  const ownEvents = await recordEvents(t, server, employee, 'changed');
 
   await Promise.all([createDraft(employee), createDraft(employee)]);
 

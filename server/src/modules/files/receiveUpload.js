@@ -26,14 +26,15 @@ function toUploadError(error, maxSizeBytes) {
   });
 }
 
-function validateTextField([field, value]) {
-  if (!TEXT_FIELDS.includes(field)) return [{ field, code: 'unknown_field' }];
+function validateTextField([field, value], textFields) {
+  if (!textFields.includes(field)) return [{ field, code: 'unknown_field' }];
   return typeof value === 'string' ? [] : [{ field, code: 'invalid' }];
 }
 
 /** Streams the `file` part to a temporary file, which exists only while `handleUpload` runs. */
 export async function receiveUpload(options, handleUpload) {
-  const { request, response, dataDirectory, maxSizeBytes = MAX_FILE_SIZE_BYTES } = options;
+  const { request, response, dataDirectory } = options;
+  const { maxSizeBytes = MAX_FILE_SIZE_BYTES, textFields = TEXT_FIELDS } = options;
   const parseMultipart = multer({
     dest: await createUploadDirectory(dataDirectory),
     defParamCharset: 'utf8',
@@ -46,7 +47,7 @@ export async function receiveUpload(options, handleUpload) {
   const { file, body } = request;
   if (!file) throw new ValidationError([{ field: 'file', code: 'required' }]);
   try {
-    assertValid(Object.entries(body).flatMap(validateTextField));
+    assertValid(Object.entries(body).flatMap(entry => validateTextField(entry, textFields)));
     return await handleUpload({
       temporaryPath: file.path,
       fileKey: body.fileKey,

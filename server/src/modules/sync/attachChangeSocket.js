@@ -24,7 +24,10 @@ function createThrottle(emit) {
   return notifyChange;
 }
 
-/** Tells an organisation's devices to pull. The `changed` event carries no data. */
+/**
+ * Tells an organisation's devices to pull with `changed`, which carries no data, and sends
+ * `importProgress` to the devices of the user who imports.
+ */
 export function attachChangeSocket(httpServer, { database, clock, changeEvents }) {
   const io = new Server(httpServer, {
     transports: ['websocket'],
@@ -40,8 +43,8 @@ export function attachChangeSocket(httpServer, { database, clock, changeEvents }
   });
 
   io.on('connection', socket => {
-    const { orgId, tokenExpiresAt } = socket.data.user;
-    socket.join(orgId);
+    const { id, orgId, tokenExpiresAt } = socket.data.user;
+    socket.join([orgId, `user:${id}`]);
     const expiryTimer = setTimeout(
       () => socket.disconnect(true),
       Date.parse(tokenExpiresAt) - clock.now(),
@@ -52,6 +55,9 @@ export function attachChangeSocket(httpServer, { database, clock, changeEvents }
   changeEvents.on(
     'changed',
     createThrottle(orgId => io.to(orgId).emit('changed')),
+  );
+  changeEvents.on('importProgress', (userId, progress) =>
+    io.to(`user:${userId}`).emit('importProgress', progress),
   );
   return io;
 }

@@ -10,6 +10,7 @@ import {
 import { collectErrors } from '@parafa/domain/validation';
 
 import {
+  findUser,
   findUserIdByEmail,
   incrementAccessVersion,
   insertUser,
@@ -25,10 +26,10 @@ import { assertIdUnused, assertNoConflict } from '../../records/writeGuards.js';
 import { issueActivationUrl } from '../auth/activation.js';
 import { rerouteClaims } from '../claims/rerouteClaims.js';
 
-function assertValidUser({ database, orgId }, user) {
+function assertValidUser({ database, orgId }, user, activeUsers) {
   const emailOwnerId = findUserIdByEmail(database, { orgId, email: user.email });
   assertValid([
-    ...validateUser(user, listActiveUsers(database, orgId)),
+    ...validateUser(user, activeUsers),
     ...collectErrors({ email: emailOwnerId && emailOwnerId !== user.id && 'email_in_use' }),
   ]);
 }
@@ -36,7 +37,13 @@ function assertValidUser({ database, orgId }, user) {
 export function createUser(context, input) {
   assertIdUnused(context, 'user', input.id);
   const user = buildUser(input, context);
-  assertValidUser(context, user);
+  // A new user has no reports, so only the manager matters. Listing everyone makes imports quadratic.
+  const manager = findUser(context.database, user.managerId);
+  assertValidUser(
+    context,
+    user,
+    manager?.active && manager.orgId === context.orgId ? [manager] : [],
+  );
 
   insertUser(context.database, { ...user, orgId: context.orgId });
   logWrite(context, {
@@ -76,7 +83,7 @@ export function updateUser(context, id, input) {
   const previous = getReadableRecord(context, 'user', id);
   assertNoConflict(context, 'user', id, input.baseUpdatedAt);
   const user = editUser(previous, input);
-  assertValidUser(context, user);
+  assertValidUser(context, user, listActiveUsers(context.database, context.orgId));
   commitUser(context, { action: 'update', previous, user });
   rerouteClaims(context, id);
 }

@@ -1,0 +1,21 @@
+import { companyImporter } from './companyImporter.js';
+import { contactImporter } from './contactImporter.js';
+import { productImporter } from './productImporter.js';
+import { userImporter } from './userImporter.js';
+
+/**
+ * @typedef {object} Importer
+ * @property {(context, input, acceptedRecords: Map<string, object>) => { record: object, errors: object[] }} prepareRecord
+ *   Resolves references and applies the form's rules. `acceptedRecords` has the file's earlier rows by duplicate key.
+ * @property {(record) => import('./duplicateKeys.js').DuplicateKeys} getDuplicateKeys
+ * @property {(context, record) => object[]} listSimilarRecords The stored records that `record` may duplicate.
+ * @property {(context, record) => void} createRecord The service that the form's request runs.
+ */
+
+/** @type {Record<string, Importer>} */
+export const IMPORTERS = {
+  companies: companyImporter,
+  contacts: contactImporter,
+  products: productImporter,
+  users: userImporter,
+};

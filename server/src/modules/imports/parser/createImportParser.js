@@ -1,0 +1,31 @@
+import { Piscina } from 'piscina';
+
+import { ImportFileError } from './ImportFileError.js';
+
+const WORKER_IDLE_TIMEOUT_MS = 10_000;
+/** Ends a workbook that is small on disk and huge in memory, such as one merged across a whole sheet. */
+const WORKER_HEAP_LIMIT_MB = 1024;
+
+/** Parses in worker threads, which start on demand, so that a large file delays no other request. */
+export function createImportParser() {
+  const pool = new Piscina({
+    filename: new URL('./readImportFile.js', import.meta.url).href,
+    name: 'readImportFile',
+    minThreads: 0,
+    maxThreads: 2,
+    idleTimeout: WORKER_IDLE_TIMEOUT_MS,
+    resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_LIMIT_MB },
+  });
+
+  return async function parseImportFile(options) {
+    const { problem, ...file } = await pool.run(options).catch(error => {
+      if (error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
+      throw new ImportFileError(
+        'unpacked_file_too_large',
+        `file needs more than ${WORKER_HEAP_LIMIT_MB} MB of memory`,
+      );
+    });
+    if (problem) throw new ImportFileError(problem.code, problem.detail, problem);
+    return file;
+  };
+}

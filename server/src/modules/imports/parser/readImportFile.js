@@ -1,0 +1,115 @@
+import { readCell } from '@parafa/domain/importCells';
+import { listMissingFields, matchColumns } from '@parafa/domain/importHeaders';
+import { MAX_NAME_LENGTH } from '@parafa/domain/limits';
+import { SPREADSHEET_COLUMNS } from '@parafa/domain/spreadsheetColumns';
+import { readFile } from 'node:fs/promises';
+
+import { ImportFileError } from './ImportFileError.js';
+import { readTable } from './readTable.js';
+import { EMPTY_CELL } from './sheetRows.js';
+import { sortManagersFirst } from './sortManagersFirst.js';
+import { assertValid, ProblemError } from '../../../http/errors.js';
+
+const CHUNK_ROW_COUNT = 200;
+
+/**
+ * @typedef {object} ImportRow
+ * @property {number} row Its number in the user's spreadsheet.
+ * @property {Record<string, string>} values Each field's text as the file has it.
+ * @property {object} input The fields that were read, as a form would send them.
+ * @property {{ field: string | null, code: string }[]} errors
+ */
+
+function truncateText(text) {
+  return text.slice(0, MAX_NAME_LENGTH).toWellFormed();
+}
+
+function listColumns({ header, rows }) {
+  const columns = header.cells.map(cell => ({ heading: truncateText(cell.text), example: '' }));
+  for (const { cells } of rows) {
+    cells.forEach((cell, index) => {
+      columns[index] ??= { heading: '', example: '' };
+      columns[index].example ||= truncateText(cell.text);
+    });
+  }
+  return columns;
+}
+
+/** A requested column is taken from the field that it would match by its heading. */
+function resolveMapping(kind, columns, requestedMapping) {
+  const requestedIndexes = Object.values(requestedMapping);
+  const isOutOfRange = requestedIndexes.some(index => index >= columns.length);
+  assertValid(isOutOfRange ? [{ field: 'columnMapping', code: 'invalid' }] : []);
+  const headings = columns.map(({ heading }, index) =>
+    requestedIndexes.includes(index) ? '' : heading,
+  );
+  return { ...matchColumns(kind, headings), ...requestedMapping };
+}
+
+/** Cells past the header mean that an unquoted delimiter has shifted the row. */
+function checkRowShape(cells, { header, isDelimited }) {
+  const hasExtraCells =
+    isDelimited && cells.slice(header.cells.length).some(cell => cell.text !== '');
+  if (hasExtraCells) return 'extra_cells';
+  return (
+    header.cells.every((cell, index) => cell.text === (cells[index]?.text ?? '')) &&
+    'repeated_header'
+  );
+}
+
+/** @returns {ImportRow} */
+function convertRow({ row, cells }, { table, kind, columnMapping, currency }) {
+  const importRow = { row, values: {}, input: {}, errors: [] };
+  for (const column of SPREADSHEET_COLUMNS[kind]) {
+    const { field } = column;
+    const cell = cells[columnMapping[field]] ?? EMPTY_CELL;
+    if (cell.text === '') continue;
+    const { value, code } = readCell(cell, { column, currency });
+    importRow.values[field] = truncateText(cell.text);
+    if (code) importRow.errors.push({ field, code });
+    else importRow.input[field] = value;
+  }
+  const code = checkRowShape(cells, table);
+  return code ? { ...importRow, errors: [{ field: null, code }] } : importRow;
+}
+
+/** The main thread parses one chunk at a time. Cloning every row at once would block it. */
+function serializeInChunks(rows) {
+  return Array.from({ length: Math.ceil(rows.length / CHUNK_ROW_COUNT) }, (_, index) =>
+    JSON.stringify(rows.slice(index * CHUNK_ROW_COUNT, (index + 1) * CHUNK_ROW_COUNT)),
+  );
+}
+
+async function readRows({ filePath, kind, encoding, requestedMapping, currency }) {
+  const table = await readTable(await readFile(filePath), { kind, encoding });
+  const { sheetName, ignoredSheetNames, header } = table;
+  const columns = listColumns(table);
+  const columnMapping = resolveMapping(kind, columns, requestedMapping);
+  const layout = { sheetName, ignoredSheetNames, headerRow: header.row, columns, columnMapping };
+
+  const missingFields = listMissingFields(kind, columnMapping);
+  if (missingFields.length > 0) {
+    throw new ImportFileError(
+      'missing_column',
+      `file has no column for ${missingFields.join(', ')}`,
+      {
+        ...layout,
+        errors: missingFields.map(field => ({ field, code: 'missing_column' })),
+      },
+    );
+  }
+
+  const rows = table.rows.map(row => convertRow(row, { table, kind, columnMapping, currency }));
+  const rowChunks = serializeInChunks(kind === 'users' ? sortManagersFirst(rows) : rows);
+  return { layout, rowCount: rows.length, rowChunks };
+}
+
+/** Runs in a worker thread. A problem is returned, because a thrown error would lose its class. */
+export async function readImportFile(options) {
+  try {
+    return await readRows(options);
+  } catch (error) {
+    if (error instanceof ProblemError) return { problem: error.problem };
+    throw error;
+  }
+}
