@@ -20,7 +20,12 @@ export function formatCellNumber(number) {
 }
 
 function readText({ text }) {
-  return { value: text.replace(/\s*\n\s*/g, ' ') };
+  return {
+    value: text
+      .split(/\p{Cc}+/u)
+      .map(part => part.trim())
+      .join(' '),
+  };
 }
 
 /** A number keeps the leading zeros that its format shows, as in `00000` or `000-000-00-00`. */
@@ -32,13 +37,16 @@ function readCode(cell) {
   return isPadded ? { value: text.padStart(format.match(/0/g)?.length, '0') } : readText(cell);
 }
 
+/** A tax ID or phone, which a spreadsheet may have formatted as a number: `5,260,250,274.00`. */
 function readDigits(cell) {
   const [, firstDigit, otherDigits = '', exponent] =
     SCIENTIFIC_NOTATION_PATTERN.exec(cell.text) ?? [];
-  if (exponent === undefined)
-    {return readCode({ ...cell, text: cell.text.replace(/^(\d{9,})[.,]0+$/, '$1') });}
-  const hasEveryDigit = otherDigits.length === Number(exponent);
-  return hasEveryDigit ? { value: firstDigit + otherDigits } : { code: 'digits_lost' };
+  if (exponent !== undefined) {
+    const hasEveryDigit = otherDigits.length === Number(exponent);
+    return hasEveryDigit ? { value: firstDigit + otherDigits } : { code: 'digits_lost' };
+  }
+  const [, digits] = /^(\d{9,}|\d{1,3}(?:[., ]\d{3}){2,3})(?:[.,]00?)?$/.exec(cell.text) ?? [];
+  return readCode(digits ? { ...cell, text: digits.replace(/\D/g, '') } : cell);
 }
 
 function readProductCode(cell) {
@@ -59,6 +67,7 @@ function readNumber(number) {
 }
 
 function readDecimalText(text) {
+  if (SCIENTIFIC_NOTATION_PATTERN.test(text)) return readNumber(Number(text.replace(',', '.')));
   if (/^-?[1-9]\d{0,2}[.,]\d{3}$/.test(text)) return { code: 'ambiguous_number' };
 
   const isGroupedInteger = /^-?\d{1,3}([.,])\d{3}(\1\d{3})+$/.test(text);

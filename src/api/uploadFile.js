@@ -1,7 +1,13 @@
 import { REQUEST_TIMEOUT_MS } from './createHttpClient';
 
-/** Posts a file as multipart. The request times out only when it makes no progress. */
-export async function uploadFile(api, { path, createBody, signal, onProgress }) {
+/**
+ * Posts a file as multipart. The request times out only when it makes no progress, or
+ * `responseTimeoutMs` after the whole file is sent.
+ */
+export async function uploadFile(
+  api,
+  { path, createBody, signal, onProgress, responseTimeoutMs = REQUEST_TIMEOUT_MS },
+) {
   const controller = new AbortController();
   const abortUpload = () => controller.abort();
   let stallTimer = setTimeout(abortUpload, REQUEST_TIMEOUT_MS);
@@ -12,7 +18,7 @@ export async function uploadFile(api, { path, createBody, signal, onProgress }) 
     // axios throttles progress events, and can deliver the last one after the response.
     if (hasEnded) return;
     clearTimeout(stallTimer);
-    stallTimer = setTimeout(abortUpload, REQUEST_TIMEOUT_MS);
+    stallTimer = setTimeout(abortUpload, progress < 1 ? REQUEST_TIMEOUT_MS : responseTimeoutMs);
     onProgress(progress);
   }
 

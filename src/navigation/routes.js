@@ -6,6 +6,7 @@ import { crmRoutes } from '../features/crm/routes';
 import { documentRoutes } from '../features/documents/routes';
 import { expenseRoutes } from '../features/expenses/routes';
 import { historyRoutes } from '../features/history/routes';
+import { importRoutes } from '../features/imports/routes';
 import { productRoutes } from '../features/products/routes';
 import { resourceRoutes } from '../features/resources/routes';
 import { searchRoutes } from '../features/search/routes';
@@ -35,6 +36,7 @@ const STACK_ROUTES = {
   ...crmRoutes,
   ...documentRoutes,
   ...expenseRoutes,
+  ...importRoutes,
   ...productRoutes,
   ...resourceRoutes,
   ...historyRoutes,

@@ -29,6 +29,10 @@ export function createChangeSocket({ baseUrl, getAccessToken, onChange }) {
     connect() {
       if (!socket.active) socket.connect();
     },
+    subscribeToImportProgress(listener) {
+      socket.on('importProgress', listener);
+      return () => socket.off('importProgress', listener);
+    },
     disconnect() {
       clearTimeout(rejectionTimer);
       socket.disconnect();

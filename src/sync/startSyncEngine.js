@@ -64,6 +64,7 @@ export async function startSyncEngine({
     findLocalUri: files.findLocalUri,
     getLocalUri: files.getLocalUri,
     syncNow: loop.syncNow,
+    subscribeToImportProgress: socket.subscribeToImportProgress,
     stop,
     removeCachedData,
   };

@@ -154,6 +154,7 @@ for (const [code, cell] of [
 
 for (const [code, line] of [
   ['extra_cells', 'Alfa,Długa 1, Łódź'],
+  ['total_row', 'Razem:,12'],
   ['repeated_header', 'Nazwa,Adres'],
 ]) {
   test(`reports a CSV row as ${code}`, async t => {

@@ -17,5 +17,6 @@ export const ADMIN_MENU_ITEMS = [
   },
   { key: 'mileageRates', routeName: 'MileageRates', icon: 'car-outline', tone: 'info' },
   { key: 'resources', routeName: 'AdminResources', icon: 'key-outline', tone: 'warning' },
+  { key: 'import', routeName: 'Import', icon: 'cloud-upload-outline', tone: 'info' },
   { key: 'organisation', routeName: 'OrganisationForm', icon: 'business-outline' },
 ];

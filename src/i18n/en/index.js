@@ -13,6 +13,7 @@ import expenses from './expenses.json';
 import fields from './fields.json';
 import history from './history.json';
 import home from './home.json';
+import imports from './imports.json';
 import invoices from './invoices.json';
 import more from './more.json';
 import navigation from './navigation.json';
@@ -42,6 +43,7 @@ export const en = {
   fields,
   history,
   home,
+  imports,
   invoices,
   more,
   navigation,

@@ -11,6 +11,7 @@ import { sortManagersFirst } from './sortManagersFirst.js';
 import { assertValid, ProblemError } from '../../../http/errors.js';
 
 const CHUNK_ROW_COUNT = 200;
+const TOTAL_LABEL_PATTERN = /^(razem|suma|ogółem|łącznie|total)(:.*)?$/i;
 
 /**
  * @typedef {object} ImportRow
@@ -46,15 +47,14 @@ function resolveMapping(kind, columns, requestedMapping) {
   return { ...matchColumns(kind, headings), ...requestedMapping };
 }
 
-/** Cells past the header mean that an unquoted delimiter has shifted the row. */
-function checkRowShape(cells, { header, isDelimited }) {
-  const hasExtraCells =
-    isDelimited && cells.slice(header.cells.length).some(cell => cell.text !== '');
-  if (hasExtraCells) return 'extra_cells';
-  return (
-    header.cells.every((cell, index) => cell.text === (cells[index]?.text ?? '')) &&
-    'repeated_header'
-  );
+function checkRowShape(cells, { header, rows, isDelimited }) {
+  const hasText = cell => cell.text !== '';
+  // Cells past the header mean that an unquoted delimiter has shifted the row.
+  if (isDelimited && cells.slice(header.cells.length).some(hasText)) return 'extra_cells';
+  const isLastRow = cells === rows.at(-1).cells;
+  if (isLastRow && TOTAL_LABEL_PATTERN.test(cells.find(hasText).text)) return 'total_row';
+  const isHeader = header.cells.every((cell, index) => cell.text === (cells[index]?.text ?? ''));
+  return isHeader ? 'repeated_header' : null;
 }
 
 /** @returns {ImportRow} */
