@@ -6,6 +6,8 @@ import { createRowLimitError, ImportFileError } from './ImportFileError.js';
 import { MAX_SHEET_ROW_COUNT } from './sheetRows.js';
 
 const MAX_ENTRY_COUNT = 2000;
+const MAX_MERGED_CELL_COUNT = 1_000_000;
+const MERGED_RANGE_PATTERN = /<mergeCell ref="([A-Z]+)(\d+):([A-Z]+)(\d+)"/g;
 
 function createUnpackedSizeError(detail) {
   return new ImportFileError('unpacked_file_too_large', detail);
@@ -14,6 +16,30 @@ function createUnpackedSizeError(detail) {
 /** Rows that hold only formatting do not count. */
 function countFilledRows(sheetXml) {
   return sheetXml.split('</row>').filter(rowXml => /<\/(v|is)>/.test(rowXml)).length;
+}
+
+function toColumnNumber(letters) {
+  return [...letters].reduce(
+    (number, letter) => 26 * number + letter.charCodeAt(0) - 'A'.charCodeAt(0) + 1,
+    0,
+  );
+}
+
+/** exceljs creates an object for every cell of a merged range. */
+function countMergedCells(sheetXml) {
+  let cellCount = 0;
+  for (const [, left, top, right, bottom] of sheetXml.matchAll(MERGED_RANGE_PATTERN)) {
+    const columnCount = Math.abs(toColumnNumber(right) - toColumnNumber(left)) + 1;
+    cellCount += columnCount * (Math.abs(bottom - top) + 1);
+  }
+  return cellCount;
+}
+
+function assertSheetSize(sheetXml) {
+  if (countFilledRows(sheetXml) > MAX_SHEET_ROW_COUNT) throw createRowLimitError();
+  if (countMergedCells(sheetXml) > MAX_MERGED_CELL_COUNT) {
+    throw createUnpackedSizeError(`a sheet has more than ${MAX_MERGED_CELL_COUNT} merged cells`);
+  }
 }
 
 /**
@@ -35,9 +61,6 @@ export async function assertWorkbookSize(bytes) {
       );
     }
     const content = await buffer(await archive.openReadStreamPromise(entry));
-    const isSheet = entry.fileName.startsWith('xl/worksheets/');
-    if (isSheet && countFilledRows(content.toString('latin1')) > MAX_SHEET_ROW_COUNT) {
-      throw createRowLimitError();
-    }
+    if (entry.fileName.startsWith('xl/worksheets/')) assertSheetSize(content.toString('latin1'));
   }
 }

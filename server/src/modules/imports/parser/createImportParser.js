@@ -3,7 +3,7 @@ import { Piscina } from 'piscina';
 import { ImportFileError } from './ImportFileError.js';
 
 const WORKER_IDLE_TIMEOUT_MS = 10_000;
-/** Ends a workbook that is small on disk and huge in memory, such as one merged across a whole sheet. */
+/** Stops a workbook that passes the size checks and is still huge in memory. */
 const WORKER_HEAP_LIMIT_MB = 1024;
 
 /** Parses in worker threads, which start on demand, so that a large file delays no other request. */

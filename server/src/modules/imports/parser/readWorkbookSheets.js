@@ -14,12 +14,24 @@ const IGNORED_NODES = [
   'tableParts',
 ];
 
+/** exceljs expands a named range cell by cell too, and has no option to ignore one. */
+class WorkbookWithoutNamedRanges extends ExcelJS.Workbook {
+  get model() {
+    return super.model;
+  }
+
+  set model(model) {
+    super.model = { ...model, definedNames: [] };
+  }
+}
+
 function convertValue(value, format) {
   if (value === null || value === undefined) return EMPTY_CELL;
   if (typeof value === 'number') return { text: formatCellNumber(value), number: value, format };
   if (typeof value !== 'object') return { text: normalizeCellText(String(value)) };
-  if (value instanceof Date)
-    {return { text: value.toJSON()?.slice(0, 10) ?? '#', code: 'date_cell' };}
+  if (value instanceof Date) {
+    return { text: value.toJSON()?.slice(0, 10) ?? '#', code: 'date_cell' };
+  }
   if (value.error) return { text: value.error, code: 'cell_error' };
   if (value.richText) return convertValue(value.richText.map(run => run.text).join(''));
   return convertValue(value.text, format);
@@ -50,7 +62,7 @@ function readRows(worksheet) {
 async function loadWorkbook(bytes) {
   try {
     await assertWorkbookSize(bytes);
-    return await new ExcelJS.Workbook().xlsx.load(bytes, { ignoreNodes: IGNORED_NODES });
+    return await new WorkbookWithoutNamedRanges().xlsx.load(bytes, { ignoreNodes: IGNORED_NODES });
   } catch (error) {
     if (error instanceof ImportFileError) throw error;
     throw new ImportFileError('workbook_damaged', `file is not a valid XLSX: ${error.message}`);
