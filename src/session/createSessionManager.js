@@ -25,7 +25,9 @@ export function createSessionManager(platform) {
     setState({ status: 'loading' });
     await session?.close();
     if (!isExpired) session?.revokeSession();
-    await Promise.allSettled([session?.sync.removeCachedData(), removeCredentials(platform)]);
+    // The credentials go last. Without them, no later start would remove what a killed app left.
+    await Promise.allSettled([session?.sync.removeCachedData()]);
+    await Promise.allSettled([removeCredentials(platform)]);
     setState({ status: 'signedOut', isExpired });
   }
 

@@ -105,3 +105,17 @@ test('does not exchange a code that another server issued', async () => {
 
   await expect(signInOnPlatform(platform, employee)).rejects.toThrow(`iss=${server.url}`);
 });
+
+test('removes the credentials after the cache, so that an interrupted sign-out orphans no record', async () => {
+  const { employee } = await server.createTeam();
+  const device = await startDevice(employee);
+  const { storage, secureStore } = device.platform;
+  const multiRemove = jest.spyOn(storage, 'multiRemove');
+  const removeItem = jest.spyOn(secureStore, 'removeItem');
+
+  await device.signOut();
+
+  expect(removeItem.mock.invocationCallOrder[0]).toBeGreaterThan(
+    multiRemove.mock.invocationCallOrder[0],
+  );
+});
