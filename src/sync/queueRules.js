@@ -123,17 +123,21 @@ export function discardSave(queue, { saveId, failedAt }) {
 
 /**
  * The next change to push. One that waits for its retry blocks all later ones, unless it is
- * flagged: then it blocks only its dependants.
+ * flagged: then it blocks only its dependants and the rest of its save. The server may have applied
+ * it, so a rejection of a later change must not fail it.
  *
  * @param {Set<string>} waitingIds
  */
 export function findNextChange(queue, waitingIds) {
   const blockedIds = new Set();
+  const blockedSaveIds = new Set();
   for (const change of queue.pendingChanges) {
-    const isDependant = change.dependsOnIds.some(id => blockedIds.has(id));
+    const isDependant =
+      blockedSaveIds.has(change.saveId) || change.dependsOnIds.some(id => blockedIds.has(id));
     if (!isDependant && !waitingIds.has(change.id)) return change;
     if (!isDependant && !isFlagged(change)) return undefined;
     blockedIds.add(change.id);
+    blockedSaveIds.add(change.saveId);
   }
   return undefined;
 }

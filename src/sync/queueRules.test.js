@@ -113,6 +113,16 @@ describe('order', () => {
     expect(findNextChange(queue, new Set(['a'])).id).toBe('c');
   });
 
+  test('a flagged change blocks the rest of its save, whose rejection would report it as failed', () => {
+    const save = [
+      { id: 'a', saveId: 's', entity: 'company', entityId: 'x', op: 'create' },
+      { id: 'b', saveId: 's', entity: 'booking', entityId: 'y', op: 'create' },
+    ];
+    const queue = failRepeatedly(addSave(buildQueue(), { id: 's', fileKeys: [] }, save), 'a', 5);
+
+    expect(findNextChange(queue, new Set(['a']))).toBeUndefined();
+  });
+
   test('a flagged change is still retried', () => {
     const queue = failRepeatedly(buildQueue(...changes), 'a', 5);
 
