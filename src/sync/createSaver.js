@@ -21,7 +21,7 @@ function getSaveOutcome(queue, saveId) {
 async function writeWithCopies({ queue, files }, uploads, getNextQueue) {
   try {
     for (const upload of uploads) await files.keepCopy(upload);
-    await queue.update(getNextQueue);
+    await queue.updateWithinLimit(getNextQueue);
   } catch (error) {
     // Nothing else would remove a copy that no save refers to.
     const usedFileKeys = listFileKeys(queue.getQueue());

@@ -25,16 +25,15 @@ export function CommandSheet({
   ...sheetProps
 }) {
   const { t } = useTranslation();
-  const runCommand = useCommand(textPrefix);
+  const [errorMessage, setErrorMessage] = useState(null);
+  const runCommand = useCommand(textPrefix, setErrorMessage);
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const requestClose = useGuardedClose({ hasInput: isDirty, isSaving: isSubmitting, onClose });
-  const [hasFailed, setHasFailed] = useState(false);
 
   async function submitCommand(values) {
     const request = prepareSave(values);
     if (request.errors.length > 0) showFieldErrors(form, request.errors);
     else if (await runCommand(request)) onClose();
-    else setHasFailed(true);
   }
 
   const actions = (
@@ -57,7 +56,7 @@ export function CommandSheet({
   return (
     <Sheet {...sheetProps} onClose={requestClose} actions={actions}>
       {children}
-      {hasFailed && <Notice tone="danger" message={t('errors.problem.storage_failed')} />}
+      {errorMessage && <Notice tone="danger" message={errorMessage} />}
     </Sheet>
   );
 }

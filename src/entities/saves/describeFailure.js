@@ -1,3 +1,10 @@
+import { QueueFullError } from '../../sync/QueueFullError';
+
+/** The problem to show when the queue did not take a save. */
+export function toStorageProblem(error) {
+  return { code: error instanceof QueueFullError ? 'queue_full' : 'storage_failed' };
+}
+
 /** Why the server rejected a write, in the user's language. */
 export function describeProblem(t, problem) {
   const fieldErrorCode = problem.errors?.[0]?.code;

@@ -11,11 +11,11 @@ const WARNING_ACTIONS = ['reject', 'cancel', 'return'];
  * Returns a function that queues the requests of one command, each as a save of its own, and confirms
  * them with a haptic and the toast `<textPrefix>.<action>.done`. It resolves with whether all were queued.
  */
-export function useCommand(textPrefix) {
+export function useCommand(textPrefix, onFailure) {
   const { t } = useTranslation();
   const { haptics } = usePlatform();
   const isOnline = useIsOnline();
-  const save = useSave();
+  const save = useSave(onFailure);
 
   return async function runCommand(...requests) {
     for (const { label, changes } of requests) {

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { get } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { describeProblem } from './describeFailure';
+import { describeProblem, toStorageProblem } from './describeFailure';
 import { useFailureToast } from './useFailureToast';
 import { useSync } from '../../session/SessionContext';
 
@@ -78,8 +78,8 @@ export function useFormSave(form, failedSave) {
     try {
       if (errors.length > 0) showProblem({ code: 'validation_failed', errors });
       else result = await sendRequest(request);
-    } catch {
-      setProblem({ code: 'storage_failed' });
+    } catch (error) {
+      setProblem(toStorageProblem(error));
     }
     isSavingRef.current = false;
     setIsSaving(false);
