@@ -5,13 +5,22 @@ import { createAction } from '@reduxjs/toolkit';
 export const loadCache = createAction('cache/load');
 /** Payload: `{ changes: RecordChange[], isReset?: boolean, isComplete?: boolean }`. */
 export const updateCache = createAction('cache/update');
+/** Payload: `RecordChange[]` from a response that is shown but not cached. */
+export const updateUncachedRecords = createAction('cache/updateUncached');
 
 /**
  * `tables` maps entity, then id, to a confirmed record. `isComplete` once a snapshot has ended.
  * `tombstones` (by entity, then id) and `resetCount` are in memory only. They invalidate a record
- * that a screen shows from an uncached response.
+ * that a screen shows from an uncached response. `uncachedTables`, in memory too, holds such
+ * records, so that a queued change to one has something to apply to.
  */
-const INITIAL_STATE = { tables: {}, isComplete: false, tombstones: {}, resetCount: 0 };
+const INITIAL_STATE = {
+  tables: {},
+  uncachedTables: {},
+  isComplete: false,
+  tombstones: {},
+  resetCount: 0,
+};
 
 export const selectResetCount = state => state.cache.resetCount;
 
@@ -47,12 +56,19 @@ function applyRecordChanges(tables, changes) {
 /** Written without createSlice, because Immer would walk and freeze thousands of records. */
 export function cacheReducer(state = INITIAL_STATE, action) {
   if (loadCache.match(action)) return { ...INITIAL_STATE, ...action.payload };
+  if (updateUncachedRecords.match(action)) {
+    return { ...state, uncachedTables: applyRecordChanges(state.uncachedTables, action.payload) };
+  }
   if (!updateCache.match(action)) return state;
 
   const { changes, isReset = false, isComplete = state.isComplete } = action.payload;
-  const { tables, tombstones } = isReset ? INITIAL_STATE : state;
+  const { tables, uncachedTables, tombstones } = isReset ? INITIAL_STATE : state;
   return {
     tables: applyRecordChanges(tables, changes),
+    uncachedTables: applyRecordChanges(
+      uncachedTables,
+      changes.filter(change => change.record === null),
+    ),
     isComplete,
     tombstones: applyTombstones(tombstones, changes),
     resetCount: state.resetCount + (isReset ? 1 : 0),

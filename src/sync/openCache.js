@@ -2,7 +2,12 @@ import { getSnapshotLimit } from '@parafa/domain/limits';
 
 import { createCacheStorage } from './createCacheStorage';
 import { createCacheWriter } from './createCacheWriter';
-import { loadCache, updateCache } from '../store/cacheSlice';
+import {
+  updateUncachedRecords,
+  loadCache,
+  selectHasTombstone,
+  updateCache,
+} from '../store/cacheSlice';
 import { updateSyncStatus } from '../store/syncStatusSlice';
 
 const EMPTY_HEADER = { cursor: null, snapshotCounts: null, lastSyncedAt: null };
@@ -20,6 +25,7 @@ export async function openCache({ platform, store, scope }) {
   const stored = await cacheStorage.readCache().catch(() => null);
   let header = stored?.header ?? EMPTY_HEADER;
   let revision = 0;
+  let resetRevision = 0;
   store.dispatch(
     loadCache({ tables: stored?.tables ?? {}, isComplete: header.snapshotCounts !== null }),
   );
@@ -52,6 +58,7 @@ export async function openCache({ platform, store, scope }) {
 
   function applySyncPage({ changes, cursor, isReset, isSnapshot, hasMore }) {
     if (isReset || changes.length > 0) revision += 1;
+    if (isReset) resetRevision = revision;
     storeChanges({ changes, isReset, isComplete: !isSnapshot });
     const snapshotCounts = isSnapshot ? null : (header.snapshotCounts ?? countRecords(getTables()));
     const lastSyncedAt = hasMore ? header.lastSyncedAt : platform.clock.now().toISOString();
@@ -65,15 +72,28 @@ export async function openCache({ platform, store, scope }) {
     return writer.flush();
   }
 
+  /** A reset or a tombstone can follow a loss of access, so either one invalidates the response. */
+  function keepUncached(changes, requestRevision) {
+    if (requestRevision < resetRevision) return;
+    const state = store.getState();
+    const validChanges = changes.filter(({ entity, id }) => !selectHasTombstone(state, entity, id));
+    store.dispatch(updateUncachedRecords(validChanges));
+  }
+
   /** Returns false, and caches nothing, when the cache changed after `requestRevision`. */
   function applyReadResult(changes, requestRevision) {
-    if (requestRevision !== revision) return false;
+    if (requestRevision !== revision) {
+      keepUncached(changes, requestRevision);
+      return false;
+    }
 
     const tables = getTables();
     const newChanges = changes.filter(
       ({ entity, id, record }) => tables[entity]?.[id]?.updatedAt !== record?.updatedAt,
     );
     if (newChanges.length > 0) storeChanges({ changes: newChanges });
+    const goneChanges = changes.filter(change => change.record === null);
+    if (goneChanges.length > 0) store.dispatch(updateUncachedRecords(goneChanges));
     return true;
   }
 

@@ -11,14 +11,14 @@ export function selectConfirmedTable(state, entity) {
 }
 
 /** A pending record's `updatedAt` is the base of its oldest change, so a form opened on it inherits that. */
-function buildOverlay(table, pendingChanges, userId, entity) {
+function buildOverlay(table, uncachedTable, pendingChanges, userId, entity) {
   const changes = pendingChanges.filter(change => change.entity === entity);
   if (changes.length === 0) return EMPTY_OVERLAY;
 
   const overlay = new Map();
   for (const change of changes) {
     const id = change.entityId;
-    const previous = overlay.has(id) ? overlay.get(id) : table[id];
+    const previous = overlay.has(id) ? overlay.get(id) : (table[id] ?? uncachedTable?.[id]);
     const record = applyChange(previous, change, userId);
     const updatedAt = previous?.isPending ? previous.updatedAt : change.baseUpdatedAt;
     overlay.set(id, record && { ...record, updatedAt, isPending: true });
@@ -29,6 +29,7 @@ function buildOverlay(table, pendingChanges, userId, entity) {
 const selectOverlay = createSelector(
   [
     selectConfirmedTable,
+    (state, entity) => state.cache.uncachedTables[entity],
     state => state.queue.pendingChanges,
     state => state.userId,
     (_state, entity) => entity,
@@ -57,6 +58,12 @@ export const selectRecords = createSelector(
 
 export function selectHasPendingChange(state, entity, id) {
   return selectOverlay(state, entity).has(id);
+}
+
+export function selectHasPendingDelete(state, entity, id) {
+  return state.queue.pendingChanges.some(
+    change => change.op === 'delete' && change.entity === entity && change.entityId === id,
+  );
 }
 
 /** Whether the record's copy in an uncached response gives way to a tombstone or a queued change. */

@@ -1,13 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, openTab, pressControl } from '../../../test/app/interactions';
-import { renderSignedInApp } from '../../../test/app/renderApp';
+import { renderApp, renderSignedInApp, waitForTabs } from '../../../test/app/renderApp';
 import { createCompany } from '../../../test/server/fixtures/companies';
 import { createRegisteredDocument, shareDocument } from '../../../test/server/fixtures/documents';
 import { setUpTestServer } from '../../../test/server/setUpTestServer';
-import { waitForRequest } from '../../../test/sync/setUpDevices';
+import { setUpDevices, waitForRequest } from '../../../test/sync/setUpDevices';
+import { buildUpdate } from '../../sync/changes';
 
 const server = setUpTestServer();
+const startDevice = setUpDevices(server);
 
 /** The list's first page arrives after a pull, so it is shown without being cached. */
 async function openListWithUncachedPage(user) {
@@ -48,6 +50,22 @@ test('an uncached detail does not show a document that is no longer shared', asy
   await createCompany(team.employee);
 
   await waitFor(() => expect(screen.queryByText('Oak boards')).toBeNull());
+});
+
+test('after a restart, a detail shows a queued edit to an uncached document', async () => {
+  const { employee } = await server.createTeam();
+  const device = await startDevice(employee);
+  await server.addFault({ method: 'GET', pathPrefix: '/sync', status: 500, count: null });
+  await server.addFault({ method: 'PATCH', pathPrefix: '/documents', status: 500, count: null });
+  const document = await createRegisteredDocument(employee);
+  await device.save(buildUpdate('document', document, { title: 'Beech boards' }));
+  await device.close();
+  const app = renderApp(device.platform);
+  await waitForTabs();
+
+  app.navigateTo('DocumentDetail', { id: document.id });
+
+  expect(await screen.findByRole('heading', { name: 'Beech boards' })).toBeOnTheScreen();
 });
 
 test('an uncached page does not list a document that is no longer shared', async () => {

@@ -4,7 +4,12 @@ import { useSelector } from 'react-redux';
 import { useIsOnline } from './useIsOnline';
 import { useSync } from '../../session/SessionContext';
 import { selectResetCount } from '../../store/cacheSlice';
-import { selectHasPendingChange, selectIsSuperseded, selectRecord } from '../../sync/overlay';
+import {
+  selectHasPendingChange,
+  selectHasPendingDelete,
+  selectIsSuperseded,
+  selectRecord,
+} from '../../sync/overlay';
 
 /** The record from the cache alone, with its queued changes. For rows, which must send no request. */
 export function useCachedRecord(entity, id) {
@@ -20,8 +25,8 @@ async function loadRecord(sync, entity, id) {
   }
 }
 
-function getMissingStatus({ response, isOnline, isPending }) {
-  if (isPending || response?.isGone) return 'gone';
+function getMissingStatus({ response, isOnline, isDeleted }) {
+  if (isDeleted || response?.isGone) return 'gone';
   return !isOnline || response?.hasFailed ? 'unavailable' : 'loading';
 }
 
@@ -36,13 +41,15 @@ export function useRecord(entity, id) {
   const isOnline = useIsOnline();
   const cachedRecord = useCachedRecord(entity, id);
   const isPending = useSelector(state => selectHasPendingChange(state, entity, id));
+  const isDeleted = useSelector(state => selectHasPendingDelete(state, entity, id));
   const isSuperseded = useSelector(state => selectIsSuperseded(state, entity, id));
   const resetCount = useSelector(selectResetCount);
   const [lastResponse, setLastResponse] = useState(null);
 
   const isInCache = cachedRecord !== undefined;
   const requestKey = `${entity}/${id}/${isInCache}/${isSuperseded}/${resetCount}`;
-  const canRequest = Boolean(id) && isOnline && !isPending;
+  // After a restart, a queued change to an uncached record needs the record again.
+  const canRequest = Boolean(id) && isOnline && !isDeleted && !(isPending && isInCache);
 
   const requestRecord = useCallback(async () => {
     if (canRequest) setLastResponse({ ...(await loadRecord(sync, entity, id)), requestKey });
@@ -68,7 +75,7 @@ export function useRecord(entity, id) {
   const record = cachedRecord ?? (isPending ? undefined : (response?.uncachedRecord ?? undefined));
   return {
     record,
-    status: record ? 'ready' : getMissingStatus({ response, isOnline, isPending }),
+    status: record ? 'ready' : getMissingStatus({ response, isOnline, isDeleted }),
     refresh,
   };
 }
