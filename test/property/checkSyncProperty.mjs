@@ -1,0 +1,33 @@
+import fc from 'fast-check';
+import { mock } from 'node:test';
+
+import { runScenario } from './runScenario.mjs';
+import { scenarioArbitrary } from './scenarioArbitrary.mjs';
+import { startServer } from './startServer.mjs';
+
+const PROGRESS_INTERVAL = 500;
+
+/** Rejects with the shrunk scenario and its `path` when a run fails. */
+export async function checkSyncProperty({ seed, path, runCount }) {
+  const server = await startServer();
+  const outcomeCounts = {};
+  let passedCount = 0;
+
+  async function checkScenario(scenario) {
+    // No timer ever fires: a retry is a `sync` command, so that the seed alone decides its time.
+    mock.timers.enable({ apis: ['setTimeout'] });
+    const outcomes = await runScenario(server, scenario).finally(() => mock.timers.reset());
+    for (const outcome of outcomes) outcomeCounts[outcome] = (outcomeCounts[outcome] ?? 0) + 1;
+    passedCount += 1;
+    if (passedCount % PROGRESS_INTERVAL === 0) console.log(`seed=${seed}: ${passedCount} runs`);
+  }
+
+  console.log(`seed=${seed}: starting ${runCount} runs`);
+  try {
+    const property = fc.asyncProperty(scenarioArbitrary, checkScenario);
+    await fc.assert(property, { seed, path, numRuns: runCount });
+    console.log(`seed=${seed}: passed ${runCount} runs. Changes by outcome:`, outcomeCounts);
+  } finally {
+    await server.close();
+  }
+}
