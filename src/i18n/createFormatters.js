@@ -59,6 +59,7 @@ function createDateFormatters({ dateLocale }, t, clock) {
     formatPeriod,
     formatMonth: value =>
       formatPattern(value, 'LLLL yyyy').replace(/^./, letter => letter.toUpperCase()),
+    formatShortMonth: value => formatPattern(value, 'LLL'),
     formatDate,
     formatShortDate,
     formatTime,

@@ -8,6 +8,7 @@ import { expenseRoutes } from '../features/expenses/routes';
 import { historyRoutes } from '../features/history/routes';
 import { importRoutes } from '../features/imports/routes';
 import { productRoutes } from '../features/products/routes';
+import { reportRoutes } from '../features/reports/routes';
 import { resourceRoutes } from '../features/resources/routes';
 import { searchRoutes } from '../features/search/routes';
 import { settingsRoutes } from '../features/settings/routes';
@@ -38,6 +39,7 @@ const STACK_ROUTES = {
   ...expenseRoutes,
   ...importRoutes,
   ...productRoutes,
+  ...reportRoutes,
   ...resourceRoutes,
   ...historyRoutes,
   ...searchRoutes,

@@ -72,6 +72,13 @@ export const MENU_GROUPS = [
       tone: 'info',
       isAllowed: canApprove,
     },
+    {
+      key: 'reports',
+      routeName: 'Reports',
+      icon: 'bar-chart-outline',
+      tone: 'accent',
+      isAllowed: canApprove,
+    },
   ],
   [
     { key: 'admin', routeName: 'Admin', icon: 'shield-checkmark-outline', isAllowed: isAdmin },

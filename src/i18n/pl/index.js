@@ -18,6 +18,7 @@ import invoices from './invoices.json';
 import more from './more.json';
 import navigation from './navigation.json';
 import products from './products.json';
+import reports from './reports.json';
 import resources from './resources.json';
 import search from './search.json';
 import settings from './settings.json';
@@ -48,6 +49,7 @@ export const pl = {
   more,
   navigation,
   products,
+  reports,
   resources,
   search,
   settings,

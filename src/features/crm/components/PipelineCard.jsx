@@ -3,13 +3,15 @@ import { View } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
+import { STAGE_CHART_COLORS } from '../../../entities/opportunities/opportunityAppearance';
 import { useFormatters } from '../../../i18n/useFormatters';
-
-const STAGE_FILL_CLASSES = { lead: 'bg-info', qualified: 'bg-focus', proposal: 'bg-accent' };
+import { useTheme } from '../../../theme/ThemeProvider';
 
 /** Amounts in different currencies cannot be compared, so the bar shows those in `currency` alone. */
 function StageBar({ stages, currency }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const getFill = stage => ({ backgroundColor: colors[STAGE_CHART_COLORS[stage]] });
   const segments = stages
     .map(({ stage, totals }) => ({
       stage,
@@ -23,15 +25,15 @@ function StageBar({ stages, currency }) {
         {segments.map(({ stage, amount }) => (
           <View
             key={stage}
-            className={`h-2.5 min-w-2.5 rounded-full ${STAGE_FILL_CLASSES[stage]}`}
-            style={{ flex: amount }}
+            className="h-2.5 min-w-2.5 rounded-full"
+            style={{ flex: amount, ...getFill(stage) }}
           />
         ))}
       </View>
       <View className="flex-row flex-wrap gap-x-3.5">
         {segments.map(({ stage }) => (
           <View key={stage} className="flex-row items-center gap-1.5">
-            <View className={`h-2 w-2 rounded-full ${STAGE_FILL_CLASSES[stage]}`} />
+            <View className="h-2 w-2 rounded-full" style={getFill(stage)} />
             <Text variant="caption" color="muted">
               {t(`crm.stage.${stage}`)}
             </Text>

@@ -1,0 +1,55 @@
+import { REPORT_PRESETS } from '@parafa/domain/reports';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CustomPeriodSheet } from './CustomPeriodSheet';
+import { Chip } from '../../../components/Chip';
+import { OptionSheet } from '../../../components/sheet/OptionSheet';
+import { Text } from '../../../components/Text';
+import { useReportFormatters } from '../hooks/useReportFormatters';
+
+const CUSTOM = 'custom';
+
+/** `value` is `{ preset }` or `{ from, to }`. `resolvedPeriod` has a preset's dates, once the server gave them. */
+export function PeriodPicker({ value, resolvedPeriod, onChange }) {
+  const { t } = useTranslation();
+  const { formatDateRange } = useReportFormatters();
+  const [openSheet, setOpenSheet] = useState(null);
+  const choice = value.preset ?? CUSTOM;
+  const period = value.preset ? resolvedPeriod : value;
+  const closeSheet = () => setOpenSheet(null);
+
+  return (
+    <View className="-my-[5px] flex-row flex-wrap items-center justify-between gap-x-3">
+      <Chip
+        label={t(`reports.period.${choice}`)}
+        icon="calendar-outline"
+        trailingIcon="chevron-down"
+        onPress={() => setOpenSheet('presets')}
+      />
+      {period && (
+        <Text variant="small" color="muted" className="py-[5px]">
+          {formatDateRange(period)}
+        </Text>
+      )}
+      <OptionSheet
+        isOpen={openSheet === 'presets'}
+        onClose={closeSheet}
+        title={t('reports.period.title')}
+        options={[...REPORT_PRESETS, CUSTOM].map(key => ({
+          value: key,
+          label: t(`reports.period.${key}`),
+        }))}
+        value={choice}
+        onChange={preset => (preset === CUSTOM ? setOpenSheet(CUSTOM) : onChange({ preset }))}
+      />
+      <CustomPeriodSheet
+        isOpen={openSheet === CUSTOM}
+        onClose={closeSheet}
+        period={period}
+        onChange={onChange}
+      />
+    </View>
+  );
+}

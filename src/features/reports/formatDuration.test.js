@@ -1,0 +1,12 @@
+import { formatDuration } from './formatDuration';
+import { createI18n } from '../../i18n/createI18n';
+
+test.each([
+  [0, 'under 1 min'],
+  [45 * 60, '45 min'],
+  [3599, '1 h'],
+  [24 * 3600 - 60, '1 day'],
+  [52 * 3600, '2 days 4 h'],
+])('formats %i seconds as "%s"', (seconds, expectedText) => {
+  expect(formatDuration(createI18n('en').t, seconds)).toBe(expectedText);
+});
