@@ -1,5 +1,30 @@
 const COMPANY_CARD = { paymentMethod: 'company_card' };
 const CASH = { paymentMethod: 'cash' };
+const SELLERS = {
+  Accommodation: 'Hotel Centralny',
+  Fuel: 'Stacja paliw Kalisz',
+  Meals: 'Bistro Rynek',
+  'Office supplies': 'Hurtownia Biurowa',
+  'Training and events': 'Biuro Targów',
+  Travel: 'Kasa biletowa Kalisz',
+};
+
+/** The paid claims that fill the spending report: days ago, claimant, title, then the amount in each category. */
+// prettier-ignore
+const PAID_CLAIMS = [
+  [132, 'seller', 'Customer visits in Silesia', { Accommodation: '760.00', Fuel: '342.18', Meals: '94.00' }],
+  [118, 'employee', 'Timber auction in Żywiec', { Accommodation: '310.00', Fuel: '268.55' }],
+  [104, 'designer', 'Design festival in Łódź', { 'Training and events': '590.00', Travel: '124.00', Meals: '68.50' }],
+  [91, 'seller', 'Hotel trade show in Kraków', { Accommodation: '980.00', 'Training and events': '420.00', Travel: '276.00' }],
+  [77, 'employee', 'Assembly in Gniezno', { Fuel: '301.72', Meals: '186.00' }],
+  [63, 'seller', 'Customer visits on the coast', { Accommodation: '645.00', Fuel: '412.90', Meals: '132.40' }],
+  [52, 'receptionist', 'Toner and paper', { 'Office supplies': '389.99' }],
+  [26, 'seller', 'Christmas visits to customers', { Fuel: '295.30', Meals: '348.00' }],
+].map(([daysAgo, by, title, amounts]) => ({
+  key: title, title, by, daysAgo,
+  lines: Object.entries(amounts).map(([category, amountGross]) => ({ category, amountGross, seller: SELLERS[category] })),
+  commands: [[daysAgo - 1, by, 'submit'], [daysAgo - 2, 'approver', 'approve'], [daysAgo - 6, 'admin', 'mark-paid']],
+}));
 
 /**
  * A line with a `seller` has a receipt, and one with a `route` is mileage. `commands` are
@@ -7,6 +32,7 @@ const CASH = { paymentMethod: 'cash' };
  */
 // prettier-ignore
 export const CLAIMS = [
+  ...PAID_CLAIMS,
   { key: 'tradeFair', title: 'Trade fair in Poznań', by: 'employee', daysAgo: 2, commands: [], lines: [
     { category: 'Accommodation', amountGross: '390.00', vat: 8, seller: 'Hotel Mercure Poznań', ...COMPANY_CARD },
     { category: 'Travel', route: 'Kalisz – Poznań', distanceKm: '139' },
