@@ -34,6 +34,8 @@ paths:
   /users/{id}/activation-link: { $ref: 'openapi/users.yaml#/paths/activationLink' }
   /users/{id}/deactivate: { $ref: 'openapi/users.yaml#/paths/deactivate' }
   /users/{id}/reactivate: { $ref: 'openapi/users.yaml#/paths/reactivate' }
+  /users/{id}/set-absence: { $ref: 'openapi/absences.yaml#/paths/set' }
+  /users/{id}/end-absence: { $ref: 'openapi/absences.yaml#/paths/end' }
 
   /bookings: { $ref: 'openapi/bookings.yaml#/paths/bookings' }
   /bookings/{id}: { $ref: 'openapi/bookings.yaml#/paths/booking' }
@@ -97,6 +99,11 @@ paths:
 
   /resources: { $ref: 'openapi/resources.yaml#/paths/resources' }
   /resources/{id}: { $ref: 'openapi/resources.yaml#/paths/resource' }
+
+  /notifications: { $ref: 'openapi/notifications.yaml#/paths/notifications' }
+  /notifications/{id}: { $ref: 'openapi/notifications.yaml#/paths/notification' }
+  /notifications/{id}/read: { $ref: 'openapi/notifications.yaml#/paths/read' }
+  /notifications/{id}/read-all: { $ref: 'openapi/notifications.yaml#/paths/readAll' }
 
   /tasks: { $ref: 'openapi/tasks.yaml#/paths/tasks' }
   /tasks/{id}: { $ref: 'openapi/tasks.yaml#/paths/task' }

@@ -23,6 +23,8 @@ import { buildProduct, editProduct } from './products.js';
 import { buildResource, editResource } from './resources.js';
 import { buildTask, editTask, markTaskDone, markTaskOpen } from './tasks.js';
 import { buildTemplate, editTemplate } from './templates.js';
+import { getAbsenceOn } from './absences.js';
+import { markNotificationRead, markReadWatermark } from './notifications.js';
 
 /**
  * By entity: `create(input, actor)`, and `update` or a command's action as `(record, input, actor)`.
@@ -59,6 +61,7 @@ const REDUCERS = {
     ...CLAIM_COMMAND_REDUCERS,
   },
   mileage_rate: { create: buildMileageRate, update: editMileageRate },
+  notification: { read: markNotificationRead, 'read-all': markReadWatermark },
   opportunity: { create: buildOpportunity, update: editOpportunity },
   process: {
     create: (input, actor) => buildProcess(input, input.template, actor),
@@ -77,6 +80,10 @@ const REDUCERS = {
   },
   product: { create: buildProduct, update: editProduct },
   template: { create: buildTemplate, update: editTemplate },
+  user: {
+    'set-absence': (user, input) => ({ ...user, absence: getAbsenceOn(input, input.today) }),
+    'end-absence': user => ({ ...user, absence: null }),
+  },
 };
 
 /** The record as it will be once the server has applied a queued change, or undefined for none. */

@@ -69,8 +69,8 @@ export function validateClaimCommand(action, { reason }) {
 }
 
 function getCommandFields(action, { approverId, reason }, now) {
-  if (action === 'submit') return { submittedAt: now, approverId, rejectReason: null };
-  if (action === 'withdraw') return { submittedAt: null, approverId: null };
+  if (action === 'submit') return { submittedAt: now, approverId, absentUserId: null, rejectReason: null };
+  if (action === 'withdraw') return { submittedAt: null, approverId: null, absentUserId: null };
   return action === 'mark-paid' ? { paidAt: now } : { rejectReason: reason };
 }
 
@@ -86,13 +86,14 @@ export function applyClaimCommand(claim, action, input, { userId, now }) {
   const { approverId, isByProcess = false } = input;
   const reason = to === 'rejected' ? trimToNull(input.reason) : null;
   const isDecision = action === 'approve' || action === 'reject';
-  const isInApproverPlace = isDecision && !isByProcess && userId !== claim.approverId;
+  const regularApproverId = claim.absentUserId ?? claim.approverId;
+  const isInApproverPlace = isDecision && !isByProcess && userId !== regularApproverId;
   const entry = {
     action,
     userId,
     at: now,
     reason,
-    onBehalfOfId: isInApproverPlace ? claim.approverId : null,
+    onBehalfOfId: isInApproverPlace ? regularApproverId : null,
     isOwnDecision: isDecision && userId === claim.userId,
     isByProcess,
   };

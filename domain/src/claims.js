@@ -40,6 +40,7 @@ export function buildClaim({ id, title, currency, lines = [] }, { userId, now })
     currency,
     submittedAt: null,
     approverId: null,
+    absentUserId: null,
     rejectReason: null,
     isInProcess: false,
     paidAt: null,

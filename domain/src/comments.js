@@ -1,7 +1,9 @@
+import { MAX_MENTION_COUNT } from './limits.js';
 import { checkRequiredText, collectErrors } from './validation.js';
 
 export function editComment(comment, input) {
-  return { ...comment, body: input.body.trim() };
+  const mentionedUserIds = [...new Set(input.mentionedUserIds ?? comment.mentionedUserIds)];
+  return { ...comment, body: input.body.trim(), mentionedUserIds };
 }
 
 export function buildComment(input, { userId, now }) {
@@ -9,8 +11,11 @@ export function buildComment(input, { userId, now }) {
   return editComment({ id, targetType, targetId, authorId: userId, createdAt: now }, input);
 }
 
-export function validateComment(comment) {
-  return collectErrors({ body: checkRequiredText(comment.body) });
+export function validateComment({ body, mentionedUserIds }) {
+  const hasTooManyMentions = mentionedUserIds.length > MAX_MENTION_COUNT;
+  return collectErrors({
+    body: checkRequiredText(body) ?? (hasTooManyMentions && 'too_many_mentions'),
+  });
 }
 
 export function canChangeComment(user, comment) {

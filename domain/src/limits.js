@@ -8,6 +8,7 @@ export const MAX_INVOICE_SIZE_BYTES = 3 * 1024 * 1024;
 export const MAX_INVOICE_LINE_COUNT = 10_000;
 export const MAX_PAGE_SIZE = 200;
 export const MAX_CLAIM_LINE_COUNT = 200;
+export const MAX_MENTION_COUNT = 20;
 export const MAX_TEMPLATE_STEP_COUNT = 50;
 export const MIN_PASSWORD_LENGTH = 12;
 export const MAX_PASSWORD_LENGTH = 128;

@@ -70,6 +70,7 @@ function buildStep({ templateId, ...step }, input) {
     ...step,
     instanceId: input.id,
     assigneeId: null,
+    absentUserId: null,
     status: isSkipped ? 'skipped' : 'waiting',
     isBelowThreshold: isSkipped,
     activatedAt: null,
@@ -155,6 +156,7 @@ export function applyReassignment(process, { stepId, assigneeId, comment }, { us
   };
   return patchStep(process, stepId, {
     assigneeId,
+    absentUserId: null,
     reassignments: [...step.reassignments, reassignment],
   });
 }

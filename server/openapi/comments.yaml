@@ -89,10 +89,15 @@ responses:
 schemas:
   CommentTargetType: { type: string, enum: [document, expense_claim, process, task] }
 
+  MentionedUserIds:
+    type: array
+    description: The users to notify. The app highlights `@<display name>` in `body` for each.
+    items: { $ref: 'common.yaml#/schemas/Id' }
+
   Comment:
     type: object
     additionalProperties: false
-    required: [id, orgId, targetType, targetId, authorId, body, createdAt, updatedAt]
+    required: [id, orgId, targetType, targetId, authorId, body, mentionedUserIds, createdAt, updatedAt]
     properties:
       id: { $ref: 'common.yaml#/schemas/Id' }
       orgId: { $ref: 'common.yaml#/schemas/Id' }
@@ -100,6 +105,7 @@ schemas:
       targetId: { $ref: 'common.yaml#/schemas/Id' }
       authorId: { $ref: 'common.yaml#/schemas/Id' }
       body: { type: string }
+      mentionedUserIds: { $ref: '#/schemas/MentionedUserIds' }
       createdAt: { $ref: 'common.yaml#/schemas/Timestamp' }
       updatedAt: { $ref: 'common.yaml#/schemas/Timestamp' }
 
@@ -112,6 +118,7 @@ schemas:
       targetType: { $ref: '#/schemas/CommentTargetType' }
       targetId: { $ref: 'common.yaml#/schemas/Id' }
       body: { type: string }
+      mentionedUserIds: { $ref: '#/schemas/MentionedUserIds' }
 
   CommentChanges:
     type: object
@@ -120,3 +127,4 @@ schemas:
     properties:
       baseUpdatedAt: { $ref: 'common.yaml#/schemas/Timestamp' }
       body: { type: string }
+      mentionedUserIds: { $ref: '#/schemas/MentionedUserIds' }

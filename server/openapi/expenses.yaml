@@ -259,6 +259,7 @@ schemas:
         reimbursableAmount,
         submittedAt,
         approverId,
+        absentUserId,
         rejectReason,
         isInProcess,
         paidAt,
@@ -278,6 +279,7 @@ schemas:
       reimbursableAmount: { $ref: 'common.yaml#/schemas/Decimal' }
       submittedAt: { $ref: 'common.yaml#/schemas/NullableTimestamp' }
       approverId: { $ref: 'common.yaml#/schemas/NullableId' }
+      absentUserId: { $ref: 'common.yaml#/schemas/NullableId' }
       rejectReason: { $ref: 'common.yaml#/schemas/NullableString' }
       isInProcess: { type: boolean }
       paidAt: { $ref: 'common.yaml#/schemas/NullableTimestamp' }
@@ -348,11 +350,13 @@ schemas:
 
   ClaimHistoryEntry:
     type: object
-    description: '`onBehalfOfId` is the approver in whose place an admin decided.'
+    description: >-
+      `onBehalfOfId` is the approver in whose place an admin or a substitute acts. In `substitute` and
+      `end-substitution`, `userId` is the new approver.
     additionalProperties: false
     required: [action, userId, at, reason, onBehalfOfId, isOwnDecision, isByProcess]
     properties:
-      action: { type: string, enum: [submit, withdraw, approve, reject, mark-paid, return] }
+      action: { type: string, enum: [submit, withdraw, approve, reject, mark-paid, return, substitute, end-substitution] }
       userId: { $ref: 'common.yaml#/schemas/Id' }
       at: { $ref: 'common.yaml#/schemas/Timestamp' }
       reason: { $ref: 'common.yaml#/schemas/NullableString' }

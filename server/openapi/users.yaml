@@ -137,7 +137,7 @@ schemas:
     type: object
     description: Only the user and admins get `authSubject`, `email` and `isActivated`.
     additionalProperties: false
-    required: [id, orgId, displayName, role, managerId, active, createdAt, updatedAt]
+    required: [id, orgId, displayName, role, managerId, active, absence, createdAt, updatedAt]
     properties:
       id: { $ref: 'common.yaml#/schemas/Id' }
       orgId: { $ref: 'common.yaml#/schemas/Id' }
@@ -148,6 +148,7 @@ schemas:
       authSubject: { type: string }
       email: { type: string }
       isActivated: { type: boolean }
+      absence: { anyOf: [{ $ref: 'absences.yaml#/schemas/Absence' }, { type: 'null' }] }
       createdAt: { $ref: 'common.yaml#/schemas/Timestamp' }
       updatedAt: { $ref: 'common.yaml#/schemas/Timestamp' }
 

@@ -264,6 +264,7 @@ schemas:
 
   Step:
     type: object
+    description: '`absentUserId` is the user whom the assignee substitutes.'
     additionalProperties: false
     required:
       [
@@ -279,6 +280,7 @@ schemas:
         minAmount,
         isBelowThreshold,
         assigneeId,
+        absentUserId,
         status,
         activatedAt,
         dueAt,
@@ -302,6 +304,7 @@ schemas:
         type: boolean
         description: The target's amount was below `minAmount`, so the step is skipped and has no assignee.
       assigneeId: { $ref: 'common.yaml#/schemas/NullableId' }
+      absentUserId: { $ref: 'common.yaml#/schemas/NullableId' }
       status: { type: string, enum: [waiting, active, done, approved, rejected, skipped] }
       activatedAt: { $ref: 'common.yaml#/schemas/NullableTimestamp' }
       dueAt: { $ref: 'common.yaml#/schemas/NullableTimestamp' }
@@ -312,12 +315,14 @@ schemas:
 
   Reassignment:
     type: object
+    description: One that an absence caused has `absentUserId`, and a null `byUserId`.
     additionalProperties: false
     required: [fromUserId, toUserId, byUserId, comment, at]
     properties:
       fromUserId: { $ref: 'common.yaml#/schemas/Id' }
       toUserId: { $ref: 'common.yaml#/schemas/Id' }
-      byUserId: { $ref: 'common.yaml#/schemas/Id' }
+      byUserId: { $ref: 'common.yaml#/schemas/NullableId' }
+      absentUserId: { $ref: 'common.yaml#/schemas/Id' }
       comment: { $ref: 'common.yaml#/schemas/NullableString' }
       at: { $ref: 'common.yaml#/schemas/Timestamp' }
 

@@ -35,6 +35,8 @@ import { teamRoutes } from './modules/team/routes.js';
 import { templateRoutes } from './modules/templates/routes.js';
 import { userRoutes } from './modules/users/routes.js';
 import { workflowRoutes } from './modules/workflow/routes.js';
+import { absenceRoutes } from './modules/absences/routes.js';
+import { notificationRoutes } from './modules/notifications/routes.js';
 
 /** The API returns no active content. The hosted pages set a policy of their own. */
 const CONTENT_SECURITY_POLICY = {
@@ -89,6 +91,8 @@ export function createApp(dependencies) {
     templateRoutes,
     createAccountRoutes(),
     userRoutes,
+    absenceRoutes,
+    notificationRoutes,
     organisationRoutes,
   );
 

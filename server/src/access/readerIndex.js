@@ -1,6 +1,7 @@
 import { READER_RULES } from './readerRules.js';
 import { moveToEndOfChangeLog } from '../db/changeLog.js';
 import { ENTITY_TABLES } from '../db/entityTables.js';
+import { republishNotifications } from '../modules/notifications/repository.js';
 
 function getSequence(database, { entity, id }) {
   return database.getValue(`SELECT sequence FROM ${ENTITY_TABLES[entity]} WHERE id = @id`, { id });
@@ -50,13 +51,14 @@ function listDependants(database, { entity, id }) {
 }
 
 /**
- * Recomputes who may read the record. When that changes, the record, its comments and its processes
- * move to the end of the change log, so that each device gains or drops them with its next pull.
+ * Recomputes who may read the record. When that changes, the record, its comments, processes and
+ * notifications move to the end of the change log, so that each device gains or drops them.
  */
 export function refreshReaders(database, { orgId, entity, id }) {
   if (!(entity in READER_RULES) || !storeReaders(database, { entity, id })) return;
 
   moveToEndOfChangeLog(database, { orgId, entity, id });
+  republishNotifications({ database, orgId }, { targetType: entity, targetId: id });
   for (const dependant of listDependants(database, { entity, id })) {
     refreshReaders(database, { orgId, ...dependant });
   }

@@ -10,6 +10,7 @@ export const ENTITY_TABLES = {
   expense_category: 'expense_categories',
   expense_claim: 'expense_claims',
   mileage_rate: 'mileage_rates',
+  notification: 'notifications',
   opportunity: 'opportunities',
   organisation: 'organisations',
   process: 'processes',

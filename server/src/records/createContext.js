@@ -16,4 +16,9 @@ export function createContext({ database, user, now, deviceId = null }) {
   };
 }
 
+/** The context of a job, which writes as no user. */
+export function createSystemContext({ database, orgId, now }) {
+  return { database, orgId, userId: null, deviceId: null, now: now.toISOString() };
+}
+
 /** @typedef {ReturnType<typeof createContext>} Context */

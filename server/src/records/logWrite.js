@@ -2,6 +2,7 @@ import { refreshReaders, removeReaders } from '../access/readerIndex.js';
 import { insertAuditEvent } from '../db/auditLog.js';
 import { moveToEndOfChangeLog } from '../db/changeLog.js';
 import { ENTITY_TABLES } from '../db/entityTables.js';
+import { deleteNotificationsOfRecord, notifyOfWrite } from '../modules/notifications/service.js';
 
 /** `updatedAt` rises with every write, even within one millisecond or after the clock is set back. */
 function advanceUpdatedAt({ database, now }, entity, id) {
@@ -31,17 +32,19 @@ function appendToLogs(context, { entity, id, action, fields = {} }) {
 
 /**
  * Ends every write to a record or its child rows: sets `updatedAt`, adds the audit event, moves the
- * record to the end of the change log and recomputes its readers.
+ * record to the end of the change log, recomputes its readers and raises its notifications.
  *
  * @param {{ entity: string, id: string, action: string, fields?: object }} write `fields` holds the new values.
  */
 export function logWrite(context, write) {
   appendToLogs(context, write);
   refreshReaders(context.database, { orgId: context.orgId, entity: write.entity, id: write.id });
+  notifyOfWrite(context, write);
 }
 
 /** Call it before deleting the record's row. */
 export function logDeletion(context, { entity, id }) {
   appendToLogs(context, { entity, id, action: 'delete' });
   removeReaders(context.database, { entity, id });
+  deleteNotificationsOfRecord(context, { entity, id });
 }

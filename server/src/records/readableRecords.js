@@ -18,6 +18,7 @@ import { findTask } from '../modules/tasks/repository.js';
 import { findTemplate } from '../modules/templates/repository.js';
 import { findUserFor } from '../modules/users/repository.js';
 import { findProcess } from '../modules/workflow/repository.js';
+import { findNotification } from '../modules/notifications/repository.js';
 
 /** Each takes `(database, id, user)`. `user` matters only where a field is hidden from some readers. */
 const RECORD_FINDERS = {
@@ -31,6 +32,7 @@ const RECORD_FINDERS = {
   expense_category: findExpenseCategory,
   expense_claim: findClaim,
   mileage_rate: findMileageRate,
+  notification: findNotification,
   opportunity: findOpportunity,
   organisation: findOrganisation,
   process: findProcess,

@@ -32,6 +32,7 @@ const QUERIES_BY_PATH = {
   ],
   '/expense-categories': [{ q: 'meals' }, { active: true }],
   '/mileage-rates': [],
+  '/notifications': [{ isUnread: true }],
   '/tasks': [
     { q: 'oak' },
     { status: 'open' },
@@ -142,6 +143,7 @@ for (const [path, query, indexName] of [
   ['/companies', { taxId: '5260250274' }, 'companies_by_tax_id'],
   ['/expenses', { claimantId: ID, status: 'draft' }, 'expense_claims_by_user'],
   ['/expenses', { approverId: ID, status: 'submitted' }, 'expense_claims_by_approver'],
+  ['/notifications', { isUnread: true }, 'notifications_by_recipient'],
   ['/tasks', { assigneeId: ID, status: 'open' }, 'tasks_by_assignee'],
   ['/tasks', { creatorId: ID, status: 'open' }, 'tasks_by_creator'],
   ['/tasks', { relatedType: 'document', relatedId: ID }, 'tasks_by_related_record'],

@@ -5,6 +5,7 @@ import { republishMatchingClaims } from './duplicates.js';
 import { indexClaim, saveClaim, saveLines } from './repository.js';
 import { logWrite } from '../../records/logWrite.js';
 import { setFileUses } from '../files/repository.js';
+import { routeClaim } from '../absences/routing.js';
 
 const AUDITED_FIELDS = [
   'title',
@@ -12,15 +13,17 @@ const AUDITED_FIELDS = [
   'totalGross',
   'reimbursableAmount',
   'approverId',
+  'absentUserId',
   'rejectReason',
 ];
 
 /**
  * Saves `claim` and logs the fields in which it differs from `previous`, with any `details`.
- * `previous` is absent for a new claim.
+ * `previous` is absent for a new claim. A substitute replaces an approver who is out of office.
  */
-export function commitClaim(context, { action, previous, claim, details }) {
+export function commitClaim(context, { action, previous, claim: unrouted, details }) {
   const { database, orgId } = context;
+  const claim = routeClaim(context, unrouted);
   const record = { entity: 'expense_claim', id: claim.id };
   const hasNewLines = claim.lines !== previous?.lines;
 

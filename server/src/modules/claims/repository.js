@@ -19,6 +19,7 @@ const LINE_JSON = `json_object(
 const SELECT_CLAIM = `
   SELECT id, org_id AS orgId, user_id AS userId, title, status, currency, total_gross AS totalGross,
     reimbursable_amount AS reimbursableAmount, submitted_at AS submittedAt, approver_id AS approverId,
+    absent_user_id AS absentUserId,
     reject_reason AS rejectReason, is_in_process AS isInProcess, paid_at AS paidAt, history,
     created_at AS createdAt, updated_at AS updatedAt,
     (SELECT json_group_array(${LINE_JSON} ORDER BY line_order) FROM expense_lines AS line
@@ -82,11 +83,12 @@ export function listClaimIdsAwaiting(database, approverId) {
 export function saveClaim(database, claim) {
   database.execute(
     `INSERT INTO expense_claims (id, org_id, user_id, title, status, currency, total_gross,
-       reimbursable_amount, submitted_at, approver_id, reject_reason, is_in_process, paid_at, history, created_at)
+       reimbursable_amount, submitted_at, approver_id, absent_user_id, reject_reason, is_in_process, paid_at, history, created_at)
      VALUES (@id, @orgId, @userId, @title, @status, @currency, @totalGross,
-       @reimbursableAmount, @submittedAt, @approverId, @rejectReason, @isInProcess, @paidAt, @history, @createdAt)
+       @reimbursableAmount, @submittedAt, @approverId, @absentUserId, @rejectReason, @isInProcess, @paidAt, @history, @createdAt)
      ON CONFLICT (id) DO UPDATE SET title = @title, status = @status, total_gross = @totalGross,
        reimbursable_amount = @reimbursableAmount, submitted_at = @submittedAt, approver_id = @approverId,
+       absent_user_id = @absentUserId,
        reject_reason = @rejectReason, is_in_process = @isInProcess, paid_at = @paidAt, history = @history`,
     {
       ...claim,

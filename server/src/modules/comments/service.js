@@ -4,11 +4,12 @@ import {
   editComment,
   validateComment,
 } from '@parafa/domain/comments';
+import { collectErrors } from '@parafa/domain/validation';
 
 import { deleteCommentRow, listCommentIds, saveComment } from './repository.js';
 import { assertPermitted, assertValid } from '../../http/errors.js';
 import { logDeletion, logWrite } from '../../records/logWrite.js';
-import { getReadableRecord } from '../../records/readableRecords.js';
+import { checkReference, getReadableRecord } from '../../records/readableRecords.js';
 import { assertIdUnused, assertNoConflict } from '../../records/writeGuards.js';
 
 function getOwnComment(context, id, baseUpdatedAt) {
@@ -20,6 +21,9 @@ function getOwnComment(context, id, baseUpdatedAt) {
 
 function commitComment(context, comment, action) {
   assertValid(validateComment(comment));
+  const hasUnknownUser = comment.mentionedUserIds.some(id => checkReference(context, 'user', id));
+  assertValid(collectErrors({ mentionedUserIds: hasUnknownUser && 'not_found' }));
+
   saveComment(context.database, { ...comment, orgId: context.orgId });
   logWrite(context, { entity: 'comment', id: comment.id, action, fields: { body: comment.body } });
 }

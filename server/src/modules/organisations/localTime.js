@@ -3,6 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 
 import { findOrganisation } from './repository.js';
+import { format } from 'date-fns/format';
 
 function getLocalNow({ database, orgId, now }) {
   return new TZDate(now, findOrganisation(database, orgId).timeZone);
@@ -10,6 +11,11 @@ function getLocalNow({ database, orgId, now }) {
 
 export function getLocalYear(context) {
   return getLocalNow(context).getFullYear();
+}
+
+/** Today as `YYYY-MM-DD`, in the organisation's time zone. */
+export function getLocalDate(context) {
+  return format(getLocalNow(context), 'yyyy-MM-dd');
 }
 
 /** The same wall-clock time `dayCount` calendar days from now, in the organisation's time zone. */

@@ -2,6 +2,7 @@ import { SNAPSHOT_SOURCES } from './snapshotSources.js';
 import { getLastChangeSequence, getSyncEpoch, listChanges } from '../../db/changeLog.js';
 import { encodeCursor, parseCursor } from '../../db/cursors.js';
 import { findReadableRecord } from '../../records/readableRecords.js';
+import { isOtherUsersNotification } from '../notifications/repository.js';
 
 /**
  * What a sync cursor encodes.
@@ -92,8 +93,12 @@ function readSnapshotPage(context, startPosition, limit) {
 function readChangeLogPage(context, position, limit) {
   const { database, orgId } = context;
   const entries = listChanges(database, { orgId, afterSequence: position.sequence, limit });
+  // A notification never changes its recipient, so no other user's device needs its tombstone.
+  const relevantEntries = entries.filter(
+    ({ entity, id }) => entity !== 'notification' || !isOtherUsersNotification(context, id),
+  );
   return {
-    changes: entries.map(({ entity, id }) => ({
+    changes: relevantEntries.map(({ entity, id }) => ({
       entity,
       id,
       record: findReadableRecord(context, entity, id) ?? null,

@@ -22,6 +22,7 @@ import { listTeamDocuments, listTeamProcesses, listTeamTasks } from '../team/rep
 import { listTemplates } from '../templates/repository.js';
 import { listUsers } from '../users/repository.js';
 import { listProcesses } from '../workflow/repository.js';
+import { listNotifications } from '../notifications/repository.js';
 
 /**
  * @typedef {object} SnapshotSource
@@ -141,6 +142,8 @@ export const SNAPSHOT_SOURCES = [
     listRecords: listTasks,
     getFilter: ({ userId }) => ({ creatorId: userId, status: 'open' }),
   },
+
+  defineRecentSource('notification', listNotifications),
 
   defineTeamSource('task', listTeamTasks),
   defineTeamSource('process', listTeamProcesses),

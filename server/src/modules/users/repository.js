@@ -6,12 +6,16 @@ import { updateSearchIndex } from '../../db/searchIndex.js';
 
 const SELECT_USER = `
   SELECT id, org_id AS orgId, auth_subject AS authSubject, email, display_name AS displayName, role,
-    manager_id AS managerId, active, password_hash IS NOT NULL AS isActivated,
+    manager_id AS managerId, active, absence, password_hash IS NOT NULL AS isActivated,
     created_at AS createdAt, updated_at AS updatedAt
   FROM users`;
 
+function parseAbsence(row) {
+  return { ...row, absence: JSON.parse(row.absence) };
+}
+
 function toUser(row) {
-  return { ...row, active: Boolean(row.active), isActivated: Boolean(row.isActivated) };
+  return { ...parseAbsence(row), active: Boolean(row.active), isActivated: Boolean(row.isActivated) };
 }
 
 /** Account details are for the user and for admins. */
@@ -42,10 +46,11 @@ export function listUsers(database, reader, query) {
 
 /** In the order that they were created, as `@parafa/domain/assignees` expects. */
 export function listActiveUsers(database, orgId) {
-  return database.getRows(
-    'SELECT id, role, manager_id AS managerId FROM users WHERE org_id = @orgId AND active ORDER BY sequence',
+  const rows = database.getRows(
+    'SELECT id, role, manager_id AS managerId, absence FROM users WHERE org_id = @orgId AND active ORDER BY sequence',
     { orgId },
   );
+  return rows.map(parseAbsence);
 }
 
 export function findUserIdByEmail(database, { orgId, email }) {

@@ -11,7 +11,7 @@ const STEP_JSON = `json_object(
   'minAmount', min_amount, 'isBelowThreshold', is_below_threshold,
   'dueDays', due_days, 'assigneeId', assignee_id, 'status', steps.status, 'activatedAt', activated_at,
   'dueAt', due_at, 'finishedAt', steps.finished_at, 'finishedBy', finished_by, 'comment', comment,
-  'reassignments', json(reassignments))`;
+  'absentUserId', absent_user_id, 'reassignments', json(reassignments))`;
 
 const SELECT_PROCESS = `
   SELECT id, org_id AS orgId, template_id AS templateId, name, title, description,
@@ -93,13 +93,14 @@ function saveStep(database, step) {
   database.execute(
     `INSERT INTO steps (id, org_id, process_id, step_order, name, kind, instructions, assignee_role,
        assignee_user_id, due_days, assignee_id, status, activated_at, due_at, finished_at, finished_by,
-       min_amount, is_below_threshold, comment, reassignments)
+       min_amount, is_below_threshold, comment, absent_user_id, reassignments)
      VALUES (@id, @orgId, @instanceId, @order, @name, @kind, @instructions, @assigneeRole,
        @assigneeUserId, @dueDays, @assigneeId, @status, @activatedAt, @dueAt, @finishedAt, @finishedBy,
-       @minAmount, @isBelowThreshold, @comment, @reassignments)
+       @minAmount, @isBelowThreshold, @comment, @absentUserId, @reassignments)
      ON CONFLICT (id) DO UPDATE SET assignee_user_id = @assigneeUserId, assignee_id = @assigneeId,
        status = @status, activated_at = @activatedAt, due_at = @dueAt, finished_at = @finishedAt,
-       finished_by = @finishedBy, comment = @comment, reassignments = @reassignments`,
+       finished_by = @finishedBy, comment = @comment, absent_user_id = @absentUserId,
+       reassignments = @reassignments`,
     {
       ...step,
       reassignments: JSON.stringify(step.reassignments),

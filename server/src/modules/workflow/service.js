@@ -30,13 +30,21 @@ import { assertIdUnused, assertNoConflict, assertState } from '../../records/wri
 import { addLocalDays } from '../organisations/localTime.js';
 import { listActiveUsers } from '../users/repository.js';
 import { WORKFLOW_TARGETS } from './targets/index.js';
+import { getSubstitutionFields, routeProcess } from '../absences/routing.js';
 
-/** Saves the process, and passes its new assignees and its result on to the target. */
+/**
+ * Saves the process, with a substitute in place of an absent assignee, and passes its new assignees
+ * and its result on to the target.
+ */
 export function commitProcess(context, { action, process, fields }) {
   const { database, orgId } = context;
   const { id, targetType, targetId } = process;
-  saveProcess(database, { ...process, orgId });
+  const routed = routeProcess(context, process);
+  saveProcess(database, { ...routed, orgId });
   logWrite(context, { entity: 'process', id, action, fields });
+  if (routed !== process) {
+    logWrite(context, { entity: 'process', id, action: 'substitute', fields: getSubstitutionFields(routed) });
+  }
   if (targetType === 'none') return;
 
   refreshReaders(database, { orgId, entity: targetType, id: targetId });

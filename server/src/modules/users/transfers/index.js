@@ -7,16 +7,18 @@ import { transferOpportunities } from './transferOpportunities.js';
 import { transferSteps } from './transferSteps.js';
 import { transferTasks } from './transferTasks.js';
 import { transferTemplateSteps } from './transferTemplateSteps.js';
+import { transferAbsences } from './transferAbsences.js';
 
 /**
  * Each hands one kind of record from a deactivated user to their successor. They run in order,
  * after the leaver has become inactive. Direct reports come first, because approvals are routed by
- * manager.
+ * manager. Absences follow, because they decide which open work the leaver holds.
  *
  * @type {((context, transfer: import('@parafa/domain/successors').Transfer) => void)[]}
  */
 export const TRANSFERS = [
   transferDirectReports,
+  transferAbsences,
   transferClaims,
   transferCompanies,
   transferDocuments,

@@ -1,0 +1,35 @@
+-- `target_sequence` finds the target's rows in `record_readers`. `occurrence_key` identifies the
+-- cause, so that it notifies a recipient once. AUTOINCREMENT keeps a new row above every watermark.
+CREATE TABLE notifications (
+  sequence INTEGER PRIMARY KEY AUTOINCREMENT,
+  id TEXT NOT NULL UNIQUE,
+  org_id TEXT NOT NULL REFERENCES organisations (id),
+  recipient_id TEXT NOT NULL REFERENCES users (id),
+  kind TEXT NOT NULL,
+  actor_id TEXT REFERENCES users (id),
+  target_type TEXT NOT NULL,
+  target_id TEXT NOT NULL,
+  target_sequence INTEGER NOT NULL,
+  occurrence_key TEXT NOT NULL,
+  read_at TEXT,
+  is_read_watermark INTEGER NOT NULL DEFAULT 0,
+  created_at TEXT NOT NULL,
+  updated_at TEXT NOT NULL,
+  UNIQUE (target_id, recipient_id, occurrence_key),
+  CHECK (actor_id IS NOT recipient_id)
+) STRICT;
+CREATE INDEX notifications_by_recipient ON notifications (recipient_id);
+
+ALTER TABLE comments ADD COLUMN mentioned_user_ids TEXT NOT NULL DEFAULT '[]';
+
+-- JSON, as `Absence` in domain/src/absences.js describes it.
+ALTER TABLE users ADD COLUMN absence TEXT;
+CREATE INDEX users_with_absence ON users (org_id) WHERE absence IS NOT NULL;
+
+-- The absent user for whom the assignee or approver holds the step or claim.
+ALTER TABLE steps ADD COLUMN absent_user_id TEXT REFERENCES users (id);
+ALTER TABLE expense_claims ADD COLUMN absent_user_id TEXT REFERENCES users (id);
+
+CREATE INDEX active_steps_by_due_time ON steps (org_id, due_at) WHERE status = 'active';
+CREATE INDEX open_tasks_by_due_time ON tasks (org_id, due_at) WHERE status = 'open';
+CREATE INDEX documents_by_due_date ON documents (org_id, due_date) WHERE due_date IS NOT NULL;

@@ -1,0 +1,35 @@
+import { getActiveStep, getProcessVerdict } from '@parafa/domain/processes';
+
+import { findProcess } from '../../workflow/repository.js';
+import { notifyUsers } from '../notifyUsers.js';
+
+function notifyAssignee(context, process, target) {
+  const step = getActiveStep(process);
+  const assignedAt = step.reassignments.at(-1)?.at;
+  // A transfer can change only the waiting steps.
+  if (step.activatedAt !== context.now && assignedAt !== context.now) return;
+
+  notifyUsers(context, [step.assigneeId], {
+    ...target,
+    kind: step.kind === 'approval' ? 'approval_assigned' : 'step_assigned',
+    occurrenceKey: `assigned/${step.id}/${step.reassignments.length}`,
+  });
+}
+
+function notifyStarter(context, process, target) {
+  const verdict = getProcessVerdict(process);
+  const isOwnClaim =
+    process.targetType === 'expense_claim' && process.startedBy === process.requesterId;
+  // The claim notifies its claimant of the verdict.
+  if (verdict && isOwnClaim) return;
+
+  const kind = `process_${verdict ?? process.status}`;
+  notifyUsers(context, [process.startedBy], { ...target, kind });
+}
+
+export function notifyOfProcess(context, { id }) {
+  const process = findProcess(context.database, id);
+  const target = { targetType: 'process', targetId: id };
+  if (process.status === 'running') notifyAssignee(context, process, target);
+  else notifyStarter(context, process, target);
+}
