@@ -1,3 +1,4 @@
+import { getAbsenceOn } from './absences.js';
 import { buildActivity, editActivity } from './activities.js';
 import { appendVersion, omitAttachment } from './attachments.js';
 import { buildBooking, editBooking, markCancelled } from './bookings.js';
@@ -17,14 +18,13 @@ import {
 import { buildEvent, editEvent } from './events.js';
 import { buildExpenseCategory, editExpenseCategory } from './expenseCategories.js';
 import { buildMileageRate, editMileageRate } from './mileageRates.js';
+import { markNotificationRead, markReadWatermark } from './notifications.js';
 import { buildOpportunity, editOpportunity } from './opportunities.js';
 import { applyCancellation, applyDecision, applyReassignment, buildProcess } from './processes.js';
 import { buildProduct, editProduct } from './products.js';
 import { buildResource, editResource } from './resources.js';
 import { buildTask, editTask, markTaskDone, markTaskOpen } from './tasks.js';
 import { buildTemplate, editTemplate } from './templates.js';
-import { getAbsenceOn } from './absences.js';
-import { markNotificationRead, markReadWatermark } from './notifications.js';
 
 /**
  * By entity: `create(input, actor)`, and `update` or a command's action as `(record, input, actor)`.

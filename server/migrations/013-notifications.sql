@@ -30,6 +30,5 @@ CREATE INDEX users_with_absence ON users (org_id) WHERE absence IS NOT NULL;
 ALTER TABLE steps ADD COLUMN absent_user_id TEXT REFERENCES users (id);
 ALTER TABLE expense_claims ADD COLUMN absent_user_id TEXT REFERENCES users (id);
 
-CREATE INDEX active_steps_by_due_time ON steps (org_id, due_at) WHERE status = 'active';
 CREATE INDEX open_tasks_by_due_time ON tasks (org_id, due_at) WHERE status = 'open';
 CREATE INDEX documents_by_due_date ON documents (org_id, due_date) WHERE due_date IS NOT NULL;

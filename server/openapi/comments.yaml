@@ -97,7 +97,8 @@ schemas:
   Comment:
     type: object
     additionalProperties: false
-    required: [id, orgId, targetType, targetId, authorId, body, mentionedUserIds, createdAt, updatedAt]
+    required:
+      [id, orgId, targetType, targetId, authorId, body, mentionedUserIds, createdAt, updatedAt]
     properties:
       id: { $ref: 'common.yaml#/schemas/Id' }
       orgId: { $ref: 'common.yaml#/schemas/Id' }

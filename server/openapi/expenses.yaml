@@ -356,7 +356,12 @@ schemas:
     additionalProperties: false
     required: [action, userId, at, reason, onBehalfOfId, isOwnDecision, isByProcess]
     properties:
-      action: { type: string, enum: [submit, withdraw, approve, reject, mark-paid, return, substitute, end-substitution] }
+      action:
+        {
+          type: string,
+          enum:
+            [submit, withdraw, approve, reject, mark-paid, return, substitute, end-substitution],
+        }
       userId: { $ref: 'common.yaml#/schemas/Id' }
       at: { $ref: 'common.yaml#/schemas/Timestamp' }
       reason: { $ref: 'common.yaml#/schemas/NullableString' }

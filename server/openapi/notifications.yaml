@@ -116,7 +116,21 @@ schemas:
   Notification:
     type: object
     additionalProperties: false
-    required: [id, orgId, sequence, kind, actorId, targetType, targetId, targetTitle, readAt, isReadWatermark, createdAt, updatedAt]
+    required:
+      [
+        id,
+        orgId,
+        sequence,
+        kind,
+        actorId,
+        targetType,
+        targetId,
+        targetTitle,
+        readAt,
+        isReadWatermark,
+        createdAt,
+        updatedAt,
+      ]
     properties:
       id: { $ref: 'common.yaml#/schemas/Id' }
       orgId: { $ref: 'common.yaml#/schemas/Id' }

@@ -7,6 +7,7 @@ import { createRequestLogger } from './http/createRequestLogger.js';
 import { createUserRateLimiter } from './http/createUserRateLimiter.js';
 import { forbidCaching } from './http/forbidCaching.js';
 import { handleError } from './http/handleError.js';
+import { absenceRoutes } from './modules/absences/routes.js';
 import { createAccountRoutes } from './modules/account/routes.js';
 import { activityRoutes } from './modules/activities/routes.js';
 import { createAuthRoutes } from './modules/auth/routes.js';
@@ -23,6 +24,7 @@ import { historyRoutes } from './modules/history/routes.js';
 import { createImportRoutes } from './modules/imports/routes.js';
 import { createInvoiceRoutes } from './modules/invoices/routes.js';
 import { mileageRateRoutes } from './modules/mileageRates/routes.js';
+import { notificationRoutes } from './modules/notifications/routes.js';
 import { opportunityRoutes } from './modules/opportunities/routes.js';
 import { organisationRoutes } from './modules/organisations/routes.js';
 import { productRoutes } from './modules/products/routes.js';
@@ -35,8 +37,6 @@ import { teamRoutes } from './modules/team/routes.js';
 import { templateRoutes } from './modules/templates/routes.js';
 import { userRoutes } from './modules/users/routes.js';
 import { workflowRoutes } from './modules/workflow/routes.js';
-import { absenceRoutes } from './modules/absences/routes.js';
-import { notificationRoutes } from './modules/notifications/routes.js';
 
 /** The API returns no active content. The hosted pages set a policy of their own. */
 const CONTENT_SECURITY_POLICY = {

@@ -10,6 +10,7 @@ export const RESOURCE_PATHS = {
   expense_category: '/expense-categories',
   expense_claim: '/expenses',
   mileage_rate: '/mileage-rates',
+  notification: '/notifications',
   opportunity: '/opportunities',
   process: '/workflow/instances',
   product: '/products',

@@ -1,9 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
+import { selectTabUnreadCounts } from './selectTabUnreadCounts';
 import { TABS } from './tabs';
 import { TabBar } from '../components/layout/TabBar';
+import { useMarkOpenRecordRead } from '../entities/notifications/useMarkOpenRecordRead';
 import { useFailureToast } from '../entities/saves/useFailureToast';
 import { useSync } from '../session/SessionContext';
 
@@ -17,9 +20,11 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const sync = useSync();
   const showFailureToast = useFailureToast();
+  const unreadCounts = useSelector(selectTabUnreadCounts);
 
   // The tabs stay mounted under every other screen.
   useEffect(() => sync.subscribeToFailures(showFailureToast), [sync, showFailureToast]);
+  useMarkOpenRecordRead();
 
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
@@ -28,7 +33,11 @@ export function TabNavigator() {
           key={name}
           name={name}
           component={component}
-          options={{ title: t(`navigation.${path}`), tabBarIconName: icon }}
+          options={{
+            title: t(`navigation.${path}`),
+            tabBarIconName: icon,
+            tabBarBadge: unreadCounts[name],
+          }}
         />
       ))}
     </Tab.Navigator>

@@ -1,3 +1,4 @@
+import { absenceRoutes } from '../features/absences/routes';
 import { accountRoutes } from '../features/account/routes';
 import { adminRoutes } from '../features/admin/routes';
 import { attachmentRoutes } from '../features/attachments/routes';
@@ -5,6 +6,7 @@ import { calendarRoutes } from '../features/calendar/routes';
 import { crmRoutes } from '../features/crm/routes';
 import { documentRoutes } from '../features/documents/routes';
 import { expenseRoutes } from '../features/expenses/routes';
+import { notificationRoutes } from '../features/notifications/routes';
 import { historyRoutes } from '../features/history/routes';
 import { importRoutes } from '../features/imports/routes';
 import { productRoutes } from '../features/products/routes';
@@ -30,6 +32,7 @@ import { workflowRoutes } from '../features/workflow/routes';
 
 /** @type {Record<string, StackRoute>} */
 const STACK_ROUTES = {
+  ...absenceRoutes,
   ...accountRoutes,
   ...adminRoutes,
   ...attachmentRoutes,
@@ -38,6 +41,7 @@ const STACK_ROUTES = {
   ...documentRoutes,
   ...expenseRoutes,
   ...importRoutes,
+  ...notificationRoutes,
   ...productRoutes,
   ...reportRoutes,
   ...resourceRoutes,

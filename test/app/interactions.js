@@ -5,8 +5,9 @@ export async function pressControl(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
+/** A tab's name can end with its unread count. */
 export function openTab(name) {
-  return pressControl(name, 'tab');
+  return pressControl(typeof name === 'string' ? new RegExp(`^${name}(, \\d+)?$`) : name, 'tab');
 }
 
 export async function fillField(label, text) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createComment } from '../../../server/src/modules/comments/service.js';
 
-/** Target type, target key, days ago, time, author, text. */
+/** Target type, target key, days ago, time, author, text, then the people that it mentions. */
 // prettier-ignore
 const COMMENT_ROWS = [
   ['document', 'oakBoards', 3, '10:12', 'approver', 'Is this the price from the annual contract?'],
@@ -18,11 +18,19 @@ const COMMENT_ROWS = [
   ['task', 'moisture', 1, '08:45', 'employee', 'Two pallets are measured, both at 8%. The meter is back tomorrow.'],
   ['expense_claim', 'hotelVisit', 2, '09:15', 'seller', 'Both parking fees are right: one in town and one at the hotel.'],
   ['process', 'extractor', 1, '15:10', 'employee', 'The supplier holds this price until the end of the month.'],
+  ['document', 'hotelContract', 1, '16:40', 'seller', '@Marta Zielińska the hotel would like to sign on Friday. Can you look at it before then?', 'approver'],
 ];
 
-export function planComments({ timeline, getId }) {
-  for (const [targetType, key, daysAgo, time, by, body] of COMMENT_ROWS) {
-    const input = { id: randomUUID(), targetType, targetId: getId(targetType, key), body };
+export function planComments({ timeline, users, getId }) {
+  for (const [targetType, key, daysAgo, time, by, body, ...mentionedKeys] of COMMENT_ROWS) {
+    const mentionedUserIds = mentionedKeys.map(personKey => users[personKey].id);
+    const input = {
+      id: randomUUID(),
+      targetType,
+      targetId: getId(targetType, key),
+      body,
+      mentionedUserIds,
+    };
     timeline.addAction({ daysAgo, time, by, run: context => createComment(context, input) });
   }
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { planAbsences } from './absences.mjs';
 import { planClaims } from './claims.mjs';
 import { planComments } from './comments.mjs';
 import { planCompanies } from './companies.mjs';
@@ -15,6 +16,7 @@ import { planWorkflow } from './workflow.mjs';
 import { hashTestPassword, seedOrganisation } from '../seedOrganisation.mjs';
 import { DEMO_WORKSPACE, EMPTY_WORKSPACE, ROLE_HOLDERS } from '../testLogins.mjs';
 import { planCalendar } from './calendar.mjs';
+import { planNotifications } from './notifications.mjs';
 
 /** Each module adds its dated actions to `demo.timeline`. */
 const PLANNERS = [
@@ -29,6 +31,8 @@ const PLANNERS = [
   planProducts,
   planComments,
   planCalendar,
+  planAbsences,
+  planNotifications,
 ];
 
 const ORGANISATION_AGE_MS = 140 * 24 * 60 * 60 * 1000;

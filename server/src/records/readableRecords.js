@@ -10,6 +10,7 @@ import { findDocument } from '../modules/documents/repository.js';
 import { findEvent } from '../modules/events/repository.js';
 import { findExpenseCategory } from '../modules/expenseCategories/repository.js';
 import { findMileageRate } from '../modules/mileageRates/repository.js';
+import { findNotification } from '../modules/notifications/repository.js';
 import { findOpportunity } from '../modules/opportunities/repository.js';
 import { findOrganisation } from '../modules/organisations/repository.js';
 import { findProduct } from '../modules/products/repository.js';
@@ -18,7 +19,6 @@ import { findTask } from '../modules/tasks/repository.js';
 import { findTemplate } from '../modules/templates/repository.js';
 import { findUserFor } from '../modules/users/repository.js';
 import { findProcess } from '../modules/workflow/repository.js';
-import { findNotification } from '../modules/notifications/repository.js';
 
 /** Each takes `(database, id, user)`. `user` matters only where a field is hidden from some readers. */
 const RECORD_FINDERS = {

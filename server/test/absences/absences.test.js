@@ -54,7 +54,10 @@ test('notifies only the substitute of a new step', async t => {
 
   await startApproval();
 
-  assert.deepEqual([await listKinds(deputy), await listKinds(approver)], [['approval_assigned'], []]);
+  assert.deepEqual(
+    [await listKinds(deputy), await listKinds(approver)],
+    [['approval_assigned'], []],
+  );
 });
 
 test('starts an absence at midnight in the organisation’s time zone', async t => {
@@ -140,11 +143,15 @@ test('does not loop between two users who name each other', async t => {
   await runDueWorkAt(server, '2027-01-13T09:00:00Z');
 
   const { reassignments } = await getStep(process);
-  assert.deepEqual(reassignments.map(({ toUserId }) => toUserId), [admin.id]);
+  assert.deepEqual(
+    reassignments.map(({ toUserId }) => toUserId),
+    [admin.id],
+  );
 });
 
 test('makes the successor of a deactivated substitute the new substitute', async t => {
-  const { admin, approver, deputy, startApproval, getStep, deactivateUser } = await createFixture(t);
+  const { admin, approver, deputy, startApproval, getStep, deactivateUser } =
+    await createFixture(t);
   await setAbsence(approver, deputy);
   const process = await startApproval();
 
@@ -155,7 +162,8 @@ test('makes the successor of a deactivated substitute the new substitute', async
 });
 
 test('gives the work of an absent user who is deactivated to their successor', async t => {
-  const { admin, approver, deputy, startApproval, getStep, deactivateUser } = await createFixture(t);
+  const { admin, approver, deputy, startApproval, getStep, deactivateUser } =
+    await createFixture(t);
   await setAbsence(approver, deputy);
   const process = await startApproval();
 
@@ -186,4 +194,15 @@ test('rejects a user as their own substitute', async t => {
   const response = await postAbsence(approver, approver, approver);
 
   assertFieldError(response, 'substituteId', 'substitute_is_self');
+});
+
+test('names both users in the history of a document whose step went to the substitute', async t => {
+  const { admin, approver, deputy, startApproval } = await createFixture(t);
+  await setAbsence(approver, deputy);
+  const { targetId } = await startApproval();
+
+  const { items } = (await admin.get(`/documents/${targetId}/history`).expect(200)).body;
+
+  const { changes } = items.find(entry => entry.action === 'substitute');
+  assert.deepEqual(changes.map(({ newValue }) => newValue), [deputy.id, approver.id]);
 });

@@ -16,7 +16,7 @@ import {
 } from '../support/calendar.js';
 import { createTeam } from '../support/createTeam.js';
 import { getRecord, listReaderNames, listValues, patchRecord } from '../support/records.js';
-import { pullChanges, pullChangesAfter } from '../support/sync.js';
+import { omitNotifications, pullChanges, pullChangesAfter } from '../support/sync.js';
 
 test('shows an event to its owner, its attendees and admins', async t => {
   const { admin, approver, employee, colleague } = await createTeam(t);
@@ -56,7 +56,7 @@ test('sends a tombstone to a removed attendee', async t => {
     patchRecord(employee, '/events', event, { attendeeIds: [] }),
   );
 
-  assert.deepEqual(changes, [{ entity: 'event', id: event.id, record: null }]);
+  assert.deepEqual(omitNotifications(changes), [{ entity: 'event', id: event.id, record: null }]);
 });
 
 for (const [fields, field, code] of [

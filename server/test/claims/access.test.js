@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { createClaim, createClaimTeam, runClaimCommand } from '../support/claims.js';
 import { uploadFile } from '../support/files.js';
 import { createComment, getRecord, listReaderNames, listValues } from '../support/records.js';
-import { pullChanges, pullChangesAfter } from '../support/sync.js';
+import { omitNotifications, pullChanges, pullChangesAfter } from '../support/sync.js';
 
 function listReaders({ admin, approver, employee, colleague }, path) {
   return listReaderNames({ admin, approver, employee, colleague }, path);
@@ -40,7 +40,9 @@ test("removes a withdrawn claim from the approver's devices", async t => {
     runClaimCommand(employee, claim, 'withdraw'),
   );
 
-  assert.deepEqual(changes, [{ entity: 'expense_claim', id: claim.id, record: null }]);
+  assert.deepEqual(omitNotifications(changes), [
+    { entity: 'expense_claim', id: claim.id, record: null },
+  ]);
 });
 
 test('puts a waiting claim and its comments before recent claims in a snapshot', async t => {

@@ -22,7 +22,11 @@ test('reminds of a step once when it is due soon and once when it is overdue', a
     await runDueWorkAt(server, `2027-01-${time}:00:00Z`);
   }
 
-  assert.deepEqual(await listKinds(approver), ['approval_assigned', 'step_due_soon', 'step_overdue']);
+  assert.deepEqual(await listKinds(approver), [
+    'approval_assigned',
+    'step_due_soon',
+    'step_overdue',
+  ]);
 });
 
 test('raises only the overdue reminder after downtime', async t => {
@@ -69,7 +73,11 @@ test('reminds the approver of a claim after four days and after five', async t =
 
   for (const day of [15, 16, 17]) await runDueWorkAt(server, `2027-01-${day}T10:00:00Z`);
 
-  assert.deepEqual(await listKinds(approver), ['claim_assigned', 'claim_due_soon', 'claim_overdue']);
+  assert.deepEqual(await listKinds(approver), [
+    'claim_assigned',
+    'claim_due_soon',
+    'claim_overdue',
+  ]);
 });
 
 for (const [type, dueDate] of [

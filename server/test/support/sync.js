@@ -16,3 +16,7 @@ export async function pullChangesAfter(client, write) {
   await write();
   return (await pullChanges(client, { cursor })).changes;
 }
+
+export function omitNotifications(changes) {
+  return changes.filter(change => change.entity !== 'notification');
+}

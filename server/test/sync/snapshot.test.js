@@ -37,7 +37,16 @@ test("sends reference data, then the user's open work, then recent records", asy
 
   assert.deepEqual(
     [...new Set(changes.map(change => change.entity))],
-    ['organisation', 'user', 'template', 'process', 'document', 'comment', 'company'],
+    [
+      'organisation',
+      'user',
+      'template',
+      'process',
+      'document',
+      'comment',
+      'notification',
+      'company',
+    ],
   );
 });
 

@@ -5,7 +5,7 @@ import { assertProblem } from '../support/assertions.js';
 import { addTeam, addUser, createTeam } from '../support/createTeam.js';
 import { createRegisteredDocument } from '../support/documents.js';
 import { createComment, listReaderNames, patchRecord } from '../support/records.js';
-import { pullChanges, pullChangesAfter } from '../support/sync.js';
+import { omitNotifications, pullChanges, pullChangesAfter } from '../support/sync.js';
 import { createTask } from '../support/tasks.js';
 
 async function createDelegatedTask(t) {
@@ -72,7 +72,7 @@ test("removes a reassigned task and its comments from the previous assignee's de
     patchRecord(users.admin, '/tasks', task, { assigneeId: users.admin.id }).expect(200),
   );
 
-  assert.deepEqual(changes, [
+  assert.deepEqual(omitNotifications(changes), [
     { entity: 'task', id: task.id, record: null },
     { entity: 'comment', id: comment.id, record: null },
   ]);

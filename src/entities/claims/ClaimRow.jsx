@@ -1,3 +1,4 @@
+import { isClaimAwaitingUser } from '@parafa/domain/claimFlow';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/list/ListRow';
 import { PendingBadge } from '../../components/PendingBadge';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useSubstitutionLabel } from '../absences/useSubstitutionLabel';
 import { useUserNames } from '../users/useUserNames';
 
 /** Opens the claim's detail, unless `onPress` is given. Someone else's claim names its claimant. */
@@ -17,7 +19,9 @@ export const ClaimRow = memo(function ClaimRow({ claim, onPress }) {
   const navigation = useNavigation();
   const { formatMoney, formatRelativeDate } = useFormatters();
   const getUserName = useUserNames();
+  const addSubstitution = useSubstitutionLabel();
   const isOwn = useSelector(state => state.userId === claim.userId);
+  const isAwaitingMe = useSelector(state => isClaimAwaitingUser(claim, state.userId));
   const appearance = CLAIM_STATUS_APPEARANCE[claim.status];
   const summary = [
     formatMoney(claim.totalGross, claim.currency),
@@ -29,7 +33,7 @@ export const ClaimRow = memo(function ClaimRow({ claim, onPress }) {
     <ListRow
       leading={<IconTile {...appearance} />}
       title={claim.title}
-      subtitle={summary.join(' · ')}
+      subtitle={addSubstitution(summary.join(' · '), isAwaitingMe ? claim.absentUserId : null)}
       detail={formatRelativeDate(claim.history.at(-1)?.at ?? claim.createdAt, {
         isSentenceStart: true,
       })}

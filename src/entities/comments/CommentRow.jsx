@@ -2,6 +2,7 @@ import { canChangeComment } from '@parafa/domain/comments';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CommentBody } from './CommentBody';
 import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/IconButton';
 import { PendingBadge } from '../../components/PendingBadge';
@@ -41,7 +42,7 @@ export function CommentRow({ comment, onOpenMenu }) {
           </View>
         )}
       </View>
-      <Text selectable>{comment.body}</Text>
+      <CommentBody comment={comment} />
     </View>
   );
 }

@@ -1,21 +1,34 @@
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
+import { CommentField } from './CommentField';
 import { prepareCommentSave } from './commentSaves';
+import { selectShareableDocumentId } from './mentionAccess';
+import { MentionNotices } from './MentionNotices';
+import { listMentionedUserIds } from './mentions';
 import { Button } from '../../components/Button';
-import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/sheet/Sheet';
 import { useGuardedClose } from '../../components/sheet/useGuardedClose';
 import { usePlatform } from '../../platform/PlatformContext';
+import { useShareOffer } from '../documents/useShareOffer';
 import { useFormSave } from '../saves/useFormSave';
+import { useUserNames } from '../users/useUserNames';
+
+function toFormValues(comment) {
+  return { body: comment?.body ?? '', mentionedUserIds: comment?.mentionedUserIds ?? [] };
+}
 
 /** Edits `comment`, or without one adds a comment to `target`: `{ targetType, targetId, label }`. */
 export function CommentSheet({ isOpen, onClose, target, comment }) {
   const { t } = useTranslation();
   const { crypto } = usePlatform();
-  const form = useForm({ defaultValues: { body: '' } });
+  const getUserName = useUserNames();
+  const offerSharing = useShareOffer();
+  const documentId = useSelector(state => selectShareableDocumentId(state, target));
+  const form = useForm({ defaultValues: toFormValues() });
   const { submit, discardRejectedSave, isSaving, errorMessage } = useFormSave(form);
   const handleClose = useGuardedClose({
     hasInput: form.formState.isDirty,
@@ -24,7 +37,7 @@ export function CommentSheet({ isOpen, onClose, target, comment }) {
   });
 
   useEffect(() => {
-    if (isOpen) form.reset({ body: comment?.body ?? '' });
+    if (isOpen) form.reset(toFormValues(comment));
   }, [form, isOpen, comment]);
 
   function discardInput() {
@@ -34,7 +47,13 @@ export function CommentSheet({ isOpen, onClose, target, comment }) {
 
   async function handleSave() {
     const id = crypto.generateId();
-    if (await submit(values => prepareCommentSave(values, { ...target, id, comment }))) onClose();
+    const mentionedUserIds = listMentionedUserIds(form.getValues(), getUserName);
+    const status = await submit(({ body }) =>
+      prepareCommentSave({ body, mentionedUserIds }, { ...target, id, comment }),
+    );
+    if (!status) return;
+    onClose();
+    await offerSharing(documentId, mentionedUserIds);
   }
 
   const actions = (
@@ -56,14 +75,8 @@ export function CommentSheet({ isOpen, onClose, target, comment }) {
       actions={actions}
     >
       {errorMessage && <Notice tone="danger" message={errorMessage} />}
-      <TextField
-        control={form.control}
-        name="body"
-        label={t('comments.body')}
-        placeholder={t('comments.placeholder')}
-        multiline
-        autoFocus
-      />
+      <CommentField form={form} />
+      <MentionNotices control={form.control} target={target} />
     </Sheet>
   );
 }

@@ -9,11 +9,11 @@ function describeTarget({ targetType, targetId }) {
 
 /** `comment` is the one being edited. Without it, the save creates one with `id` on the target. */
 export function prepareCommentSave(values, { id, comment, targetType, targetId, label }) {
-  const body = values.body.trim();
+  const fields = { body: values.body.trim(), mentionedUserIds: values.mentionedUserIds };
   const change = comment
-    ? buildUpdate('comment', comment, { body }, describeTarget(comment))
-    : buildCreate('comment', id, { targetType, targetId, body });
-  return { label, changes: [change], errors: validateComment({ body }) };
+    ? buildUpdate('comment', comment, fields, describeTarget(comment))
+    : buildCreate('comment', id, { targetType, targetId, ...fields });
+  return { label, changes: [change], errors: validateComment(fields) };
 }
 
 export function buildCommentDeletion(comment, label) {

@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressControl } from '../../../test/app/interactions';
 import { renderSignedInApp } from '../../../test/app/renderApp';
 import { createComment, createRegisteredDocument } from '../../../test/server/fixtures/documents';
+import { createTask } from '../../../test/server/fixtures/tasks';
 import { setUpTestServer } from '../../../test/server/setUpTestServer';
 
 const server = setUpTestServer();
@@ -20,7 +21,7 @@ async function openThread(createComments = () => {}) {
     const { items } = await team.employee.api.get('/comments', { targetId: document.id });
     return items.map(comment => comment.body);
   }
-  return { ...app, listServerBodies };
+  return { ...app, team, listServerBodies };
 }
 
 const createOwnComment = ({ employee }, document) => createComment(employee, document);
@@ -77,4 +78,34 @@ test('keeps typed text when the user declines to discard it', async () => {
   await pressControl('Keep editing');
 
   expect(await screen.findByDisplayValue('Half a sentence')).toBeOnTheScreen();
+});
+
+async function typeMention(text, name) {
+  await pressControl('Add a comment');
+  await fillField('Comment', text);
+  await pressControl(name);
+}
+
+test('offers to share the document with a mentioned user, who is then notified', async () => {
+  const { team } = await openThread();
+  await typeMention('Ask @', team.colleague.displayName);
+
+  await pressControl('Send');
+  await pressControl('Share');
+
+  await waitFor(async () => {
+    const { items } = await team.colleague.api.get('/notifications');
+    expect(items.map(({ kind }) => kind)).toContain('mention');
+  });
+});
+
+test('says that a mentioned user who cannot open a task will not be notified', async () => {
+  const { employee, colleague } = await server.createTeam();
+  const task = await createTask(employee);
+  const { navigateTo } = await renderSignedInApp(server, employee);
+  navigateTo('TaskDetail', { id: task.id });
+
+  await typeMention('@', colleague.displayName);
+
+  expect(await screen.findByText(/won’t be notified/)).toBeTruthy();
 });

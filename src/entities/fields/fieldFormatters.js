@@ -104,6 +104,7 @@ export const FIELD_FORMATTERS = {
     totalGross: formatAmount,
     status: createEnumFormatter('expenses.status'),
     approverId: formatUser,
+    absentUserId: formatUser,
     reason: formatText,
   },
   file: { fileName: formatText },
@@ -123,6 +124,7 @@ export const FIELD_FORMATTERS = {
     title: formatText,
     description: formatText,
     assigneeId: formatUser,
+    absentUserId: formatUser,
     comment: formatText,
     reason: formatText,
   },
@@ -150,4 +152,5 @@ export const FIELD_FORMATTERS = {
     active: formatBoolean,
     steps: steps => steps.map(step => step.name).join(' → '),
   },
+  user: { substituteId: formatUser, startDate: formatDate, endDate: formatDate },
 };

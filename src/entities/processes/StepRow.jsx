@@ -3,12 +3,14 @@ import { getConfirmedStep } from './processState';
 import { useTargetSummary } from './targets/useTargetSummary';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useSubstitutionLabel } from '../absences/useSubstitutionLabel';
 import { useUserNames } from '../users/useUserNames';
 
 /** The process's active step, with who asked for it and when it is due. */
 export function StepRow({ process, now }) {
   const { formatRelativeDateTime } = useFormatters();
   const getUserName = useUserNames();
+  const addSubstitution = useSubstitutionLabel();
   const { appearance, amountText } = useTargetSummary(process);
   const step = getConfirmedStep(process);
   const requesterName = getUserName(process.requesterId, { isSelfYou: true });
@@ -20,7 +22,7 @@ export function StepRow({ process, now }) {
       appearance={appearance}
       title={step.name}
       subtitle={[process.title, amountText].filter(Boolean).join(' · ')}
-      detail={requesterName}
+      detail={addSubstitution(requesterName, step.absentUserId)}
       badge={
         <Text variant="small" color="muted">
           {formatRelativeDateTime(step.dueAt, { isSentenceStart: true })}

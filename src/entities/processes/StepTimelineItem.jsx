@@ -7,6 +7,7 @@ import { Badge } from '../../components/Badge';
 import { Text } from '../../components/Text';
 import { TimelineItem } from '../../components/Timeline';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useSubstitutionLabel } from '../absences/useSubstitutionLabel';
 import { useCurrentUser } from '../users/useCurrentUser';
 import { useUserNames } from '../users/useUserNames';
 
@@ -24,9 +25,11 @@ function useStepSubtitle(step) {
   const { t } = useTranslation();
   const { formatRelativeDateTime } = useFormatters();
   const getUserName = useUserNames();
+  const addSubstitution = useSubstitutionLabel();
   const { describeSkip } = useThresholdLabels();
   const userId = step.finishedBy ?? step.assigneeId;
   const name = getUserName(userId, { isSelfYou: true });
+  const assigneeLabel = addSubstitution(name, step.absentUserId);
 
   if (step.isBelowThreshold) return describeSkip(step);
   if (step.status === 'skipped') return t('workflow.history.skipped');
@@ -34,23 +37,35 @@ function useStepSubtitle(step) {
   if (step.finishedAt) {
     const assignee = getUserName(step.assigneeId);
     const actor =
-      userId === step.assigneeId ? name : t('workflow.history.actedFor', { name, assignee });
+      userId === step.assigneeId
+        ? assigneeLabel
+        : t('workflow.history.actedFor', { name, assignee });
     const time = formatRelativeDateTime(step.finishedAt);
     return t(`workflow.history.${step.status}`, { name: actor, time });
   }
   if (!step.dueAt) return t('workflow.history.waiting', { name });
-  return t('workflow.history.due', { name, time: formatRelativeDateTime(step.dueAt) });
+  return t('workflow.history.due', {
+    name: assigneeLabel,
+    time: formatRelativeDateTime(step.dueAt),
+  });
+}
+
+/** The i18next context that words a reassignment by its cause. */
+function getReassignmentContext({ fromUserId, toUserId, byUserId, absentUserId }) {
+  if (absentUserId) return toUserId === absentUserId ? 'afterAbsence' : 'duringAbsence';
+  return byUserId === fromUserId ? undefined : 'byAdmin';
 }
 
 function ReassignmentNote({ reassignment }) {
   const { t } = useTranslation();
   const { formatRelativeDateTime } = useFormatters();
   const getUserName = useUserNames();
-  const { fromUserId, toUserId, byUserId, comment, at } = reassignment;
+  const { fromUserId, toUserId, byUserId, absentUserId, comment, at } = reassignment;
   return (
     <Text variant="small" color="muted" className="mt-1" selectable>
       {t('workflow.history.reassigned', {
-        context: byUserId === fromUserId ? undefined : 'byAdmin',
+        context: getReassignmentContext(reassignment),
+        absent: getUserName(absentUserId),
         from: getUserName(fromUserId),
         to: getUserName(toUserId),
         by: getUserName(byUserId),

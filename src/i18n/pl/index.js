@@ -1,3 +1,4 @@
+import absences from './absences.json';
 import account from './account.json';
 import admin from './admin.json';
 import attachments from './attachments.json';
@@ -17,6 +18,7 @@ import imports from './imports.json';
 import invoices from './invoices.json';
 import more from './more.json';
 import navigation from './navigation.json';
+import notifications from './notifications.json';
 import products from './products.json';
 import reports from './reports.json';
 import resources from './resources.json';
@@ -29,6 +31,7 @@ import users from './users.json';
 import workflow from './workflow.json';
 
 export const pl = {
+  absences,
   account,
   admin,
   attachments,
@@ -48,6 +51,7 @@ export const pl = {
   invoices,
   more,
   navigation,
+  notifications,
   products,
   reports,
   resources,

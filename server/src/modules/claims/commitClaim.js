@@ -4,8 +4,8 @@ import { getChangedFields } from '@parafa/domain/records';
 import { republishMatchingClaims } from './duplicates.js';
 import { indexClaim, saveClaim, saveLines } from './repository.js';
 import { logWrite } from '../../records/logWrite.js';
-import { setFileUses } from '../files/repository.js';
 import { routeClaim } from '../absences/routing.js';
+import { setFileUses } from '../files/repository.js';
 
 const AUDITED_FIELDS = [
   'title',

@@ -30,11 +30,12 @@ function createEntry({ entity, action, userId, occurredAt }, details) {
 
 function createProcessEntry(event) {
   const { name, stepName, comment, reason, assigneeId, successorId, onBehalfOfId } = event.fields;
+  const assignment = { assigneeId: assigneeId ?? successorId, absentUserId: event.fields.absentUserId };
   return createEntry(event, {
     onBehalfOfId: onBehalfOfId ?? null,
     subject: stepName ?? name ?? null,
     comment: comment ?? reason ?? null,
-    changes: listChanges({}, { assigneeId: assigneeId ?? successorId }, ['assigneeId']),
+    changes: listChanges({}, assignment, ['assigneeId', 'absentUserId']),
   });
 }
 
@@ -54,8 +55,9 @@ function createRecordEntry(event, previous, next) {
   if (fields.line) return createLineEntry(event, previous, changes);
 
   const isDecision = action === 'approve' || action === 'reject';
+  const regularApproverId = next.absentUserId ?? next.approverId;
   return createEntry(event, {
-    onBehalfOfId: isDecision && userId !== next.approverId ? next.approverId : null,
+    onBehalfOfId: isDecision && userId !== regularApproverId ? regularApproverId : null,
     subject: fields.fileName ?? null,
     comment: fields.rejectReason ?? null,
     changes: [...listChanges({}, fields, ['versionNo']), ...changes],

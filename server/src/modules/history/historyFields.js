@@ -13,7 +13,7 @@ export const HISTORY_FIELDS = {
     'isSharedWithCompany',
     'sharedWithUserIds',
   ],
-  expense_claim: ['title', 'status', 'totalGross', 'approverId'],
+  expense_claim: ['title', 'status', 'totalGross', 'approverId', 'absentUserId'],
   opportunity: [...OPPORTUNITY_FIELDS, 'approvalStatus', 'ownerId'],
 };
 

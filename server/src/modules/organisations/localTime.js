@@ -3,7 +3,6 @@ import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 
 import { findOrganisation } from './repository.js';
-import { format } from 'date-fns/format';
 
 function getLocalNow({ database, orgId, now }) {
   return new TZDate(now, findOrganisation(database, orgId).timeZone);

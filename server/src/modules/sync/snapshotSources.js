@@ -13,6 +13,7 @@ import { listDocuments } from '../documents/repository.js';
 import { listEvents } from '../events/repository.js';
 import { listExpenseCategories } from '../expenseCategories/repository.js';
 import { listMileageRates } from '../mileageRates/repository.js';
+import { listNotifications } from '../notifications/repository.js';
 import { listOpportunities } from '../opportunities/repository.js';
 import { findOrganisation } from '../organisations/repository.js';
 import { listRecentProducts } from '../products/repository.js';
@@ -22,7 +23,6 @@ import { listTeamDocuments, listTeamProcesses, listTeamTasks } from '../team/rep
 import { listTemplates } from '../templates/repository.js';
 import { listUsers } from '../users/repository.js';
 import { listProcesses } from '../workflow/repository.js';
-import { listNotifications } from '../notifications/repository.js';
 
 /**
  * @typedef {object} SnapshotSource

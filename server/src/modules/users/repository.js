@@ -15,7 +15,11 @@ function parseAbsence(row) {
 }
 
 function toUser(row) {
-  return { ...parseAbsence(row), active: Boolean(row.active), isActivated: Boolean(row.isActivated) };
+  return {
+    ...parseAbsence(row),
+    active: Boolean(row.active),
+    isActivated: Boolean(row.isActivated),
+  };
 }
 
 /** Account details are for the user and for admins. */

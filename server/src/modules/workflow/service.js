@@ -43,7 +43,12 @@ export function commitProcess(context, { action, process, fields }) {
   saveProcess(database, { ...routed, orgId });
   logWrite(context, { entity: 'process', id, action, fields });
   if (routed !== process) {
-    logWrite(context, { entity: 'process', id, action: 'substitute', fields: getSubstitutionFields(routed) });
+    logWrite(context, {
+      entity: 'process',
+      id,
+      action: 'substitute',
+      fields: getSubstitutionFields(routed),
+    });
   }
   if (targetType === 'none') return;
 

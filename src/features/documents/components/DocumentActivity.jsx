@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -27,7 +28,7 @@ function WorkflowHistory({ processes }) {
 export function DocumentActivity({ document, processes }) {
   const { t } = useTranslation();
   const { comments } = useComments('document', document.id);
-  const [segment, setSegment] = useState('workflow');
+  const [segment, setSegment] = useState(useRoute().params.segment ?? 'workflow');
   const options = [
     { value: 'workflow', label: t('documents.detail.workflow') },
     { value: 'comments', label: t('documents.detail.comments'), count: comments.length },

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +12,7 @@ import { ProcessHistory } from '../../../entities/processes/ProcessHistory';
 export function ClaimActivity({ claim, processes }) {
   const { t } = useTranslation();
   const { comments } = useComments('expense_claim', claim.id);
-  const [segment, setSegment] = useState('history');
+  const [segment, setSegment] = useState(useRoute().params.segment ?? 'history');
   const options = [
     { value: 'history', label: t('expenses.detail.history') },
     { value: 'comments', label: t('expenses.detail.comments'), count: comments.length },

@@ -7,6 +7,7 @@ import { Avatar } from '../../../components/Avatar';
 import { IconButton } from '../../../components/IconButton';
 import { TabHeader } from '../../../components/layout/TabHeader';
 import { Text } from '../../../components/Text';
+import { NotificationBell } from '../../../entities/notifications/NotificationBell';
 import { useNow } from '../../../entities/records/useNow';
 import { useCurrentUser, useOrganisation } from '../../../entities/users/useCurrentUser';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -29,11 +30,11 @@ export function HomeHeader() {
   return (
     <TabHeader
       actions={
-        <IconButton
+<><IconButton
           icon="search-outline"
           label={t('search.title')}
           onPress={() => navigation.navigate('Search')}
-        />
+        /><NotificationBell /></>
       }
     >
       <Avatar name={displayName} />

@@ -5,6 +5,8 @@ import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { DetailRow } from '../../../components/list/DetailRow';
 import { RowGroup } from '../../../components/list/RowGroup';
 import { OptionSheet } from '../../../components/sheet/OptionSheet';
+import { AbsenceRow } from '../../../entities/absences/AbsenceRow';
+import { useCurrentUser } from '../../../entities/users/useCurrentUser';
 import { LANGUAGES } from '../../../i18n/createI18n';
 import { usePreferences } from '../../../session/PreferencesProvider';
 
@@ -43,6 +45,7 @@ function PreferenceRow({ name, icon, options }) {
 
 export function PreferencesSection() {
   const { t } = useTranslation();
+  const user = useCurrentUser();
   const languageOptions = LANGUAGES.map(value => ({
     value,
     label: t(`auth.languageName.${value}`),
@@ -59,6 +62,7 @@ export function PreferencesSection() {
       <RowGroup>
         <PreferenceRow name="language" icon="language-outline" options={languageOptions} />
         <PreferenceRow name="appearance" icon="contrast-outline" options={appearanceOptions} />
+        <AbsenceRow user={user} />
       </RowGroup>
     </>
   );

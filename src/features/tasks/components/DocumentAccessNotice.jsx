@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Notice } from '../../../components/Notice';
+import { selectDocumentAccessProblem } from '../../../entities/documents/documentAccess';
 import { useTargetProcesses } from '../../../entities/processes/useTargetProcesses';
 import { useUserNames } from '../../../entities/users/useUserNames';
-import { selectAccessProblem } from '../documentAccess';
 
 /** Says when the assignee of a task on a document cannot open that document. */
 export function DocumentAccessNotice({ task, onShare }) {
@@ -12,7 +12,9 @@ export function DocumentAccessNotice({ task, onShare }) {
   const getUserName = useUserNames();
   // The document's participants are among its readers, so its processes must be in the cache.
   useTargetProcesses('document', task.relatedId);
-  const problem = useSelector(state => selectAccessProblem(state, task));
+  const problem = useSelector(state =>
+    selectDocumentAccessProblem(state, task.relatedId, task.assigneeId),
+  );
   if (problem === null) return null;
 
   const canShare = problem === 'unshared';
@@ -21,7 +23,7 @@ export function DocumentAccessNotice({ task, onShare }) {
       tone={canShare ? 'info' : 'warning'}
       icon="lock-closed-outline"
       message={t(`tasks.access.${problem}`, { name: getUserName(task.assigneeId) })}
-      action={canShare && onShare && { label: t('tasks.share.confirm'), onPress: onShare }}
+      action={canShare && onShare && { label: t('documents.shareOffer.confirm'), onPress: onShare }}
     />
   );
 }

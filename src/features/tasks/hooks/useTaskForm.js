@@ -4,8 +4,8 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useShareOffer } from './useShareOffer';
 import { showToast } from '../../../components/toast/showToast';
+import { useShareOffer } from '../../../entities/documents/useShareOffer';
 import { useRecordForm } from '../../../entities/saves/useRecordForm';
 import { toEndOfDay } from '../../../entities/tasks/dueTimes';
 import { useCurrentUser } from '../../../entities/users/useCurrentUser';
@@ -43,7 +43,7 @@ export function useTaskForm(subject) {
       task.assigneeId !== record?.assigneeId || task.relatedId !== record?.relatedId;
     navigation.goBack();
     if (!record) showToast({ message: t('tasks.toast.added') });
-    if (isNewAssignment) await offerSharing(task);
+    if (isNewAssignment) await offerSharing(task.relatedId, [task.assigneeId]);
   }
 
   return {

@@ -9,6 +9,7 @@ import { SectionHeading } from '../../../components/layout/SectionHeading';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { TextCard } from '../../../components/TextCard';
 import { CommentThread } from '../../../entities/comments/CommentThread';
+import { useShareOffer } from '../../../entities/documents/useShareOffer';
 import { MissingRecordScreen } from '../../../entities/records/MissingRecordScreen';
 import { useRecord } from '../../../entities/records/useRecord';
 import { useToggleTask } from '../../../entities/tasks/useToggleTask';
@@ -17,7 +18,6 @@ import { DocumentAccessNotice } from '../components/DocumentAccessNotice';
 import { RelatedRecordCard } from '../components/RelatedRecordCard';
 import { TaskMenu } from '../components/TaskMenu';
 import { TaskSummary } from '../components/TaskSummary';
-import { useShareOffer } from '../hooks/useShareOffer';
 
 function TaskDetail({ task, onRefresh }) {
   const { t } = useTranslation();
@@ -38,7 +38,10 @@ function TaskDetail({ task, onRefresh }) {
         <TextCard title={t('tasks.field.description')} text={task.description} />
         {relatedId && <RelatedRecordCard relatedType={relatedType} relatedId={relatedId} />}
         {isOpen && relatedType === 'document' && (
-          <DocumentAccessNotice task={task} onShare={() => offerSharing(task)} />
+          <DocumentAccessNotice
+            task={task}
+            onShare={() => offerSharing(task.relatedId, [task.assigneeId])}
+          />
         )}
         <SectionHeading title={t('tasks.detail.comments')} />
         <CommentThread targetType="task" targetId={task.id} label={task.title} />
@@ -61,7 +64,8 @@ export function TaskDetailScreen({ route }) {
   const { t } = useTranslation();
   const { record, status, refresh } = useRecord('task', route.params.id);
 
-  if (!record)
-    {return <MissingRecordScreen title={t('tasks.task')} status={status} onRetry={refresh} />;}
+  if (!record) {
+    return <MissingRecordScreen title={t('tasks.task')} status={status} onRetry={refresh} />;
+  }
   return <TaskDetail key={record.id} task={record} onRefresh={refresh} />;
 }

@@ -6,7 +6,9 @@ import { ActionBar } from '../../../components/layout/ActionBar';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { StackHeader } from '../../../components/layout/StackHeader';
+import { RowGroup } from '../../../components/list/RowGroup';
 import { Notice } from '../../../components/Notice';
+import { AbsenceRow } from '../../../entities/absences/AbsenceRow';
 import { MissingRecordScreen } from '../../../entities/records/MissingRecordScreen';
 import { useRecord } from '../../../entities/records/useRecord';
 import { OfflineNotice } from '../../../entities/saves/OfflineNotice';
@@ -35,6 +37,11 @@ function UserDetail({ user, onRefresh, onEdit }) {
         <OfflineNotice message={t('users.offline')} />
         <UserProfile user={user} />
         {errorMessage && <Notice tone="danger" message={errorMessage} />}
+        {user.active && (
+          <RowGroup>
+            <AbsenceRow user={user} />
+          </RowGroup>
+        )}
         <AccountActions user={user} onResetPassword={shareLink} />
         <DirectReports managerId={user.id} />
       </ScrollContent>

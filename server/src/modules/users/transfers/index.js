@@ -1,3 +1,4 @@
+import { transferAbsences } from './transferAbsences.js';
 import { transferCalendar } from './transferCalendar.js';
 import { transferClaims } from './transferClaims.js';
 import { transferCompanies } from './transferCompanies.js';
@@ -7,7 +8,6 @@ import { transferOpportunities } from './transferOpportunities.js';
 import { transferSteps } from './transferSteps.js';
 import { transferTasks } from './transferTasks.js';
 import { transferTemplateSteps } from './transferTemplateSteps.js';
-import { transferAbsences } from './transferAbsences.js';
 
 /**
  * Each hands one kind of record from a deactivated user to their successor. They run in order,

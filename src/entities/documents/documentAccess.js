@@ -1,9 +1,9 @@
 import { canShareDocument } from '@parafa/domain/documentPermissions';
 import { isAdmin } from '@parafa/domain/users';
 
-import { listDocumentReaders } from '../../entities/documents/listDocumentReaders';
-import { selectCurrentUser } from '../../entities/users/useCurrentUser';
+import { listDocumentReaders } from './listDocumentReaders';
 import { selectConfirmedTable, selectRecord, selectRecords } from '../../sync/overlay';
+import { selectCurrentUser } from '../users/useCurrentUser';
 
 function selectCanRead(state, document, userId) {
   if (userId === state.userId) return true;
@@ -22,14 +22,14 @@ function selectCanRead(state, document, userId) {
 }
 
 /**
- * Why the task's assignee cannot open its related document, as far as the cache tells, or null.
+ * Why the user cannot open the document, as far as the cache tells, or null.
  * `unshared` is the case that the signed-in user can resolve by sharing.
  *
  * @returns {'draft' | 'unshared' | 'restricted' | null}
  */
-export function selectAccessProblem(state, { assigneeId, relatedType, relatedId }) {
-  const document = relatedType === 'document' && selectRecord(state, 'document', relatedId);
-  if (!document || !assigneeId || selectCanRead(state, document, assigneeId)) return null;
+export function selectDocumentAccessProblem(state, documentId, userId) {
+  const document = selectRecord(state, 'document', documentId);
+  if (!document || !userId || selectCanRead(state, document, userId)) return null;
   if (document.status === 'draft') return 'draft';
   return canShareDocument(selectCurrentUser(state), document) ? 'unshared' : 'restricted';
 }

@@ -1,0 +1,24 @@
+import { setAbsence } from '../../../server/src/modules/absences/service.js';
+import { requireServerPackage } from '../requireServerPackage.mjs';
+
+const { format } = requireServerPackage('date-fns');
+
+/** The absent person, their substitute, and the first and last day as days from today. */
+const ABSENCE_ROWS = [
+  ['director', 'approver', -1, 5],
+  ['seller', 'designer', 9, 20],
+];
+
+export function planAbsences({ timeline, users }) {
+  const getDate = dayOffset => format(timeline.getDate(-dayOffset), 'yyyy-MM-dd');
+
+  for (const [by, substitute, firstDay, lastDay] of ABSENCE_ROWS) {
+    const input = {
+      substituteId: users[substitute].id,
+      startDate: getDate(firstDay),
+      endDate: getDate(lastDay),
+    };
+    const run = context => setAbsence(context, context.userId, input);
+    timeline.addAction({ daysAgo: 1, time: '15:30', by, run });
+  }
+}

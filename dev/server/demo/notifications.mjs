@@ -1,0 +1,25 @@
+import { processDueWork } from '../../../server/src/jobs/processDueWork.js';
+import {
+  listNotifications,
+  markAllRead,
+} from '../../../server/src/modules/notifications/repository.js';
+
+function runDueWork({ database, now }) {
+  const { signal } = new AbortController();
+  return processDueWork({ database, now: new Date(now), publishChange: () => {}, signal });
+}
+
+function markInboxRead(context) {
+  const [newest] = listNotifications(context.database, context.user, { limit: 1 }).items;
+  if (newest) markAllRead(context, newest.id);
+}
+
+/** The other planners raise the notifications. Everyone last read theirs yesterday afternoon. */
+export function planNotifications({ timeline, users }) {
+  for (const time of ['08:00', '23:45']) {
+    timeline.addAction({ daysAgo: 1, time, by: 'admin', prepare: runDueWork, run: () => {} });
+  }
+  for (const by of Object.keys(users)) {
+    timeline.addAction({ daysAgo: 1, time: '14:30', by, run: markInboxRead });
+  }
+}

@@ -1,0 +1,5 @@
+import { NotificationsScreen } from './screens/NotificationsScreen';
+
+export const notificationRoutes = {
+  Notifications: { component: NotificationsScreen, path: 'notifications' },
+};
