@@ -26,7 +26,8 @@ async function openOwnAbsence(user) {
 async function chooseSubstitute(user) {
   await pressControl(/^Substitute/);
   await pressControl(new RegExp(user.displayName));
-  await screen.findByRole('button', { name: new RegExp(`^Substitute.*${user.displayName}`) });
+  const field = screen.getByRole('button', { name: 'Substitute' });
+  await waitFor(() => expect(field).toHaveTextContent(user.displayName, { exact: false }));
 }
 
 test('sets an absence offline from Settings, and sends it on reconnect', async () => {

@@ -30,7 +30,10 @@ function createEntry({ entity, action, userId, occurredAt }, details) {
 
 function createProcessEntry(event) {
   const { name, stepName, comment, reason, assigneeId, successorId, onBehalfOfId } = event.fields;
-  const assignment = { assigneeId: assigneeId ?? successorId, absentUserId: event.fields.absentUserId };
+  const assignment = {
+    assigneeId: assigneeId ?? successorId,
+    absentUserId: event.fields.absentUserId,
+  };
   return createEntry(event, {
     onBehalfOfId: onBehalfOfId ?? null,
     subject: stepName ?? name ?? null,

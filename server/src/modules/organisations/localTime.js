@@ -12,11 +12,6 @@ export function getLocalYear(context) {
   return getLocalNow(context).getFullYear();
 }
 
-/** Today as `YYYY-MM-DD`, in the organisation's time zone. */
-export function getLocalDate(context) {
-  return format(getLocalNow(context), 'yyyy-MM-dd');
-}
-
 /** The same wall-clock time `dayCount` calendar days from now, in the organisation's time zone. */
 export function addLocalDays(context, dayCount) {
   return new Date(addDays(getLocalNow(context), dayCount).getTime()).toISOString();

@@ -137,7 +137,8 @@ export function decideStep(context, stepId, input) {
   assertValid(validateDecision(decision, input));
 
   const decided = applyDecision(process, { ...input, stepId }, context);
-  const onBehalfOfId = step.assigneeId === context.userId ? undefined : step.assigneeId;
+  const regularAssigneeId = step.absentUserId ?? step.assigneeId;
+  const onBehalfOfId = regularAssigneeId === context.userId ? undefined : regularAssigneeId;
   const fields = { stepName: step.name, comment: input.comment, onBehalfOfId };
   commitProcess(context, { action: decision, process: assignActiveStep(context, decided), fields });
 }

@@ -30,11 +30,14 @@ export function HomeHeader() {
   return (
     <TabHeader
       actions={
-<><IconButton
-          icon="search-outline"
-          label={t('search.title')}
-          onPress={() => navigation.navigate('Search')}
-        /><NotificationBell /></>
+        <>
+          <IconButton
+            icon="search-outline"
+            label={t('search.title')}
+            onPress={() => navigation.navigate('Search')}
+          />
+          <NotificationBell />
+        </>
       }
     >
       <Avatar name={displayName} />
