@@ -57,6 +57,8 @@ paths:
   /documents/{id}/register: { $ref: 'openapi/documents.yaml#/paths/register' }
   /documents/{id}/archive: { $ref: 'openapi/documents.yaml#/paths/archive' }
   /documents/{id}/unarchive: { $ref: 'openapi/documents.yaml#/paths/unarchive' }
+  /documents/{id}/mark-paid: { $ref: 'openapi/documents.yaml#/paths/markPaid' }
+  /documents/{id}/mark-unpaid: { $ref: 'openapi/documents.yaml#/paths/markUnpaid' }
   /documents/{id}/share: { $ref: 'openapi/documents.yaml#/paths/share' }
   /documents/{id}/remove-attachment: { $ref: 'openapi/documents.yaml#/paths/removeAttachment' }
   /versions: { $ref: 'openapi/documents.yaml#/paths/versions' }
@@ -79,6 +81,9 @@ paths:
   /expense-categories/{id}: { $ref: 'openapi/expenseCategories.yaml#/paths/category' }
   /mileage-rates: { $ref: 'openapi/mileageRates.yaml#/paths/rates' }
   /mileage-rates/{id}: { $ref: 'openapi/mileageRates.yaml#/paths/rate' }
+
+  /exports/{kind}: { $ref: 'openapi/exports.yaml#/paths/export' }
+  /exports/{kind}/summary: { $ref: 'openapi/exports.yaml#/paths/summary' }
 
   /files: { $ref: 'openapi/files.yaml#/paths/files' }
   /files/{key}: { $ref: 'openapi/files.yaml#/paths/file' }

@@ -1,13 +1,13 @@
 import {
   DEMO_WORKSPACE,
   EMPTY_WORKSPACE,
-  ROLE_HOLDERS,
+  LOGIN_PEOPLE,
   TEST_PASSWORD,
 } from '../server/testLogins.mjs';
 
 export function formatInstructions({ lanAddress, apiPort, metroPort }) {
-  const logins = Object.values(ROLE_HOLDERS).map(
-    ({ role, email, displayName }) => `  ${role.padEnd(11)}${email} (${displayName})`,
+  const logins = Object.entries(LOGIN_PEOPLE).map(
+    ([key, { email, displayName }]) => `  ${key.padEnd(11)}${email} (${displayName})`,
   );
   return `
 Parafa is running. Ctrl-C stops it.

@@ -37,6 +37,11 @@ function createFileStore(databaseName) {
     findUri,
     writeFile,
     copyFile: async (path, sourceUri) => writeFile(path, await readFile(sourceUri)),
+    async downloadFile(path, { url, ...options }) {
+      const response = await fetch(url, options);
+      if (!response.ok) throw new Error(`url=${url} answered with status=${response.status}`);
+      return writeFile(path, new Uint8Array(await response.arrayBuffer()));
+    },
     async removeDirectory(path) {
       const prefix = path.replace(/([^/])$/, '$1/');
       const paths = await storage.getAllKeys();

@@ -18,12 +18,24 @@ export const ROLE_HOLDERS = {
   },
 };
 
+export const ACCOUNTANT = {
+  displayName: 'Halina Żak',
+  email: 'halina.zak@example.com',
+  role: 'employee',
+  canManageFinance: true,
+  manager: 'admin',
+};
+
+/** The people who can sign in to both development workspaces. */
+export const LOGIN_PEOPLE = { ...ROLE_HOLDERS, accountant: ACCOUNTANT };
+
 export const TEAM = {
   ...ROLE_HOLDERS,
   colleague: { displayName: 'Jan Maj', email: 'jan.maj@example.com', role: 'employee' },
 };
 
-/** @param {keyof typeof TEAM} personKey */
+/** @param {keyof typeof TEAM | 'accountant'} personKey */
 export function getTestLogin(personKey, workspace = DEMO_WORKSPACE) {
-  return { workspace, email: TEAM[personKey].email, password: TEST_PASSWORD };
+  const { email } = TEAM[personKey] ?? LOGIN_PEOPLE[personKey];
+  return { workspace, email, password: TEST_PASSWORD };
 }

@@ -17,6 +17,7 @@ import {
 } from './documents.js';
 import { buildEvent, editEvent } from './events.js';
 import { buildExpenseCategory, editExpenseCategory } from './expenseCategories.js';
+import { markInvoicePaid, markInvoiceUnpaid } from './invoicePayments.js';
 import { buildMileageRate, editMileageRate } from './mileageRates.js';
 import { markNotificationRead, markReadWatermark } from './notifications.js';
 import { buildOpportunity, editOpportunity } from './opportunities.js';
@@ -48,6 +49,8 @@ const REDUCERS = {
     archive: document => suspendStatus(document, 'archived'),
     unarchive: document => (document.status === 'archived' ? restoreStatus(document) : document),
     share: setSharing,
+    'mark-paid': (document, _input, actor) => markInvoicePaid(document, actor),
+    'mark-unpaid': markInvoiceUnpaid,
     'add-version': appendVersion,
     'remove-attachment': omitAttachment,
   },

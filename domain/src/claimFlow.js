@@ -1,10 +1,12 @@
 import { resolveApproverId } from './assignees.js';
-import { isAdmin } from './users.js';
+import { hasFinanceAccess, isAdmin } from './users.js';
 import { checkRequired, checkText, collectErrors, trimToNull } from './validation.js';
 
 const EDITABLE_CLAIM_STATUSES = ['draft', 'rejected'];
 /** The claimant can still act on these. */
 export const OPEN_CLAIM_STATUSES = [...EDITABLE_CLAIM_STATUSES, 'submitted'];
+/** Users with `canManageFinance` read these. */
+export const FINANCE_CLAIM_STATUSES = ['approved', 'paid'];
 
 /** The statuses that each command applies to, the one it leads to, and the error code for any other. */
 const TRANSITIONS = {
@@ -34,8 +36,11 @@ export function isClaimAwaitingUser(claim, userId) {
   return claim.status === 'submitted' && !claim.isInProcess && claim.approverId === userId;
 }
 
-export function canPayClaims(user) {
-  return isAdmin(user);
+/** Nobody marks their own claim as paid while someone else can. */
+export function canPayClaim(user, claim, activeUsers) {
+  if (!hasFinanceAccess(user)) return false;
+  if (!isClaimant(user, claim)) return true;
+  return !activeUsers.some(other => other.id !== user.id && hasFinanceAccess(other));
 }
 
 /** Nobody decides their own claim while someone else can. */
@@ -48,7 +53,7 @@ function canDecideClaim(user, claim, activeUsers) {
 export function isCommandPermitted(user, claim, action, activeUsers) {
   if (action === 'submit' || action === 'withdraw') return isClaimant(user, claim);
   if (action === 'approve' || action === 'reject') return canDecideClaim(user, claim, activeUsers);
-  return canPayClaims(user);
+  return action === 'mark-paid' ? canPayClaim(user, claim, activeUsers) : isAdmin(user);
 }
 
 /** The error code that blocks the command in the claim's state, or null. */

@@ -98,6 +98,8 @@ export function buildDocument(input, { userId, now }) {
     sharedWithUserIds: [],
     versions: [],
     registeredAt: null,
+    paidAt: null,
+    paidBy: null,
     createdAt: now,
   };
   return editDocument(emptyDraft, input);

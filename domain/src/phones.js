@@ -7,7 +7,9 @@ import { isBlank } from './validation.js';
  */
 
 function toE164(phone, parsePhoneNumber) {
-  const phoneNumber = parsePhoneNumber(phone.trim(), { defaultCountry: 'PL', extract: false });
+  // The parser rejects a country code in brackets, as in `(+48) 601234567`.
+  const text = phone.trim().replace(/^\((\+\d+)\)/, '$1');
+  const phoneNumber = parsePhoneNumber(text, { defaultCountry: 'PL', extract: false });
   // E.164 has no extension, and dropping one would lose what the user typed.
   return phoneNumber?.isValid() && !phoneNumber.ext ? phoneNumber.number : null;
 }

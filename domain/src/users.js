@@ -3,7 +3,7 @@ import { pickFields } from './records.js';
 import { checkEmail, checkRequired, checkRequiredName, collectErrors } from './validation.js';
 
 export const ROLES = ['employee', 'approver', 'admin'];
-export const USER_FIELDS = ['displayName', 'email', 'role', 'managerId'];
+export const USER_FIELDS = ['displayName', 'email', 'role', 'managerId', 'canManageFinance'];
 
 export function isAdmin(user) {
   return user.role === 'admin';
@@ -11,6 +11,10 @@ export function isAdmin(user) {
 
 export function canApprove(user) {
   return user.role === 'approver' || isAdmin(user);
+}
+
+export function hasFinanceAccess(user) {
+  return isAdmin(user) || Boolean(user.canManageFinance);
 }
 
 export function normalizeEmail(email) {
@@ -24,7 +28,14 @@ export function editUser(user, input) {
 
 export function buildUser(input, { now }) {
   return editUser(
-    { id: input.id, role: 'employee', managerId: null, active: true, createdAt: now },
+    {
+      id: input.id,
+      role: 'employee',
+      managerId: null,
+      canManageFinance: false,
+      active: true,
+      createdAt: now,
+    },
     input,
   );
 }
@@ -74,10 +85,12 @@ export function validateUser(user, activeUsers) {
 
 /** The ids of the users who gain or lose read access when `previous` becomes `user`. */
 export function listAccessChangeUserIds(previous, user) {
-  const roleUserIds = previous.role === user.role ? [] : [user.id];
+  const hasSameGroups =
+    previous.role === user.role && previous.canManageFinance === user.canManageFinance;
+  const ownIds = hasSameGroups ? [] : [user.id];
   const managerIds =
     previous.managerId === user.managerId ? [] : [previous.managerId, user.managerId];
-  return [...roleUserIds, ...managerIds].filter(Boolean);
+  return [...ownIds, ...managerIds].filter(Boolean);
 }
 
 export function checkPassword(password) {

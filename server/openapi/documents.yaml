@@ -18,6 +18,10 @@ paths:
             in: query,
             schema: { type: array, items: { $ref: '#/schemas/DocumentStatus' } },
           }
+        - name: isUnpaidInvoice
+          in: query
+          description: Only invoices that are not paid, rejected or archived
+          schema: { type: boolean, enum: [true] }
         - { name: ownerId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
         - { name: counterpartyId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
       responses:
@@ -117,6 +121,42 @@ paths:
     post:
       operationId: unarchiveDocument
       summary: Return an archived document to its earlier status
+      tags: [Documents]
+      parameters:
+        - { $ref: 'common.yaml#/parameters/IdempotencyKey' }
+        - { $ref: 'common.yaml#/parameters/DeviceId' }
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema: { $ref: 'common.yaml#/schemas/Command' }
+      responses:
+        '200': { $ref: '#/responses/DocumentWrite' }
+        default: { $ref: 'common.yaml#/responses/Problem' }
+
+  markPaid:
+    parameters: [{ $ref: 'common.yaml#/parameters/Id' }]
+    post:
+      operationId: markInvoicePaid
+      summary: Mark a numbered invoice as paid (admins and `canManageFinance`)
+      tags: [Documents]
+      parameters:
+        - { $ref: 'common.yaml#/parameters/IdempotencyKey' }
+        - { $ref: 'common.yaml#/parameters/DeviceId' }
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema: { $ref: 'common.yaml#/schemas/Command' }
+      responses:
+        '200': { $ref: '#/responses/DocumentWrite' }
+        default: { $ref: 'common.yaml#/responses/Problem' }
+
+  markUnpaid:
+    parameters: [{ $ref: 'common.yaml#/parameters/Id' }]
+    post:
+      operationId: markInvoiceUnpaid
+      summary: Undo `mark-paid`
       tags: [Documents]
       parameters:
         - { $ref: 'common.yaml#/parameters/IdempotencyKey' }
@@ -276,6 +316,8 @@ schemas:
         isSharedWithCompany,
         sharedWithUserIds,
         versions,
+        paidAt,
+        paidBy,
         registeredAt,
         createdAt,
         updatedAt,
@@ -304,6 +346,8 @@ schemas:
       isSharedWithCompany: { type: boolean }
       sharedWithUserIds: { type: array, items: { $ref: 'common.yaml#/schemas/Id' } }
       versions: { type: array, items: { $ref: '#/schemas/DocumentVersion' } }
+      paidAt: { $ref: 'common.yaml#/schemas/NullableTimestamp' }
+      paidBy: { $ref: 'common.yaml#/schemas/NullableId' }
       registeredAt: { $ref: 'common.yaml#/schemas/NullableTimestamp' }
       createdAt: { $ref: 'common.yaml#/schemas/Timestamp' }
       updatedAt: { $ref: 'common.yaml#/schemas/Timestamp' }

@@ -137,13 +137,14 @@ schemas:
     type: object
     description: Only the user and admins get `authSubject`, `email` and `isActivated`.
     additionalProperties: false
-    required: [id, orgId, displayName, role, managerId, active, absence, createdAt, updatedAt]
+    required: [id, orgId, displayName, role, managerId, canManageFinance, active, absence, createdAt, updatedAt]
     properties:
       id: { $ref: 'common.yaml#/schemas/Id' }
       orgId: { $ref: 'common.yaml#/schemas/Id' }
       displayName: { type: string }
       role: { $ref: '#/schemas/Role' }
       managerId: { $ref: 'common.yaml#/schemas/NullableId' }
+      canManageFinance: { type: boolean }
       active: { type: boolean }
       authSubject: { type: string }
       email: { type: string }
@@ -162,6 +163,7 @@ schemas:
       email: { type: string }
       role: { $ref: '#/schemas/Role' }
       managerId: { $ref: 'common.yaml#/schemas/NullableId' }
+      canManageFinance: { type: boolean }
 
   UserChanges:
     type: object
@@ -173,6 +175,7 @@ schemas:
       email: { type: string }
       role: { $ref: '#/schemas/Role' }
       managerId: { $ref: 'common.yaml#/schemas/NullableId' }
+      canManageFinance: { type: boolean }
 
   Deactivation:
     type: object

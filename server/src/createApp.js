@@ -19,6 +19,7 @@ import { contactRoutes } from './modules/contacts/routes.js';
 import { documentRoutes } from './modules/documents/routes.js';
 import { eventRoutes } from './modules/events/routes.js';
 import { expenseCategoryRoutes } from './modules/expenseCategories/routes.js';
+import { createExportRoutes } from './modules/exports/routes.js';
 import { createFileRoutes } from './modules/files/routes.js';
 import { historyRoutes } from './modules/history/routes.js';
 import { createImportRoutes } from './modules/imports/routes.js';
@@ -69,6 +70,7 @@ export function createApp(dependencies) {
     searchRoutes,
     historyRoutes,
     documentRoutes,
+    createExportRoutes(config),
     createFileRoutes(config),
     createImportRoutes(dependencies),
     createInvoiceRoutes(config),

@@ -6,6 +6,7 @@ import { calendarRoutes } from '../features/calendar/routes';
 import { crmRoutes } from '../features/crm/routes';
 import { documentRoutes } from '../features/documents/routes';
 import { expenseRoutes } from '../features/expenses/routes';
+import { financeRoutes } from '../features/finance/routes';
 import { notificationRoutes } from '../features/notifications/routes';
 import { historyRoutes } from '../features/history/routes';
 import { importRoutes } from '../features/imports/routes';
@@ -40,6 +41,7 @@ const STACK_ROUTES = {
   ...crmRoutes,
   ...documentRoutes,
   ...expenseRoutes,
+  ...financeRoutes,
   ...importRoutes,
   ...notificationRoutes,
   ...productRoutes,

@@ -90,6 +90,8 @@
  * @typedef {object} FileStore
  * @property {(path: string, sourceUri: string) => Promise<string>} copyFile Returns the copy's URI.
  * @property {(path: string, bytes: Uint8Array) => Promise<string>} writeFile Returns the URI.
+ * @property {(path: string, request: { url: string, headers: object, signal: AbortSignal }) => Promise<string>} downloadFile
+ *   Streams the response to disk, and returns the URI. Rejects when the status is not 2xx.
  * @property {(path: string) => Promise<string | null>} findUri Null when there is no such file.
  * @property {(path: string) => Promise<void>} removeDirectory Does nothing when it is absent.
  */

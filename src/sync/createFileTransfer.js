@@ -9,9 +9,10 @@ function getFilePath({ fileKey, fileName }) {
 }
 
 /** Keeps attachments on the device, and moves them to and from the server. */
-export function createFileTransfer({ platform, store, api, signal }) {
+export function createFileTransfer({ platform, store, api, getAccessToken, signal }) {
   const { outbox, downloads, createUploadBody } = platform.files;
   const pendingDownloads = new Map();
+  const pendingExports = new Set();
 
   /** The picker's own copy is in a directory that the system may purge. */
   async function keepCopy(upload) {
@@ -74,10 +75,51 @@ export function createFileTransfer({ platform, store, api, signal }) {
     return pendingDownloads.get(fileKey);
   }
 
+  async function fetchExport({ kind, ...params }, exportSignal) {
+    // The summary also renews an expired token, which the download itself cannot do.
+    const { data } = await api.get(`/exports/${kind}/summary`, { params, signal: exportSignal });
+    const { isEmpty, ...file } = data;
+    if (isEmpty) return null;
+
+    const uri = await downloads.downloadFile(`exports/${file.fileName}`, {
+      url: api.getUri({ url: `/exports/${kind}`, params }),
+      headers: { Authorization: `Bearer ${getAccessToken()}` },
+      signal: exportSignal,
+    });
+    return { ...file, uri };
+  }
+
+  /**
+   * Resolves with the file, or with null when it would have no rows. The download has no overall
+   * timeout, and goes straight to disk because a package can be larger than the app's memory.
+   *
+   * @param {AbortController} controller Cancels the download. The end of the session aborts it too.
+   */
+  async function downloadExport(request, controller) {
+    const abortExport = () => controller.abort();
+    signal.addEventListener('abort', abortExport);
+    const pendingExport = fetchExport(request, controller.signal);
+    pendingExports.add(pendingExport);
+    try {
+      return await pendingExport;
+    } finally {
+      pendingExports.delete(pendingExport);
+      signal.removeEventListener('abort', abortExport);
+    }
+  }
+
   async function removeDownloads() {
-    await Promise.allSettled(pendingDownloads.values());
+    await Promise.allSettled([...pendingDownloads.values(), ...pendingExports]);
     await downloads.removeDirectory('');
   }
 
-  return { keepCopy, removeCopies, uploadCopy, findLocalUri, getLocalUri, removeDownloads };
+  return {
+    keepCopy,
+    removeCopies,
+    uploadCopy,
+    findLocalUri,
+    getLocalUri,
+    downloadExport,
+    removeDownloads,
+  };
 }

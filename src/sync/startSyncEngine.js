@@ -24,7 +24,7 @@ export async function startSyncEngine({
   signal,
 }) {
   const canSend = () => store.getState().syncStatus.isOnline && !signal.aborted;
-  const files = createFileTransfer({ platform, store, api, signal });
+  const files = createFileTransfer({ platform, store, api, getAccessToken, signal });
   const cache = await openCache({ platform, store, scope });
   const queue = await openQueue({ platform, store, scope, cache, files });
   const dependencies = { platform, store, api, cache, queue, files, canSend };
@@ -63,6 +63,7 @@ export async function startSyncEngine({
     ...createReader(dependencies),
     findLocalUri: files.findLocalUri,
     getLocalUri: files.getLocalUri,
+    downloadExport: files.downloadExport,
     syncNow: loop.syncNow,
     subscribeToImportProgress: socket.subscribeToImportProgress,
     stop,

@@ -1,3 +1,4 @@
+import nodeAxios from 'axios/dist/node/axios.cjs';
 import NodeFormData from 'form-data';
 import { Buffer } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
@@ -30,6 +31,14 @@ export function createFakeFiles() {
     return {
       copyFile: async (path, sourceUri) => writeBytes(toUri(path), readBytes(sourceUri)),
       writeFile: async (path, bytes) => writeBytes(toUri(path), bytes),
+      async downloadFile(path, { url, ...options }) {
+        const { data } = await nodeAxios.get(url, {
+          ...options,
+          responseType: 'arraybuffer',
+          proxy: false,
+        });
+        return writeBytes(toUri(path), data);
+      },
       findUri: async path => (bytesByUri.has(toUri(path)) ? toUri(path) : null),
       removeDirectory: async path => removeTree(toUri(path)),
     };

@@ -7,6 +7,7 @@ import { createFinishSamplesImage } from './files/createFinishSamplesImage.mjs';
 import { createInvoiceXml } from './files/createInvoiceXml.mjs';
 import { createPriceListCsv } from './files/createPriceListCsv.mjs';
 import { uploadFile } from './support/uploadFile.mjs';
+import { recordPayment } from '../../../server/src/modules/documents/paymentService.js';
 import {
   archiveDocument,
   createDocument,
@@ -31,6 +32,8 @@ const SHARED_WITH_COMPANY = ['stocktaking', 'priceList', 'finishes', 'safety', '
 const SHARED_WITH_PEOPLE = { hotelOffer: ['employee', 'designer'], timberSupply: ['colleague'] };
 const ARCHIVED = ['powerCut', 'termination', 'invitation', 'power0', 'telecom0'];
 const ARCHIVE_AFTER_DAYS = 30;
+/** Invoices up to this age are unpaid, so that some are overdue. */
+const MAX_UNPAID_AGE_DAYS = 25;
 
 function buildInput({ timeline, users, getId }, row, index) {
   const formatDay = daysAgo => format(timeline.getDate(daysAgo), 'yyyy-MM-dd');
@@ -95,6 +98,13 @@ function planDocument(demo, row, index) {
   };
   if (sharing.isSharedWithCompany || sharing.sharedWithUserIds.length > 0) {
     addAction({ run: context => shareDocument(context, input.id, sharing) });
+  }
+  if (row.type === 'invoice' && !row.isDraft && daysAgo > MAX_UNPAID_AGE_DAYS) {
+    addAction({
+      daysAgo: daysAgo - PAYMENT_TERM_DAYS,
+      by: 'accountant',
+      run: context => recordPayment(context, input.id, {}),
+    });
   }
   if (ARCHIVED.includes(key)) {
     addAction({

@@ -1,4 +1,4 @@
-import { TEAM } from '../testLogins.mjs';
+import { ACCOUNTANT, TEAM } from '../testLogins.mjs';
 
 function describePerson(displayName, mailbox, role, manager) {
   return { displayName, email: `${mailbox}@example.com`, role, manager };
@@ -7,7 +7,7 @@ function describePerson(displayName, mailbox, role, manager) {
 export const PEOPLE = {
   ...TEAM,
   director: describePerson('Tomasz Nowak', 'tomasz.nowak', 'approver'),
-  accountant: describePerson('Halina Żak', 'halina.zak', 'employee', 'admin'),
+  accountant: ACCOUNTANT,
   receptionist: describePerson('Zofia Łukasik', 'zofia.lukasik', 'employee', 'approver'),
   seller: describePerson('Anna Wójcik', 'anna.wojcik', 'employee', 'approver'),
   designer: describePerson('Michał Dąbrowski', 'michal.dabrowski', 'employee', 'approver'),

@@ -14,7 +14,7 @@ import { planTasks } from './tasks.mjs';
 import { planTemplates } from './templates.mjs';
 import { planWorkflow } from './workflow.mjs';
 import { hashTestPassword, seedOrganisation } from '../seedOrganisation.mjs';
-import { DEMO_WORKSPACE, EMPTY_WORKSPACE, ROLE_HOLDERS } from '../testLogins.mjs';
+import { DEMO_WORKSPACE, EMPTY_WORKSPACE, LOGIN_PEOPLE } from '../testLogins.mjs';
 import { planCalendar } from './calendar.mjs';
 import { planNotifications } from './notifications.mjs';
 
@@ -52,7 +52,7 @@ export async function seedDemo({ database, dataDirectory, now }) {
   const passwordHash = await hashTestPassword();
   seedOrganisation(
     { database, now, passwordHash },
-    { workspace: EMPTY_WORKSPACE, name: 'Nowa Firma', people: ROLE_HOLDERS },
+    { workspace: EMPTY_WORKSPACE, name: 'Nowa Firma', people: LOGIN_PEOPLE },
   );
   const { users } = seedOrganisation(
     { database, now: new Date(now - ORGANISATION_AGE_MS), passwordHash },

@@ -8,7 +8,7 @@ export function isRestricted(entity) {
 function getReaderCondition(entitySql, sequenceSql) {
   return `EXISTS (
     SELECT 1 FROM record_readers
-    WHERE reader_id IN (@userId, @everyoneId, @adminsId)
+    WHERE reader_id IN (@userId, @everyoneId, @adminsId, @financeId)
       AND record_readers.entity = ${entitySql} AND record_sequence = ${sequenceSql})`;
 }
 

@@ -1,4 +1,13 @@
-import { getAdminsId, getEveryoneId, getManagerReader, toReaders } from './readers.js';
+import { FINANCE_CLAIM_STATUSES } from '@parafa/domain/claimFlow';
+import { isNumberedInvoice } from '@parafa/domain/invoicePayments';
+
+import {
+  getAdminsId,
+  getEveryoneId,
+  getFinanceId,
+  getManagerReader,
+  toReaders,
+} from './readers.js';
 
 function listParticipantIds(database, targetType, targetId) {
   return database.getValues(
@@ -24,6 +33,7 @@ function listClaimReaders(database, id) {
       claim.userId,
       claim.approverId,
       getAdminsId(claim.orgId),
+      FINANCE_CLAIM_STATUSES.includes(claim.status) && getFinanceId(claim.orgId),
       ...listParticipantIds(database, 'expense_claim', id),
     ]),
   ];
@@ -31,7 +41,7 @@ function listClaimReaders(database, id) {
 
 function listDocumentReaders(database, id) {
   const document = database.getRow(
-    `SELECT org_id AS orgId, status, owner_id AS ownerId, addressee_id AS addresseeId,
+    `SELECT org_id AS orgId, type, status, owner_id AS ownerId, addressee_id AS addresseeId,
        is_shared_with_company AS isSharedWithCompany, shared_with_user_ids AS sharedWithUserIds
      FROM documents WHERE id = @id`,
     { id },
@@ -44,6 +54,7 @@ function listDocumentReaders(database, id) {
       document.ownerId,
       document.addresseeId,
       getAdminsId(document.orgId),
+      isNumberedInvoice(document) && getFinanceId(document.orgId),
       document.isSharedWithCompany && getEveryoneId(document.orgId),
       ...JSON.parse(document.sharedWithUserIds),
       ...listParticipantIds(database, 'document', id),

@@ -13,6 +13,10 @@ export function getAdminsId(orgId) {
   return `admins:${orgId}`;
 }
 
+export function getFinanceId(orgId) {
+  return `finance:${orgId}`;
+}
+
 /** Skips empty entries, so that a rule can list an optional user or group. */
 export function toReaders(readerIds) {
   return readerIds.filter(Boolean).map(readerId => ({ readerId, managedUserId: '' }));
@@ -42,5 +46,6 @@ export function getAccessParameters(user) {
     userId: user.id,
     everyoneId: getEveryoneId(user.orgId),
     adminsId: user.role === 'admin' ? getAdminsId(user.orgId) : null,
+    financeId: user.canManageFinance ? getFinanceId(user.orgId) : null,
   };
 }

@@ -42,7 +42,7 @@ function getNewestFirstSql(entity, user, filter, hasSearch) {
       CROSS JOIN ${table} ON ${table}.sequence = record_sequence
       WHERE reader_id = ${readerParameter} AND record_readers.entity = '${entity}'
         AND record_sequence < @beforeSequence${filter.sql}`;
-    return ['@userId', '@everyoneId'].map(selectByReader).join(' UNION ');
+    return ['@userId', '@everyoneId', '@financeId'].map(selectByReader).join(' UNION ');
   }
   return `SELECT sequence FROM ${table} WHERE sequence < @beforeSequence AND ${conditions}`;
 }

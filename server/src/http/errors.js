@@ -29,6 +29,8 @@ export const ERROR_STATUSES = {
   document_is_draft: 409,
   document_not_archived: 409,
   document_not_draft: 409,
+  invoice_not_paid: 409,
+  invoice_paid: 409,
   last_admin: 409,
   opportunity_in_use: 409,
   opportunity_in_workflow: 409,

@@ -10,6 +10,7 @@ import { ADMIN_APPROVAL, startDocumentProcess } from '../support/workflow.js';
 
 const ID = randomUUID();
 const WEEK = { from: '2027-01-11T00:00:00Z', to: '2027-01-18T00:00:00Z' };
+const MONTH = { from: '2027-01-01', to: '2027-01-31' };
 const QUERIES_BY_PATH = {
   '/bookings': [{ q: 'call' }, WEEK, { resourceId: ID, ...WEEK }, { bookedBy: ID }],
   '/events': [{ q: 'review' }, WEEK, { participantId: ID, ...WEEK }],
@@ -20,6 +21,7 @@ const QUERIES_BY_PATH = {
     { status: ['draft', 'in_workflow'] },
     { ownerId: ID },
     { counterpartyId: ID },
+    { isUnpaidInvoice: true },
     { q: 'oak', type: 'invoice', status: 'draft' },
   ],
   '/comments': [{ targetType: 'document' }, { targetType: 'document', targetId: ID }],
@@ -139,6 +141,9 @@ for (const [path, query, indexName] of [
   ['/events', { participantId: ID, ...WEEK }, 'event_participants'],
   ['/documents', { ownerId: ID, status: 'draft' }, 'documents_by_owner'],
   ['/documents', { counterpartyId: ID }, 'documents_by_counterparty'],
+  ['/documents', { isUnpaidInvoice: true }, 'documents_by_unpaid_invoice'],
+  ['/exports/documents', MONTH, 'documents_by_date'],
+  ['/exports/month-end', MONTH, 'expense_lines_by_date_and_claim'],
   ['/comments', { targetType: 'document', targetId: ID }, 'comments_by_target'],
   ['/companies', { taxId: '5260250274' }, 'companies_by_tax_id'],
   ['/expenses', { claimantId: ID, status: 'draft' }, 'expense_claims_by_user'],

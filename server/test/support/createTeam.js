@@ -66,3 +66,7 @@ export async function createTeam(t) {
   const server = await startTestServer(t);
   return { server, ...addTeam(server) };
 }
+
+export function addAccountant({ server, orgId }) {
+  return addUser(server, { orgId, canManageFinance: true });
+}

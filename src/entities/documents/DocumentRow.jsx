@@ -12,6 +12,7 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/list/ListRow';
 import { PendingBadge } from '../../components/PendingBadge';
 import { useFormatters } from '../../i18n/useFormatters';
+import { PaidBadge } from '../invoices/PaidBadge';
 import { selectRunningProcessByTargetId } from '../processes/processSelectors';
 
 function ProgressBadge({ document, process }) {
@@ -30,8 +31,8 @@ function ProgressBadge({ document, process }) {
   );
 }
 
-/** Opens the document's detail, unless `onPress` is given. */
-export const DocumentRow = memo(function DocumentRow({ document, onPress }) {
+/** Opens the document's detail, unless `onPress` is given. `detail` replaces its register number. */
+export const DocumentRow = memo(function DocumentRow({ document, detail, onPress }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney, formatShortDate } = useFormatters();
@@ -47,12 +48,13 @@ export const DocumentRow = memo(function DocumentRow({ document, onPress }) {
       leading={<IconTile {...DOCUMENT_TYPE_APPEARANCE[type]} />}
       title={document.title}
       subtitle={summary.join(' · ')}
-      detail={describeRegisterNumber(t, applyRunningProcess(document, process))}
+      detail={detail ?? describeRegisterNumber(t, applyRunningProcess(document, process))}
       badge={
         <View className="shrink flex-row flex-wrap gap-1.5">
           {Boolean(document.duplicateOfRegisterNo) && (
             <Badge label={t('invoices.duplicate.badge')} tone="warning" icon="copy-outline" />
           )}
+          <PaidBadge document={document} />
           <ProgressBadge document={document} process={process} />
         </View>
       }

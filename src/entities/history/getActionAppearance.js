@@ -10,6 +10,7 @@ const ACTION_APPEARANCE = {
   'end-substitution': { icon: 'return-down-back-outline', tone: 'neutral' },
   'finish-workflow': { icon: 'flag-outline', tone: 'info' },
   'mark-paid': { icon: 'cash-outline', tone: 'accent' },
+  'mark-unpaid': { icon: 'arrow-undo-outline', tone: 'warning' },
   reassign: { icon: 'swap-horizontal', tone: 'info' },
   register: { icon: 'bookmark-outline', tone: 'info' },
   reject: { icon: 'close', tone: 'danger' },

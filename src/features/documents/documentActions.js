@@ -8,6 +8,7 @@ import {
   getDocumentLock,
   getVersionLock,
 } from '@parafa/domain/documentPermissions';
+import { canMarkPayment } from '@parafa/domain/invoicePayments';
 
 /** The likely next actions in each status. The last one is the main button. */
 const BAR_ACTIONS = {
@@ -29,6 +30,8 @@ export function listAllowedActions(user, document, runningProcess) {
     addVersion: canAddFile && document.versions.length > 0,
     addAttachment: canAddFile,
     startWorkflow: canEdit,
+    markPaid: canMarkPayment(user, document) && !document.paidAt,
+    markUnpaid: canMarkPayment(user, document) && Boolean(document.paidAt),
     share: canShareDocument(user, document),
     archive: canArchiveDocument(user, document),
     restore: canManageDocument(user, document) && document.status === 'archived',
@@ -38,7 +41,11 @@ export function listAllowedActions(user, document, runningProcess) {
 }
 
 export function listBarActions(document, allowedActions) {
-  return BAR_ACTIONS[document.status].filter(name => allowedActions.includes(name));
+  const isAllowed = name => allowedActions.includes(name);
+  const names = BAR_ACTIONS[document.status].filter(isAllowed);
+  const isPaymentNext =
+    document.status === 'approved' || (document.status === 'registered' && names.length === 0);
+  return isPaymentNext && isAllowed('markPaid') ? ['markPaid'] : names;
 }
 
 /** The code of the lock that withholds actions which `user` would otherwise have, or null. */

@@ -1,5 +1,4 @@
-import { canPayClaims } from '@parafa/domain/claimFlow';
-import { isAdmin } from '@parafa/domain/users';
+import { hasFinanceAccess, isAdmin } from '@parafa/domain/users';
 
 import { CategoriesScreen } from './screens/CategoriesScreen';
 import { CategoryFormScreen } from './screens/CategoryFormScreen';
@@ -15,7 +14,7 @@ export const expenseRoutes = {
   ClaimDetail: { component: ClaimDetailScreen, path: 'expenses/:id' },
   ClaimForm: { component: ClaimFormScreen },
   ClaimLineForm: { component: LineFormScreen },
-  ClaimPayments: { component: PaymentsScreen, isAllowed: canPayClaims },
+  ClaimPayments: { component: PaymentsScreen, isAllowed: hasFinanceAccess },
   ExpenseCategories: { component: CategoriesScreen, isAllowed: isAdmin },
   ExpenseCategoryForm: { component: CategoryFormScreen, isAllowed: isAdmin },
   Expenses: { component: ExpensesScreen, path: 'expenses' },

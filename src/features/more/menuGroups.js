@@ -1,4 +1,4 @@
-import { canApprove, isAdmin } from '@parafa/domain/users';
+import { canApprove, hasFinanceAccess, isAdmin } from '@parafa/domain/users';
 
 import { selectExpensesSubtitle } from './selectExpensesSubtitle';
 import { selectProductsSubtitle } from './selectProductsSubtitle';
@@ -78,6 +78,13 @@ export const MENU_GROUPS = [
       icon: 'bar-chart-outline',
       tone: 'accent',
       isAllowed: canApprove,
+    },
+    {
+      key: 'finance',
+      routeName: 'Finance',
+      icon: 'calculator-outline',
+      tone: 'success',
+      isAllowed: hasFinanceAccess,
     },
   ],
   [

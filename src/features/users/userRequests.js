@@ -10,6 +10,7 @@ export function toUserValues(user) {
     email: '',
     role: 'employee',
     managerId: null,
+    canManageFinance: false,
     ...pickFields(user ?? {}, USER_FIELDS),
   };
 }

@@ -11,7 +11,9 @@ import crm from './crm.json';
 import documents from './documents.json';
 import errors from './errors.json';
 import expenses from './expenses.json';
+import exportTexts from './exports.json';
 import fields from './fields.json';
+import finance from './finance.json';
 import history from './history.json';
 import home from './home.json';
 import imports from './imports.json';
@@ -44,7 +46,9 @@ export const en = {
   documents,
   errors,
   expenses,
+  exports: exportTexts,
   fields,
+  finance,
   history,
   home,
   imports,

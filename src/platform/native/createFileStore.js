@@ -26,6 +26,8 @@ export function createFileStore(rootDirectory) {
   return {
     copyFile: (path, sourceUri) => writeAtomically(path, file => new File(sourceUri).copy(file)),
     writeFile: (path, bytes) => writeAtomically(path, file => file.write(bytes)),
+    downloadFile: (path, { url, ...options }) =>
+      writeAtomically(path, file => File.downloadFileAsync(url, file, options)),
     async findUri(path) {
       const file = new File(rootDirectory, ...splitPath(path));
       return file.exists ? file.uri : null;

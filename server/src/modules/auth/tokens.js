@@ -109,7 +109,7 @@ export function rotateRefreshToken(database, refreshToken, now) {
 export function findUserByAccessToken(database, accessToken, now) {
   return database.getRow(
     `SELECT users.id, org_id AS orgId, role, manager_id AS managerId, access_version AS accessVersion,
-       session_id AS sessionId, expires_at AS tokenExpiresAt
+       can_manage_finance AS canManageFinance, session_id AS sessionId, expires_at AS tokenExpiresAt
      FROM access_tokens
      JOIN sessions ON sessions.id = session_id
      JOIN users USING (auth_subject)

@@ -109,7 +109,7 @@ export function deleteClaim(context, id, { baseUpdatedAt }) {
 export function runClaimCommand(context, id, { action, reason, baseUpdatedAt }) {
   const { database, orgId, user } = context;
   const previous = getReadableRecord(context, 'expense_claim', id);
-  // The approver depends on the user list only for the claimant's own commands.
+  // Only the claimant's own commands depend on the user list.
   const activeUsers = isClaimant(user, previous) ? listActiveUsers(database, orgId) : [];
   assertPermitted(isCommandPermitted(user, previous, action, activeUsers), `${action} claim ${id}`);
   assertNoConflict(context, 'expense_claim', id, baseUpdatedAt);

@@ -1,4 +1,5 @@
 import { getDocumentSearchValues } from '@parafa/domain/documents';
+import { PAYABLE_STATUSES } from '@parafa/domain/invoicePayments';
 import { fromMinorUnits, toMinorUnits } from '@parafa/domain/money';
 
 import { listNewestFirst } from '../../db/pages.js';
@@ -13,6 +14,7 @@ const SELECT_DOCUMENT = `
     addressee_id AS addresseeId, doc_date AS docDate, description, external_number AS externalNumber,
     amount_gross AS amountGross, currency, due_date AS dueDate, owner_id AS ownerId,
     is_shared_with_company AS isSharedWithCompany, shared_with_user_ids AS sharedWithUserIds,
+    paid_at AS paidAt, paid_by AS paidBy,
     registered_at AS registeredAt, created_at AS createdAt, updated_at AS updatedAt,
     (SELECT json_group_array(json_object(
         'id', version.id, 'documentId', document_id, 'attachmentId', attachment_id,
@@ -42,6 +44,9 @@ function toRow(document) {
   };
 }
 
+const UNPAID_INVOICE_SQL = `documents.type = 'invoice' AND documents.paid_at IS NULL
+  AND documents.status IN (${PAYABLE_STATUSES.map(status => `'${status}'`).join(', ')})`;
+
 export const DOCUMENT_LIST = {
   entity: 'document',
   selectSql: SELECT_DOCUMENT,
@@ -51,6 +56,7 @@ export const DOCUMENT_LIST = {
     status: { sql: 'documents.status IN (SELECT value FROM json_each(@status))' },
     ownerId: { sql: 'documents.owner_id = @ownerId', isSelective: true },
     counterpartyId: { sql: 'documents.counterparty_id = @counterpartyId', isSelective: true },
+    isUnpaidInvoice: { sql: UNPAID_INVOICE_SQL, isSelective: true },
   },
 };
 
@@ -85,7 +91,8 @@ export function saveDocument(database, document) {
        addressee_id = @addresseeId, doc_date = @docDate, description = @description,
        external_number = @externalNumber, amount_gross = @amountGross, currency = @currency,
        due_date = @dueDate, owner_id = @ownerId, is_shared_with_company = @isSharedWithCompany,
-       shared_with_user_ids = @sharedWithUserIds, registered_at = @registeredAt`,
+       shared_with_user_ids = @sharedWithUserIds, registered_at = @registeredAt,
+       paid_at = @paidAt, paid_by = @paidBy`,
     toRow(document),
   );
   updateInvoiceKey(database, document);

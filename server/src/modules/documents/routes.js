@@ -1,5 +1,6 @@
 import { Router } from 'express';
 
+import { recordPayment, revertPayment } from './paymentService.js';
 import { listDocuments } from './repository.js';
 import {
   archiveDocument,
@@ -31,6 +32,8 @@ documentRoutes.delete('/documents/:id', handleDelete('document', deleteDocument)
 documentRoutes.post('/documents/:id/register', handleUpdate('document', registerDocument));
 documentRoutes.post('/documents/:id/archive', handleUpdate('document', archiveDocument));
 documentRoutes.post('/documents/:id/unarchive', handleUpdate('document', unarchiveDocument));
+documentRoutes.post('/documents/:id/mark-paid', handleUpdate('document', recordPayment));
+documentRoutes.post('/documents/:id/mark-unpaid', handleUpdate('document', revertPayment));
 documentRoutes.post('/documents/:id/share', handleUpdate('document', shareDocument));
 documentRoutes.post('/documents/:id/remove-attachment', handleUpdate('document', removeAttachment));
 

@@ -30,6 +30,7 @@ const AUDITED_FIELDS = [
   'ownerId',
   'isSharedWithCompany',
   'sharedWithUserIds',
+  'paidAt',
 ];
 
 /** Saves `document` and logs the fields in which it differs from `previous`. */

@@ -1,10 +1,10 @@
 import { Router } from 'express';
 import { open } from 'node:fs/promises';
-import { pipeline } from 'node:stream/promises';
 
 import { receiveUpload } from './receiveUpload.js';
 import { getReadableFile, storeFile } from './service.js';
 import { getStoragePath } from './storage.js';
+import { sendStream } from '../../http/sendStream.js';
 
 async function sendAttachment(response, file, storagePath) {
   const handle = await open(storagePath);
@@ -15,12 +15,7 @@ async function sendAttachment(response, file, storagePath) {
   });
   // `response.set` would add a charset, and the file's encoding is unknown.
   response.setHeader('Content-Type', file.mimeType);
-  try {
-    await pipeline(handle.createReadStream(), response);
-  } catch (error) {
-    const isCancelledByClient = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
-    if (!isCancelledByClient) throw error;
-  }
+  await sendStream(response, handle.createReadStream());
 }
 
 export function createFileRoutes({ dataDirectory }) {

@@ -1,6 +1,7 @@
 import { OPEN_CLAIM_STATUSES } from '@parafa/domain/claimFlow';
 import { getSnapshotLimit } from '@parafa/domain/limits';
 import { getRecentWorkStart } from '@parafa/domain/teamActivity';
+import { hasFinanceAccess } from '@parafa/domain/users';
 
 import { findReadableRecord } from '../../records/readableRecords.js';
 import { listActivities } from '../activities/repository.js';
@@ -32,6 +33,9 @@ import { listProcesses } from '../workflow/repository.js';
  * @property {number} [maxRecordCount] Unlimited when absent.
  * @property {(context, record) => object[]} [listRelated] Further changes to send with a record.
  */
+
+/** With the recent documents, it stays under the size at which a phone rebuilds its cache. */
+const MAX_UNPAID_INVOICE_COUNT = 1000;
 
 function listOrganisation(database, user) {
   return { items: [findOrganisation(database, user.orgId)], nextCursor: null };
@@ -67,6 +71,11 @@ function listTaskDependencies(context, { id, relatedType, relatedId }) {
     ...comments.map(record => ({ entity: 'comment', id: record.id, record })),
     ...listTargetWithComments(context, { targetType: relatedType, targetId: relatedId }),
   ];
+}
+
+function listUnpaidInvoices(database, user, query) {
+  if (!hasFinanceAccess(user)) return { items: [], nextCursor: null };
+  return listDocuments(database, user, { ...query, isUnpaidInvoice: true });
 }
 
 function defineTeamSource(entity, listRecords) {
@@ -120,6 +129,7 @@ export const SNAPSHOT_SOURCES = [
     listRecords: listDocuments,
     getFilter: ({ userId }) => ({ ownerId: userId, status: ['draft'] }),
   },
+  { entity: 'document', listRecords: listUnpaidInvoices, maxRecordCount: MAX_UNPAID_INVOICE_COUNT },
   {
     entity: 'event',
     listRecords: listEvents,

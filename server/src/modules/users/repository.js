@@ -6,8 +6,8 @@ import { updateSearchIndex } from '../../db/searchIndex.js';
 
 const SELECT_USER = `
   SELECT id, org_id AS orgId, auth_subject AS authSubject, email, display_name AS displayName, role,
-    manager_id AS managerId, active, absence, password_hash IS NOT NULL AS isActivated,
-    created_at AS createdAt, updated_at AS updatedAt
+    manager_id AS managerId, can_manage_finance AS canManageFinance, active, absence,
+    password_hash IS NOT NULL AS isActivated, created_at AS createdAt, updated_at AS updatedAt
   FROM users`;
 
 function parseAbsence(row) {
@@ -17,6 +17,7 @@ function parseAbsence(row) {
 function toUser(row) {
   return {
     ...parseAbsence(row),
+    canManageFinance: Boolean(row.canManageFinance),
     active: Boolean(row.active),
     isActivated: Boolean(row.isActivated),
   };
@@ -51,7 +52,8 @@ export function listUsers(database, reader, query) {
 /** In the order that they were created, as `@parafa/domain/assignees` expects. */
 export function listActiveUsers(database, orgId) {
   const rows = database.getRows(
-    'SELECT id, role, manager_id AS managerId, absence FROM users WHERE org_id = @orgId AND active ORDER BY sequence',
+    `SELECT id, role, manager_id AS managerId, can_manage_finance AS canManageFinance, absence
+     FROM users WHERE org_id = @orgId AND active ORDER BY sequence`,
     { orgId },
   );
   return rows.map(parseAbsence);
@@ -67,9 +69,9 @@ export function findUserIdByEmail(database, { orgId, email }) {
 export function updateUserRow(database, user) {
   database.execute(
     `UPDATE users SET email = @email, display_name = @displayName, role = @role, manager_id = @managerId,
-       active = @active
+       can_manage_finance = @canManageFinance, active = @active
      WHERE id = @id`,
-    { ...user, active: Number(user.active) },
+    { ...user, canManageFinance: Number(user.canManageFinance), active: Number(user.active) },
   );
   updateSearchIndex(database, { entity: 'user', id: user.id }, getUserSearchValues(user));
 }
@@ -80,9 +82,11 @@ export function incrementAccessVersion(database, id) {
 
 export function insertUser(database, user) {
   database.execute(
-    `INSERT INTO users (id, org_id, auth_subject, email, display_name, role, manager_id, active, created_at)
-     VALUES (@id, @orgId, @authSubject, @email, @displayName, @role, @managerId, 1, @createdAt)`,
-    { ...user, authSubject: randomUUID() },
+    `INSERT INTO users (id, org_id, auth_subject, email, display_name, role, manager_id,
+       can_manage_finance, active, created_at)
+     VALUES (@id, @orgId, @authSubject, @email, @displayName, @role, @managerId,
+       @canManageFinance, 1, @createdAt)`,
+    { ...user, canManageFinance: user.canManageFinance ? 1 : 0, authSubject: randomUUID() },
   );
   updateSearchIndex(database, { entity: 'user', id: user.id }, getUserSearchValues(user));
 }

@@ -7,6 +7,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { TabHeader } from '../../../components/layout/TabHeader';
 import { SearchField } from '../../../components/SearchField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { ExportButton } from '../../../entities/exports/ExportButton';
 import { CompanyList } from '../components/CompanyList';
 import { ContactList } from '../components/ContactList';
 import { OpportunityList } from '../components/OpportunityList';
@@ -35,17 +36,20 @@ export function CrmScreen() {
     setIsSearchOpen(!isSearchOpen);
   }
 
-  const searchButton = (
-    <IconButton
-      icon={isSearchOpen ? 'close' : 'search-outline'}
-      label={t(isSearchOpen ? 'crm.closeSearch' : 'crm.openSearch')}
-      onPress={toggleSearch}
-    />
+  const headerButtons = (
+    <>
+      {segment !== 'opportunities' && <ExportButton key={segment} kind={segment} />}
+      <IconButton
+        icon={isSearchOpen ? 'close' : 'search-outline'}
+        label={t(isSearchOpen ? 'crm.closeSearch' : 'crm.openSearch')}
+        onPress={toggleSearch}
+      />
+    </>
   );
 
   return (
     <Screen>
-      <TabHeader title={t('navigation.crm')} actions={searchButton} />
+      <TabHeader title={t('navigation.crm')} actions={headerButtons} />
       <View className="gap-3 px-4 pb-3">
         <SegmentedControl options={options} value={segment} onChange={setSegment} />
         {isSearchOpen && (

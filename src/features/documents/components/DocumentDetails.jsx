@@ -11,7 +11,7 @@ export function DocumentDetails({ document }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const getUserName = useUserNames();
-  const { addresseeId, registerNo, registeredAt } = document;
+  const { addresseeId, registerNo, registeredAt, paidAt, paidBy } = document;
   const sharedWith = document.isSharedWithCompany
     ? t('documents.share.company')
     : document.sharedWithUserIds.map(id => getUserName(id)).join(', ');
@@ -25,6 +25,10 @@ export function DocumentDetails({ document }) {
     {
       label: t('documents.detail.registeredAt'),
       value: registerNo && formatDateTime(registeredAt),
+    },
+    {
+      label: t('finance.paidAt'),
+      value: paidAt && `${formatDateTime(paidAt)} · ${getUserName(paidBy)}`,
     },
     { label: t('documents.detail.sharedWith'), value: sharedWith },
   ].filter(row => row.value);

@@ -11,6 +11,7 @@ import {
   DOCUMENT_STATUS_TONES,
   DOCUMENT_TYPE_APPEARANCE,
 } from '../../../entities/documents/documentAppearance';
+import { PaidBadge } from '../../../entities/invoices/PaidBadge';
 import { useIsOnline } from '../../../entities/records/useIsOnline';
 import { useUserNames } from '../../../entities/users/useUserNames';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -66,6 +67,7 @@ export function DocumentSummary({ document, isPending }) {
         <View className="flex-row flex-wrap gap-1.5">
           <Badge label={t(`documents.type.${type}`)} tone={DOCUMENT_TYPE_APPEARANCE[type].tone} />
           <Badge label={t(`documents.status.${status}`)} tone={DOCUMENT_STATUS_TONES[status]} />
+          <PaidBadge document={document} />
           {isPending && <PendingBadge />}
         </View>
         <Text variant="title" role="heading" selectable>

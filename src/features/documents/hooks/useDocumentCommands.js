@@ -5,7 +5,9 @@ import { useConfirmApprovalLoss } from './useConfirmApprovalLoss';
 import { useConfirm } from '../../../components/sheet/ConfirmProvider';
 import { showToast } from '../../../components/toast/showToast';
 import { useConfirmDuplicate } from '../../../entities/invoices/useConfirmDuplicate';
+import { useCommand } from '../../../entities/saves/useCommand';
 import { useSave } from '../../../entities/saves/useSave';
+import { useTapThrottle } from '../../../entities/saves/useTapThrottle';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { buildCommand, buildDelete } from '../../../sync/changes';
 import { buildAddVersion } from '../buildAddVersion';
@@ -19,11 +21,19 @@ export function useDocumentCommands(document) {
   const confirmApprovalLoss = useConfirmApprovalLoss();
   const { confirmDuplicate } = useConfirmDuplicate();
   const save = useSave();
+  const runPaymentCommand = useCommand('finance.command');
+  const throttleTap = useTapThrottle();
   const label = document.title;
 
   async function sendCommand(action, successMessage) {
     const isSaved = await save({ label, changes: [buildCommand('document', document, action)] });
     if (isSaved && successMessage) showToast({ message: successMessage });
+  }
+
+  function changePayment(action) {
+    throttleTap(() =>
+      runPaymentCommand({ label, changes: [buildCommand('document', document, action)] }),
+    );
   }
 
   async function registerDraft() {
@@ -55,6 +65,8 @@ export function useDocumentCommands(document) {
     registerDraft,
     archiveDocument: () => sendCommand('archive', t('documents.toast.archived')),
     restoreDocument: () => sendCommand('unarchive', t('documents.toast.restored')),
+    markPaid: () => changePayment('mark-paid'),
+    markUnpaid: () => changePayment('mark-unpaid'),
     addFiles,
     deleteDraft,
   };

@@ -10,6 +10,7 @@ import { TabHeader } from '../../../components/layout/TabHeader';
 import { GroupedList } from '../../../components/list/GroupedList';
 import { SearchField } from '../../../components/SearchField';
 import { DocumentRow } from '../../../entities/documents/DocumentRow';
+import { ExportButton } from '../../../entities/exports/ExportButton';
 import { useNow } from '../../../entities/records/useNow';
 import { selectRecords } from '../../../sync/overlay';
 import { DocumentFilterChips } from '../components/DocumentFilterChips';
@@ -45,7 +46,10 @@ export function DocumentsScreen() {
 
   return (
     <Screen>
-      <TabHeader title={t('navigation.documents')} />
+      <TabHeader
+        title={t('navigation.documents')}
+        actions={hasDocuments && <ExportButton kind="documents" />}
+      />
       {hasControls && (
         <View className="gap-3 px-4 pb-3">
           <SearchField

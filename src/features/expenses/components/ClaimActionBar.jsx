@@ -32,6 +32,7 @@ function useCaption(claim, { allowedActions, nextApproverId }) {
     const amount = formatMoney(claim.reimbursableAmount, claim.currency);
     return t('expenses.caption.toPay', { amount, name: getUserName(claim.userId) });
   }
+  if (claim.status === 'approved') return t('finance.ownClaims');
   const name = getUserName(claim.approverId);
   if (!allowedActions.includes('approve')) return t('expenses.caption.waitingFor', { name });
   if (claim.userId === user.id) return t('expenses.caption.ownClaim');

@@ -1,9 +1,11 @@
+import { isAdmin } from '@parafa/domain/users';
 import { useTranslation } from 'react-i18next';
 
 import { ReasonSheet } from './ReasonSheet';
 import { Button } from '../../../components/Button';
 import { ActionBar } from '../../../components/layout/ActionBar';
 import { useSheetSnapshot } from '../../../entities/processes/useSheetSnapshot';
+import { useCurrentUser } from '../../../entities/users/useCurrentUser';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { sumReimbursements } from '../claimGroups';
 import { useMarkPaid } from '../hooks/useMarkPaid';
@@ -12,6 +14,7 @@ import { useMarkPaid } from '../hooks/useMarkPaid';
 export function PaymentActionBar({ claims, isVisible }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const canReturn = isAdmin(useCurrentUser());
   const markPaid = useMarkPaid();
   const { snapshot, openSheet, sheetProps } = useSheetSnapshot();
   const [firstClaim] = claims;
@@ -23,7 +26,7 @@ export function PaymentActionBar({ claims, isVisible }) {
     <>
       {isVisible && (
         <ActionBar caption={caption}>
-          {claims.length === 1 && (
+          {canReturn && claims.length === 1 && (
             <Button
               label={t('expenses.command.return.action')}
               variant="dangerOutline"

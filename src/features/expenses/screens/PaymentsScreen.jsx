@@ -1,12 +1,15 @@
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/layout/Screen';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { GroupedList } from '../../../components/list/GroupedList';
+import { Notice } from '../../../components/Notice';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { CLAIM_LIST } from '../../../entities/claims/claimList';
+import { selectPayableClaims } from '../../../entities/claims/claimSelectors';
 import { ListPlaceholder } from '../../../entities/records/ListPlaceholder';
 import { useRecordList } from '../../../entities/records/useRecordList';
 import { USER_LIST } from '../../../entities/users/userList';
@@ -22,7 +25,8 @@ const APPROVED_CLAIMS = { filter: claim => claim.status === 'approved', params: 
 export function PaymentsScreen() {
   const { t } = useTranslation();
   const list = useRecordList(CLAIM_LIST, APPROVED_CLAIMS);
-  const { records: claims } = list;
+  const claims = useSelector(selectPayableClaims);
+  const hasOwnClaims = list.records.length > claims.length;
   const { records: users } = useRecordList(USER_LIST, { params: null });
   const sections = useMemo(() => groupByClaimant(claims, users), [claims, users]);
   const { selectedClaims, isSelected, toggleClaims } = usePaymentSelection(claims);
@@ -49,6 +53,7 @@ export function PaymentsScreen() {
         sections={sections}
         renderItem={renderItem}
         header={hasClaims && <PaymentsHero claims={claims} personCount={sections.length} />}
+        footer={hasOwnClaims && <Notice tone="info" message={t('finance.ownClaims')} />}
         empty={
           <ListPlaceholder list={list}>
             <EmptyState

@@ -9,6 +9,7 @@ import { StackHeader } from '../../../components/layout/StackHeader';
 import { GroupedList } from '../../../components/list/GroupedList';
 import { SearchField } from '../../../components/SearchField';
 import { EmptyState } from '../../../components/states/EmptyState';
+import { ExportButton } from '../../../entities/exports/ExportButton';
 import { ProductRow } from '../../../entities/products/ProductRow';
 import { ListPlaceholder } from '../../../entities/records/ListPlaceholder';
 import { useCurrentUser, useOrganisation } from '../../../entities/users/useCurrentUser';
@@ -31,7 +32,7 @@ export function ProductsScreen({ navigation }) {
 
   return (
     <Screen>
-      <StackHeader title={t('products.title')} />
+      <StackHeader title={t('products.title')} actions={<ExportButton kind="products" />} />
       <View className="gap-3 px-4 pb-3">
         <SearchField
           value={query}

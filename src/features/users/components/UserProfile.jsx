@@ -1,3 +1,4 @@
+import { hasFinanceAccess } from '@parafa/domain/users';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -30,6 +31,9 @@ export function UserProfile({ user }) {
       <RowGroup>
         <DetailRow label={t('users.field.email')} value={user.email} />
         <DetailRow label={t('users.field.role')} value={t(`users.role.${user.role}`)} />
+        {hasFinanceAccess(user) && (
+          <DetailRow label={t('finance.title')} value={t('finance.permission.granted')} />
+        )}
         <DetailRow
           label={t('users.field.manager')}
           value={user.managerId ? getUserName(user.managerId) : t('users.noManager')}

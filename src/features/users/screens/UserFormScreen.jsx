@@ -7,6 +7,7 @@ import { useSelector } from 'react-redux';
 
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { FormSection } from '../../../components/form/FormSection';
+import { SwitchField } from '../../../components/form/SwitchField';
 import { TextField } from '../../../components/form/TextField';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import { showToast } from '../../../components/toast/showToast';
@@ -32,6 +33,14 @@ function AccessFields({ control, userId }) {
         hint={t(`users.roleHint.${role}`)}
         options={ROLES.map(value => ({ value, label: t(`users.role.${value}`) }))}
       />
+      {role !== 'admin' && (
+        <SwitchField
+          control={control}
+          name="canManageFinance"
+          label={t('finance.permission.label')}
+          hint={t('finance.permission.hint')}
+        />
+      )}
       <UserField
         control={control}
         name="managerId"

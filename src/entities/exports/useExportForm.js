@@ -1,0 +1,85 @@
+import { isPeriodRequired, validateExport } from '@parafa/domain/exports';
+import { useEffect, useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { resolvePeriod } from './resolvePeriod';
+import { findRejection } from '../../api/problems';
+import { showToast } from '../../components/toast/showToast';
+import { usePlatform } from '../../platform/PlatformContext';
+import { useSync } from '../../session/SessionContext';
+import { useNow } from '../records/useNow';
+import { describeProblem } from '../saves/describeFailure';
+import { showFieldErrors } from '../saves/useFormSave';
+
+export function useShareExport() {
+  const { t } = useTranslation();
+  const { sharing } = usePlatform();
+  return function shareExport(file) {
+    return sharing
+      .shareFile(file)
+      .catch(() => showToast({ tone: 'danger', message: t('exports.shareFailed') }));
+  };
+}
+
+/**
+ * The options of an export, and its download. `onDownloaded` receives the file. `notice` holds the
+ * `Notice` props for an attempt that gave none. Unmounting cancels the download.
+ */
+export function useExportForm({ kind, periodName = 'thisMonth', onDownloaded }) {
+  const { t, i18n } = useTranslation();
+  const sync = useSync();
+  const now = useNow();
+  const form = useForm({
+    defaultValues: { format: 'xlsx', periodName, ...resolvePeriod({ periodName }, now) },
+  });
+  const [notice, setNotice] = useState(null);
+  const controllerRef = useRef(null);
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ type }) => type === 'change' && setNotice(null),
+      }),
+    [form],
+  );
+
+  function cancelExport() {
+    controllerRef.current?.abort();
+    setNotice(null);
+  }
+
+  async function downloadFile(values) {
+    const period = isPeriodRequired(kind) ? resolvePeriod(values, now) : {};
+    const request = { kind, format: values.format, language: i18n.language, ...period };
+    const errors = validateExport(request);
+    if (errors.length > 0) return showFieldErrors(form, errors);
+
+    cancelExport();
+    const controller = new AbortController();
+    controllerRef.current = controller;
+    try {
+      const file = await sync.downloadExport(request, controller);
+      if (controller.signal.aborted) return;
+      if (file) onDownloaded(file);
+      else setNotice({ tone: 'info', message: t(`exports.empty.${kind}`) });
+    } catch (error) {
+      if (controller.signal.aborted) return;
+      const problem = findRejection(error);
+      setNotice({
+        tone: 'danger',
+        message: problem ? describeProblem(t, problem) : t('exports.failed'),
+      });
+    }
+  }
+
+  return {
+    control: form.control,
+    startExport: () => form.handleSubmit(downloadFile)(),
+    cancelExport,
+    isDownloading: form.formState.isSubmitting,
+    notice,
+  };
+}

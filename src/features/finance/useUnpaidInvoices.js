@@ -1,0 +1,36 @@
+import { isPaymentOverdue, isUnpaidInvoice } from '@parafa/domain/invoicePayments';
+import { useMemo } from 'react';
+
+import { toDay } from '../../components/calendar/days';
+import { DOCUMENT_LIST } from '../../entities/documents/documentList';
+import { compareNewestFirst, compareStrings } from '../../entities/records/recordKeys';
+import { useNow } from '../../entities/records/useNow';
+import { useRecordList } from '../../entities/records/useRecordList';
+
+const LAST_DAY = '9999-12-31';
+const UNPAID_INVOICES = { filter: isUnpaidInvoice, params: { isUnpaidInvoice: true } };
+
+function compareByDueDate(first, second) {
+  return (
+    compareStrings(first.dueDate ?? LAST_DAY, second.dueDate ?? LAST_DAY) ||
+    compareNewestFirst(first, second)
+  );
+}
+
+const INVOICE_LIST = { ...DOCUMENT_LIST, compare: compareByDueDate };
+
+function groupByUrgency(invoices, today) {
+  return {
+    overdue: invoices.filter(invoice => isPaymentOverdue(invoice, today)),
+    upcoming: invoices.filter(invoice => invoice.dueDate && !isPaymentOverdue(invoice, today)),
+    undated: invoices.filter(invoice => !invoice.dueDate),
+  };
+}
+
+/** The earliest due date first. */
+export function useUnpaidInvoices(query) {
+  const today = toDay(useNow());
+  const list = useRecordList(INVOICE_LIST, { ...UNPAID_INVOICES, query });
+  const groups = useMemo(() => groupByUrgency(list.records, today), [list.records, today]);
+  return { list, groups };
+}
