@@ -79,3 +79,17 @@ test('rejects an upload body for a missing file', async () => {
 
   await expect(createFiles().createUploadBody(file, {})).rejects.toThrow('no file at uri=');
 });
+
+test('leaves no file when a download fails midway', async () => {
+  jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_url, file) => {
+    file.write(BYTES);
+    throw new Error('connection reset');
+  });
+  const request = { url: 'https://parafa.example.com/exports/month-end', headers: {} };
+
+  await expect(createFiles().downloads.downloadFile('exports/a.zip', request)).rejects.toThrow(
+    'reset',
+  );
+
+  expect(new Directory(Paths.cache, 'downloads/exports').list()).toEqual([]);
+});

@@ -3,6 +3,8 @@ import ZipStream from 'zip-stream';
 
 /** Photos and PDFs are compressed already. */
 const COMPRESSION_LEVEL = 1;
+/** Without a Unix mode an entry is marked as MS-DOS, and Info-ZIP's unzip then garbles its UTF-8 name. */
+const FILE_MODE = 0o644;
 
 async function writeEntries(archive, entries, date) {
   const appendEntry = promisify(archive.entry.bind(archive));
@@ -12,7 +14,7 @@ async function writeEntries(archive, entries, date) {
   for (const { name, createStream } of entries) {
     if (archive.destroyed) return;
     source = createStream();
-    await appendEntry(source, { name, date });
+    await appendEntry(source, { name, date, mode: FILE_MODE });
   }
   archive.finalize();
 }
