@@ -137,7 +137,19 @@ schemas:
     type: object
     description: Only the user and admins get `authSubject`, `email` and `isActivated`.
     additionalProperties: false
-    required: [id, orgId, displayName, role, managerId, canManageFinance, active, absence, createdAt, updatedAt]
+    required:
+      [
+        id,
+        orgId,
+        displayName,
+        role,
+        managerId,
+        canManageFinance,
+        active,
+        absence,
+        createdAt,
+        updatedAt,
+      ]
     properties:
       id: { $ref: 'common.yaml#/schemas/Id' }
       orgId: { $ref: 'common.yaml#/schemas/Id' }
