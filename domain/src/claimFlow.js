@@ -74,8 +74,9 @@ export function validateClaimCommand(action, { reason }) {
 }
 
 function getCommandFields(action, { approverId, reason }, now) {
-  if (action === 'submit')
-    {return { submittedAt: now, approverId, absentUserId: null, rejectReason: null };}
+  if (action === 'submit') {
+    return { submittedAt: now, approverId, absentUserId: null, rejectReason: null };
+  }
   if (action === 'withdraw') return { submittedAt: null, approverId: null, absentUserId: null };
   return action === 'mark-paid' ? { paidAt: now } : { rejectReason: reason };
 }
