@@ -12,6 +12,8 @@ export function openDatabase(filePath) {
   // A phone deletes its copy of a change once the server has answered.
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // Otherwise each savepoint and multi-row statement may journal its pages in a temporary file.
+  connection.pragma('temp_store = MEMORY');
 
   const statements = new Map();
   function prepareStatement(sql) {
