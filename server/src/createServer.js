@@ -1,9 +1,8 @@
 import { EventEmitter } from 'node:events';
-import http from 'node:http';
-import https from 'node:https';
 import pino from 'pino';
 
 import { createApp } from './createApp.js';
+import { createHttpServer } from './http/createHttpServer.js';
 import { createRequestValidator } from './http/createRequestValidator.js';
 import { createJobScheduler } from './jobs/createJobScheduler.js';
 import { JOBS } from './jobs/jobs.js';
@@ -38,7 +37,7 @@ export function createServer({
     changeEvents: new EventEmitter(),
   };
   const app = createApp(dependencies);
-  const httpServer = config.tls ? https.createServer(config.tls, app) : http.createServer(app);
+  const httpServer = createHttpServer(app, config.tls);
   const io = attachChangeSocket(httpServer, dependencies);
   const scheduler = createJobScheduler(JOBS, dependencies);
 
