@@ -15,7 +15,7 @@ CREATE TABLE companies (
 CREATE INDEX companies_by_org ON companies (org_id);
 CREATE INDEX companies_by_sort_key ON companies (org_id, sort_key);
 CREATE INDEX companies_by_tax_id ON companies (org_id, tax_id, sort_key);
-CREATE VIRTUAL TABLE companies_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3');
+CREATE VIRTUAL TABLE companies_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3 4 5 6 7 8 9 10 11 12');
 
 CREATE TABLE documents (
   sequence INTEGER PRIMARY KEY,
@@ -47,7 +47,7 @@ CREATE INDEX documents_by_org ON documents (org_id);
 CREATE INDEX documents_by_status ON documents (org_id, status);
 CREATE INDEX documents_by_owner ON documents (owner_id);
 CREATE INDEX documents_by_counterparty ON documents (counterparty_id) WHERE counterparty_id IS NOT NULL;
-CREATE VIRTUAL TABLE documents_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3');
+CREATE VIRTUAL TABLE documents_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3 4 5 6 7 8 9 10 11 12');
 
 CREATE TABLE register_counters (
   org_id TEXT NOT NULL REFERENCES organisations (id),

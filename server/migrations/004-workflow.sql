@@ -56,7 +56,7 @@ CREATE INDEX processes_by_starter ON processes (started_by);
 CREATE INDEX processes_by_target ON processes (target_id);
 CREATE INDEX processes_by_template ON processes (template_id);
 CREATE UNIQUE INDEX one_running_process_per_target ON processes (target_id, target_type) WHERE status = 'running';
-CREATE VIRTUAL TABLE processes_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3');
+CREATE VIRTUAL TABLE processes_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3 4 5 6 7 8 9 10 11 12');
 
 CREATE TABLE steps (
   sequence INTEGER PRIMARY KEY,

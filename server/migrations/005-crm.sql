@@ -16,7 +16,7 @@ CREATE TABLE contacts (
 CREATE INDEX contacts_by_org ON contacts (org_id);
 CREATE INDEX contacts_by_sort_key ON contacts (org_id, sort_key);
 CREATE INDEX contacts_by_company ON contacts (company_id, org_id, sort_key);
-CREATE VIRTUAL TABLE contacts_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3');
+CREATE VIRTUAL TABLE contacts_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3 4 5 6 7 8 9 10 11 12');
 
 CREATE TABLE opportunities (
   sequence INTEGER PRIMARY KEY,
@@ -41,7 +41,7 @@ CREATE INDEX opportunities_by_stage ON opportunities (org_id, stage);
 CREATE INDEX opportunities_by_is_open ON opportunities (org_id, is_open);
 CREATE INDEX opportunities_by_company ON opportunities (company_id, org_id);
 CREATE INDEX opportunities_by_owner ON opportunities (owner_id);
-CREATE VIRTUAL TABLE opportunities_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3');
+CREATE VIRTUAL TABLE opportunities_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3 4 5 6 7 8 9 10 11 12');
 
 CREATE TABLE activities (
   sequence INTEGER PRIMARY KEY,
@@ -59,4 +59,4 @@ CREATE TABLE activities (
 CREATE INDEX activities_by_org ON activities (org_id);
 CREATE INDEX activities_by_company ON activities (company_id, org_id);
 CREATE INDEX activities_by_contact ON activities (contact_id, org_id) WHERE contact_id IS NOT NULL;
-CREATE VIRTUAL TABLE activities_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3');
+CREATE VIRTUAL TABLE activities_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3 4 5 6 7 8 9 10 11 12');

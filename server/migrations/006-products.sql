@@ -19,4 +19,4 @@ CREATE TABLE products (
 ) STRICT;
 CREATE INDEX products_by_org ON products (org_id);
 CREATE INDEX products_by_sort_key ON products (org_id, sort_key);
-CREATE VIRTUAL TABLE products_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3');
+CREATE VIRTUAL TABLE products_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3 4 5 6 7 8 9 10 11 12');

@@ -24,7 +24,7 @@ CREATE INDEX tasks_by_assignee ON tasks (assignee_id);
 CREATE INDEX open_tasks_by_assignee ON tasks (assignee_id) WHERE status = 'open';
 CREATE INDEX tasks_by_creator ON tasks (creator_id);
 CREATE INDEX tasks_by_related_record ON tasks (related_id) WHERE related_id IS NOT NULL;
-CREATE VIRTUAL TABLE tasks_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3');
+CREATE VIRTUAL TABLE tasks_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3 4 5 6 7 8 9 10 11 12');
 
 -- A user's recent work, for team activity.
 CREATE INDEX tasks_by_completion ON tasks (completed_by, completed_at) WHERE completed_at IS NOT NULL;

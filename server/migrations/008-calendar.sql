@@ -10,7 +10,7 @@ CREATE TABLE resources (
   updated_at TEXT
 ) STRICT;
 CREATE INDEX resources_by_org ON resources (org_id);
-CREATE VIRTUAL TABLE resources_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3');
+CREATE VIRTUAL TABLE resources_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3 4 5 6 7 8 9 10 11 12');
 
 CREATE TABLE events (
   sequence INTEGER PRIMARY KEY,
@@ -29,7 +29,7 @@ CREATE TABLE events (
 CREATE INDEX events_by_org ON events (org_id);
 CREATE INDEX events_by_end ON events (org_id, end_at, start_at);
 CREATE INDEX events_by_resource ON events (resource_id) WHERE resource_id IS NOT NULL;
-CREATE VIRTUAL TABLE events_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3');
+CREATE VIRTUAL TABLE events_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3 4 5 6 7 8 9 10 11 12');
 
 -- Each user's calendar: one row for an event's owner and for each attendee, with the event's period.
 CREATE TABLE event_participants (
@@ -64,4 +64,4 @@ CREATE INDEX bookings_by_resource ON bookings (resource_id);
 CREATE INDEX bookings_by_user ON bookings (user_id);
 CREATE INDEX bookings_by_event ON bookings (event_id) WHERE event_id IS NOT NULL;
 CREATE UNIQUE INDEX active_bookings_by_end ON bookings (resource_id, end_at) WHERE status = 'active';
-CREATE VIRTUAL TABLE bookings_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3');
+CREATE VIRTUAL TABLE bookings_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3 4 5 6 7 8 9 10 11 12');

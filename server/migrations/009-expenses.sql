@@ -51,7 +51,7 @@ CREATE INDEX expense_claims_by_org ON expense_claims (org_id);
 CREATE INDEX expense_claims_by_status ON expense_claims (org_id, status);
 CREATE INDEX expense_claims_by_user ON expense_claims (user_id);
 CREATE INDEX expense_claims_by_approver ON expense_claims (approver_id) WHERE approver_id IS NOT NULL;
-CREATE VIRTUAL TABLE expense_claims_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3');
+CREATE VIRTUAL TABLE expense_claims_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3 4 5 6 7 8 9 10 11 12');
 
 -- `user_id` and `receipt_sha256` repeat the claim's and the file's, for the duplicate indexes.
 -- `converted_amount` is in the claim's currency, and the other amounts are in the line's.

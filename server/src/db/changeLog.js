@@ -11,10 +11,11 @@ export function isIdUsed(database, { entity, id }) {
   return database.getValue(sql, { entity, id }) !== undefined;
 }
 
+/** The `+` keeps SQLite from compiling the statement again for each `limit`. */
 export function listChanges(database, { orgId, afterSequence, limit }) {
   return database.getRows(
     `SELECT sequence, entity, record_id AS id FROM change_log
-     WHERE org_id = @orgId AND sequence > @afterSequence ORDER BY sequence LIMIT @limit`,
+     WHERE org_id = @orgId AND sequence > @afterSequence ORDER BY sequence LIMIT +@limit`,
     { orgId, afterSequence, limit },
   );
 }

@@ -1,5 +1,21 @@
 import Sqlite from 'better-sqlite3';
 
+/** `toRow` names a row's values. The driver's own row objects take twice as long as its arrays. */
+function compileStatement(connection, sql) {
+  const statement = connection.prepare(sql);
+  const columnNames = statement.reader ? statement.columns().map(column => column.name) : [];
+  const emptyRow = Object.fromEntries(columnNames.map(name => [name, null]));
+
+  function toRow(values) {
+    const row = { ...emptyRow };
+    columnNames.forEach((name, index) => {
+      row[name] = values[index];
+    });
+    return row;
+  }
+  return { statement, toRow };
+}
+
 /**
  * Opens the database. Every query goes through a prepared statement that is cached by its SQL, so
  * values belong in `parameters`, never in the SQL text.
@@ -17,20 +33,31 @@ export function openDatabase(filePath) {
 
   const statements = new Map();
   function prepareStatement(sql) {
-    if (!statements.has(sql)) statements.set(sql, connection.prepare(sql));
+    if (!statements.has(sql)) statements.set(sql, compileStatement(connection, sql));
     return statements.get(sql);
+  }
+
+  function getRow(sql, parameters = {}) {
+    const { statement, toRow } = prepareStatement(sql);
+    const values = statement.raw().get(parameters);
+    return values && toRow(values);
+  }
+
+  function getRows(sql, parameters = {}) {
+    const { statement, toRow } = prepareStatement(sql);
+    return statement.raw().all(parameters).map(toRow);
   }
 
   const transaction = connection.transaction(operation => operation());
 
   return {
     connection,
-    getRow: (sql, parameters = {}) => prepareStatement(sql).pluck(false).get(parameters),
-    getRows: (sql, parameters = {}) => prepareStatement(sql).pluck(false).all(parameters),
+    getRow,
+    getRows,
     /** The first column of the first row, or undefined. */
-    getValue: (sql, parameters = {}) => prepareStatement(sql).pluck().get(parameters),
-    getValues: (sql, parameters = {}) => prepareStatement(sql).pluck().all(parameters),
-    execute: (sql, parameters = {}) => prepareStatement(sql).run(parameters),
+    getValue: (sql, parameters = {}) => prepareStatement(sql).statement.pluck().get(parameters),
+    getValues: (sql, parameters = {}) => prepareStatement(sql).statement.pluck().all(parameters),
+    execute: (sql, parameters = {}) => prepareStatement(sql).statement.run(parameters),
     /** Inside another transaction it becomes a savepoint. */
     runTransaction: operation => transaction.immediate(operation),
     close: () => connection.close(),

@@ -13,6 +13,9 @@ import { getAccessPredicate, isRestricted } from '../access/accessPredicate.js';
  *   whose index narrows the table more than the user's access does.
  */
 
+/** With a bare parameter as its limit, SQLite compiles a statement again on every run. */
+const LIMIT_SQL = 'LIMIT +@rowCount';
+
 function toSqlValue(value) {
   if (Array.isArray(value)) return JSON.stringify(value);
   return typeof value === 'boolean' ? Number(value) : value;
@@ -27,22 +30,30 @@ function getFilterClause(definition, query) {
   };
 }
 
-/** Starts from whichever index is the narrowest: the search index, the user's readable records, or the table's. */
+/** The user's own entries in `record_readers`. Only a filter needs the records' rows. */
+function getReadableSql(entity, filter) {
+  const table = ENTITY_TABLES[entity];
+  const joinSql = filter.sql && `CROSS JOIN ${table} ON ${table}.sequence = record_sequence`;
+  const selectByReader = readerParameter => `SELECT record_sequence FROM record_readers ${joinSql}
+    WHERE reader_id = ${readerParameter} AND record_readers.entity = '${entity}'
+      AND record_sequence < @beforeSequence${filter.sql}`;
+  return ['@userId', '@everyoneId', '@financeId'].map(selectByReader).join(' UNION ');
+}
+
+/** Starts from whichever index is the narrowest: the user's readable records, the search index, or the table's. */
 function getNewestFirstSql(entity, user, filter, hasSearch) {
   const table = ENTITY_TABLES[entity];
   const conditions = `${getAccessPredicate(entity)}${filter.sql}`;
+  const searchSql = `SELECT search.rowid FROM ${table}_search(@match) AS search`;
 
-  if (hasSearch) {
-    return `SELECT search.rowid FROM ${table}_search(@match) AS search
-      CROSS JOIN ${table} ON ${table}.sequence = search.rowid
-      WHERE search.rowid < @beforeSequence AND ${conditions}`;
-  }
   if (isRestricted(entity) && !filter.isSelective && user.role !== 'admin') {
-    const selectByReader = readerParameter => `SELECT record_sequence FROM record_readers
-      CROSS JOIN ${table} ON ${table}.sequence = record_sequence
-      WHERE reader_id = ${readerParameter} AND record_readers.entity = '${entity}'
-        AND record_sequence < @beforeSequence${filter.sql}`;
-    return ['@userId', '@everyoneId', '@financeId'].map(selectByReader).join(' UNION ');
+    // Merging two ordered streams costs far less than checking the readers of every match.
+    const intersectSql = ` INTERSECT ${searchSql} WHERE search.rowid < @beforeSequence`;
+    return getReadableSql(entity, filter) + (hasSearch ? intersectSql : '');
+  }
+  if (hasSearch) {
+    return `${searchSql} CROSS JOIN ${table} ON ${table}.sequence = search.rowid
+      WHERE search.rowid < @beforeSequence AND ${conditions}`;
   }
   return `SELECT sequence FROM ${table} WHERE sequence < @beforeSequence AND ${conditions}`;
 }
@@ -69,7 +80,7 @@ export function listNewestFirst(database, user, definition, query) {
   const filter = getFilterClause(definition, query);
 
   const sequences = database.getValues(
-    `${getNewestFirstSql(entity, user, filter, Boolean(q))} ORDER BY 1 DESC LIMIT @rowCount`,
+    `${getNewestFirstSql(entity, user, filter, Boolean(q))} ORDER BY 1 DESC ${LIMIT_SQL}`,
     {
       ...filter.parameters,
       ...user.accessParameters,
@@ -108,7 +119,7 @@ export function listAlphabetically(database, user, definition, query) {
     `SELECT sort_key AS sortKey, sequence FROM ${table}
      WHERE ${getAccessPredicate(definition.entity)}${filter.sql}
        AND (sort_key, sequence) > (@afterSortKey, @afterSequence)
-     ORDER BY sort_key, sequence LIMIT @rowCount`,
+     ORDER BY sort_key, sequence ${LIMIT_SQL}`,
     {
       ...filter.parameters,
       ...user.accessParameters,

@@ -20,7 +20,10 @@ export function removeFromSearchIndex(database, { entity, id }) {
   );
 }
 
-/** An FTS5 expression. Terms hold only letters and digits, and quoting keeps them from being operators. */
+/**
+ * An FTS5 expression. Terms hold only letters and digits, and quoting keeps them from being operators.
+ * A term whose length is in its table's `prefix` option streams; any other first reads all matches.
+ */
 export function toMatchExpression(query) {
   const alternatives = parseSearchQuery(query).map(terms =>
     terms.map(term => `"${term}"*`).join(' AND '),
