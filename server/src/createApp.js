@@ -45,6 +45,9 @@ const CONTENT_SECURITY_POLICY = {
   directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
 };
 
+/** A smaller body fits in TCP's initial window, so compressing it would save no round trip. */
+const COMPRESSION_OPTIONS = { threshold: '14kb', level: 1 };
+
 export function createApp(dependencies) {
   const { database, config, logger, middleware, requestValidator } = dependencies;
   const app = express();
@@ -54,7 +57,10 @@ export function createApp(dependencies) {
 
   app.use(createRequestLogger(logger));
   for (const handler of middleware) app.use(handler);
-  app.use(helmet({ contentSecurityPolicy: CONTENT_SECURITY_POLICY }), compression());
+  app.use(
+    helmet({ contentSecurityPolicy: CONTENT_SECURITY_POLICY }),
+    compression(COMPRESSION_OPTIONS),
+  );
 
   app.get('/health', (_request, response) => {
     database.getValue('SELECT 1');
