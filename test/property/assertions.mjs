@@ -9,12 +9,20 @@ import { selectFailedSaves } from '../../src/sync/queueSelectors.js';
 /** The server accepts these without a write when the record is already in the requested state. */
 const IDEMPOTENT_OPERATIONS = ['task/complete', 'task/reopen', 'company/delete'];
 
+const SELECT_NOTIFICATION = `SELECT recipient_id AS recipientId, target_type AS targetType,
+  target_id AS targetId FROM notifications WHERE id = @id`;
+
 function copyAsJson(value) {
   return JSON.parse(JSON.stringify(value ?? null));
 }
 
 /** Evaluates the rule itself, so that a stale `record_readers` row cannot hide a leak. */
-function isReader({ database, user }, entity, id) {
+function isReader(context, entity, id) {
+  const { database, user } = context;
+  if (entity === 'notification') {
+    const { recipientId, targetType, targetId } = database.getRow(SELECT_NOTIFICATION, { id });
+    return recipientId === user.id && isReader(context, targetType, targetId);
+  }
   if (!(entity in READER_RULES)) return true;
   const { userId, everyoneId, adminsId } = user.accessParameters;
   const readers = READER_RULES[entity](database, id);

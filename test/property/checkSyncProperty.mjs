@@ -16,8 +16,9 @@ export async function checkSyncProperty({ seed, path, runCount }) {
 
   /** Shrinking takes minutes, so the first failure is printed at once. */
   function reportFailure(error) {
-    if (!isShrinking)
+    if (!isShrinking) {
       console.error(`seed=${seed}: shrinking run ${passedCount + 1}:`, error.message);
+    }
     isShrinking = true;
     throw error;
   }

@@ -119,7 +119,10 @@ function defineDeletion(entity, filter) {
 
 function defineComment(targetType) {
   const build = ({ id, text }, target) =>
-    prepareCommentSave({ body: text }, { id, targetType, targetId: target.id });
+    prepareCommentSave(
+      { body: text, mentionedUserIds: [] },
+      { id, targetType, targetId: target.id },
+    );
   return [`comment on ${targetType}`, { entity: targetType, build }];
 }
 
