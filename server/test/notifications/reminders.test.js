@@ -96,6 +96,17 @@ for (const [type, dueDate] of [
   });
 }
 
+test('gives no reminder of an invoice that is paid', async t => {
+  const { server, admin, employee } = await createTeam(t);
+  const fields = { type: 'invoice', dueDate: '2027-01-17' };
+  const invoice = await createRegisteredDocument(employee, fields);
+  await admin.post(`/documents/${invoice.id}/mark-paid`).expect(200);
+
+  await runDueWorkAt(server, '2027-01-15T09:00:00Z');
+
+  assert.deepEqual(await listKinds(employee), []);
+});
+
 test('raises more reminders than one batch holds in one run', async t => {
   const { server, employee } = await createTeam(t);
   const context = createContext({ ...server, user: employee, now: server.clock.now() });

@@ -24,7 +24,8 @@ function buildDocumentQuery(type, noticeDays, recipientColumn) {
       ${recipientColumn} AS recipientId, 'due/' || due_date AS occurrenceKey
     FROM documents INDEXED BY documents_by_due_date
     WHERE org_id = @orgId AND due_date BETWEEN @today AND date(@today, '+${noticeDays} days')
-      AND type = '${type}' AND status IN ('registered', 'in_workflow', 'approved')`;
+      AND type = '${type}' AND status IN ('registered', 'in_workflow', 'approved')
+      AND paid_at IS NULL`;
 }
 
 /** Each lists the reminders that apply now, whether or not they have been raised. */
