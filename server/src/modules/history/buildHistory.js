@@ -28,6 +28,11 @@ function createEntry({ entity, action, userId, occurredAt }, details) {
   return { entity, action, userId, occurredAt, ...defaults, ...details };
 }
 
+/** The audit log has one action for both directions. Returned work has no `absentUserId`. */
+function getEntryAction({ action }, absentUserId) {
+  return action === 'substitute' && !absentUserId ? 'end-substitution' : action;
+}
+
 function createProcessEntry(event) {
   const { name, stepName, comment, reason, assigneeId, successorId, onBehalfOfId } = event.fields;
   const assignment = {
@@ -35,6 +40,7 @@ function createProcessEntry(event) {
     absentUserId: event.fields.absentUserId,
   };
   return createEntry(event, {
+    action: getEntryAction(event, assignment.absentUserId),
     onBehalfOfId: onBehalfOfId ?? null,
     subject: stepName ?? name ?? null,
     comment: comment ?? reason ?? null,
@@ -60,6 +66,7 @@ function createRecordEntry(event, previous, next) {
   const isDecision = action === 'approve' || action === 'reject';
   const regularApproverId = next.absentUserId ?? next.approverId;
   return createEntry(event, {
+    action: getEntryAction(event, next.absentUserId),
     onBehalfOfId: isDecision && userId !== regularApproverId ? regularApproverId : null,
     subject: fields.fileName ?? null,
     comment: fields.rejectReason ?? null,
