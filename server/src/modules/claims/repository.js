@@ -79,6 +79,15 @@ export function listClaimIdsAwaiting(database, approverId) {
   );
 }
 
+/** The submitted claims that a substitute holds for `absentUserId`. */
+export function listClaimIdsDelegatedBy(database, { orgId, absentUserId }) {
+  return database.getValues(
+    `SELECT id FROM expense_claims
+     WHERE org_id = @orgId AND status = 'submitted' AND absent_user_id = @absentUserId`,
+    { orgId, absentUserId },
+  );
+}
+
 /** Saves everything but `lines`. */
 export function saveClaim(database, claim) {
   database.execute(

@@ -4,7 +4,9 @@ import { deleteNotifications } from '../repository.js';
 const RESULT_KINDS = { approved: 'claim_approved', rejected: 'claim_rejected', paid: 'claim_paid' };
 
 export function notifyOfClaim(context, { id, action, fields }) {
-  if (action === 'create' || !('status' in fields || 'approverId' in fields)) return;
+  // A process that ends without a verdict changes neither field, but the approver decides again.
+  const isNotifiable = action === 'finish-workflow' || 'status' in fields || 'approverId' in fields;
+  if (action === 'create' || !isNotifiable) return;
 
   const { status, userId, approverId, isInProcess, historyLength } = context.database.getRow(
     `SELECT status, user_id AS userId, approver_id AS approverId, is_in_process AS isInProcess,
