@@ -44,11 +44,11 @@ export function isOtherUsersNotification({ database, userId }, id) {
   return database.getValue(sql, { id, userId }) !== undefined;
 }
 
-/** Runs `sql`, which yields the ids of notifications, and publishes each to the change log. */
+/** Publishes each notification whose id `sql` yields to the change log, and returns their count. */
 function publishNotifications({ database, orgId }, sql, parameters) {
-  for (const id of database.getValues(sql, parameters)) {
-    moveToEndOfChangeLog(database, { orgId, entity: 'notification', id });
-  }
+  const ids = database.getValues(sql, parameters);
+  for (const id of ids) moveToEndOfChangeLog(database, { orgId, entity: 'notification', id });
+  return ids.length;
 }
 
 /** Does nothing if the recipient already has one with this target and `occurrenceKey`. */
@@ -74,6 +74,23 @@ export function deleteNotifications(context, filter) {
        AND kind = coalesce(@kind, kind) AND occurrence_key = coalesce(@occurrenceKey, occurrence_key)
      RETURNING id`,
     { kind: null, occurrenceKey: null, ...filter },
+  );
+}
+
+/**
+ * Deletes up to `limit` notifications created before `cutoff`, and returns their count. It keeps
+ * the kinds whose cause can still apply, because only the row prevents a second notification.
+ */
+export function deleteNotificationsBefore(context, { cutoff, limit }) {
+  return publishNotifications(
+    context,
+    `DELETE FROM notifications WHERE sequence IN (
+       SELECT sequence FROM notifications
+       WHERE org_id = @orgId AND created_at < @cutoff AND kind NOT GLOB '*_overdue'
+         AND kind NOT IN ('document_shared', 'event_invitation', 'mention')
+       LIMIT @limit)
+     RETURNING id`,
+    { orgId: context.orgId, cutoff, limit },
   );
 }
 
