@@ -6,6 +6,7 @@ import { createClaimTeam, runClaimCommand } from '../support/claims.js';
 import { addUser, createTeam } from '../support/createTeam.js';
 import { createOpportunity } from '../support/crm.js';
 import { createRegisteredDocument } from '../support/documents.js';
+import { listKinds, runDueWorkAt } from '../support/notifications.js';
 import { getRecord } from '../support/records.js';
 import {
   ADMIN_APPROVAL,
@@ -129,6 +130,16 @@ test('gives the user named in a skipped step no access', async t => {
 
   assertProblem(await director.get(`/documents/${document.id}`), 404, 'not_found');
   assertProblem(await director.get(`/workflow/instances/${process.id}`), 404, 'not_found');
+});
+
+test('sends the user named in a skipped step no notification or reminder', async t => {
+  const team = await createTeam(t);
+  const { process } = await startInvoiceProcess(team, SMALL_INVOICE);
+
+  await runStepCommand(team.approver, process, 'approve');
+  await runDueWorkAt(team.server, '2027-02-01T09:00:00Z');
+
+  assert.deepEqual(await listKinds(team.admin), []);
 });
 
 test("keeps a process's threshold after the template changes", async t => {
