@@ -14,12 +14,12 @@ function markInboxRead(context) {
   if (newest) markAllRead(context, newest.id);
 }
 
-/** The other planners raise the notifications. Everyone last read theirs yesterday afternoon. */
+/** The other planners raise the notifications. Everyone last read theirs two days ago. */
 export function planNotifications({ timeline, users }) {
   for (const time of ['08:00', '23:45']) {
     timeline.addAction({ daysAgo: 1, time, by: 'admin', prepare: runDueWork, run: () => {} });
   }
   for (const by of Object.keys(users)) {
-    timeline.addAction({ daysAgo: 1, time: '14:30', by, run: markInboxRead });
+    timeline.addAction({ daysAgo: 2, time: '08:00', by, run: markInboxRead });
   }
 }
