@@ -41,6 +41,9 @@ export const DOCUMENT_FIELDS = [
   ...FINANCIAL_FIELDS,
 ];
 
+/** What a payment covers. Clearing the mark on a change instead would invite a second payment. */
+const PAID_FIELDS = ['counterpartyId', 'amountGross', 'currency'];
+
 export function hasFinancialFields(type) {
   return type === 'invoice' || type === 'contract';
 }
@@ -118,6 +121,14 @@ function validateFinancialFields(document) {
   });
 }
 
+/** A field that was empty at the payment can still be filled in. */
+function validatePaidFields(document, previous) {
+  if (!previous?.paidAt) return [];
+  return PAID_FIELDS.filter(
+    field => previous[field] !== null && document[field] !== previous[field],
+  ).map(field => ({ field, code: 'fixed_by_payment' }));
+}
+
 /** @param {object} [previous] The document before the edit. */
 export function validateDocument(document, previous) {
   const isTypeFixed = previous !== undefined && previous.status !== 'draft';
@@ -129,7 +140,11 @@ export function validateDocument(document, previous) {
     docDate: checkRequired(document.docDate),
     description: checkText(document.description),
   });
-  return [...errors, ...validateFinancialFields(document)];
+  return [
+    ...errors,
+    ...validateFinancialFields(document),
+    ...validatePaidFields(document, previous),
+  ];
 }
 
 export function markRegistered(document, { now }) {

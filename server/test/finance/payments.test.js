@@ -12,8 +12,8 @@ function postCommand(client, document, action, body = {}) {
   return client.post(`/documents/${document.id}/${action}`, body);
 }
 
-async function createPaidInvoice({ admin, employee }) {
-  const invoice = await createRegisteredDocument(employee);
+async function createPaidInvoice({ admin, employee }, fields) {
+  const invoice = await createRegisteredDocument(employee, fields);
   return (await postCommand(admin, invoice, 'mark-paid').expect(200)).body;
 }
 
@@ -40,6 +40,28 @@ test("undoes an invoice's payment", async t => {
   );
 
   assert.deepEqual([body.paidAt, body.paidBy], [null, null]);
+});
+
+test("rejects a change of a paid invoice's amount", async t => {
+  const team = await createTeam(t);
+  const invoice = await createPaidInvoice(team, { amountGross: '100.00' });
+
+  const { body } = await patchRecord(team.employee, '/documents', invoice, {
+    amountGross: '900.00',
+  }).expect(422);
+
+  assert.deepEqual(body.errors, [{ field: 'amountGross', code: 'fixed_by_payment' }]);
+});
+
+test('accepts an amount for an invoice that was paid without one', async t => {
+  const team = await createTeam(t);
+  const invoice = await createPaidInvoice(team, { amountGross: null });
+
+  const { body } = await patchRecord(team.employee, '/documents', invoice, {
+    amountGross: '900.00',
+  });
+
+  assert.equal(body.amountGross, '900.00');
 });
 
 test('rejects a second payment of an invoice', async t => {
