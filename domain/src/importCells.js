@@ -10,7 +10,9 @@ import { foldText } from './search.js';
 const SPREADSHEET_ERROR_PATTERN =
   /^#(N\/A|N\/D!?|NAME\?|NAZWA\?|(REF|VALUE|DIV\/0|NUM|NULL|ADR|ARG|DZIEL\/0|LICZBA|ZERO)!|#{2,})$/;
 const SCIENTIFIC_NOTATION_PATTERN = /^(\d)(?:[.,](\d+))?E\+(\d+)$/i;
-const CURRENCY_SYMBOLS = { PLN: 'zł', EUR: '€', USD: '\\$', GBP: '£' };
+const CURRENCY_SYMBOLS = { PLN: 'zł', EUR: '€|euro', USD: '\\$', GBP: '£' };
+/** Hermes lacks `Intl.supportedValuesOf`, so only the server can load this module. */
+const CURRENCY_CODES = new Set(Intl.supportedValuesOf('currency'));
 /** A spreadsheet keeps 15 significant digits of a number. */
 const MAX_DIGIT_COUNT = 15;
 
@@ -79,8 +81,22 @@ function readDecimalText(text) {
   return /\d[.,]\d{3,}$/.test(text) ? { code: 'too_many_decimals' } : { value: text };
 }
 
-/** An amount in another currency keeps its symbol, and so fails validation. */
-function readAmount({ text, number }, { currency }) {
+/** The currencies that a heading or a number format names, by symbol or by code. */
+function listNamedCurrencies(label) {
+  // In `[$€-415]`, only `€` is shown.
+  const text = label.replace(/\[\$([^\]-]*)[^\]]*\]/g, ' $1 ');
+  const symbolMatches = Object.entries(CURRENCY_SYMBOLS)
+    .filter(([code, symbol]) => new RegExp(`${symbol}|\\b${code}\\b`, 'i').test(text))
+    .map(([code]) => code);
+  const codeMatches = text.match(/\b[A-Z]{3}\b/g) ?? [];
+  return [...symbolMatches, ...codeMatches.filter(code => CURRENCY_CODES.has(code))];
+}
+
+/** Text in another currency keeps its symbol, and so fails validation. */
+function readAmount({ text, number, format = '' }, { currency, heading = '' }) {
+  if (listNamedCurrencies(`${heading} ${format}`).some(code => code !== currency)) {
+    return { code: 'foreign_currency' };
+  }
   if (number !== undefined) return readNumber(number);
   const symbols = `(${currency}|${CURRENCY_SYMBOLS[currency] ?? currency})`;
   return readDecimalText(text.replace(new RegExp(`^${symbols}|${symbols}$`, 'i'), '').trim());
@@ -123,7 +139,7 @@ const READERS_BY_TYPE = {
  * Gives the value as a form would send it, or the reason why the cell cannot be read with certainty.
  *
  * @param {Cell} cell Trimmed and not empty.
- * @param {{ column: import('./spreadsheetColumns.js').SpreadsheetColumn, currency: string }} options
+ * @param {{ column: import('./spreadsheetColumns.js').SpreadsheetColumn, currency: string, heading?: string }} options
  * @returns {{ value?: unknown, code?: string }}
  */
 export function readCell(cell, options) {

@@ -58,6 +58,6 @@ export function listMissingFields(kind, columnMapping) {
   const requiredFields = SPREADSHEET_COLUMNS[kind]
     .filter(column => column.isRequired)
     .map(column => column.field);
-  const needsCompanyName = kind === 'contacts' && isMissing('companyTaxId');
-  return [...requiredFields, ...(needsCompanyName ? ['companyName'] : [])].filter(isMissing);
+  const isCompanyNameRequired = kind === 'contacts' && isMissing('companyTaxId');
+  return [...requiredFields, ...(isCompanyNameRequired ? ['companyName'] : [])].filter(isMissing);
 }

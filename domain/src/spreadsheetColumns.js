@@ -8,6 +8,7 @@
  * @property {{ pl: string, en: string }} headings What an export writes.
  * @property {string[]} aliases Further headings that an import matches, the best match first.
  * @property {boolean} [isRequired]
+ * @property {string} [appendsTo] The field that an import adds this column's text to. An export omits the column.
  * @property {{ value: unknown, labels: { pl: string, en: string }, aliases: string[] }[]} [choices]
  */
 
@@ -33,11 +34,15 @@ const PERSON_HEADINGS = [
   'Imię i nazwisko',
   'Full name',
   'Nazwisko i imię',
+  'Imię',
+  'First name',
+  'Given name',
   'Name',
   'Display name',
   'Nazwa',
   'Osoba',
 ];
+const SURNAME_HEADINGS = ['Nazwisko', 'Surname', 'Last name', 'Family name'];
 const EMAIL_HEADINGS = ['E-mail', 'Email', 'Adres e-mail', 'Email address', 'Mail'];
 
 const PHONE_COLUMN = defineColumn('phone', 'phone', [
@@ -97,6 +102,7 @@ export const SPREADSHEET_COLUMNS = {
       [...PERSON_HEADINGS, 'Osoba kontaktowa', 'Kontakt', 'Contact'],
       REQUIRED,
     ),
+    defineColumn('surname', 'text', SURNAME_HEADINGS, { appendsTo: 'name' }),
     defineColumn('companyName', 'text', ['Firma', 'Company', ...COMPANY_ALIASES]),
     defineColumn('companyTaxId', 'taxId', [
       'NIP firmy',
@@ -149,6 +155,7 @@ export const SPREADSHEET_COLUMNS = {
   ],
   users: [
     defineColumn('displayName', 'text', PERSON_HEADINGS, REQUIRED),
+    defineColumn('surname', 'text', SURNAME_HEADINGS, { appendsTo: 'displayName' }),
     defineColumn('email', 'email', EMAIL_HEADINGS, REQUIRED),
     defineColumn('role', 'choice', ['Rola', 'Role', 'Uprawnienia'], { choices: ROLE_CHOICES }),
     defineColumn('managerEmail', 'email', [

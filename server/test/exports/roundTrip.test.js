@@ -23,6 +23,7 @@ async function createRecords(admin) {
     phone: '+48601234567',
     address: 'ul. Leśna 4\n34-300 Żywiec',
   });
+  await createCompany(admin, { name: 'Tartak Oddział Łódź', taxId: sawmill.taxId });
   const formula = await createCompany(admin, { name: '=1+1', phone: '+4930901820' });
   const archived = await createCompany(admin, { name: "'-Łoś & <Syn>" });
   await admin.post(`/companies/${archived.id}/archive`).expect(200);

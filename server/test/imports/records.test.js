@@ -56,9 +56,18 @@ test('imports the valid rows around an invalid one, and lists each of its errors
   ]);
 });
 
-test('compares companies by tax ID when both have one, and otherwise by name', async t => {
+test('skips a company whose tax ID is stored under another name', async t => {
   const { admin } = await createTeam(t);
-  const content = 'Nazwa;NIP\nAlfa;5260250274\nAlfa SA;526-025-02-74\nALFA;\nAlfa;7740001454';
+  await importFile(admin, 'companies', FILES.companies);
+
+  const { errors } = await importFile(admin, 'companies', 'Nazwa;NIP\nAlfa SA;526-025-02-74');
+
+  assert.deepEqual(errors, [{ row: 2, field: null, code: 'duplicate' }]);
+});
+
+test("skips a company that repeats an earlier row's name, unless their tax IDs differ", async t => {
+  const { admin } = await createTeam(t);
+  const content = 'Nazwa;NIP\nAlfa;5260250274\nalfa;526-025-02-74\nALFA;\nAlfa;7740001454';
 
   const { errors } = await importFile(admin, 'companies', content);
 
@@ -163,4 +172,58 @@ test('predicts the result of an import in a dry run', async t => {
 
   assert.equal(preview.createdCount, 2);
   assert.deepEqual(await importFile(admin, 'users', content), preview);
+});
+
+for (const [description, heading, price] of [
+  ['heading', 'Cena netto (EUR)', 10],
+  ['heading', 'Cena netto [CHF]', 10],
+  ['format', 'Cena netto', { value: 10, numFmt: '#,##0.00 [$€-1]' }],
+]) {
+  test(`skips a price under "${heading}" whose ${description} names another currency`, async t => {
+    const { admin } = await createTeam(t);
+    const rows = [
+      ['Kod', 'Nazwa', 'J.m.', heading, 'VAT'],
+      ['A', 'Deska', 'szt.', price, 23],
+    ];
+
+    const { errors } = await importFile(admin, 'products', await buildWorkbook({ Cennik: rows }));
+
+    assert.deepEqual(errors, [{ row: 2, field: 'netPrice', code: 'foreign_currency' }]);
+  });
+}
+
+test("imports a price whose heading and format name the organisation's currency", async t => {
+  const { admin } = await createTeam(t);
+  const price = { value: 10, numFmt: '#,##0.00 [$zł-415]' };
+  const rows = [
+    ['Kod', 'Nazwa', 'J.m.', 'NET (PLN)', 'VAT'],
+    ['A', 'Deska', 'szt.', price, 23],
+  ];
+
+  await importFile(admin, 'products', await buildWorkbook({ Cennik: rows }));
+
+  assert.deepEqual(await listValues(admin, 'products', ['netPrice']), [['10.00']]);
+});
+
+for (const [header, line] of [
+  ['Nazwisko;Imię', 'Lis;Anna'],
+  ['Name;Surname', 'Anna;Lis'],
+  ['Imię i nazwisko;Nazwisko', 'Anna Lis;Lis'],
+]) {
+  test(`builds a contact's full name from the columns ${header}`, async t => {
+    const { admin } = await createTeam(t);
+    await importFile(admin, 'companies', FILES.companies);
+
+    await importFile(admin, 'contacts', `${header};Firma\n${line};Alfa`);
+
+    assert.deepEqual(await listValues(admin, 'contacts', ['name']), [['Anna Lis']]);
+  });
+}
+
+test('imports a company called Total from the last row', async t => {
+  const { admin } = await createTeam(t);
+
+  await importFile(admin, 'companies', 'Nazwa;W użyciu\nTotal;Tak');
+
+  assert.deepEqual(await listValues(admin, 'companies', ['name']), [['Total']]);
 });

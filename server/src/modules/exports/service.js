@@ -50,7 +50,7 @@ function planSpreadsheet(context, { kind, format, from, to }, locale) {
   const { columns, readRows } = SHEET_SOURCES[kind];
   const sheet = {
     name: TITLES[kind][locale.language],
-    columns,
+    columns: columns.filter(column => !column.appendsTo),
     rows: readRows(context, { from, to }),
   };
   return {

@@ -1,5 +1,14 @@
 import { createSortKey } from '@parafa/domain/search';
 
+export function hasCompanyWithTaxId(database, { orgId, taxId }) {
+  return Boolean(
+    database.getRow('SELECT 1 FROM companies WHERE org_id = @orgId AND tax_id = @taxId LIMIT 1', {
+      orgId,
+      taxId,
+    }),
+  );
+}
+
 export function listCompaniesByTaxId(database, { orgId, taxId }) {
   return database.getRows(
     'SELECT id, name, tax_id AS taxId FROM companies WHERE org_id = @orgId AND tax_id = @taxId',

@@ -15,10 +15,7 @@ function* parseRowChunks(rowChunks) {
 function checkDuplicate(context, record, { importer, acceptedRecords }) {
   const { lookupKeys } = importer.getDuplicateKeys(record);
   if (lookupKeys.some(key => acceptedRecords.has(key))) return 'duplicate_in_file';
-  const isStored = importer
-    .listSimilarRecords(context, record)
-    .some(stored => importer.getDuplicateKeys(stored).keys.some(key => lookupKeys.includes(key)));
-  return isStored ? 'duplicate' : null;
+  return importer.isStored(context, record, acceptedRecords) ? 'duplicate' : null;
 }
 
 /**

@@ -20,3 +20,10 @@ export function getIdentifierOrNameKeys(identifier, nameKey) {
   const identifierKey = `identifier:${identifier}`;
   return { keys: [anyName, identifierKey], lookupKeys: [identifierKey, unidentifiedName] };
 }
+
+export function isDuplicateOfAny(record, otherRecords, getDuplicateKeys) {
+  const { lookupKeys } = getDuplicateKeys(record);
+  return otherRecords.some(other =>
+    getDuplicateKeys(other).keys.some(key => lookupKeys.includes(key)),
+  );
+}

@@ -8,7 +8,7 @@ import { userImporter } from './userImporter.js';
  * @property {(context, input, acceptedRecords: Map<string, object>) => { record: object, errors: object[] }} prepareRecord
  *   Resolves references and applies the form's rules. `acceptedRecords` has the file's earlier rows by duplicate key.
  * @property {(record) => import('./duplicateKeys.js').DuplicateKeys} getDuplicateKeys
- * @property {(context, record) => object[]} listSimilarRecords The stored records that `record` may duplicate.
+ * @property {(context, record, acceptedRecords: Map<string, object>) => boolean} isStored Whether `record` duplicates a stored record.
  * @property {(context, record) => void} createRecord The service that the form's request runs.
  */
 

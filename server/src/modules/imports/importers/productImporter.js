@@ -13,8 +13,8 @@ export const productImporter = {
 
   getDuplicateKeys: ({ code }) => getUniqueKeys(toCodeKey(code)),
 
-  listSimilarRecords: ({ database, orgId }, { code }) =>
-    findProductIdByCode(database, { orgId, code }) ? [{ code }] : [],
+  isStored: ({ database, orgId }, { code }) =>
+    Boolean(findProductIdByCode(database, { orgId, code })),
 
   createRecord: createProduct,
 };

@@ -30,8 +30,8 @@ export const userImporter = {
 
   getDuplicateKeys: ({ email }) => getUniqueKeys(email),
 
-  listSimilarRecords: ({ database, orgId }, { email }) =>
-    findUserIdByEmail(database, { orgId, email }) ? [{ email }] : [],
+  isStored: ({ database, orgId }, { email }) =>
+    Boolean(findUserIdByEmail(database, { orgId, email })),
 
   createRecord: createUser,
 };

@@ -65,8 +65,9 @@ function parseRows(text, delimiter) {
     assertColumnCount(row, columnCount);
     const cells = record.slice(0, MAX_IMPORT_COLUMN_COUNT).map(toCell);
     if (cells.some(cell => cell.text !== '')) rows.push({ row, cells });
-    if (rows.length > MAX_SHEET_ROW_COUNT || records > MAX_RECORD_COUNT)
-      {throw createRowLimitError();}
+    if (rows.length > MAX_SHEET_ROW_COUNT || records > MAX_RECORD_COUNT) {
+      throw createRowLimitError();
+    }
   }
 
   try {

@@ -47,27 +47,41 @@ function resolveMapping(kind, columns, requestedMapping) {
   return { ...matchColumns(kind, headings), ...requestedMapping };
 }
 
+/** A company can be called Total, but then its other cells are not all figures. */
+function isTotalRow([firstCell, ...otherCells]) {
+  return (
+    TOTAL_LABEL_PATTERN.test(firstCell.text) && !otherCells.some(cell => /^\p{L}/u.test(cell.text))
+  );
+}
+
 function checkRowShape(cells, { header, rows, isDelimited }) {
   const hasText = cell => cell.text !== '';
   // Cells past the header mean that an unquoted delimiter has shifted the row.
   if (isDelimited && cells.slice(header.cells.length).some(hasText)) return 'extra_cells';
-  const isLastRow = cells === rows.at(-1).cells;
-  if (isLastRow && TOTAL_LABEL_PATTERN.test(cells.find(hasText).text)) return 'total_row';
+  if (cells === rows.at(-1).cells && isTotalRow(cells.filter(hasText))) return 'total_row';
   const isHeader = header.cells.every((cell, index) => cell.text === (cells[index]?.text ?? ''));
   return isHeader ? 'repeated_header' : null;
+}
+
+/** A file can have a full name beside the surname, which is then not repeated. */
+function appendText(text, suffix) {
+  if (text === undefined) return suffix;
+  return ` ${text} `.includes(` ${suffix} `) ? text : `${text} ${suffix}`;
 }
 
 /** @returns {ImportRow} */
 function convertRow({ row, cells }, { table, kind, columnMapping, currency }) {
   const importRow = { row, values: {}, input: {}, errors: [] };
   for (const column of SPREADSHEET_COLUMNS[kind]) {
-    const { field } = column;
-    const cell = cells[columnMapping[field]] ?? EMPTY_CELL;
+    const index = columnMapping[column.field];
+    const cell = cells[index] ?? EMPTY_CELL;
     if (cell.text === '') continue;
-    const { value, code } = readCell(cell, { column, currency });
-    importRow.values[field] = truncateText(cell.text);
+    const heading = table.header.cells[index]?.text;
+    const field = column.appendsTo ?? column.field;
+    const { value, code } = readCell(cell, { column, currency, heading });
+    importRow.values[field] = truncateText(appendText(importRow.values[field], cell.text));
     if (code) importRow.errors.push({ field, code });
-    else importRow.input[field] = value;
+    else importRow.input[field] = appendText(importRow.input[field], value);
   }
   const code = checkRowShape(cells, table);
   return code ? { ...importRow, errors: [{ field: null, code }] } : importRow;
