@@ -11,8 +11,9 @@ export function assertIdUnused({ database }, entity, id) {
 /** Converts an RFC 3339 timestamp with any offset to the stored form. */
 export function toUtcTimestamp(timestamp, field) {
   const date = new Date(timestamp);
-  // RFC 3339 allows a leap second, which Date does not.
-  if (Number.isNaN(date.getTime())) throw new ValidationError([{ field, code: 'invalid' }]);
+  // A leap second parses as NaN, and an offset can move a time out of the four-digit years.
+  const year = date.getUTCFullYear();
+  if (!(year >= 0 && year <= 9999)) throw new ValidationError([{ field, code: 'invalid' }]);
   return date.toISOString();
 }
 

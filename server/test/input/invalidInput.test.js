@@ -5,6 +5,7 @@ import supertest from 'supertest';
 import { encodeCursor } from '../../src/db/cursors.js';
 import { assertFieldError, assertProblem } from '../support/assertions.js';
 import { createTeam } from '../support/createTeam.js';
+import { postActivity } from '../support/crm.js';
 import { createDraft, postDocument } from '../support/documents.js';
 import { createCompany, patchRecord, postComment } from '../support/records.js';
 import {
@@ -210,3 +211,11 @@ test('rejects a body with 300,000 items as a whole', async t => {
 
   assertFieldError(response, 'body', 'invalid');
 });
+
+for (const timestamp of ['0000-01-01T00:00:00+23:59', '9999-12-31T23:59:59-23:59']) {
+  test(`rejects ${timestamp}, whose year in UTC does not have four digits`, async t => {
+    const { employee } = await createTeam(t);
+
+    assertFieldError(await postActivity(employee, { at: timestamp }), 'at', 'invalid');
+  });
+}
