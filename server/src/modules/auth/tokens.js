@@ -1,7 +1,7 @@
 import { addSeconds } from 'date-fns/addSeconds';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 
-export const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
+const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
 const REFRESH_TOKEN_LIFETIME_SECONDS = 90 * 24 * 60 * 60;
 
 export function hashToken(token) {

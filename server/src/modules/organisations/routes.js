@@ -2,7 +2,7 @@ import { Router } from 'express';
 
 import { findOrganisation } from './repository.js';
 import { updateOrganisation } from './service.js';
-import { requireAdmin } from '../../http/requireAdmin.js';
+import { restrictToAdmins } from '../../http/handlers.js';
 import { respondToWrite } from '../../http/respondToWrite.js';
 
 export const organisationRoutes = Router();
@@ -12,7 +12,12 @@ organisationRoutes.get('/organisation', (request, response) => {
   response.json(findOrganisation(database, orgId));
 });
 
-organisationRoutes.patch('/organisation', requireAdmin, (request, response) => {
+organisationRoutes.patch('/organisation', (request, response) => {
   const result = { entity: 'organisation', id: request.context.orgId };
-  respondToWrite(request, response, result, context => updateOrganisation(context, request.body));
+  respondToWrite(
+    request,
+    response,
+    result,
+    restrictToAdmins(context => updateOrganisation(context, request.body)),
+  );
 });
