@@ -60,6 +60,8 @@ export function openDatabase(filePath) {
     execute: (sql, parameters = {}) => prepareStatement(sql).statement.run(parameters),
     /** Inside another transaction it becomes a savepoint. */
     runTransaction: operation => transaction.immediate(operation),
+    /** Takes the read lock once for many statements, instead of once for each. */
+    runReadTransaction: operation => transaction.deferred(operation),
     close: () => connection.close(),
   };
 }

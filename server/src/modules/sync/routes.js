@@ -5,5 +5,5 @@ import { readSyncPage } from './service.js';
 export const syncRoutes = Router();
 
 syncRoutes.get('/sync', ({ context, query }, response) => {
-  response.json(readSyncPage(context, query));
+  response.json(context.database.runReadTransaction(() => readSyncPage(context, query)));
 });
