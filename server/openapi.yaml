@@ -91,6 +91,7 @@ paths:
   /imports/{kind}: { $ref: 'openapi/imports.yaml#/paths/import' }
   /invoices/duplicate: { $ref: 'openapi/invoices.yaml#/paths/duplicate' }
   /invoices/parse: { $ref: 'openapi/invoices.yaml#/paths/parse' }
+  /invoices/unpaid-counts: { $ref: 'openapi/invoices.yaml#/paths/unpaidCounts' }
 
   /comments: { $ref: 'openapi/comments.yaml#/paths/comments' }
   /comments/{id}: { $ref: 'openapi/comments.yaml#/paths/comment' }

@@ -55,7 +55,34 @@ paths:
               schema: { $ref: '#/schemas/DuplicateInvoice' }
         default: { $ref: 'common.yaml#/responses/Problem' }
 
+  unpaidCounts:
+    get:
+      operationId: countUnpaidInvoices
+      summary: Count the unpaid invoices that the user may read
+      tags: [Invoices]
+      parameters:
+        - name: today
+          in: query
+          required: true
+          description: An invoice due before this date is overdue.
+          schema: { type: string, format: date }
+      responses:
+        '200':
+          description: The counts
+          content:
+            application/json:
+              schema: { $ref: '#/schemas/UnpaidInvoiceCounts' }
+        default: { $ref: 'common.yaml#/responses/Problem' }
+
 schemas:
+  UnpaidInvoiceCounts:
+    type: object
+    additionalProperties: false
+    required: [unpaidCount, overdueCount]
+    properties:
+      unpaidCount: { type: integer }
+      overdueCount: { type: integer }
+
   DuplicateInvoice:
     type: object
     additionalProperties: false

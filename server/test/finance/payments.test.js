@@ -178,3 +178,26 @@ test('lets the only person with finance access mark their own claim as paid', as
 
   assert.equal((await runClaimCommand(admin, claim, 'mark-paid')).status, 'paid');
 });
+
+test('counts unpaid and overdue invoices', async t => {
+  const team = await createTeam(t);
+  await createPaidInvoice(team, { dueDate: '2027-01-01' });
+  for (const dueDate of ['2027-01-09', '2027-01-10', null]) {
+    await createRegisteredDocument(team.employee, { dueDate });
+  }
+
+  const { body } = await addAccountant(team).get('/invoices/unpaid-counts', {
+    today: '2027-01-10',
+  });
+
+  assert.deepEqual(body, { unpaidCount: 3, overdueCount: 1 });
+});
+
+test('counts no unpaid invoice that the user may not read', async t => {
+  const { admin, employee } = await createTeam(t);
+  await createRegisteredDocument(admin);
+
+  const { body } = await employee.get('/invoices/unpaid-counts', { today: '2027-01-10' });
+
+  assert.equal(body.unpaidCount, 0);
+});

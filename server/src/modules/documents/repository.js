@@ -2,6 +2,7 @@ import { getDocumentSearchValues } from '@parafa/domain/documents';
 import { PAYABLE_STATUSES } from '@parafa/domain/invoicePayments';
 import { fromMinorUnits, toMinorUnits } from '@parafa/domain/money';
 
+import { getAccessPredicate } from '../../access/accessPredicate.js';
 import { listNewestFirst } from '../../db/pages.js';
 import { removeFromSearchIndex, updateSearchIndex } from '../../db/searchIndex.js';
 import { DUPLICATE_OF_REGISTER_NO_SQL, updateInvoiceKey } from '../invoices/repository.js';
@@ -67,6 +68,15 @@ export function findDocument(database, id) {
 
 export function listDocuments(database, user, query) {
   return listNewestFirst(database, user, DOCUMENT_LIST, query);
+}
+
+/** @param {string} today `YYYY-MM-DD` */
+export function countUnpaidInvoices(database, user, today) {
+  return database.getRow(
+    `SELECT count(*) AS unpaidCount, count(*) FILTER (WHERE due_date < @today) AS overdueCount
+     FROM documents WHERE ${UNPAID_INVOICE_SQL} AND ${getAccessPredicate('document')}`,
+    { ...user.accessParameters, today },
+  );
 }
 
 export function reindexDocument(database, id) {

@@ -4,6 +4,7 @@ import { Router } from 'express';
 
 import { createInvoiceParser } from './createInvoiceParser.js';
 import { findDuplicateRegisterNo } from './repository.js';
+import { countUnpaidInvoices } from '../documents/repository.js';
 import { receiveUpload } from '../files/receiveUpload.js';
 
 export function createInvoiceRoutes({ dataDirectory }) {
@@ -26,6 +27,10 @@ export function createInvoiceRoutes({ dataDirectory }) {
       documentId,
     });
     response.json({ registerNo: registerNo ?? null });
+  });
+
+  invoiceRoutes.get('/invoices/unpaid-counts', ({ context, query }, response) => {
+    response.json(countUnpaidInvoices(context.database, context.user, query.today));
   });
 
   return invoiceRoutes;

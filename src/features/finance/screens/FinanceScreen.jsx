@@ -12,6 +12,7 @@ import { RowGroup } from '../../../components/list/RowGroup';
 import { selectPayableClaims } from '../../../entities/claims/claimSelectors';
 import { NoUnpaidInvoices } from '../components/NoUnpaidInvoices';
 import { UnpaidInvoiceRow } from '../components/UnpaidInvoiceRow';
+import { useUnpaidCounts } from '../useUnpaidCounts';
 import { useUnpaidInvoices } from '../useUnpaidInvoices';
 
 const PREVIEW_ROW_COUNT = 5;
@@ -19,6 +20,7 @@ const PREVIEW_ROW_COUNT = 5;
 export function FinanceScreen({ navigation }) {
   const { t } = useTranslation();
   const { list, groups } = useUnpaidInvoices();
+  const serverCounts = useUnpaidCounts();
   const claims = useSelector(selectPayableClaims);
   const openInvoices = () => navigation.navigate('UnpaidInvoices');
 
@@ -29,8 +31,8 @@ export function FinanceScreen({ navigation }) {
         <CounterGrid>
           <CounterTile
             label={t('finance.invoices.title')}
-            count={list.records.length}
-            lateCount={groups.overdue.length}
+            count={serverCounts?.unpaidCount ?? list.records.length}
+            lateCount={serverCounts?.overdueCount ?? groups.overdue.length}
             icon="receipt-outline"
             tone="accent"
             onPress={openInvoices}
