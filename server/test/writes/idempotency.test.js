@@ -4,9 +4,9 @@ import { test } from 'node:test';
 
 import { deleteExpiredRows } from '../../src/jobs/deleteExpiredRows.js';
 import { assertProblem } from '../support/assertions.js';
-import { createTeam } from '../support/createTeam.js';
+import { addUser, createTeam } from '../support/createTeam.js';
 import { createDraft, createRegisteredDocument, postDocument } from '../support/documents.js';
-import { patchRecord } from '../support/records.js';
+import { getRecord, patchRecord } from '../support/records.js';
 import { runJob } from '../support/runJob.js';
 import { postTemplate } from '../support/workflow.js';
 
@@ -121,4 +121,15 @@ test("does not reveal the record behind another user's id", async t => {
   const { status, body } = await postDocument(colleague, { id });
 
   assert.deepEqual([status, body.record], [409, null]);
+});
+
+test("replays an admin's own demotion with its first status", async t => {
+  const { server, orgId } = await createTeam(t);
+  const secondAdmin = addUser(server, { orgId, role: 'admin' });
+  const user = await getRecord(secondAdmin, '/users', secondAdmin);
+  const sendDemotion = () =>
+    patchRecord(secondAdmin, '/users', user, { role: 'employee' }).set(KEY_HEADER);
+  await sendDemotion().expect(200);
+
+  assert.equal((await sendDemotion()).status, 200);
 });
