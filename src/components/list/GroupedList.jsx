@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Divider } from './Divider';
+import { ListCell } from './ListCell';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SectionHeader } from '../layout/SectionHeader';
 import { useContentPadding } from '../layout/useContentPadding';
@@ -89,6 +90,7 @@ export function GroupedList({
       renderItem={renderEntry}
       keyExtractor={getEntryKey}
       getItemType={getEntryType}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
       ListEmptyComponent={empty}
       ListFooterComponent={

@@ -34,3 +34,21 @@ test('shows the empty element when no section has items', async () => {
 
   expect(await screen.findByText('Nothing here')).toBeOnTheScreen();
 });
+
+function createNumberedList(rowCount) {
+  const items = Array.from({ length: rowCount }, (_, id) => ({ id, name: `Row ${id}` }));
+  return <GroupedList sections={[{ key: 'all', items }]} renderItem={renderName} />;
+}
+
+function findLayoutListener(element) {
+  return element.props.onLayout ?? findLayoutListener(element.parent);
+}
+
+test('ignores the layout event of a row that the list no longer has', async () => {
+  renderComponent(createNumberedList(5));
+  const reportLayout = findLayoutListener(await screen.findByText('Row 4'));
+
+  screen.rerender(createNumberedList(1));
+
+  expect(() => reportLayout({ nativeEvent: { layout: { width: 400, height: 40 } } })).not.toThrow();
+});
