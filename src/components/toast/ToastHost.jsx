@@ -33,6 +33,7 @@ function ToastMessage({ tone, message, action }) {
 
 // The library keeps the last toast mounted off screen, where a screen reader would still find it.
 const TOAST_CONFIG = {
+  empty: () => null,
   message: ({ isVisible, props }) => (
     <View
       aria-hidden={!isVisible}
@@ -45,5 +46,13 @@ const TOAST_CONFIG = {
 
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} />;
+  // Without `type`, the library mounts its own 340 pt wide toast until the first message.
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="empty"
+      position="bottom"
+      bottomOffset={bottom + BOTTOM_OFFSET}
+    />
+  );
 }
