@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { createNetwork } from './createNetwork';
 
@@ -33,4 +34,13 @@ test('reports only changes', () => {
   const states = [false, false, true].map(isConnected => ({ isConnected }));
 
   expect(collectOnlineStates(states)).toEqual([false, true]);
+});
+
+test('reads the state again on return to the foreground', () => {
+  createNetwork();
+  const [, emitStatus] = AppState.addEventListener.mock.lastCall;
+
+  emitStatus('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalled();
 });
