@@ -22,10 +22,11 @@ export function compareStrings(first, second) {
   return first < second ? -1 : 1;
 }
 
-/** A comparator in Polish alphabetical order. */
+/** A comparator in Polish alphabetical order. It exposes `getSortKey` to `sortRecords`. */
 export function createNameComparator(getName) {
   const getSortKey = memoizeByRecord(record => createSortKey(getName(record)));
-  return (first, second) => compareStrings(getSortKey(first), getSortKey(second));
+  const compareNames = (first, second) => compareStrings(getSortKey(first), getSortKey(second));
+  return Object.assign(compareNames, { getSortKey });
 }
 
 export function compareNewestFirst(first, second) {

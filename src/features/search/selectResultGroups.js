@@ -1,21 +1,10 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { SEARCH_LISTS } from './searchLists';
-import { mergeRecords, searchRecords } from '../../entities/records/listRecords';
+import { mergeRecords, pickFirstRecords, searchRecords } from '../../entities/records/listRecords';
 import { selectIsSuperseded, selectRecords } from '../../sync/overlay';
 
 const GROUP_SIZE = 3;
-
-/** One letter can match thousands of records, and sorting them all would delay the next keystroke. */
-function pickFirstRecords(records, compare, count) {
-  const firstRecords = [];
-  for (const record of records) {
-    if (firstRecords.length === count && compare(record, firstRecords[count - 1]) >= 0) continue;
-    firstRecords.push(record);
-    firstRecords.sort(compare).splice(count);
-  }
-  return firstRecords;
-}
 
 function buildGroup(state, { entity, compare, getSearchKey }, searchText, uncachedMatches) {
   const uncachedRecords = uncachedMatches

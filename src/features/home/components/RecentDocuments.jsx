@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { createSelector } from '@reduxjs/toolkit';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { IconTile } from '../../../components/IconTile';
 import { SectionHeading } from '../../../components/layout/SectionHeading';
@@ -8,7 +10,9 @@ import { RowGroup } from '../../../components/list/RowGroup';
 import { ListSkeleton } from '../../../components/states/ListSkeleton';
 import { DOCUMENT_LIST } from '../../../entities/documents/documentList';
 import { DocumentRow } from '../../../entities/documents/DocumentRow';
-import { useRecordList } from '../../../entities/records/useRecordList';
+import { pickFirstRecords } from '../../../entities/records/listRecords';
+import { selectCacheStatus } from '../../../entities/records/useRecordList';
+import { selectRecords } from '../../../sync/overlay';
 
 const ROW_COUNT = 4;
 
@@ -16,10 +20,16 @@ function isCurrent(document) {
   return document.status !== 'archived';
 }
 
+const selectRecentDocuments = createSelector(
+  [state => selectRecords(state, 'document')],
+  documents => pickFirstRecords(documents.filter(isCurrent), DOCUMENT_LIST.compare, ROW_COUNT),
+);
+
 export function RecentDocuments() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { records, status } = useRecordList(DOCUMENT_LIST, { filter: isCurrent, params: null });
+  const records = useSelector(selectRecentDocuments);
+  const status = useSelector(selectCacheStatus);
   const hasRecords = records.length > 0;
   const link = { label: t('home.recent.all'), onPress: () => navigation.navigate('Documents') };
 
@@ -28,7 +38,7 @@ export function RecentDocuments() {
     <>
       <SectionHeading title={t('home.recent.title')} link={hasRecords ? link : undefined} />
       <RowGroup>
-        {records.slice(0, ROW_COUNT).map(document => (
+        {records.map(document => (
           <DocumentRow key={document.id} document={document} />
         ))}
         {!hasRecords && (
