@@ -7,12 +7,11 @@ import { PlatformContext } from '../src/platform/PlatformContext';
 
 const clock = { now: () => new Date(2027, 0, 12, 9, 41) };
 
-/** Renders a design system component in English, with no store and no server. */
-export function renderComponent(element, platformOverrides) {
+export function createProviders(platformOverrides) {
   const i18n = createI18n('en');
   const platform = { clock, ...platformOverrides };
 
-  function Providers({ children }) {
+  return function Providers({ children }) {
     return (
       <PlatformContext value={platform}>
         <I18nextProvider i18n={i18n}>
@@ -20,7 +19,10 @@ export function renderComponent(element, platformOverrides) {
         </I18nextProvider>
       </PlatformContext>
     );
-  }
+  };
+}
 
-  return render(element, { wrapper: Providers });
+/** Renders a design system component in English, with no store and no server. */
+export function renderComponent(element, platformOverrides) {
+  return render(element, { wrapper: createProviders(platformOverrides) });
 }

@@ -1,5 +1,5 @@
 import { applyChange } from '@parafa/domain/applyChange';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { selectHasTombstone } from '../store/cacheSlice';
 
@@ -10,7 +10,16 @@ export function selectConfirmedTable(state, entity) {
   return state.cache.tables[entity] ?? EMPTY_TABLE;
 }
 
-/** A pending record's `updatedAt` is the base of its oldest change, so a form opened on it inherits that. */
+/**
+ * A pending record's `updatedAt` is the base of its oldest change, so a form opened on it inherits
+ * that. It is memoised, so that its row does not render again when another record changes.
+ */
+const applyPendingChange = weakMapMemoize((change, previous, userId) => {
+  const record = applyChange(previous, change, userId);
+  const updatedAt = previous?.isPending ? previous.updatedAt : change.baseUpdatedAt;
+  return record && { ...record, updatedAt, isPending: true };
+});
+
 function buildOverlay(table, uncachedTable, pendingChanges, userId, entity) {
   const changes = pendingChanges.filter(change => change.entity === entity);
   if (changes.length === 0) return EMPTY_OVERLAY;
@@ -19,9 +28,7 @@ function buildOverlay(table, uncachedTable, pendingChanges, userId, entity) {
   for (const change of changes) {
     const id = change.entityId;
     const previous = overlay.has(id) ? overlay.get(id) : (table[id] ?? uncachedTable?.[id]);
-    const record = applyChange(previous, change, userId);
-    const updatedAt = previous?.isPending ? previous.updatedAt : change.baseUpdatedAt;
-    overlay.set(id, record && { ...record, updatedAt, isPending: true });
+    overlay.set(id, applyPendingChange(change, previous, userId));
   }
   return overlay;
 }
