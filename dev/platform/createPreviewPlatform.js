@@ -26,6 +26,7 @@ export function createPreviewPlatform() {
     network: { subscribe: subscribeToNetwork },
     appState: { subscribeToForeground },
     authSession: previewAuthSession,
+    links: { getLaunchUrl: () => null, subscribe: () => () => {} },
     httpOptions: { adapter: 'xhr' },
     files: createPreviewFiles(),
     camera: previewCamera,

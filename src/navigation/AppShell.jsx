@@ -1,9 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 
+import { createLinkBuffer } from './createLinkBuffer';
 import { SessionSwitch } from './SessionSwitch';
 import { ConfirmProvider } from '../components/sheet/ConfirmProvider';
 import { ToastHost } from '../components/toast/ToastHost';
+import { CrashScreen } from '../features/auth/screens/CrashScreen';
 import { usePlatform } from '../platform/PlatformContext';
 import { createSessionManager } from '../session/createSessionManager';
 import { SessionManagerContext } from '../session/SessionContext';
@@ -13,6 +16,9 @@ export function AppShell({ navigationRef }) {
   const platform = usePlatform();
   const { scheme } = useTheme();
   const [sessionManager] = useState(() => createSessionManager(platform));
+  const [linkBuffer] = useState(() => createLinkBuffer(platform));
+
+  useEffect(() => linkBuffer.startListening(), [linkBuffer]);
 
   useEffect(() => {
     sessionManager.restoreSession().then(platform.system.hideSplashScreen);
@@ -24,9 +30,12 @@ export function AppShell({ navigationRef }) {
   return (
     <SessionManagerContext value={sessionManager}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <ConfirmProvider>
-        <SessionSwitch navigationRef={navigationRef} />
-      </ConfirmProvider>
+      {/* The session is outside the boundary, so its queue keeps syncing after a render error. */}
+      <ErrorBoundary FallbackComponent={CrashScreen}>
+        <ConfirmProvider>
+          <SessionSwitch navigationRef={navigationRef} linkBuffer={linkBuffer} />
+        </ConfirmProvider>
+      </ErrorBoundary>
       <ToastHost />
     </SessionManagerContext>
   );

@@ -15,7 +15,7 @@ function toNavigationTheme({ scheme, colors }) {
   return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 }
 
-export function RootNavigator({ navigationRef }) {
+export function RootNavigator({ navigationRef, linkBuffer }) {
   const { config } = usePlatform();
   const theme = useTheme();
   const routes = listAllowedRoutes(useCurrentUser());
@@ -24,7 +24,7 @@ export function RootNavigator({ navigationRef }) {
     <NavigationContainer
       ref={navigationRef}
       theme={toNavigationTheme(theme)}
-      linking={createLinking(routes, config.linkPrefixes)}
+      linking={createLinking(routes, config.linkPrefixes, linkBuffer)}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -9,7 +9,7 @@ import { SignInScreen } from '../features/auth/screens/SignInScreen';
 import { StartupScreen } from '../features/auth/screens/StartupScreen';
 import { SessionContext, useSessionManager, useSync } from '../session/SessionContext';
 
-function SignedInRoot({ navigationRef }) {
+function SignedInRoot(navigatorProps) {
   const { t } = useTranslation();
   const sync = useSync();
   const hasAccount = useSelector(state =>
@@ -17,7 +17,7 @@ function SignedInRoot({ navigationRef }) {
   );
   const isUnavailable = useSelector(state => selectCacheStatus(state) === 'unavailable');
 
-  if (hasAccount) return <RootNavigator navigationRef={navigationRef} />;
+  if (hasAccount) return <RootNavigator {...navigatorProps} />;
   return (
     <StartupScreen
       errorMessage={isUnavailable && t('auth.firstSyncFailed')}
@@ -26,7 +26,7 @@ function SignedInRoot({ navigationRef }) {
   );
 }
 
-export function SessionSwitch({ navigationRef }) {
+export function SessionSwitch(navigatorProps) {
   const { t } = useTranslation();
   const sessionManager = useSessionManager();
   const { status, session, isExpired } = useSyncExternalStore(
@@ -47,7 +47,7 @@ export function SessionSwitch({ navigationRef }) {
   return (
     <SessionContext value={session}>
       <Provider store={session.store}>
-        <SignedInRoot navigationRef={navigationRef} />
+        <SignedInRoot {...navigatorProps} />
       </Provider>
     </SessionContext>
   );

@@ -11,6 +11,7 @@
  * @property {Network} network
  * @property {AppState} appState
  * @property {AuthSession} authSession
+ * @property {Links} links
  * @property {import('axios').AxiosRequestConfig} httpOptions The axios adapter and its options.
  * @property {Files} files
  * @property {Camera} camera
@@ -66,6 +67,12 @@
 /**
  * @typedef {object} AppState
  * @property {(listener: () => void) => () => void} subscribeToForeground
+ */
+
+/**
+ * @typedef {object} Links
+ * @property {() => string | null} getLaunchUrl The URL that started the app. Read it at the start.
+ * @property {(listener: (url: string) => void) => () => void} subscribe
  */
 
 /**

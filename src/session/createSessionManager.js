@@ -1,5 +1,6 @@
-import { authorize } from './authorize';
+import { authorize, resumeAuthorization } from './authorize';
 import { loadCredentials, openSession, removeCredentials, saveCredentials } from './openSession';
+import { updateSyncStatus } from '../store/syncStatusSlice';
 
 /**
  * @typedef {{ status: 'loading' }
@@ -12,6 +13,8 @@ import { loadCredentials, openSession, removeCredentials, saveCredentials } from
 export function createSessionManager(platform) {
   const listeners = new Set();
   let state = { status: 'loading' };
+  let deferralCount = 0;
+  let expiredSession = null;
 
   function setState(nextState) {
     state = nextState;
@@ -31,19 +34,45 @@ export function createSessionManager(platform) {
     setState({ status: 'signedOut', isExpired });
   }
 
+  /** While the expiry is deferred the session works as it does offline, so a form can still save. */
+  function handleExpiry() {
+    if (deferralCount === 0) {
+      endSession({ isExpired: true });
+      return;
+    }
+    expiredSession = state.session;
+    expiredSession.close();
+    expiredSession.store.dispatch(updateSyncStatus({ isOnline: false, isExpired: true }));
+  }
+
+  /** Keeps the screens open after an expiry, until the returned function is called. */
+  function deferExpiry() {
+    deferralCount += 1;
+    return () => {
+      deferralCount -= 1;
+      if (deferralCount === 0 && state.session === expiredSession) endSession({ isExpired: true });
+    };
+  }
+
   async function startSession(credentials) {
     try {
-      const session = await openSession(platform, credentials, () =>
-        endSession({ isExpired: true }),
-      );
+      const session = await openSession(platform, credentials, handleExpiry);
       setState({ status: 'signedIn', session });
     } catch {
       setState({ status: 'unreadable' });
     }
   }
 
+  async function resumeSignIn() {
+    const credentials = await resumeAuthorization(platform);
+    if (credentials) await saveCredentials(platform, credentials);
+    return credentials;
+  }
+
   async function restoreSession() {
-    const credentials = await loadCredentials(platform);
+    // After a resumed sign-in fails, the sign-in screen offers another.
+    const credentials =
+      (await loadCredentials(platform)) ?? (await resumeSignIn().catch(() => null));
     if (credentials) await startSession(credentials);
     else setState({ status: 'signedOut', isExpired: false });
   }
@@ -64,6 +93,7 @@ export function createSessionManager(platform) {
     },
     restoreSession,
     signIn,
+    deferExpiry,
     signOut: () => endSession({ isExpired: false }),
     /** Stops the session and leaves it signed in, as closing the app does. */
     close: async () => state.session?.close(),

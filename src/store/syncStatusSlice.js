@@ -4,6 +4,8 @@ const syncStatusSlice = createSlice({
   name: 'syncStatus',
   initialState: {
     isOnline: true,
+    /** The session has expired, and stays open only for a form with unsaved input. */
+    isExpired: false,
     isSyncing: false,
     hasPullFailed: false,
     lastSyncedAt: null,

@@ -3,6 +3,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { createFakeAuthSession } from './createFakeAuthSession';
 import { createFakeCamera } from './createFakeCamera';
 import { createFakeFiles } from './createFakeFiles';
+import { createFakeLinks } from './createFakeLinks';
 import { createFakeNetwork } from './createFakeNetwork';
 import { createFakeStorage } from './createFakeStorage';
 import { createHttpOptions } from './createHttpOptions';
@@ -36,6 +37,7 @@ export function createTestPlatform({ apiBaseUrl = null, language = 'en', now = D
     },
     secureStore: createFakeStorage({ keyPattern: SECURE_STORE_KEY_PATTERN }),
     storage: createFakeStorage(),
+    links: createFakeLinks(),
     network,
     appState: createFakeAppState(),
     authSession: createFakeAuthSession(httpOptions),

@@ -69,6 +69,7 @@ export function createAppProcess(hardware, sendRequest) {
     files: { ...files, outbox: guardStore(files.outbox), downloads: guardStore(files.downloads) },
     network: { subscribe: listener => network.subscribe(value => isKilled || listener(value)) },
     appState: { subscribeToForeground: () => () => {} },
+    links: { getLaunchUrl: () => null },
     httpOptions: { adapter: guardCall(sendRequest) },
   };
 

@@ -2,10 +2,12 @@ import { getChangedFields, pickFields } from '@parafa/domain/records';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
-import { useStore } from 'react-redux';
+import { useTranslation } from 'react-i18next';
+import { useSelector, useStore } from 'react-redux';
 
 import { useFormSave } from './useFormSave';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
+import { useSessionManager } from '../../session/SessionContext';
 import { selectRecord } from '../../sync/overlay';
 
 /** On an existing record only the user's own edits come back, so that others' changes stand. */
@@ -23,12 +25,18 @@ function getInitialValues(recordValues, { record, failedSave }) {
  * @param {object} recordValues The record's values as the form shows them, or the defaults for a new one.
  */
 export function useRecordForm(subject, recordValues) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const route = useRoute();
   const store = useStore();
   const form = useForm({ defaultValues: getInitialValues(recordValues, subject) });
   const formSave = useFormSave(form, subject.failedSave);
-  const { allowLeave } = useDiscardGuard(form.formState.isDirty, { isSaving: formSave.isSaving });
+  const { isDirty } = form.formState;
+  const { allowLeave } = useDiscardGuard(isDirty, { isSaving: formSave.isSaving });
+
+  const { deferExpiry } = useSessionManager();
+  const isExpired = useSelector(state => state.syncStatus.isExpired);
+  useEffect(() => (isDirty ? deferExpiry() : undefined), [isDirty, deferExpiry]);
 
   const discardRejectedSave = useEffectEvent(formSave.discardRejectedSave);
   useEffect(() => () => discardRejectedSave(), []);
@@ -70,6 +78,6 @@ export function useRecordForm(subject, recordValues) {
     submit,
     allowLeave,
     isSaving: formSave.isSaving,
-    errorMessage: formSave.errorMessage,
+    errorMessage: formSave.errorMessage ?? (isExpired ? t('auth.expiredInForm') : null),
   };
 }

@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 
 import { createSignedInPlatform } from '../../../test/app/createSignedInPlatform';
 import { fillField, openTab, pressControl } from '../../../test/app/interactions';
@@ -18,24 +17,24 @@ test('acceptance check 11: More shows an employee no Admin entry', async () => {
   expect(screen.queryByText('Admin')).toBeNull();
 });
 
-function launchFromLink(url) {
-  jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(url);
+async function launchFromLink(url, user) {
+  const platform = await createSignedInPlatform(server, user);
+  platform.links.openUrl(url);
+  renderApp(platform);
 }
 
 test('opens Admin from a deep link for an admin', async () => {
   const { admin } = await server.createTeam();
-  launchFromLink('app.parafa.mobile://admin');
 
-  renderApp(await createSignedInPlatform(server, admin));
+  await launchFromLink('app.parafa.mobile://admin', admin);
 
   expect(await screen.findByText('Company details')).toBeOnTheScreen();
 });
 
 test('leaves an employee on Home after a deep link to Admin', async () => {
   const { employee } = await server.createTeam();
-  launchFromLink('app.parafa.mobile://admin');
 
-  renderApp(await createSignedInPlatform(server, employee));
+  await launchFromLink('app.parafa.mobile://admin', employee);
 
   await screen.findByRole('tab', { name: 'Home', selected: true });
   expect(screen.queryByText('Company details')).toBeNull();

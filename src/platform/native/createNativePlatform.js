@@ -8,6 +8,7 @@ import { crypto } from './crypto';
 import { DateTimePicker } from './DateTimePicker';
 import { haptics } from './haptics';
 import { images } from './images';
+import { links } from './links';
 import { PdfView } from './PdfView';
 import { pickers } from './pickers';
 import { readConfig } from './readConfig';
@@ -26,6 +27,7 @@ export function createNativePlatform() {
     network: createNetwork(),
     appState,
     authSession,
+    links,
     // Only XMLHttpRequest sends a `{ uri, name, type }` part and reports upload progress.
     httpOptions: { adapter: 'xhr' },
     files: createFiles(),
