@@ -162,6 +162,7 @@ for (const [path, query, indexName] of [
   ['/activities', { companyId: ID }, 'activities_by_company'],
   ['/activities', { contactId: ID }, 'activities_by_contact'],
   ['/invoices/duplicate', { counterpartyId: ID, externalNumber: '1' }, 'documents_by_invoice_key'],
+  ['/invoices/unpaid-counts', { today: '2027-01-10' }, 'documents_by_unpaid_invoice'],
   ['/reports/spending', {}, 'expense_lines_by_date'],
   ['/reports/spending/lines', { categoryId: ID }, 'expense_lines_by_date'],
   ['/reports/pipeline', {}, 'opportunities_by_closed_at'],

@@ -74,7 +74,8 @@ export function listDocuments(database, user, query) {
 export function countUnpaidInvoices(database, user, today) {
   return database.getRow(
     `SELECT count(*) AS unpaidCount, count(*) FILTER (WHERE due_date < @today) AS overdueCount
-     FROM documents WHERE ${UNPAID_INVOICE_SQL} AND ${getAccessPredicate('document')}`,
+     FROM documents INDEXED BY documents_by_unpaid_invoice
+     WHERE ${UNPAID_INVOICE_SQL} AND ${getAccessPredicate('document')}`,
     { ...user.accessParameters, today },
   );
 }

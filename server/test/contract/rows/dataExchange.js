@@ -32,6 +32,11 @@ export const DATA_EXCHANGE_ROWS = [
     }),
     statuses: { 200: EVERYONE },
   },
+  {
+    operationId: 'countUnpaidInvoices',
+    query: () => ({ today: '2027-01-10' }),
+    statuses: { 200: EVERYONE },
+  },
   ...['downloadExport', 'getExportSummary'].flatMap(operationId => [
     ...['documents', 'companies', 'contacts', 'products'].map(kind =>
       buildExportRow(operationId, kind, { 200: EVERYONE }),
