@@ -26,6 +26,18 @@ test('announces a write that follows another within the throttle interval', asyn
   assert.equal(events.length, 2);
 });
 
+test('announces a write to more devices than one batch holds', async t => {
+  const { server, employee, colleague } = await createTeam(t);
+  const eventsByDevice = await Promise.all(
+    Array.from({ length: 21 }, () => recordEvents(t, server, colleague, 'changed')),
+  );
+
+  await createDraft(employee);
+
+  await waitUntil(() => eventsByDevice.every(events => events.length > 0));
+  assert.equal(eventsByDevice.flat().length, 21);
+});
+
 test("does not announce another organisation's write", async t => {
   const { server, employee } = await createTeam(t);
   const foreignEvents = await recordEvents(t, server, addTeam(server).admin, 'changed');

@@ -1,27 +1,39 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { Server } from 'socket.io';
 
 import { findUserByAccessToken } from '../auth/tokens.js';
 
 const THROTTLE_INTERVAL_MS = 500;
+const BATCH_SIZE = 20;
+const BATCH_INTERVAL_MS = 25;
 
-/** Calls `emit(orgId)` at once, then at most once per interval while changes keep coming. */
+/**
+ * Every device answers with a pull. All at once, the pulls would fill whole turns of the event loop,
+ * and Node accepts only one new connection in each turn.
+ */
+async function emitInBatches(io, orgId) {
+  const socketIds = [...(io.sockets.adapter.rooms.get(orgId) ?? [])];
+  for (let index = 0; index < socketIds.length; index += BATCH_SIZE) {
+    if (index > 0) await delay(BATCH_INTERVAL_MS, undefined, { ref: false });
+    io.to(socketIds.slice(index, index + BATCH_SIZE)).emit('changed');
+  }
+}
+
+/** Calls `emit(orgId)` at once, then at most once per interval, and never while it is running. */
 function createThrottle(emit) {
   const isPendingByOrgId = new Map();
 
-  function notifyChange(orgId) {
-    if (isPendingByOrgId.has(orgId)) {
-      isPendingByOrgId.set(orgId, true);
-      return;
+  return async function notifyChange(orgId) {
+    const isRunning = isPendingByOrgId.has(orgId);
+    isPendingByOrgId.set(orgId, true);
+    if (isRunning) return;
+
+    while (isPendingByOrgId.get(orgId)) {
+      isPendingByOrgId.set(orgId, false);
+      await Promise.all([emit(orgId), delay(THROTTLE_INTERVAL_MS, undefined, { ref: false })]);
     }
-    emit(orgId);
-    isPendingByOrgId.set(orgId, false);
-    setTimeout(() => {
-      const isPending = isPendingByOrgId.get(orgId);
-      isPendingByOrgId.delete(orgId);
-      if (isPending) notifyChange(orgId);
-    }, THROTTLE_INTERVAL_MS).unref();
-  }
-  return notifyChange;
+    isPendingByOrgId.delete(orgId);
+  };
 }
 
 /**
@@ -54,7 +66,7 @@ export function attachChangeSocket(httpServer, { database, clock, changeEvents }
 
   changeEvents.on(
     'changed',
-    createThrottle(orgId => io.to(orgId).emit('changed')),
+    createThrottle(orgId => emitInBatches(io, orgId)),
   );
   changeEvents.on('importProgress', (userId, progress) =>
     io.to(`user:${userId}`).emit('importProgress', progress),
