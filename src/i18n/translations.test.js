@@ -1,20 +1,7 @@
 import { createI18n } from './createI18n';
 import { en } from './en';
 import { pl } from './pl';
-
-const PLURAL_SUFFIX_PATTERN = /_(one|few|many|other)$/;
-
-function listKeys(resources, prefix = '') {
-  return Object.entries(resources).flatMap(([key, value]) =>
-    typeof value === 'object' ? listKeys(value, `${prefix}${key}.`) : [prefix + key],
-  );
-}
-
-function listBaseKeys(resources) {
-  return [
-    ...new Set(listKeys(resources).map(key => key.replace(PLURAL_SUFFIX_PATTERN, ''))),
-  ].sort();
-}
+import { listBaseKeys, listKeys, PLURAL_SUFFIX_PATTERN } from '../../test/app/listKeys';
 
 test('has the same keys in both languages', () => {
   expect(listBaseKeys(pl)).toEqual(listBaseKeys(en));
