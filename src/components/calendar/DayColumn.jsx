@@ -64,7 +64,12 @@ export function DayColumn({ day, hours, items, now, isCompact, onPressSlot }) {
             width: toPercent(1, laneCount),
           }}
         >
-          <GridBlock item={item} height={toHeight(to - from)} isCompact={isCompact} />
+          <GridBlock
+            item={item}
+            height={toHeight(to - from)}
+            isCompact={isCompact}
+            hasOverlap={laneCount > 1}
+          />
         </View>
       ))}
       {hasNowLine && <NowLine top={toHeight(nowMinute - firstMinute)} />}

@@ -23,8 +23,7 @@ import { Text } from '../Text';
 
 const LINE_HEIGHT = 18;
 const COMPACT_LINE_HEIGHT = 14;
-/** Wider than a column, so that the block's edge clips a word with no room lost to an ellipsis. */
-const UNWRAPPED_LINE_WIDTH = 280;
+const MIN_COMPACT_FONT_SCALE = 0.8;
 const VERTICAL_PADDING = 10;
 const DRAFT_CLASSES = {
   danger: 'border border-dashed border-danger',
@@ -40,17 +39,28 @@ function CompactContent({ item, height, color }) {
   const lineCount = countLines(height, COMPACT_LINE_HEIGHT);
   const lines = lineCount === 1 ? [item.title] : item.title.split(/\s+/, lineCount);
   return lines.map((line, index) => (
-    <View key={index} style={{ width: UNWRAPPED_LINE_WIDTH }}>
-      <Text
-        variant="tab"
-        color={color}
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-      >
-        {line}
-      </Text>
-    </View>
+    <Text
+      key={index}
+      variant="tab"
+      color={color}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      minimumFontScale={MIN_COMPACT_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+    >
+      {line}
+    </Text>
   ));
+}
+
+/** Overlapping items share a week's column, which leaves room for one letter each. */
+function InitialContent({ item, color }) {
+  const [initial] = item.title;
+  return (
+    <Text variant="tab" color={color} maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} className="text-center">
+      {initial}
+    </Text>
+  );
 }
 
 function FullContent({ item, height, color }) {
@@ -80,12 +90,13 @@ function FullContent({ item, height, color }) {
   );
 }
 
-/** @param {{ item: GridItem, height: number, isCompact: boolean }} props `isCompact` is for a week's narrow columns. */
-export function GridBlock({ item, height, isCompact }) {
+/** @param {{ item: GridItem, height: number, isCompact: boolean, hasOverlap?: boolean }} props `isCompact` is for a week's narrow columns. */
+export function GridBlock({ item, height, isCompact, hasOverlap = false }) {
   const { formatPeriod } = useFormatters();
   const { fillClass, color } = TONES[item.tone];
-  const Content = isCompact ? CompactContent : FullContent;
-  const shapeClass = isCompact ? 'rounded-md px-[3px]' : 'rounded-[10px] px-2.5';
+  const NarrowContent = hasOverlap ? InitialContent : CompactContent;
+  const Content = isCompact ? NarrowContent : FullContent;
+  const shapeClass = isCompact ? 'rounded-md px-0.5' : 'rounded-[10px] px-2.5';
   const pressClass = item.onPress ? 'active:opacity-60' : '';
   const draftClass = item.isDraft ? DRAFT_CLASSES[item.tone] : '';
 

@@ -24,6 +24,7 @@ export function SheetModal({ isOpen, onClose, onClosed, children, ...panelProps 
 
   return (
     <Modal
+      aria-label={panelProps.title}
       visible={isOpen}
       onRequestClose={onClose}
       animationType="fade"

@@ -55,9 +55,11 @@ function CameraContent({ onUsePhoto, onClose }) {
 
 /** A full-screen camera, dark in either theme. `onUsePhoto` runs once it is off screen. */
 export function CameraModal({ isOpen, onClose, onUsePhoto }) {
+  const { t } = useTranslation();
   const { closeThenRun, onClosed } = useCloseThenRun(onClose);
   return (
     <Modal
+      aria-label={t('attachments.sources.camera.title')}
       visible={isOpen}
       onRequestClose={onClose}
       animationType="fade"

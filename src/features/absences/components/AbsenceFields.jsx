@@ -60,7 +60,9 @@ export function AbsenceFields({ control, user }) {
         control={control}
         name="endDate"
         label={t('absences.field.endDate')}
-        hint={t('absences.field.datesHint', { timeZone })}
+        hint={t('absences.field.datesHint', {
+          timeZone: t(`admin.timeZones.${timeZone}`, timeZone),
+        })}
       />
     </FormSection>
   );

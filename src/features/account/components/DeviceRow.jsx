@@ -8,7 +8,7 @@ import { useFormatters } from '../../../i18n/useFormatters';
 /** @param {{ device: import('../../../api/schema').DeviceSession, onSignOut?: (name: string) => void }} props */
 export function DeviceRow({ device, onSignOut }) {
   const { t } = useTranslation();
-  const { formatDate, formatRelativeDateTime } = useFormatters();
+  const { formatShortDate, formatRelativeDateTime } = useFormatters();
   const name = device.deviceName ?? t('account.devices.unnamed');
   const lastUse = t('account.devices.lastUsed', {
     time: formatRelativeDateTime(device.lastUsedAt),
@@ -21,7 +21,7 @@ export function DeviceRow({ device, onSignOut }) {
       }
       title={name}
       subtitle={device.isCurrent ? t('account.devices.inUse') : lastUse}
-      detail={t('account.devices.signedIn', { date: formatDate(device.signedInAt) })}
+      detail={t('account.devices.signedIn', { date: formatShortDate(device.signedInAt) })}
       action={
         onSignOut && (
           <TextLink

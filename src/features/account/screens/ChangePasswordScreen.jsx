@@ -1,6 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormSection } from '../../../components/form/FormSection';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import { Notice } from '../../../components/Notice';
@@ -32,25 +33,27 @@ export function ChangePasswordScreen({ navigation }) {
       }
     >
       <OfflineNotice message={t('account.password.offline')} />
-      <PasswordField
-        control={form.control}
-        name="currentPassword"
-        label={t('account.password.current')}
-        hint={t('account.password.forgotten')}
-        autoComplete="current-password"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('newPassword')}
-      />
-      <PasswordField
-        control={form.control}
-        name="newPassword"
-        label={t('account.password.new')}
-        hint={t('account.password.newHint')}
-        autoComplete="new-password"
-        returnKeyType="done"
-        onSubmitEditing={changePassword}
-      />
+      <FormSection>
+        <PasswordField
+          control={form.control}
+          name="currentPassword"
+          label={t('account.password.current')}
+          hint={t('account.password.forgotten')}
+          autoComplete="current-password"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('newPassword')}
+        />
+        <PasswordField
+          control={form.control}
+          name="newPassword"
+          label={t('account.password.new')}
+          hint={t('account.password.newHint')}
+          autoComplete="new-password"
+          returnKeyType="done"
+          onSubmitEditing={changePassword}
+        />
+      </FormSection>
       <Notice message={t('account.password.effect')} />
     </FormScreen>
   );

@@ -6,16 +6,13 @@ import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { RowGroup } from '../../../components/list/RowGroup';
-import { EmptyState } from '../../../components/states/EmptyState';
 import { OnlineListStatus } from '../../../entities/records/OnlineListStatus';
-import { useIsOnline } from '../../../entities/records/useIsOnline';
 import { useOnlineList } from '../../../entities/records/useOnlineList';
 import { DeviceRow } from '../components/DeviceRow';
 import { OtherDevices } from '../components/OtherDevices';
 
 export function DevicesScreen() {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const list = useOnlineList(SESSIONS_PATH);
   const [currentDevice, ...otherDevices] = list.items ?? [];
 
@@ -23,16 +20,7 @@ export function DevicesScreen() {
     <Screen>
       <StackHeader title={t('account.devices.title')} />
       <ScrollContent onRefresh={async () => list.reload()}>
-        {isOnline || currentDevice ? (
-          <OnlineListStatus list={list} offlineMessage={t('account.devices.offline')} />
-        ) : (
-          <EmptyState
-            icon="cloud-offline-outline"
-            tone="warning"
-            title={t('settings.sync.status.offline')}
-            message={t('account.devices.offline')}
-          />
-        )}
+        <OnlineListStatus list={list} offlineMessage={t('account.devices.offline')} />
         {currentDevice && (
           <>
             <SectionHeader title={t('account.devices.current')} />

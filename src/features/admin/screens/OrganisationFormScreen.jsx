@@ -2,6 +2,7 @@ import { COMMON_CURRENCIES } from '@parafa/domain/money';
 import { COMMON_TIME_ZONES } from '@parafa/domain/organisations';
 import { useTranslation } from 'react-i18next';
 
+import { FormSection } from '../../../components/form/FormSection';
 import { SelectField } from '../../../components/form/SelectField';
 import { TextField } from '../../../components/form/TextField';
 import { FormScreen } from '../../../components/layout/FormScreen';
@@ -42,26 +43,30 @@ export function OrganisationFormScreen({ navigation }) {
       }
     >
       <OfflineNotice message={t('admin.organisation.offline')} />
-      <TextField
-        control={form.control}
-        name="name"
-        label={t('admin.organisation.name')}
-        autoCapitalize="words"
-      />
-      <SelectField
-        control={form.control}
-        name="currency"
-        label={t('admin.organisation.currency')}
-        hint={t('admin.organisation.currencyHint')}
-        options={toOptions(COMMON_CURRENCIES, currency, code => code)}
-      />
-      <SelectField
-        control={form.control}
-        name="timeZone"
-        label={t('admin.organisation.timeZone')}
-        hint={t('admin.organisation.timeZoneHint')}
-        options={toOptions(COMMON_TIME_ZONES, timeZone, zone => t(`admin.timeZones.${zone}`, zone))}
-      />
+      <FormSection>
+        <TextField
+          control={form.control}
+          name="name"
+          label={t('admin.organisation.name')}
+          autoCapitalize="words"
+        />
+        <SelectField
+          control={form.control}
+          name="currency"
+          label={t('admin.organisation.currency')}
+          hint={t('admin.organisation.currencyHint')}
+          options={toOptions(COMMON_CURRENCIES, currency, code => code)}
+        />
+        <SelectField
+          control={form.control}
+          name="timeZone"
+          label={t('admin.organisation.timeZone')}
+          hint={t('admin.organisation.timeZoneHint')}
+          options={toOptions(COMMON_TIME_ZONES, timeZone, zone =>
+            t(`admin.timeZones.${zone}`, zone),
+          )}
+        />
+      </FormSection>
     </FormScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { SectionHeader } from '../../../components/layout/SectionHeader';
+import { SectionHeading } from '../../../components/layout/SectionHeading';
 import { DetailRow } from '../../../components/list/DetailRow';
 import { RowGroup } from '../../../components/list/RowGroup';
 import { useUserNames } from '../../../entities/users/useUserNames';
@@ -36,7 +36,7 @@ export function DocumentDetails({ document }) {
   if (rows.length === 0) return null;
   return (
     <>
-      <SectionHeader title={t('documents.detail.details')} />
+      <SectionHeading title={t('documents.detail.details')} />
       <RowGroup>
         {rows.map(row => (
           <DetailRow key={row.label} {...row} />

@@ -41,14 +41,19 @@ function DocumentHero({ document }) {
       />
     );
   }
+  const ownerName = getUserName(document.ownerId);
   const peopleColumns = [
-    { label: t('documents.detail.addedBy'), value: getUserName(document.ownerId) },
+    { label: t('documents.detail.addedBy'), value: counterpartyName && ownerName },
     { label: t('documents.field.addressee'), value: addresseeId && getUserName(addresseeId) },
+    {
+      label: t('documents.detail.sharedWith'),
+      value: !counterpartyName && document.isSharedWithCompany && t('documents.share.company'),
+    },
   ];
   return (
     <HeroCard
-      overline={counterpartyName && t('documents.field.counterparty')}
-      title={counterpartyName}
+      overline={t(counterpartyName ? 'documents.field.counterparty' : 'documents.detail.addedBy')}
+      title={counterpartyName ?? ownerName}
       columns={[...columns, ...peopleColumns].filter(column => column.value)}
       onPress={openCompany}
     />

@@ -14,13 +14,13 @@ export function VersionsSheet({ isOpen, onClose, versions, onAddVersion }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const getUserName = useUserNames();
-  const { formatDateTime, formatFileSize } = useFormatters();
+  const { formatRelativeDateTime, formatFileSize } = useFormatters();
   const { closeThenRun, onClosed } = useCloseThenRun(onClose);
 
   function describeVersion({ versionNo, sizeBytes, createdBy, createdAt }) {
     return [
       `${t('documents.versions.number', { versionNo })} · ${formatFileSize(sizeBytes)}`,
-      `${getUserName(createdBy)} · ${formatDateTime(createdAt)}`,
+      `${getUserName(createdBy)} · ${formatRelativeDateTime(createdAt)}`,
     ].join('\n');
   }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { getHours } from 'date-fns/getHours';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Avatar } from '../../../components/Avatar';
 import { IconButton } from '../../../components/IconButton';
@@ -11,6 +11,9 @@ import { NotificationBell } from '../../../entities/notifications/NotificationBe
 import { useNow } from '../../../entities/records/useNow';
 import { useCurrentUser, useOrganisation } from '../../../entities/users/useCurrentUser';
 import { useFormatters } from '../../../i18n/useFormatters';
+
+/** On a narrower phone the greeting needs the avatar's width. */
+const MIN_WIDTH_FOR_AVATAR = 360;
 
 function getDayPeriod(now) {
   const hour = getHours(now);
@@ -25,6 +28,7 @@ export function HomeHeader() {
   const { displayName } = useCurrentUser();
   const organisation = useOrganisation();
   const now = useNow();
+  const { width } = useWindowDimensions();
   const [firstName] = displayName.split(' ');
 
   return (
@@ -40,7 +44,7 @@ export function HomeHeader() {
         </>
       }
     >
-      <Avatar name={displayName} />
+      {width >= MIN_WIDTH_FOR_AVATAR && <Avatar name={displayName} />}
       <View className="flex-1">
         <Text variant="heading" role="heading" numberOfLines={2}>
           {t(`home.greeting.${getDayPeriod(now)}`, { name: firstName })}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { ChoiceField } from '../../../components/form/ChoiceField';
+import { FormSection } from '../../../components/form/FormSection';
 import { TextField } from '../../../components/form/TextField';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import { PRODUCT_KIND_APPEARANCE } from '../../../entities/products/productAppearance';
@@ -34,33 +35,35 @@ function ProductForm({ subject }) {
       title={subject.record ? t('products.form.editTitle') : t('products.form.newTitle')}
       actions={<SaveActions errorMessage={errorMessage} isBusy={isSaving} onPress={saveProduct} />}
     >
-      <ChoiceField
-        control={control}
-        name="kind"
-        label={t('products.field.kind')}
-        options={kindOptions}
-      />
-      <TextField control={control} name="name" label={t('products.field.name')} />
-      <View className="flex-row gap-2.5">
-        <View className="flex-[3]">
-          <TextField
-            control={control}
-            name="code"
-            label={t('products.field.code')}
-            autoCapitalize="characters"
-            autoCorrect={false}
-          />
+      <FormSection>
+        <ChoiceField
+          control={control}
+          name="kind"
+          label={t('products.field.kind')}
+          options={kindOptions}
+        />
+        <TextField control={control} name="name" label={t('products.field.name')} />
+        <View className="flex-row gap-2.5">
+          <View className="flex-[3]">
+            <TextField
+              control={control}
+              name="code"
+              label={t('products.field.code')}
+              autoCapitalize="characters"
+              autoCorrect={false}
+            />
+          </View>
+          <View className="flex-[2]">
+            <TextField
+              control={control}
+              name="unit"
+              label={t('products.field.unit')}
+              placeholder={t('products.form.unitPlaceholder')}
+              autoCapitalize="none"
+            />
+          </View>
         </View>
-        <View className="flex-[2]">
-          <TextField
-            control={control}
-            name="unit"
-            label={t('products.field.unit')}
-            placeholder={t('products.form.unitPlaceholder')}
-            autoCapitalize="none"
-          />
-        </View>
-      </View>
+      </FormSection>
       <PriceFields control={control} />
     </FormScreen>
   );

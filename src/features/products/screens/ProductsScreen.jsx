@@ -63,7 +63,7 @@ export function ProductsScreen({ navigation }) {
               tone="accent"
               title={t('products.empty.title')}
               message={canEdit ? t('products.empty.forAdmin') : t('products.empty.forReader')}
-              action={canEdit ? addAction : undefined}
+              action={canEdit ? { ...addAction, icon: 'add' } : undefined}
             />
           </ListPlaceholder>
         }

@@ -50,7 +50,8 @@ export function SyncStatusCard() {
       <ListRow
         leading={<IconTile {...STATUS_TILES[statusName]} />}
         title={t(`settings.sync.status.${statusName}`)}
-        subtitle={[t('settings.sync.pendingCount', { count }), describeLastSync()].join(' · ')}
+        subtitle={t('settings.sync.pendingCount', { count })}
+        detail={describeLastSync()}
         action={
           statusName !== 'offline' && (
             <IconButton

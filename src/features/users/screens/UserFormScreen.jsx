@@ -79,25 +79,27 @@ function UserForm({ subject: { id, record } }) {
       actions={<SaveActions errorMessage={errorMessage} isBusy={isSaving} onPress={saveUser} />}
     >
       <OfflineNotice message={t('users.offline')} />
-      <TextField
-        control={form.control}
-        name="displayName"
-        label={t('users.field.displayName')}
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('email')}
-      />
-      <TextField
-        control={form.control}
-        name="email"
-        label={t('users.field.email')}
-        hint={t('users.form.emailHint')}
-        keyboardType="email-address"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <FormSection>
+        <TextField
+          control={form.control}
+          name="displayName"
+          label={t('users.field.displayName')}
+          autoCapitalize="words"
+          autoCorrect={false}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('email')}
+        />
+        <TextField
+          control={form.control}
+          name="email"
+          label={t('users.field.email')}
+          hint={t('users.form.emailHint')}
+          keyboardType="email-address"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      </FormSection>
       <AccessFields control={form.control} userId={id} />
     </FormScreen>
   );
