@@ -16,7 +16,7 @@ function markInboxRead(context) {
 
 /** The other planners raise the notifications. Everyone last read theirs two days ago. */
 export function planNotifications({ timeline, users }) {
-  for (const time of ['08:00', '23:45']) {
+  for (const time of ['08:00', '17:00']) {
     timeline.addAction({ daysAgo: 1, time, by: 'admin', prepare: runDueWork, run: () => {} });
   }
   for (const by of Object.keys(users)) {

@@ -1,8 +1,5 @@
 import { MONTHLY_INVOICES } from './documentRows.mjs';
 
-/** A step that becomes active at this time stays "due today", not overdue, for the whole due day. */
-const LATE = '23:30';
-
 /**
  * By document key. An event: days ago, time, person, command, then the command's text (for `start`,
  * the template's key) and, for `reassign`, the new assignee.
@@ -11,8 +8,8 @@ const LATE = '23:30';
 const DOCUMENT_PROCESSES = {
   // Waiting for the approver: one overdue, two due today, two later.
   hinges: [[6, '10:05', 'employee', 'start', 'materials'], [4, '11:20', 'employee', 'complete', 'Counted and put in the warehouse.']],
-  oakBoards: [[4, '09:30', 'employee', 'start', 'materials'], [2, LATE, 'employee', 'complete', 'All 120 boards arrived.']],
-  lacquer: [[2, LATE, 'designer', 'start', 'twoApprovals']],
+  oakBoards: [[4, '09:30', 'employee', 'start', 'materials'], [2, '14:00', 'employee', 'complete', 'All 120 boards arrived.']],
+  lacquer: [[2, '16:30', 'designer', 'start', 'twoApprovals']],
   transport: [[1, '14:10', 'seller', 'start', 'twoApprovals']],
   hotelContract: [[1, '16:25', 'seller', 'start', 'twoApprovals']],
 

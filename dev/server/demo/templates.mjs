@@ -28,6 +28,13 @@ const TEMPLATES = {
       ['Approve the repair', 'approval', 'manager', 2, 'Decide whether the warranty covers it.'],
     ],
   },
+  travel: {
+    name: 'Business trip settlement', category: 'controlling', targetTypes: ['expense_claim'],
+    steps: [
+      ['Check the receipts', 'task', 'accountant', 2, 'Compare each line with its receipt.'],
+      ['Approve the trip', 'approval', 'manager', 2, 'Confirm that the trip was agreed and within the budget.'],
+    ],
+  },
   equipment: {
     name: 'Equipment request', category: 'custom', targetTypes: ['none'],
     steps: [
