@@ -19,7 +19,7 @@ export function createPreviewPlatform() {
       appVersion: version,
       linkPrefixes: [],
     },
-    clock: { now: () => new Date() },
+    clock: createClock(),
     crypto: { generateId: () => crypto.randomUUID(), hashSha256 },
     secureStore: createPreviewStorage('parafa-secure-store'),
     storage: createPreviewStorage('parafa-storage'),
@@ -48,6 +48,12 @@ export function createPreviewPlatform() {
     PdfView: PreviewPdfView,
     DateTimePicker: PreviewDateTimePicker,
   };
+}
+
+/** The page's `?now=<ISO timestamp>` fixes the clock. */
+function createClock() {
+  const fixedNow = new URLSearchParams(location.search).get('now');
+  return { now: () => new Date(fixedNow ?? Date.now()) };
 }
 
 /** The page's `?api=<url>` overrides the dev server's address for the life of the tab. */

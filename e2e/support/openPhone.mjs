@@ -5,7 +5,7 @@ const BUNDLE_TIMEOUT_MS = 300_000;
 /**
  * Opens the preview in a browser context of its own, so each call is a separate device.
  *
- * @param {{ language?: 'en' | 'pl', colorScheme?: 'light' | 'dark', width?: number, height?: number }} [options]
+ * @param {{ language?: 'en' | 'pl', colorScheme?: 'light' | 'dark', width?: number, height?: number, reducedMotion?: 'reduce' }} [options]
  * @returns `errors` collects the page's uncaught exceptions, and `consoleErrors` its `console.error` output.
  */
 export async function openPhone(browser, url, options = {}) {
@@ -17,7 +17,10 @@ export async function openPhone(browser, url, options = {}) {
     viewport: { width, height },
     deviceScaleFactor: 2,
     hasTouch: true,
+    reducedMotion: options.reducedMotion,
   });
+  // Disconnects Fast Refresh, which would change the page and draw its indicator over it.
+  await context.routeWebSocket('**/hot', () => {});
   const page = await context.newPage();
   const errors = [];
   const consoleErrors = [];

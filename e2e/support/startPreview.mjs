@@ -11,8 +11,8 @@ function startDemoServer({ previewOrigins }) {
   return startFakeServer({ previewOrigins, initialNow: null, seed: seedDemo });
 }
 
-/** Starts Metro, Chromium and a server. */
-export async function startPreview({ startServer = startDemoServer } = {}) {
+/** Starts Metro, Chromium and a server. `query` adds parameters to the preview's URL. */
+export async function startPreview({ startServer = startDemoServer, query } = {}) {
   const executablePath = findChromium();
   const stopFunctions = [];
 
@@ -28,8 +28,9 @@ export async function startPreview({ startServer = startDemoServer } = {}) {
     const browser = await chromium.launch({ executablePath });
     stopFunctions.push(() => browser.close());
 
-    const url = `${metro.origin}/preview.html?${new URLSearchParams({ api: server.url })}`;
+    const url = `${metro.origin}/preview.html?${new URLSearchParams({ api: server.url, ...query })}`;
     return {
+      browser,
       server,
       serverUrl: server.url,
       openPhone: options => openPhone(browser, url, options),

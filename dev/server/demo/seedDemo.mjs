@@ -63,4 +63,5 @@ export async function seedDemo({ database, dataDirectory, now }) {
   const demo = { timeline, users, dataDirectory, getId: createIdRegistry() };
   for (const planActions of PLANNERS) planActions(demo);
   await timeline.runActions();
+  return demo;
 }

@@ -1,0 +1,76 @@
+import { assertCurrentRoute, listRouteNames, openRoute, waitForNavigator } from './navigation.mjs';
+import { runStep } from './runStep.mjs';
+import { trackActivity, waitUntilSettled } from './waitUntilSettled.mjs';
+import { PEOPLE } from '../../dev/server/demo/people.mjs';
+import { DEMO_WORKSPACE, EMPTY_WORKSPACE, TEST_PASSWORD } from '../../dev/server/testLogins.mjs';
+import { signIn } from '../support/signIn.mjs';
+
+const STEP_TIMEOUT_MS = 15_000;
+const REQUEST_HANDLERS = { failing: route => route.abort(), stalled: () => {} };
+
+/** Shots with the same key share a phone. An offline phone never reconnects, so its saves leave the demo data unchanged. */
+export function getPhoneKey({ route, user, isEmpty, network }) {
+  return route ? [user, isEmpty, network === 'offline'].join() : 'signed-out';
+}
+
+async function prepareSession(phone, { route, user, isEmpty, network }) {
+  if (!route) return;
+  const workspace = isEmpty ? EMPTY_WORKSPACE : DEMO_WORKSPACE;
+  await signIn(phone, { workspace, email: PEOPLE[user].email, password: TEST_PASSWORD });
+  await waitForNavigator(phone.page);
+  await waitUntilSettled(phone.page);
+  await phone.context.setOffline(network === 'offline');
+}
+
+/** Opens a phone for all shots with the same `getPhoneKey` as `firstShot`. */
+export async function openShotPhone(preview, firstShot, language) {
+  const phone = await preview.openPhone({ language, reducedMotion: 'reduce' });
+  const { page, context } = phone;
+  const devTools = await context.newCDPSession(page);
+  await page.evaluate(trackActivity);
+  await prepareSession(phone, firstShot);
+  page.setDefaultTimeout(STEP_TIMEOUT_MS);
+  let isRestartRequired = false;
+
+  async function restartApp({ route }) {
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    await page.evaluate(() => window.dispatchEvent(new Event('restartapp')));
+    await waitUntilSettled(page, { isStalled: true });
+    if (route) await waitForNavigator(page);
+  }
+
+  async function showShot(shot) {
+    if (isRestartRequired) await restartApp(shot);
+    const handleRequest = REQUEST_HANDLERS[shot.network];
+    isRestartRequired = shot.steps.length > 0 || Boolean(handleRequest);
+    if (handleRequest) await page.route(`${preview.serverUrl}/**`, handleRequest);
+
+    const params = {
+      ...(shot.record && { [shot.recordParam ?? 'id']: preview.getRecordId(shot.record) }),
+      ...shot.params,
+    };
+    if (shot.route) await openRoute(page, { name: shot.route, params });
+    const isStalled = shot.network === 'stalled';
+    for (const step of shot.steps) {
+      await waitUntilSettled(page, { isStalled });
+      await runStep(phone, step);
+    }
+    await waitUntilSettled(page, { isStalled });
+    if (shot.endRoute) await assertCurrentRoute(page, shot.endRoute);
+  }
+
+  async function setVariant({ colorScheme, width, height, insets }) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize({ width, height });
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  }
+
+  return {
+    page,
+    errors: phone.errors,
+    showShot,
+    setVariant,
+    listRouteNames: () => listRouteNames(page),
+    close: () => context.close(),
+  };
+}

@@ -1,0 +1,58 @@
+import { readTranslations } from '../support/signIn.mjs';
+
+/**
+ * One action on a screen. `tap` and `fill` are translation keys.
+ *
+ * @typedef {object} Step
+ * @property {string} [tap]
+ * @property {string} [tapText] Text from the demo data.
+ * @property {string} [fill] The field that receives `text`.
+ * @property {string} [text]
+ * @property {object} [file] With `tap`: the file to give to the picker that it opens.
+ * @property {boolean} [isScrolledToEnd]
+ * @property {boolean} [isCameraDenied]
+ */
+
+async function translate(language, key) {
+  const [namespace, ...segments] = key.split('.');
+  const texts = await readTranslations(language, namespace);
+  const text = segments.reduce((node, segment) => node?.[segment], texts);
+  if (typeof text !== 'string') throw new Error(`key=${key} has no text in language=${language}`);
+  return text;
+}
+
+/** Matches the label with any placeholder values, and with a count or a value after it. */
+function toLabelPattern(label) {
+  const source = label.replace(/[.*+?^$()|[\]\\]/g, '\\$&').replace(/{{\w+}}/g, '.+');
+  return new RegExp(`^${source}($| ·|[,:])`);
+}
+
+/** The last match is the topmost: sheets and action bars follow the content in the page. */
+function findControl(page, label) {
+  const pattern = toLabelPattern(label);
+  return page.getByLabel(pattern).or(page.getByText(pattern)).filter({ visible: true }).last();
+}
+
+function scrollToEnd() {
+  for (const element of document.querySelectorAll('div')) {
+    if (getComputedStyle(element).overflowY === 'auto') element.scrollTop = element.scrollHeight;
+  }
+}
+
+/** @param {Step} step */
+export async function runStep({ page, language }, step) {
+  if (step.isScrolledToEnd) return page.evaluate(scrollToEnd);
+  if (step.isCameraDenied) {
+    return page.evaluate(() => history.replaceState(history.state, '', '?camera=denied'));
+  }
+  if (step.tapText) return findControl(page, step.tapText).click();
+
+  const label = await translate(language, step.tap ?? step.fill);
+  if (step.fill) {
+    const fields = page.getByLabel(toLabelPattern(label)).and(page.locator('input, textarea'));
+    return fields.filter({ visible: true }).last().fill(step.text);
+  }
+  const fileChooser = step.file && page.waitForEvent('filechooser');
+  await findControl(page, label).click();
+  return fileChooser && (await fileChooser).setFiles(step.file);
+}

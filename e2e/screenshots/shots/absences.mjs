@@ -1,0 +1,3 @@
+export const shots = {
+  form: { route: 'AbsenceForm', record: ['user', 'approver'] },
+};

@@ -1,0 +1,3 @@
+export const shots = {
+  documents: { route: 'Documents', steps: [{ tap: 'exports.title.documents' }] },
+};

@@ -1,0 +1,7 @@
+export const shots = {
+  approver: { route: 'Home' },
+  end: { route: 'Home', steps: [{ isScrolledToEnd: true }] },
+  employee: { route: 'Home', user: 'employee' },
+  empty: { route: 'Home', user: 'admin', isEmpty: true },
+  offline: { route: 'Home', network: 'offline' },
+};

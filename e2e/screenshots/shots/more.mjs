@@ -1,0 +1,4 @@
+export const shots = {
+  approver: { route: 'More' },
+  admin: { route: 'More', user: 'admin' },
+};

@@ -1,0 +1,17 @@
+export const shots = {
+  synced: { route: 'Settings' },
+  offline: { route: 'Settings', network: 'offline' },
+  pending: {
+    route: 'TaskDetail',
+    record: ['task', 'forecast'],
+    network: 'offline',
+    steps: [
+      { tap: 'tasks.detail.complete' },
+      { tap: 'common.back' },
+      { tap: 'more.menu.settings.title' },
+    ],
+    endRoute: 'Settings',
+  },
+  appearance: { route: 'Settings', steps: [{ tap: 'settings.preferences.appearance' }] },
+  'sign-out': { route: 'Settings', steps: [{ tap: 'settings.signOut.action' }] },
+};

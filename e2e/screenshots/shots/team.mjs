@@ -1,0 +1,5 @@
+export const shots = {
+  list: { route: 'TeamActivity' },
+  member: { route: 'TeamMember', record: ['user', 'employee'] },
+  empty: { route: 'TeamActivity', user: 'admin', isEmpty: true },
+};

@@ -1,0 +1,21 @@
+const SMALL_PHONE = { width: 320, height: 640, insets: { top: 20, bottom: 0 } };
+const NOTCHED_PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
+
+export const VARIANTS = ['en', 'pl'].flatMap(language =>
+  [NOTCHED_PHONE, SMALL_PHONE].flatMap(display =>
+    ['light', 'dark'].map(colorScheme => ({
+      name: `${language}-${colorScheme}-${display.width}`,
+      language,
+      colorScheme,
+      ...display,
+    })),
+  ),
+);
+
+export function getVariant(name) {
+  const variant = VARIANTS.find(candidate => candidate.name === name);
+  if (variant) return variant;
+  throw new Error(
+    `variant=${name} is not one of ${VARIANTS.map(candidate => candidate.name).join(', ')}`,
+  );
+}
