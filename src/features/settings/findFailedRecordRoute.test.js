@@ -6,7 +6,10 @@ const TARGET = { targetType: 'document', targetId: 'document-1' };
 const TARGET_ROUTE = ['DocumentDetail', { id: 'document-1' }];
 
 test('leads from a new comment to its target', () => {
-  const save = prepareCommentSave({ body: 'Agreed.' }, { id: 'comment-1', ...TARGET });
+  const save = prepareCommentSave(
+    { body: 'Agreed.', mentionedUserIds: [] },
+    { id: 'comment-1', ...TARGET },
+  );
 
   expect(findFailedRecordRoute(save)).toEqual(TARGET_ROUTE);
 });
