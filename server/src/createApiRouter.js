@@ -32,7 +32,7 @@ import { userRoutes } from './modules/users/routes.js';
 import { workflowRoutes } from './modules/workflow/routes.js';
 
 /** Each module's router, under the first segment of its paths. */
-function createRoutersBySegment(dependencies) {
+export function createRoutersBySegment(dependencies) {
   const { config } = dependencies;
   return {
     account: createAccountRoutes(),

@@ -60,7 +60,7 @@ test('sends a change that was queued before a render error', async () => {
   app.navigateTo('CompanyForm');
   await fillField('Company name', 'Tartak Sowa');
   await pressControl('Save');
-  await waitFor(() => expect(screen.queryByLabelText('Company name')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Company name')).not.toBeOnTheScreen());
   await causeRenderError(app);
   await pressControl('Back to Home');
   await waitForTabs();

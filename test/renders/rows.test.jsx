@@ -58,7 +58,7 @@ async function saveAddress(app, { id }, address) {
   app.navigateTo('CompanyForm', { id });
   await fillField('Address', address);
   await pressControl('Save');
-  await waitFor(() => expect(screen.queryByLabelText('Address')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Address')).not.toBeOnTheScreen());
 }
 
 test.each(LISTS)('a pulled change to $path renders no other row', async list => {

@@ -5,6 +5,7 @@ import pino from 'pino';
 import { listRows } from './rows/index.js';
 import { OPERATIONS } from './support/operations.js';
 import { loadConfig } from '../../src/config.js';
+import { createRoutersBySegment } from '../../src/createApiRouter.js';
 import { createApp } from '../../src/createApp.js';
 
 function listRoutes(router, prefix = '') {
@@ -16,15 +17,18 @@ function listRoutes(router, prefix = '') {
 }
 
 test('Express serves exactly the operations of openapi.yaml', () => {
-  const app = createApp({
+  const dependencies = {
     config: loadConfig({}),
     logger: pino({ enabled: false }),
     middleware: [],
     requestValidator: [],
-  });
+  };
+  const moduleRoutes = Object.entries(createRoutersBySegment(dependencies)).flatMap(
+    ([segment, router]) => listRoutes(router).filter(route => route.split('/')[1] === segment),
+  );
 
   assert.deepEqual(
-    listRoutes(app.router).sort(),
+    [...listRoutes(createApp(dependencies).router), ...moduleRoutes].sort(),
     OPERATIONS.map(({ method, path }) => `${method} ${path}`).sort(),
   );
 });

@@ -141,3 +141,16 @@ test('marks a notification as read when its recipient acts on the record', async
 
   assert.deepEqual(await listUnreadTitles(employee), ['Second', 'First']);
 });
+
+test("syncs a notification again when its target's title changes", async t => {
+  const { approver, employee } = await createTeam(t);
+  const task = await createTask(approver, { assigneeId: employee.id });
+
+  const changes = await pullChangesAfter(employee, () =>
+    approver
+      .patch(`/tasks/${task.id}`, { title: 'Renamed', baseUpdatedAt: task.updatedAt })
+      .expect(200),
+  );
+
+  assert.equal(filterNotificationChanges(changes)[0].record.targetTitle, 'Renamed');
+});

@@ -48,7 +48,7 @@ test('leaves the form when the user discards the input', async () => {
   await pressButton('Back');
   await pressButton('Discard');
 
-  expect(screen.queryByText('Edit')).toBeNull();
+  expect(screen.queryByText('Edit')).not.toBeOnTheScreen();
 });
 
 test('leaves without a question after allowLeave', async () => {
@@ -56,5 +56,5 @@ test('leaves without a question after allowLeave', async () => {
 
   await pressButton('Save');
 
-  expect(screen.queryByText('Edit')).toBeNull();
+  expect(screen.queryByText('Edit')).not.toBeOnTheScreen();
 });

@@ -41,7 +41,7 @@ test('a tap outside closes a sheet', () => {
 
   pressButton('Close');
 
-  expect(screen.queryByText('Details')).toBeNull();
+  expect(screen.queryByText('Details')).not.toBeOnTheScreen();
 });
 
 test('a search sheet reports the chosen item', async () => {

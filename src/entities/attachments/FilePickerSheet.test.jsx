@@ -11,5 +11,5 @@ test('opens the camera without the list of sources when isCameraFirst is set', a
   );
 
   expect(await screen.findByTestId('viewfinder')).toBeOnTheScreen();
-  expect(screen.queryByText('Choose a file')).toBeNull();
+  expect(screen.queryByText('Choose a file')).not.toBeOnTheScreen();
 });

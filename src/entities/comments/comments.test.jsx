@@ -36,7 +36,7 @@ test('shows an offline comment as pending, and sends it on reconnect', async () 
 
   await setOnline(true);
 
-  await waitFor(() => expect(screen.queryByText('Pending')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Pending')).not.toBeOnTheScreen());
   expect(await listServerBodies()).toEqual(['Two boards are cracked.']);
 });
 
@@ -66,7 +66,9 @@ test('offers no menu on another user’s comment', async () => {
 
   await screen.findByText('Please check.');
 
-  expect(screen.queryByRole('button', { name: 'Edit or delete your comment' })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: 'Edit or delete your comment' }),
+  ).not.toBeOnTheScreen();
 });
 
 test('keeps typed text when the user declines to discard it', async () => {

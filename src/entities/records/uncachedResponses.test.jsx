@@ -49,7 +49,7 @@ test('an uncached detail does not show a document that is no longer shared', asy
   // Any write causes a pull at once, without its backoff.
   await createCompany(team.employee);
 
-  await waitFor(() => expect(screen.queryByText('Oak boards')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Oak boards')).not.toBeOnTheScreen());
 });
 
 test('after a restart, a detail shows a queued edit to an uncached document', async () => {
@@ -76,7 +76,7 @@ test('an uncached page does not list a document that is no longer shared', async
 
   await shareDocument(employee, document, { sharedWithUserIds: [] });
 
-  await waitFor(() => expect(screen.queryByText('Oak boards')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Oak boards')).not.toBeOnTheScreen());
 });
 
 test('an uncached page does not list a former report’s document', async () => {
@@ -87,5 +87,5 @@ test('an uncached page does not list a former report’s document', async () => 
 
   await admin.api.patch(`/users/${employee.id}`, { managerId: null, baseUpdatedAt: updatedAt });
 
-  await waitFor(() => expect(screen.queryByText('Oak boards')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Oak boards')).not.toBeOnTheScreen());
 });

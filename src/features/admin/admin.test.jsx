@@ -14,7 +14,7 @@ test('acceptance check 11: More shows an employee no Admin entry', async () => {
   await openTab('More');
 
   await screen.findByText('Settings');
-  expect(screen.queryByText('Admin')).toBeNull();
+  expect(screen.queryByText('Admin')).not.toBeOnTheScreen();
 });
 
 async function launchFromLink(url, user) {
@@ -37,7 +37,7 @@ test('leaves an employee on Home after a deep link to Admin', async () => {
   await launchFromLink('app.parafa.mobile://admin', employee);
 
   await screen.findByRole('tab', { name: 'Home', selected: true });
-  expect(screen.queryByText('Company details')).toBeNull();
+  expect(screen.queryByText('Company details')).not.toBeOnTheScreen();
 });
 
 test('renames the organisation', async () => {

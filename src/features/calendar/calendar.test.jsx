@@ -28,7 +28,7 @@ test("lists only the admin's own events of today on Home", async () => {
   await renderSignedInApp(server, admin);
 
   expect(await screen.findByText('Sales review')).toBeOnTheScreen();
-  expect(screen.queryByText(/Dentist|Audit/)).toBeNull();
+  expect(screen.queryByText(/Dentist|Audit/)).not.toBeOnTheScreen();
 });
 
 test('creates an event with an attendee from a free slot', async () => {
@@ -119,5 +119,5 @@ test('shows an attendee the event without its actions', async () => {
   (await renderSignedInApp(server, employee)).navigateTo('EventDetail', { id });
 
   await screen.findByText('Organiser');
-  expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Edit' })).not.toBeOnTheScreen();
 });

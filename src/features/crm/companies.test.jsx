@@ -26,7 +26,7 @@ test('finds Łódź with the search lodz while offline', async () => {
 
   await fillField('Search', 'lodz');
 
-  await waitFor(() => expect(screen.queryByText('Hotel Bałtyk')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Hotel Bałtyk')).not.toBeOnTheScreen());
   expect(screen.getByText('Galeria Łódź')).toBeOnTheScreen();
 });
 
@@ -62,7 +62,7 @@ test('shows activities, stage changes and only readable documents on the timelin
   expect(await screen.findByText('Wants a walnut sample.')).toBeOnTheScreen();
   expect(screen.getByText('New opportunity: Proposal')).toBeOnTheScreen();
   expect(screen.getByText('Own invoice')).toBeOnTheScreen();
-  expect(screen.queryByText('Private offer')).toBeNull();
+  expect(screen.queryByText('Private offer')).not.toBeOnTheScreen();
 });
 
 test("opens the counterparty's company from a document", async () => {

@@ -39,7 +39,7 @@ test('acceptance check 8: a contact created offline is pending, then reaches a s
 
   await setOnline(true);
 
-  await waitFor(() => expect(screen.queryByText('Pending')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Pending')).not.toBeOnTheScreen());
   expect(screen.getByText('Joanna Mazur')).toBeOnTheScreen();
   await secondDevice.syncNow();
   expect(selectRecords(secondDevice.getState(), 'contact')).toMatchObject([

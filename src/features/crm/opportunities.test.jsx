@@ -87,7 +87,7 @@ test('is read-only for a colleague', async () => {
   await openOpportunity('colleague');
 
   expect(await screen.findByText(/^Only its owner, their manager/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Edit' })).not.toBeOnTheScreen();
 });
 
 test('starts the ready-made sales workflow', async () => {

@@ -87,5 +87,5 @@ test('in a workflow, the menu explains why Edit is missing', async () => {
   await openMenu(employee, document);
 
   expect(await screen.findByText(/can’t be edited or archived/)).toBeOnTheScreen();
-  expect(screen.queryByText('Edit')).toBeNull();
+  expect(screen.queryByText('Edit')).not.toBeOnTheScreen();
 });

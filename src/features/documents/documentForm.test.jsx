@@ -189,7 +189,7 @@ test('Back does not close the form during a save', async () => {
 
   await pressControl('Back');
 
-  expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Discard' })).not.toBeOnTheScreen();
   expect(screen.getByDisplayValue('Oak boards')).toBeOnTheScreen();
 });
 

@@ -46,7 +46,7 @@ test('search ignores Polish diacritics', async () => {
 
   await searchFor('lodz');
 
-  await waitFor(() => expect(screen.queryByText('Oak boards')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Oak boards')).not.toBeOnTheScreen());
   expect(screen.getByText('Lease in Łódź')).toBeOnTheScreen();
 });
 
@@ -72,7 +72,7 @@ test('the awaitingMe route param replaces the search with the documents at my st
   app.navigateTo('Tabs', { screen: 'Documents', params: { filter: 'awaitingMe' } });
 
   expect(await screen.findByText('Step 1 of 2')).toBeOnTheScreen();
-  expect(screen.queryByText('Courier services')).toBeNull();
+  expect(screen.queryByText('Courier services')).not.toBeOnTheScreen();
 });
 
 test('the end of the list loads documents beyond the first page', async () => {

@@ -87,7 +87,7 @@ test('adds an unknown seller as the counterparty on request', async () => {
 
   await pressControl('Add company');
   await pressControl('Save company');
-  await waitFor(() => expect(screen.queryByText('Add company')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Add company')).not.toBeOnTheScreen());
 
   const { counterpartyId } = await registerFromForm(employee);
   expect(await employee.api.get(`/companies/${counterpartyId}`)).toMatchObject({

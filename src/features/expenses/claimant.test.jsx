@@ -23,7 +23,7 @@ async function openDraft(lineFields) {
 
 async function saveLine() {
   await pressControl('Save line');
-  await waitFor(() => expect(screen.queryByText('Save line')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Save line')).not.toBeOnTheScreen());
 }
 
 async function addLine(amountText) {
@@ -220,5 +220,5 @@ test("opens only the drafts from Home's counter", async () => {
   await pressControl('Draft expenses: 1');
 
   expect(await screen.findByText('Open trip')).toBeOnTheScreen();
-  expect(screen.queryByText('Sent trip')).toBeNull();
+  expect(screen.queryByText('Sent trip')).not.toBeOnTheScreen();
 });

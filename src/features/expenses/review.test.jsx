@@ -119,7 +119,7 @@ test('hands the decision to a workflow that the approver starts', async () => {
   await pressControl('Start');
 
   expect(await screen.findByText('In workflow · 1 line')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Approve' })).not.toBeOnTheScreen();
 });
 
 test("marks all of a person's claims as paid", async () => {

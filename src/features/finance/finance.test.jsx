@@ -80,7 +80,7 @@ test("keeps an accountant's own claim off their payments", async () => {
   navigateTo('ClaimPayments');
 
   await screen.findByText('Your own claims are marked as paid by someone else.');
-  expect(screen.queryByRole('checkbox')).toBeNull();
+  expect(screen.queryByRole('checkbox')).not.toBeOnTheScreen();
 });
 
 test("shares last month's package", async () => {

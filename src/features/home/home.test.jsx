@@ -51,7 +51,7 @@ test('the approvals counter opens the approvals without the tasks', async () => 
   await pressControl('Pending approvals: 1');
 
   expect(await screen.findByText('Approve the cost')).toBeOnTheScreen();
-  expect(screen.queryByText('Check the delivery')).toBeNull();
+  expect(screen.queryByText('Check the delivery')).not.toBeOnTheScreen();
 });
 
 test('counts the documents that await a task or an approval', async () => {

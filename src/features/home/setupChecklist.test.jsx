@@ -14,7 +14,7 @@ test('shows an employee no checklist', async () => {
   await renderSignedInApp(server, employee);
 
   await screen.findByText('Recent documents');
-  expect(screen.queryByText(TITLE)).toBeNull();
+  expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
 });
 
 test('removes the checklist once its last item is done', async () => {
@@ -26,18 +26,18 @@ test('removes the checklist once its last item is done', async () => {
   await pressControl('Back');
 
   await screen.findByText('Recent documents');
-  expect(screen.queryByText(TITLE)).toBeNull();
+  expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
 });
 
 test('keeps the checklist dismissed after a restart', async () => {
   const { admin } = await server.createTeam();
   const { platform } = await renderSignedInApp(server, admin);
   await pressControl('Hide the checklist');
-  await waitFor(() => expect(screen.queryByText(TITLE)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(TITLE)).not.toBeOnTheScreen());
   screen.unmount();
 
   renderApp(platform);
 
   await screen.findByText('Recent documents');
-  expect(screen.queryByText(TITLE)).toBeNull();
+  expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
 });

@@ -68,7 +68,7 @@ test('drops a notification whose record is deleted', async () => {
 
   await approver.api.delete(`/tasks/${task.id}`);
 
-  await waitFor(() => expect(screen.queryByText('Call the hotel')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Call the hotel')).not.toBeOnTheScreen());
 });
 
 test('explains an empty list', async () => {

@@ -44,7 +44,7 @@ test('finds a product without Polish letters while offline', async () => {
 
   await fillField('Search', 'lozko');
 
-  await waitFor(() => expect(screen.queryByText('Oak table')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Oak table')).not.toBeOnTheScreen());
   expect(screen.getByText('Łóżko')).toBeOnTheScreen();
 });
 
@@ -56,7 +56,7 @@ test('shows an employee the gross price and no way to edit', async () => {
   app.navigateTo('ProductDetail', { id });
 
   await screen.findByText('PLN 123.00');
-  expect(screen.queryByRole('button', { name: /Edit|More actions/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /Edit|More actions/ })).not.toBeOnTheScreen();
 });
 
 test('sends a product that was added offline', async () => {

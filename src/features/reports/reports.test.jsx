@@ -42,7 +42,7 @@ test("lists only a month's expenses behind its column", async () => {
   await pressControl('December 2026: PLN 60.50');
 
   expect(await screen.findByText('Lunch in December')).toBeOnTheScreen();
-  expect(screen.queryByText('Lunch in January')).toBeNull();
+  expect(screen.queryByText('Lunch in January')).not.toBeOnTheScreen();
 });
 
 test('opens the claim of an expense behind a category', async () => {
@@ -115,7 +115,7 @@ test("lists the opportunities behind one currency's win rate", async () => {
   await pressControl(/0 won of 1 closed/);
 
   expect(await screen.findByText('Lost abroad')).toBeOnTheScreen();
-  expect(screen.queryByText('Won in Poland')).toBeNull();
+  expect(screen.queryByText('Won in Poland')).not.toBeOnTheScreen();
 });
 
 test("lists the process behind a step's average time", async () => {

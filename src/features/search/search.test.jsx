@@ -69,7 +69,7 @@ test.each([
   await fillField('Search', query);
 
   expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
-  expect(screen.queryByText(/didn’t answer/)).toBeNull();
+  expect(screen.queryByText(/didn’t answer/)).not.toBeOnTheScreen();
 });
 
 test('keeps cached matches when the server fails', async () => {

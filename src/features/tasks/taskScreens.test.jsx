@@ -129,7 +129,7 @@ test('a task for a reader of the document is listed on it without a share offer'
   await assignDocumentTask(employee, /Marta Zielińska/);
 
   expect(await screen.findByRole('checkbox', { name: 'Check the boards' })).toBeOnTheScreen();
-  expect(screen.queryByText('Share the document too?')).toBeNull();
+  expect(screen.queryByText('Share the document too?')).not.toBeOnTheScreen();
 });
 
 test('a related document that the assignee may not read shows only its kind', async () => {
@@ -144,7 +144,7 @@ test('a related document that the assignee may not read shows only its kind', as
   await openScreen(colleague, 'TaskDetail', { id: task.id });
 
   expect(await screen.findByText('It was deleted, or it isn’t shared with you.')).toBeOnTheScreen();
-  expect(screen.queryByText(/Salaries/)).toBeNull();
+  expect(screen.queryByText(/Salaries/)).not.toBeOnTheScreen();
 });
 
 test("the assignee's manager can neither change nor complete a task", async () => {
@@ -154,7 +154,7 @@ test("the assignee's manager can neither change nor complete a task", async () =
   await openScreen(approver, 'TaskDetail', { id: task.id });
 
   await screen.findByRole('heading', { name: task.title });
-  expect(screen.queryByRole('button', { name: /More actions|Mark as done/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /More actions|Mark as done/ })).not.toBeOnTheScreen();
 });
 
 test('the creator edits a task', async () => {

@@ -69,7 +69,7 @@ test('hides the menu row from an employee', async () => {
   await openTab('More');
 
   await screen.findByText('Settings');
-  expect(screen.queryByText('Team activity')).toBeNull();
+  expect(screen.queryByText('Team activity')).not.toBeOnTheScreen();
 });
 
 test('gives an employee no route that a deep link could open', () => {

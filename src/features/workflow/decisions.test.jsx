@@ -97,7 +97,7 @@ test('offers no decision on a next step that the server has not confirmed', asyn
   await pressControl('Approve');
 
   expect(await screen.findByText(/^You · approved/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Approve' })).not.toBeOnTheScreen();
 });
 
 test('refuses an approval of a document that changed meanwhile', async () => {
@@ -129,8 +129,8 @@ test('offers an approval only to other approvers and admins', async () => {
   await pressControl('Hand over to');
 
   expect(await screen.findByText('Administrator')).toBeOnTheScreen();
-  expect(screen.queryByText('Employee')).toBeNull();
-  expect(screen.queryByText('Approver')).toBeNull();
+  expect(screen.queryByText('Employee')).not.toBeOnTheScreen();
+  expect(screen.queryByText('Approver')).not.toBeOnTheScreen();
 });
 
 test('reassigns the step', async () => {
@@ -161,7 +161,9 @@ test('lets the starter cancel with a reason', async () => {
 test('shows no step buttons to a user who is neither assignee nor admin', async () => {
   await openStepAs('employee');
 
-  expect(screen.queryByRole('button', { name: /^(Approve|Reject|Reassign)$/ })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: /^(Approve|Reject|Reassign)$/ }),
+  ).not.toBeOnTheScreen();
 });
 
 test('keeps a typed comment when someone else decides the step meanwhile', async () => {
@@ -185,7 +187,7 @@ test('offers no approval while the linked document is not on the phone', async (
   app.navigateTo('ProcessDetail', { id: process.id });
 
   await screen.findByText('You can decide once the linked record has loaded.');
-  expect(screen.queryByRole('button', { name: /^(Approve|Reject)/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^(Approve|Reject)/ })).not.toBeOnTheScreen();
 });
 
 test('a double tap on Approve queues one approval', async () => {

@@ -120,5 +120,5 @@ test('shows a document as in workflow between the start’s response and the nex
   await pressControl('Start');
 
   await screen.findByText('Workflow started');
-  expect(screen.queryByRole('button', { name: 'Start workflow' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Start workflow' })).not.toBeOnTheScreen();
 });

@@ -1,4 +1,9 @@
-import { deleteNotifications, markTargetRead, TARGET_TYPES } from './repository.js';
+import {
+  deleteNotifications,
+  markTargetRead,
+  republishNotifications,
+  TARGET_TYPES,
+} from './repository.js';
 import { notifyOfClaim } from './sources/notifyOfClaim.js';
 import { notifyOfComment } from './sources/notifyOfComment.js';
 import { notifyOfDocument } from './sources/notifyOfDocument.js';
@@ -23,6 +28,9 @@ const BULK_ACTIONS = ['transfer', 'substitute'];
 export function notifyOfWrite(context, { entity, id, action, fields = {} }) {
   const isDirectChange = action !== 'create' && !BULK_ACTIONS.includes(action);
   if (isDirectChange && TARGET_TYPES.includes(entity)) markTargetRead(context, id);
+  // A notification shows its target's current title.
+  if (action !== 'create' && 'title' in fields)
+    republishNotifications(context, { targetType: entity, targetId: id });
   SOURCES[entity]?.(context, { id, action, fields });
 }
 
