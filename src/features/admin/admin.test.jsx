@@ -17,6 +17,17 @@ test('acceptance check 11: More shows an employee no Admin entry', async () => {
   expect(screen.queryByText('Admin')).not.toBeOnTheScreen();
 });
 
+test("lists the modules and Admin in an admin's More tab", async () => {
+  const { admin } = await server.createTeam();
+  await renderSignedInApp(server, admin);
+
+  await openTab('More');
+
+  for (const title of ['Calendar', 'Resources', 'Expenses', 'Products', 'Admin']) {
+    expect(await screen.findByRole('button', { name: new RegExp(`^${title}`) })).toBeOnTheScreen();
+  }
+});
+
 async function launchFromLink(url, user) {
   const platform = await createSignedInPlatform(server, user);
   platform.links.openUrl(url);

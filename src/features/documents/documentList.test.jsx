@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openTab, pressControl } from '../../../test/app/interactions';
 import { renderSignedInApp } from '../../../test/app/renderApp';
-import { createRegisteredDocument } from '../../../test/server/fixtures/documents';
+import { createDraft, createRegisteredDocument } from '../../../test/server/fixtures/documents';
 import { createTemplate, startProcess } from '../../../test/server/fixtures/workflow';
 import { setUpTestServer } from '../../../test/server/setUpTestServer';
 
@@ -48,6 +48,24 @@ test('search ignores Polish diacritics', async () => {
 
   await waitFor(() => expect(screen.queryByText('Oak boards')).not.toBeOnTheScreen());
   expect(screen.getByText('Lease in Łódź')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Type', 'Contract'],
+  ['Status', 'Draft'],
+])('the %s filter lists only the documents that match %s', async (filterName, optionName) => {
+  const { employee } = await server.createTeam();
+  await createDraft(employee, { title: 'Warehouse lease', type: 'contract' });
+  await createRegisteredDocument(employee, { title: 'Oak boards', type: 'invoice' });
+  await openDocuments(employee);
+  await screen.findByText('Oak boards');
+
+  await pressControl(filterName);
+  await pressControl(optionName, 'checkbox');
+  await pressControl('Done');
+
+  await waitFor(() => expect(screen.queryByText('Oak boards')).not.toBeOnTheScreen());
+  expect(await screen.findByText('Warehouse lease')).toBeOnTheScreen();
 });
 
 test('an archived document is listed only on request', async () => {

@@ -95,6 +95,23 @@ test('submits an offline claim once when the first response is lost', async () =
   ]);
 });
 
+test('puts a receipt into a draft claim in five taps from Home', async () => {
+  const { employee } = await server.createTeam();
+  await renderSignedInApp(server, employee);
+
+  await pressControl('Receipt');
+  await pressControl('Take the photo');
+  await pressControl('Use photo');
+  await screen.findByText(/^IMG_/);
+  await fillField('Gross amount', '150');
+  await pressControl('Fuel', 'radio');
+  await pressControl('Save line');
+
+  await expectClaims(employee, [
+    { status: 'draft', lines: [{ amountGross: '150.00', receiptKey: expect.any(String) }] },
+  ]);
+});
+
 test('uploads a receipt from Home once, after a restart with an emptied cache directory', async () => {
   const { employee } = await server.createTeam();
   const { platform, setOnline } = await renderSignedInApp(server, employee);

@@ -82,7 +82,7 @@ test('books the free resource of the same kind that an overlap offers', async ()
   expect((await listRecords(team.employee, '/bookings'))[0].resourceId).toBe(id);
 });
 
-test('books a room from Home in five taps', async () => {
+test('books a room in four taps from Home', async () => {
   const { employee } = await createTeamWithRoom();
   await renderSignedInApp(server, employee);
 

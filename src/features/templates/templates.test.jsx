@@ -29,6 +29,23 @@ async function getStepNames(admin, template) {
   return (await admin.api.get(`/templates/${template.id}`)).steps.map(step => step.name);
 }
 
+test('lists templates under their categories', async () => {
+  const { admin } = await server.createTeam();
+  await createTemplate(admin, { name: 'Leave request', category: 'custom' });
+  const app = await renderSignedInApp(server, admin);
+
+  app.navigateTo('Templates');
+
+  await screen.findByText('Leave request');
+  const texts = screen.getAllByText(/^(Sales|Offer or contract approval|Custom|Leave request)$/);
+  expect(texts.map(text => text.props.children)).toEqual([
+    'Sales',
+    'Offer or contract approval',
+    'Custom',
+    'Leave request',
+  ]);
+});
+
 test('sends a template that was created offline', async () => {
   const { admin } = await server.createTeam();
   const app = await openEditor(admin);

@@ -70,6 +70,18 @@ test('says that adding a user needs a connection', async () => {
   expect(await screen.findByText(/This needs a connection/)).toBeOnTheScreen();
 });
 
+test('gives a user another role', async () => {
+  const { admin, employee } = await server.createTeam();
+  await openAsAdmin(admin, 'UserForm', { id: employee.id });
+
+  await pressControl('Approver', 'radio');
+  await pressControl('Save');
+
+  await waitFor(async () =>
+    expect(await admin.api.get(`/users/${employee.id}`)).toMatchObject({ role: 'approver' }),
+  );
+});
+
 test('refuses to demote the last admin', async () => {
   const { admin } = await server.createTeam();
   await openAsAdmin(admin, 'UserForm', { id: admin.id });

@@ -33,6 +33,17 @@ test('shows a new step on the open inbox without a refresh', async () => {
   expect(screen.getByRole('tab', { name: 'For me · 1' })).toBeOnTheScreen();
 });
 
+test('marks an overdue step with the red tone', async () => {
+  const team = await server.createTeam();
+  await startInvoiceApproval(team);
+  await renderSignedInApp(server, team.approver, { now: '2027-01-16T09:00:00Z' });
+
+  await openTab('Workflow');
+
+  await screen.findByText('2 days late');
+  expect(screen.UNSAFE_getByProps({ label: '2 days late' }).props.tone).toBe('overdue');
+});
+
 test('lists a direct report’s overdue process under Team', async () => {
   const team = await server.createTeam();
   await startInvoiceApproval(team);
