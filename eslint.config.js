@@ -1,7 +1,7 @@
 const js = require('@eslint/js');
+const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const i18next = require('eslint-plugin-i18next');
-const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
 const { IMPORT_ZONES } = require('./eslint.boundaries');

@@ -46,8 +46,9 @@ test("lists a company's contacts in Polish order across pages", async t => {
   const { employee } = await createTeam(t);
   const { id: companyId } = await createCompany(employee);
   await createContact(employee);
-  for (const name of ['Żak', 'Maj', 'Łuk', 'Zych', 'Lis'])
-    {await createContact(employee, { name, companyId });}
+  for (const name of ['Żak', 'Maj', 'Łuk', 'Zych', 'Lis']) {
+    await createContact(employee, { name, companyId });
+  }
 
   const names = await listValues(employee, '/contacts', 'name', { companyId, limit: 2 });
 

@@ -44,8 +44,9 @@ test("sums each stage in each currency, the organisation's first", async t => {
 
 test('gives the win rate as won of won and lost', async t => {
   const { approver, employee } = await createTeam(t);
-  for (const stage of ['won', 'lost', 'lost', 'lost', 'lead'])
-    {await createOpportunity(employee, { stage });}
+  for (const stage of ['won', 'lost', 'lost', 'lost', 'lead']) {
+    await createOpportunity(employee, { stage });
+  }
 
   assert.equal((await getReport(approver, 'pipeline')).currencies[0].winRate, 0.25);
 });

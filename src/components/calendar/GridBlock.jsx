@@ -57,7 +57,12 @@ function CompactContent({ item, height, color }) {
 function InitialContent({ item, color }) {
   const [initial] = item.title;
   return (
-    <Text variant="tab" color={color} maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} className="text-center">
+    <Text
+      variant="tab"
+      color={color}
+      maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+      className="text-center"
+    >
       {initial}
     </Text>
   );

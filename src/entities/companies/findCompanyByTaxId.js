@@ -10,8 +10,9 @@ export async function findCompanyByTaxId({ store, sync }, taxId) {
   const cachedCompanies = selectRecords(state, 'company').filter(
     company => company.taxId === taxId,
   );
-  if (cachedCompanies.length > 0 || !state.syncStatus.isOnline)
-    {return preferActive(cachedCompanies);}
+  if (cachedCompanies.length > 0 || !state.syncStatus.isOnline) {
+    return preferActive(cachedCompanies);
+  }
 
   const page = await sync.fetchPage('company', { taxId }).catch(() => ({ items: [] }));
   return preferActive(page.items);

@@ -29,8 +29,9 @@ export function notifyOfWrite(context, { entity, id, action, fields = {} }) {
   const isDirectChange = action !== 'create' && !BULK_ACTIONS.includes(action);
   if (isDirectChange && TARGET_TYPES.includes(entity)) markTargetRead(context, id);
   // A notification shows its target's current title.
-  if (action !== 'create' && 'title' in fields)
+  if (action !== 'create' && 'title' in fields) {
     republishNotifications(context, { targetType: entity, targetId: id });
+  }
   SOURCES[entity]?.(context, { id, action, fields });
 }
 

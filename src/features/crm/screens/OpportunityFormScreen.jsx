@@ -22,8 +22,9 @@ function useOpportunityValues(record) {
   const { currency } = useOrganisation();
   const { formatAmountInput } = useFormatters();
 
-  if (!record)
-    {return { title: '', companyId, value: '', currency, stage: 'lead', expectedClose: null };}
+  if (!record) {
+    return { title: '', companyId, value: '', currency, stage: 'lead', expectedClose: null };
+  }
   return { ...pickFields(record, OPPORTUNITY_FIELDS), value: formatAmountInput(record.value) };
 }
 

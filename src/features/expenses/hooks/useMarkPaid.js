@@ -20,7 +20,8 @@ export function useMarkPaid() {
       message: t('expenses.command.mark-paid.message', { amount }),
       confirmLabel: t('expenses.command.mark-paid.confirm'),
     });
-    if (isConfirmed)
+    if (isConfirmed) {
       await runCommand(...claims.map(claim => prepareClaimCommand(claim, 'mark-paid')));
+    }
   };
 }

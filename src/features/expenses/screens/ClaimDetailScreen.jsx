@@ -81,7 +81,8 @@ export function ClaimDetailScreen({ route }) {
   const { t } = useTranslation();
   const { record, status, refresh } = useRecord('expense_claim', route.params.id);
 
-  if (!record)
+  if (!record) {
     return <MissingRecordScreen title={t('expenses.claim')} status={status} onRetry={refresh} />;
+  }
   return <ClaimDetail key={record.id} record={record} onRefresh={refresh} />;
 }
