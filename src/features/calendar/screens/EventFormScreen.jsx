@@ -42,6 +42,7 @@ function EventForm({ subject, params }) {
   return (
     <FormScreen
       title={record ? t('calendar.editEvent') : t('calendar.newEvent')}
+      caption={slotForm.conflict && t('resources.overlap.caption')}
       actions={
         <SlotFormActions slotForm={slotForm} label={t('common.save')} onSaved={handleSaved} />
       }

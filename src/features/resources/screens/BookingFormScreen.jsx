@@ -45,6 +45,7 @@ function BookingForm({ subject, params }) {
   return (
     <FormScreen
       title={record || !name ? t('resources.booking') : t('resources.bookTitle', { name })}
+      caption={slotForm.conflict && t('resources.overlap.caption')}
       actions={
         <SlotFormActions
           slotForm={slotForm}
