@@ -6,7 +6,21 @@ import { DEMO_WORKSPACE, EMPTY_WORKSPACE, TEST_PASSWORD } from '../../dev/server
 import { signIn } from '../support/signIn.mjs';
 
 const STEP_TIMEOUT_MS = 15_000;
-const REQUEST_HANDLERS = { failing: route => route.abort(), stalled: () => {} };
+
+function refuseWrite(route) {
+  if (route.request().method() === 'GET') return route.continue();
+  return route.fulfill({
+    status: 403,
+    contentType: 'application/problem+json',
+    json: { status: 403, code: 'forbidden' },
+  });
+}
+
+const REQUEST_HANDLERS = {
+  failing: route => route.abort(),
+  refusing: refuseWrite,
+  stalled: () => {},
+};
 
 /** Shots with the same key share a phone. An offline phone never reconnects, so its saves leave the demo data unchanged. */
 export function getPhoneKey({ route, user, isEmpty, network }) {
