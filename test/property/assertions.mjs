@@ -24,9 +24,11 @@ function isReader(context, entity, id) {
     return recipientId === user.id && isReader(context, targetType, targetId);
   }
   if (!(entity in READER_RULES)) return true;
-  const { userId, everyoneId, adminsId } = user.accessParameters;
+  const { userId, everyoneId, adminsId, financeId } = user.accessParameters;
   const readers = READER_RULES[entity](database, id);
-  return readers.some(({ readerId }) => [userId, everyoneId, adminsId].includes(readerId));
+  return readers.some(({ readerId }) =>
+    [userId, everyoneId, adminsId, financeId].includes(readerId),
+  );
 }
 
 export function assertCacheEqualsServer(server, device) {

@@ -106,6 +106,8 @@ export const SERVER_COMMANDS = {
   changeRole: (world, { user, role }) => changeUser(world, user, { role }),
   changeManager: (world, { user, manager }) =>
     changeUser(world, user, { managerId: USER_IDS[manager] ?? null }),
+  changeFinancePermission: (world, { user, canManageFinance }) =>
+    changeUser(world, user, { canManageFinance }),
   backUp(world) {
     world.backups.push(createBackup(world));
   },

@@ -57,6 +57,10 @@ const command = fc.oneof(
     role: fc.constantFrom('employee', 'approver', 'admin'),
   }),
   defineCommand(2, 'changeManager', { user: changedUser, manager: fc.option(user) }),
+  defineCommand(2, 'changeFinancePermission', {
+    user: changedUser,
+    canManageFinance: fc.boolean(),
+  }),
   defineCommand(2, 'backUp'),
   defineCommand(1, 'restore'),
 );

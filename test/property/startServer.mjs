@@ -38,8 +38,8 @@ export async function startServer() {
   const database = openDatabase(':memory:');
 
   function createUserContext(id) {
-    const sql =
-      'SELECT id, org_id AS orgId, role, manager_id AS managerId FROM users WHERE id = @id';
+    const sql = `SELECT id, org_id AS orgId, role, manager_id AS managerId,
+      can_manage_finance AS canManageFinance FROM users WHERE id = @id`;
     return createContext({ database, user: database.getRow(sql, { id }), now: clock.now() });
   }
 
