@@ -39,7 +39,7 @@ const TOAST_CONFIG = {
       aria-hidden={!isVisible}
       className={`w-full items-center ${isVisible ? '' : 'opacity-0'}`}
     >
-      <ToastMessage {...props} />
+      <ToastMessage {...props} action={isVisible && props.action} />
     </View>
   ),
 };
