@@ -94,13 +94,13 @@ export function applyClaimCommand(claim, action, input, { userId, now }) {
   const reason = to === 'rejected' ? trimToNull(input.reason) : null;
   const isDecision = action === 'approve' || action === 'reject';
   const regularApproverId = claim.absentUserId ?? claim.approverId;
-  const isInApproverPlace = isDecision && !isByProcess && userId !== regularApproverId;
+  const isOnBehalfOfApprover = isDecision && !isByProcess && userId !== regularApproverId;
   const entry = {
     action,
     userId,
     at: now,
     reason,
-    onBehalfOfId: isInApproverPlace ? regularApproverId : null,
+    onBehalfOfId: isOnBehalfOfApprover ? regularApproverId : null,
     isOwnDecision: isDecision && userId === claim.userId,
     isByProcess,
   };

@@ -50,6 +50,10 @@ export function buildClaim({ id, title, currency, lines = [] }, { userId, now })
   return editClaim(emptyDraft, { title, lines });
 }
 
+export function canAddLine(claim) {
+  return claim.lines.length < MAX_CLAIM_LINE_COUNT;
+}
+
 /** Replaces the line that has `input.id`, or appends a new one. */
 export function upsertLine(claim, input) {
   const line = buildLine(input, claim);

@@ -67,3 +67,8 @@ export function parseAmountInput(text) {
   const amount = `${sign}${integerPart.replace(/\D/g, '')}.${fractionDigits}`;
   return isAmount(amount) ? normalizeAmount(amount) : null;
 }
+
+/** `text` as an amount, or unchanged if it does not parse, so that validation reports it. */
+export function normalizeAmountInput(text) {
+  return parseAmountInput(text) ?? text;
+}

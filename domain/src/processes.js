@@ -20,6 +20,10 @@ export function getActiveStep(process) {
   return process.steps.find(step => step.status === 'active');
 }
 
+export function isStepOpen(step) {
+  return step.status === 'waiting' || step.status === 'active';
+}
+
 export function hasGivenApproval(process) {
   return process.steps.some(step => step.status === 'approved');
 }
@@ -114,8 +118,9 @@ export function patchStep(process, stepId, fields) {
 }
 
 function finishProcess(process, status, now) {
-  const isOpen = step => step.status === 'waiting' || step.status === 'active';
-  const steps = process.steps.map(step => (isOpen(step) ? { ...step, status: 'skipped' } : step));
+  const steps = process.steps.map(step =>
+    isStepOpen(step) ? { ...step, status: 'skipped' } : step,
+  );
   return { ...process, status, finishedAt: now, steps };
 }
 

@@ -1,4 +1,5 @@
 import { checkNewAssignee, resolveApproverId, resolveAssigneeId } from './assignees.js';
+import { isStepOpen } from './processes.js';
 import { canApprove, hasManagerCycle } from './users.js';
 import { checkRequired, collectErrors } from './validation.js';
 
@@ -49,8 +50,7 @@ function resolveNewAssigneeId(step, process, successor, activeUsers) {
  */
 export function transferOpenSteps(process, { leaver, successor }, activeUsers, { userId, now }) {
   const steps = process.steps.map(step => {
-    const isOpen = step.status === 'active' || step.status === 'waiting';
-    if (!isOpen || step.assigneeId !== leaver.id) return step;
+    if (!isStepOpen(step) || step.assigneeId !== leaver.id) return step;
 
     const assigneeId = resolveNewAssigneeId(step, process, successor, activeUsers);
     const reassignment = {

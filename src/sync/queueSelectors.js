@@ -37,3 +37,9 @@ export const selectFailedSaves = createSelector(
 export function selectFailedSave(state, saveId) {
   return selectFailedSaves(state).find(save => save.id === saveId);
 }
+
+/** The number of saves that have failed or are flagged. */
+export function selectAttentionCount(state) {
+  const flaggedSaves = selectPendingSaves(state).filter(save => save.isFlagged);
+  return flaggedSaves.length + selectFailedSaves(state).length;
+}

@@ -1,9 +1,9 @@
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useController } from 'react-hook-form';
 
 import { DateTimeButton } from './DateTimeButton';
 import { Field } from './Field';
+import { toDay } from '../calendar/days';
 
 /** The value is `YYYY-MM-DD` or null. */
 export function DateField({
@@ -23,7 +23,7 @@ export function DateField({
         label={label}
         placeholder={placeholder}
         date={field.value ? parseISO(field.value) : null}
-        onPick={date => field.onChange(format(date, 'yyyy-MM-dd'))}
+        onPick={date => field.onChange(toDay(date))}
         onClear={isClearable ? () => field.onChange(null) : undefined}
         hasError={fieldState.invalid}
         isDisabled={isDisabled}

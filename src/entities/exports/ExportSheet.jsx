@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ExportPeriodFields } from './ExportPeriodFields';
 import { ExportStatus } from './ExportStatus';
-import { useExportForm, useShareExport } from './useExportForm';
+import { useExportForm } from './useExportForm';
+import { useShareExport } from './useShareExport';
 import { Button } from '../../components/Button';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { Sheet } from '../../components/sheet/Sheet';

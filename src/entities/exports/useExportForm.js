@@ -5,22 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { resolvePeriod } from './resolvePeriod';
 import { findRejection } from '../../api/problems';
-import { showToast } from '../../components/toast/showToast';
-import { usePlatform } from '../../platform/PlatformContext';
 import { useSync } from '../../session/SessionContext';
 import { useNow } from '../records/useNow';
 import { describeProblem } from '../saves/describeFailure';
-import { showFieldErrors } from '../saves/useFormSave';
-
-export function useShareExport() {
-  const { t } = useTranslation();
-  const { sharing } = usePlatform();
-  return function shareExport(file) {
-    return sharing
-      .shareFile(file)
-      .catch(() => showToast({ tone: 'danger', message: t('exports.shareFailed') }));
-  };
-}
+import { showFieldErrors } from '../saves/fieldErrors';
 
 /**
  * The options of an export, and its download. `onDownloaded` receives the file. `notice` holds the

@@ -6,10 +6,19 @@ import { Text } from '../../components/Text';
 function FieldChange({ label, oldText, newText }) {
   const { t } = useTranslation();
   // A screen reader announces neither the strikethrough nor the arrow.
-  const spokenText = t('history.changedFrom', { label, oldValue: oldText, newValue: newText });
+  const accessibilityLabel = t('history.changedFrom', {
+    label,
+    oldValue: oldText,
+    newValue: newText,
+  });
 
   return (
-    <Text variant="small" color="muted" aria-label={oldText ? spokenText : undefined} selectable>
+    <Text
+      variant="small"
+      color="muted"
+      aria-label={oldText ? accessibilityLabel : undefined}
+      selectable
+    >
       {`${label}: `}
       {oldText !== null && (
         <>

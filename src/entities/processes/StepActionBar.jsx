@@ -3,7 +3,7 @@ import { prepareDecision } from './processSaves';
 import { canActOnProcess } from './processState';
 import { ReassignSheet } from './ReassignSheet';
 import { StepButtons } from './StepButtons';
-import { useSheetSnapshot } from './useSheetSnapshot';
+import { useSheetSnapshot } from '../../components/sheet/useSheetSnapshot';
 import { useCommand } from '../saves/useCommand';
 import { useTapThrottle } from '../saves/useTapThrottle';
 import { useCurrentUser } from '../users/useCurrentUser';

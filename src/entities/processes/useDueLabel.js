@@ -1,7 +1,7 @@
 import { isStepOverdue } from '@parafa/domain/processes';
 import { useTranslation } from 'react-i18next';
 
-import { describeLateness } from './LateBadge';
+import { describeLateness } from './describeLateness';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useNow } from '../records/useNow';
 

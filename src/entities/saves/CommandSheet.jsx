@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { showFieldErrors } from './fieldErrors';
 import { useCommand } from './useCommand';
-import { showFieldErrors } from './useFormSave';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/sheet/Sheet';

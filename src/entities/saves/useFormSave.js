@@ -1,28 +1,10 @@
 import { useRef, useState } from 'react';
-import { get } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { describeProblem, toStorageProblem } from './describeFailure';
+import { applyProblemToForm } from './fieldErrors';
 import { useFailureToast } from './useFailureToast';
 import { useSync } from '../../session/SessionContext';
-
-/** Puts each error under its field. Returns those that name no field of the form. */
-export function showFieldErrors(form, errors) {
-  const values = form.getValues();
-  const fieldErrors = errors.filter(({ field }) => get(values, field) !== undefined);
-  fieldErrors.forEach(({ field, code }, index) =>
-    form.setError(field, { type: code }, { shouldFocus: index === 0 }),
-  );
-  return errors.filter(error => !fieldErrors.includes(error));
-}
-
-/** Shows the problem's field errors in `form`. Returns the rest of the problem, or null if none is left. */
-export function placeFieldErrors(form, { errors = [], ...rest }) {
-  const unplacedErrors = showFieldErrors(form, errors);
-  return errors.length > 0 && unplacedErrors.length === 0
-    ? null
-    : { ...rest, errors: unplacedErrors };
-}
 
 /**
  * Saves a react-hook-form `form` through the queue. `errorMessage` is an error that belongs to no field.
@@ -40,7 +22,7 @@ export function useFormSave(form, failedSave) {
   const failedSaveIdRef = useRef(failedSave?.id);
 
   function showProblem(newProblem) {
-    setProblem(placeFieldErrors(form, newProblem));
+    setProblem(applyProblemToForm(form, newProblem));
   }
 
   async function sendRequest(request) {

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeProblem } from './describeFailure';
-import { placeFieldErrors } from './useFormSave';
+import { applyProblemToForm } from './fieldErrors';
 import { findProblem, findRejection, isServerDiskFull } from '../../api/problems';
 import { useSession } from '../../session/SessionContext';
 import { useIsOnline } from '../records/useIsOnline';
@@ -29,7 +29,7 @@ export function useOnlineRequest(form) {
   const isSendingRef = useRef(false);
 
   function showProblem(newProblem) {
-    setProblem(form ? placeFieldErrors(form, newProblem) : newProblem);
+    setProblem(form ? applyProblemToForm(form, newProblem) : newProblem);
     return null;
   }
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { PendingBadge } from '../../components/PendingBadge';
-import { describeLateness } from '../processes/LateBadge';
+import { describeLateness } from '../processes/describeLateness';
 
 function isUrgent(task) {
   return task.status === 'open' && task.priority === 'high';

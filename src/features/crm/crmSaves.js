@@ -1,6 +1,6 @@
 import { ACTIVITY_FIELDS, editActivity, validateActivity } from '@parafa/domain/activities';
 import { CONTACT_FIELDS, editContact, validateContact } from '@parafa/domain/contacts';
-import { parseAmountInput } from '@parafa/domain/money';
+import { normalizeAmountInput } from '@parafa/domain/money';
 import {
   buildOpportunity,
   OPPORTUNITY_FIELDS,
@@ -31,9 +31,8 @@ export function prepareContactSave(values, target, company) {
   };
 }
 
-/** A value that does not parse stays as typed, so that validation reports it. */
 export function prepareOpportunitySave(values, target, company) {
-  const value = parseAmountInput(values.value) ?? values.value;
+  const value = normalizeAmountInput(values.value);
   const opportunity = buildOpportunity({ ...values, value }, {});
   return {
     label: opportunity.title,

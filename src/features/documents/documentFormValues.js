@@ -5,7 +5,7 @@ import {
   FINANCIAL_FIELDS,
   hasFinancialFields,
 } from '@parafa/domain/documents';
-import { parseAmountInput } from '@parafa/domain/money';
+import { normalizeAmountInput } from '@parafa/domain/money';
 import { pickFields } from '@parafa/domain/records';
 import { isBlank } from '@parafa/domain/validation';
 
@@ -43,12 +43,11 @@ export function toFormValues(document, { currency, formatAmountInput }) {
   };
 }
 
-/** An amount that does not parse stays as typed, so that validation reports it. */
 export function toDocumentInput(values) {
   const input = pickFields(values, DOCUMENT_FIELDS);
   if (!hasFinancialFields(values.type)) return { ...input, ...NO_FINANCIAL_VALUES };
   if (isBlank(values.amountGross)) return { ...input, amountGross: null, currency: null };
-  return { ...input, amountGross: parseAmountInput(values.amountGross) ?? values.amountGross };
+  return { ...input, amountGross: normalizeAmountInput(values.amountGross) };
 }
 
 /** The document that the form describes, as a draft. */

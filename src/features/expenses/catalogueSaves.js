@@ -9,21 +9,16 @@ import {
   MILEAGE_RATE_FIELDS,
   validateMileageRate,
 } from '@parafa/domain/mileageRates';
-import { getChangedFields, hasFields } from '@parafa/domain/records';
+import { pickFields } from '@parafa/domain/records';
 
-import { buildCreate, buildUpdate } from '../../sync/changes';
-
-function listChanges(entity, { id, record }, payload, localFields) {
-  if (!record) return [buildCreate(entity, id, payload, { localFields })];
-  return hasFields(payload) ? [buildUpdate(entity, record, payload)] : [];
-}
+import { buildFormChanges } from '../../sync/changes';
 
 export function prepareCategorySave(values, target, categories) {
   const category = buildExpenseCategory({ ...values, id: target.id }, {});
-  const payload = getChangedFields(target.record ?? {}, category, EXPENSE_CATEGORY_FIELDS);
+  const fields = pickFields(category, EXPENSE_CATEGORY_FIELDS);
   return {
     label: category.name,
-    changes: listChanges('expense_category', target, payload),
+    changes: buildFormChanges('expense_category', fields, target),
     errors: validateExpenseCategory(category, categories),
   };
 }
@@ -31,10 +26,10 @@ export function prepareCategorySave(values, target, categories) {
 export function prepareRateSave(values, target, { rates, currency }) {
   const ratePerKm = normalizeFactorInput(values.ratePerKm);
   const rate = buildMileageRate({ ...values, id: target.id, ratePerKm, currency }, {});
-  const payload = getChangedFields(target.record ?? {}, rate, MILEAGE_RATE_FIELDS);
+  const fields = pickFields(rate, MILEAGE_RATE_FIELDS);
   return {
     label: rate.vehicle,
-    changes: listChanges('mileage_rate', target, payload, { currency }),
+    changes: buildFormChanges('mileage_rate', fields, target, { localFields: { currency } }),
     errors: validateMileageRate(rate, rates),
   };
 }

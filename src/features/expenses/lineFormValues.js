@@ -1,6 +1,6 @@
 import { normalizeFactorInput } from '@parafa/domain/decimals';
 import { listRatesInForce } from '@parafa/domain/mileageRates';
-import { parseAmountInput } from '@parafa/domain/money';
+import { normalizeAmountInput } from '@parafa/domain/money';
 import { pickFields } from '@parafa/domain/records';
 
 const COPIED_FIELDS = [
@@ -68,19 +68,14 @@ export function listRateChoices(rates, { date, currency, savedLine }) {
   ];
 }
 
-/** An amount that does not parse stays as typed, so that validation reports it. */
-export function readAmount(text) {
-  return parseAmountInput(text) ?? text;
-}
-
 /** The input for `buildLine`. */
 export function toLineInput(values, { id, rateChoices }) {
   const rate = rateChoices.find(({ vehicle }) => vehicle === values.vehicle);
   return {
     ...pickFields(values, [...COPIED_FIELDS, 'route']),
     id,
-    amountGross: readAmount(values.amountGross),
-    vatAmount: readAmount(values.vatAmount),
+    amountGross: normalizeAmountInput(values.amountGross),
+    vatAmount: normalizeAmountInput(values.vatAmount),
     exchangeRate: normalizeFactorInput(values.exchangeRate),
     distanceKm: normalizeFactorInput(values.distanceKm),
     mileageRateId: rate?.id,

@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { toDay } from '../../components/calendar/days';
 import { useIsOnline } from '../../entities/records/useIsOnline';
-import { useNow } from '../../entities/records/useNow';
+import { useToday } from '../../entities/records/useToday';
 import { useSession } from '../../session/SessionContext';
 import { selectConfirmedTable } from '../../sync/overlay';
 
@@ -15,7 +14,7 @@ import { selectConfirmedTable } from '../../sync/overlay';
 export function useUnpaidCounts() {
   const { api } = useSession();
   const isOnline = useIsOnline();
-  const today = toDay(useNow());
+  const today = useToday();
   // Any confirmed change of a document can change the counts.
   const documents = useSelector(state => selectConfirmedTable(state, 'document'));
   const [counts, setCounts] = useState(null);

@@ -1,11 +1,10 @@
 import { isPaymentOverdue, isUnpaidInvoice } from '@parafa/domain/invoicePayments';
 import { useMemo } from 'react';
 
-import { toDay } from '../../components/calendar/days';
 import { DOCUMENT_LIST } from '../../entities/documents/documentList';
 import { compareNewestFirst, compareStrings } from '../../entities/records/recordKeys';
-import { useNow } from '../../entities/records/useNow';
 import { useRecordList } from '../../entities/records/useRecordList';
+import { useToday } from '../../entities/records/useToday';
 
 const LAST_DAY = '9999-12-31';
 const UNPAID_INVOICES = { filter: isUnpaidInvoice, params: { isUnpaidInvoice: true } };
@@ -29,7 +28,7 @@ function groupByUrgency(invoices, today) {
 
 /** The earliest due date first. */
 export function useUnpaidInvoices(query) {
-  const today = toDay(useNow());
+  const today = useToday();
   const list = useRecordList(INVOICE_LIST, { ...UNPAID_INVOICES, query });
   const groups = useMemo(() => groupByUrgency(list.records, today), [list.records, today]);
   return { list, groups };

@@ -2,11 +2,11 @@ import { canApprove, hasFinanceAccess, isAdmin } from '@parafa/domain/users';
 
 import { selectExpensesSubtitle } from './selectExpensesSubtitle';
 import { selectProductsSubtitle } from './selectProductsSubtitle';
-import { selectAttentionCount } from './syncBadge';
 import { getDayPeriod, toDay } from '../../components/calendar/days';
 import { isInCalendar } from '../../entities/events/eventList';
 import { selectMyOpenTasks } from '../../entities/tasks/taskSelectors';
 import { selectRecords } from '../../sync/overlay';
+import { selectAttentionCount } from '../../sync/queueSelectors';
 
 /**
  * A row of the menu. Its texts are `more.menu.<key>.title` and `more.menu.<key>.subtitle`.

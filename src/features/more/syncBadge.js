@@ -1,4 +1,4 @@
-import { selectFailedSaves, selectPendingSaves } from '../../sync/queueSelectors';
+import { selectAttentionCount, selectPendingSaves } from '../../sync/queueSelectors';
 
 const SYNC_BADGES = {
   attention: { labelKey: 'more.sync.attention', tone: 'danger', icon: 'alert-circle' },
@@ -12,11 +12,6 @@ const SYNC_BADGES = {
   syncing: { labelKey: 'more.sync.syncing', tone: 'info', icon: 'sync' },
   synced: { labelKey: 'more.sync.synced', tone: 'success', icon: 'checkmark-circle' },
 };
-
-export function selectAttentionCount(state) {
-  const flaggedSaves = selectPendingSaves(state).filter(save => save.isFlagged);
-  return flaggedSaves.length + selectFailedSaves(state).length;
-}
 
 /** The most important fact about sync. A routine pull is left out, as the badge would flicker. */
 export function selectSyncBadge(state) {

@@ -1,4 +1,4 @@
-import { parseAmountInput } from '@parafa/domain/money';
+import { normalizeAmountInput } from '@parafa/domain/money';
 import { editProduct, PRODUCT_FIELDS, toCodeKey, validateProduct } from '@parafa/domain/products';
 import { pickFields } from '@parafa/domain/records';
 
@@ -19,11 +19,10 @@ export function toProductValues(product, { formatAmountInput, formatNumber }) {
   };
 }
 
-/** Text that is not a number stays as typed, so that validation rejects it. */
 export function parsePrice({ netPrice, vatRate }) {
   return {
-    netPrice: parseAmountInput(netPrice) ?? netPrice,
-    vatRate: parseAmountInput(vatRate) ?? vatRate,
+    netPrice: normalizeAmountInput(netPrice),
+    vatRate: normalizeAmountInput(vatRate),
   };
 }
 

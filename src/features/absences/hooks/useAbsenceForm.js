@@ -1,13 +1,12 @@
 import { ABSENCE_FIELDS, isAbsent } from '@parafa/domain/absences';
 import { pickFields } from '@parafa/domain/records';
 import { useNavigation } from '@react-navigation/native';
-import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useConfirm } from '../../../components/sheet/ConfirmProvider';
 import { showToast } from '../../../components/toast/showToast';
-import { useNow } from '../../../entities/records/useNow';
+import { useToday } from '../../../entities/records/useToday';
 import { useRecordForm } from '../../../entities/saves/useRecordForm';
 import { useSave } from '../../../entities/saves/useSave';
 import { selectActiveUsers } from '../../../entities/users/selectActiveUsers';
@@ -21,7 +20,7 @@ export function useAbsenceForm(subject) {
   const confirm = useConfirm();
   const save = useSave();
   const activeUsers = useSelector(selectActiveUsers);
-  const today = format(useNow(), 'yyyy-MM-dd');
+  const today = useToday();
   const { form, submit, allowLeave, isSaving, errorMessage } = useRecordForm(subject, {
     substituteId: null,
     startDate: today,

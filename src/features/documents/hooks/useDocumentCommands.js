@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirmApprovalLoss } from './useConfirmApprovalLoss';
-import { useConfirm } from '../../../components/sheet/ConfirmProvider';
 import { showToast } from '../../../components/toast/showToast';
 import { useConfirmDuplicate } from '../../../entities/invoices/useConfirmDuplicate';
 import { useCommand } from '../../../entities/saves/useCommand';
+import { useConfirmedDeletion } from '../../../entities/saves/useConfirmedDeletion';
 import { useSave } from '../../../entities/saves/useSave';
 import { useTapThrottle } from '../../../entities/saves/useTapThrottle';
 import { usePlatform } from '../../../platform/PlatformContext';
@@ -15,9 +14,8 @@ import { buildAddVersion } from '../buildAddVersion';
 /** The writes to a document that need no form. */
 export function useDocumentCommands(document) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { crypto } = usePlatform();
-  const confirm = useConfirm();
+  const deleteAfterConfirmation = useConfirmedDeletion();
   const confirmApprovalLoss = useConfirmApprovalLoss();
   const { confirmDuplicate } = useConfirmDuplicate();
   const save = useSave();
@@ -49,16 +47,14 @@ export function useDocumentCommands(document) {
   }
 
   async function deleteDraft() {
-    const isConfirmed = await confirm({
-      title: t('documents.delete.title'),
-      message: t('documents.delete.message', { title: document.title }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    if (!(await save({ label, changes: [buildDelete('document', document)] }))) return;
-    navigation.goBack();
-    showToast({ message: t('documents.toast.deleted') });
+    const isDeleted = await deleteAfterConfirmation(
+      {
+        title: t('documents.delete.title'),
+        message: t('documents.delete.message', { title: document.title }),
+      },
+      { label, changes: [buildDelete('document', document)] },
+    );
+    if (isDeleted) showToast({ message: t('documents.toast.deleted') });
   }
 
   return {

@@ -1,4 +1,4 @@
-import { MAX_CLAIM_LINE_COUNT } from '@parafa/domain/limits';
+import { canAddLine } from '@parafa/domain/claims';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +15,7 @@ import { RelatedTasks } from '../../../entities/tasks/RelatedTasks';
 export function ClaimFooter({ claim, processes, isEditable }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isFull = claim.lines.length >= MAX_CLAIM_LINE_COUNT;
+  const isFull = !canAddLine(claim);
 
   return (
     <>

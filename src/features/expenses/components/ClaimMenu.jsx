@@ -3,8 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '../../../components/IconButton';
-import { ActionSheet } from '../../../components/sheet/ActionSheet';
+import { MenuButton } from '../../../components/sheet/MenuButton';
 import { showToast } from '../../../components/toast/showToast';
 import { StartProcessSheet } from '../../../entities/processes/StartProcessSheet';
 import { useConfirmedDeletion } from '../../../entities/saves/useConfirmedDeletion';
@@ -16,8 +15,7 @@ export function ClaimMenu({ claim, isEditable }) {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const deleteAfterConfirmation = useConfirmedDeletion();
-  const [sheetName, setSheetName] = useState(null);
-  const closeSheet = () => setSheetName(null);
+  const [isStartSheetOpen, setIsStartSheetOpen] = useState(false);
 
   async function deleteDraft() {
     const isDeleted = await deleteAfterConfirmation(
@@ -42,7 +40,7 @@ export function ClaimMenu({ claim, isEditable }) {
         icon: 'git-branch-outline',
         tone: 'info',
         title: t('expenses.action.startWorkflow'),
-        onPress: () => setSheetName('startWorkflow'),
+        onPress: () => setIsStartSheetOpen(true),
       },
     claim.status === 'draft' && {
       icon: 'trash-outline',
@@ -54,22 +52,10 @@ export function ClaimMenu({ claim, isEditable }) {
 
   return (
     <>
-      {actions.some(Boolean) && (
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={t('common.moreActions')}
-          onPress={() => setSheetName('menu')}
-        />
-      )}
-      <ActionSheet
-        isOpen={sheetName === 'menu'}
-        onClose={closeSheet}
-        title={claim.title}
-        actions={actions}
-      />
+      <MenuButton title={claim.title} actions={actions} />
       <StartProcessSheet
-        isOpen={sheetName === 'startWorkflow'}
-        onClose={closeSheet}
+        isOpen={isStartSheetOpen}
+        onClose={() => setIsStartSheetOpen(false)}
         targetType="expense_claim"
         target={claim}
         requesterId={claim.userId}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ReasonSheet } from './ReasonSheet';
 import { Button } from '../../../components/Button';
 import { ActionBar } from '../../../components/layout/ActionBar';
-import { useSheetSnapshot } from '../../../entities/processes/useSheetSnapshot';
+import { useSheetSnapshot } from '../../../components/sheet/useSheetSnapshot';
 import { useCurrentUser } from '../../../entities/users/useCurrentUser';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { sumReimbursements } from '../claimGroups';

@@ -1,4 +1,5 @@
 import { calculateVatAmount, PAYMENT_METHODS, VAT_PERCENTAGES } from '@parafa/domain/claimLines';
+import { normalizeAmountInput } from '@parafa/domain/money';
 import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,6 @@ import { ChoiceField } from '../../../components/form/ChoiceField';
 import { FormSection } from '../../../components/form/FormSection';
 import { MoneyFields } from '../../../components/form/MoneyFields';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { readAmount } from '../lineFormValues';
 
 /** A chosen percentage keeps the VAT in step with the gross amount, until the user types their own. */
 function useVatPercentage(form) {
@@ -20,7 +20,7 @@ function useVatPercentage(form) {
     if (vatPercentage === null) return;
     form.setValue(
       'vatAmount',
-      formatAmountInput(calculateVatAmount(readAmount(amountGross), vatPercentage)),
+      formatAmountInput(calculateVatAmount(normalizeAmountInput(amountGross), vatPercentage)),
     );
     form.clearErrors('vatAmount');
   }

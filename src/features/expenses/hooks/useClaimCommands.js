@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useMarkPaid } from './useMarkPaid';
+import { useSheetSnapshot } from '../../../components/sheet/useSheetSnapshot';
 import { showToast } from '../../../components/toast/showToast';
-import { useSheetSnapshot } from '../../../entities/processes/useSheetSnapshot';
 import { useCommand } from '../../../entities/saves/useCommand';
 import { useTapThrottle } from '../../../entities/saves/useTapThrottle';
 import { selectActiveUsers } from '../../../entities/users/selectActiveUsers';

@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
 
 import { useCategoryList, useRateList } from './useCatalogue';
-import { useToday } from './useToday';
 import { selectOwnClaims } from '../../../entities/claims/claimSelectors';
+import { useToday } from '../../../entities/records/useToday';
 import { useOrganisation } from '../../../entities/users/useCurrentUser';
 import { findLastLine, getDefaultValues } from '../lineFormValues';
 

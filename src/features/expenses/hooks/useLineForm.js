@@ -1,6 +1,5 @@
 import { buildLine } from '@parafa/domain/claimLines';
-import { buildClaim } from '@parafa/domain/claims';
-import { MAX_CLAIM_LINE_COUNT } from '@parafa/domain/limits';
+import { buildClaim, canAddLine } from '@parafa/domain/claims';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -18,10 +17,6 @@ import { listRateChoices, toFormErrors, toFormValues, toLineInput } from '../lin
 
 export const NEW_CLAIM = 'new';
 
-function hasRoomForLine(claim) {
-  return claim.lines.length < MAX_CLAIM_LINE_COUNT;
-}
-
 /**
  * Without a claim of its own, the form adds the line to the draft that its `claimId` field names,
  * or to a new claim.
@@ -35,7 +30,7 @@ export function useLineForm(subject, savedLine) {
   const { generateId } = usePlatform().crypto;
   const [id] = useState(() => savedLine?.id ?? generateId());
   const { records: rates } = useRateList();
-  const drafts = useSelector(selectDraftClaims).filter(hasRoomForLine);
+  const drafts = useSelector(selectDraftClaims).filter(canAddLine);
   const defaults = useLineDefaults(subject.record);
   const { form, submit, ...formState } = useRecordForm(subject, {
     ...defaults.values,

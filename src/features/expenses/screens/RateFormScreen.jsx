@@ -4,6 +4,7 @@ import { Chip, ChipRow } from '../../../components/Chip';
 import { AmountField } from '../../../components/form/AmountField';
 import { DateField } from '../../../components/form/DateField';
 import { TextField } from '../../../components/form/TextField';
+import { useToday } from '../../../entities/records/useToday';
 import { RecordFormLoader } from '../../../entities/saves/RecordFormLoader';
 import { useRecordForm } from '../../../entities/saves/useRecordForm';
 import { useOrganisation } from '../../../entities/users/useCurrentUser';
@@ -11,7 +12,6 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { prepareRateSave } from '../catalogueSaves';
 import { CatalogueForm } from '../components/CatalogueForm';
 import { useRateList } from '../hooks/useCatalogue';
-import { useToday } from '../hooks/useToday';
 
 function VehicleChips({ form, rates }) {
   const vehicles = [...new Set(rates.map(rate => rate.vehicle))];

@@ -5,12 +5,12 @@ import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/list/ListRow';
 import { Notice } from '../../../components/Notice';
 import { PendingBadge } from '../../../components/PendingBadge';
+import { useToday } from '../../../entities/records/useToday';
 import { useOrganisation } from '../../../entities/users/useCurrentUser';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { groupRates } from '../claimGroups';
 import { CatalogueList } from '../components/CatalogueList';
 import { useRateList } from '../hooks/useCatalogue';
-import { useToday } from '../hooks/useToday';
 
 function RateRow({ rate }) {
   const { t } = useTranslation();

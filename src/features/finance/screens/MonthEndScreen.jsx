@@ -13,7 +13,8 @@ import { RowGroup } from '../../../components/list/RowGroup';
 import { Text } from '../../../components/Text';
 import { ExportPeriodFields } from '../../../entities/exports/ExportPeriodFields';
 import { ExportStatus } from '../../../entities/exports/ExportStatus';
-import { useExportForm, useShareExport } from '../../../entities/exports/useExportForm';
+import { useExportForm } from '../../../entities/exports/useExportForm';
+import { useShareExport } from '../../../entities/exports/useShareExport';
 import { useIsOnline } from '../../../entities/records/useIsOnline';
 
 const CONTENTS = [

@@ -15,7 +15,7 @@ import { useFormatters } from '../../../i18n/useFormatters';
 /** On a narrower phone the greeting needs the avatar's width. */
 const MIN_WIDTH_FOR_AVATAR = 360;
 
-function getDayPeriod(now) {
+function getGreetingKey(now) {
   const hour = getHours(now);
   if (hour < 4 || hour >= 18) return 'evening';
   return hour < 12 ? 'morning' : 'afternoon';
@@ -47,7 +47,7 @@ export function HomeHeader() {
       {width >= MIN_WIDTH_FOR_AVATAR && <Avatar name={displayName} />}
       <View className="flex-1">
         <Text variant="heading" role="heading" numberOfLines={2}>
-          {t(`home.greeting.${getDayPeriod(now)}`, { name: firstName })}
+          {t(`home.greeting.${getGreetingKey(now)}`, { name: firstName })}
         </Text>
         <Text variant="small" color="muted" numberOfLines={2}>
           {`${organisation.name} · ${formatWeekday(now)} ${formatShortDate(now)}`}

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { Notice } from '../../../components/Notice';
 import { useIsOnline } from '../../../entities/records/useIsOnline';
-import { selectFailedSaves, selectPendingSaves } from '../../../sync/queueSelectors';
+import { selectAttentionCount, selectPendingSaves } from '../../../sync/queueSelectors';
 
 export function SyncNotice() {
   const { t } = useTranslation();
@@ -12,8 +12,7 @@ export function SyncNotice() {
   const isOnline = useIsOnline();
   const hasPullFailed = useSelector(state => state.syncStatus.hasPullFailed);
   const pendingSaves = useSelector(selectPendingSaves);
-  const failedSaves = useSelector(selectFailedSaves);
-  const attentionCount = failedSaves.length + pendingSaves.filter(save => save.isFlagged).length;
+  const attentionCount = useSelector(selectAttentionCount);
   const openSettings = () => navigation.navigate('Settings');
 
   if (attentionCount > 0) {

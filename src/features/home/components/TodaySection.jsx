@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { getDayPeriod, toDay } from '../../../components/calendar/days';
+import { getDayPeriod } from '../../../components/calendar/days';
 import { IconTile } from '../../../components/IconTile';
 import { SectionHeading } from '../../../components/layout/SectionHeading';
 import { ListRow } from '../../../components/list/ListRow';
 import { RowGroup } from '../../../components/list/RowGroup';
 import { useMyEvents } from '../../../entities/events/eventList';
 import { EventRow } from '../../../entities/events/EventRow';
-import { useNow } from '../../../entities/records/useNow';
+import { useToday } from '../../../entities/records/useToday';
 
 export function TodaySection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const today = toDay(useNow());
+  const today = useToday();
   const { records: events, status } = useMyEvents(getDayPeriod(today), { isCacheOnly: true });
   const isEmpty = events.length === 0;
   const link = {

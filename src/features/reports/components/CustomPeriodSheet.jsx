@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { DateField } from '../../../components/form/DateField';
 import { Sheet } from '../../../components/sheet/Sheet';
-import { showFieldErrors } from '../../../entities/saves/useFormSave';
+import { showFieldErrors } from '../../../entities/saves/fieldErrors';
 
 const NO_PERIOD = { from: null, to: null };
 

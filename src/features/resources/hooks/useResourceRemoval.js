@@ -1,23 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '../../../components/sheet/ConfirmProvider';
-import { useSave } from '../../../entities/saves/useSave';
+import { useConfirmedDeletion } from '../../../entities/saves/useConfirmedDeletion';
 import { buildDelete } from '../../../sync/changes';
 
 /** The server archives a resource that has been booked, and deletes any other. */
-export function useResourceRemoval(resource, onRemoved) {
+export function useResourceRemoval(resource, allowLeave) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const save = useSave();
+  const deleteAfterConfirmation = useConfirmedDeletion(allowLeave);
 
-  return async function removeResource() {
-    const isConfirmed = await confirm({
-      title: t('resources.remove.title', { name: resource.name }),
-      message: t('resources.remove.message'),
-      confirmLabel: t('resources.remove.confirm'),
-      isDestructive: true,
-    });
-    const request = { label: resource.name, changes: [buildDelete('resource', resource)] };
-    if (isConfirmed && (await save(request))) onRemoved();
+  return function removeResource() {
+    return deleteAfterConfirmation(
+      {
+        title: t('resources.remove.title', { name: resource.name }),
+        message: t('resources.remove.message'),
+        confirmLabel: t('resources.remove.confirm'),
+      },
+      { label: resource.name, changes: [buildDelete('resource', resource)] },
+    );
   };
 }

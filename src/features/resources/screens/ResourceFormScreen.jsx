@@ -1,5 +1,4 @@
 import { RESOURCE_KINDS } from '@parafa/domain/resources';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
@@ -17,17 +16,13 @@ import { prepareResourceSave, toResourceValues } from '../prepareResourceSave';
 
 function ResourceForm({ subject }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { record } = subject;
   const { form, submit, allowLeave, isSaving, errorMessage } = useRecordForm(
     subject,
     toResourceValues(record),
   );
   const { control } = form;
-  const removeResource = useResourceRemoval(record, () => {
-    allowLeave();
-    navigation.goBack();
-  });
+  const removeResource = useResourceRemoval(record, allowLeave);
   const kindOptions = RESOURCE_KINDS.map(kind => ({
     value: kind,
     label: t(`resources.kind.${kind}`),

@@ -9,7 +9,7 @@ import { StepSheet } from './StepSheet';
 import { DashedButton } from '../../../components/DashedButton';
 import { Field } from '../../../components/form/Field';
 import { SectionHeading } from '../../../components/layout/SectionHeading';
-import { useSheetSnapshot } from '../../../entities/processes/useSheetSnapshot';
+import { useSheetSnapshot } from '../../../components/sheet/useSheetSnapshot';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { buildNewStep, placeStep } from '../stepValues';
 

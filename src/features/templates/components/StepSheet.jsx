@@ -7,7 +7,7 @@ import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../components/sheet/ConfirmProvider';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { useGuardedClose } from '../../../components/sheet/useGuardedClose';
-import { showFieldErrors } from '../../../entities/saves/useFormSave';
+import { showFieldErrors } from '../../../entities/saves/fieldErrors';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { toStep, toStepValues } from '../stepValues';
 

@@ -4,7 +4,7 @@ import { DeactivationSheet } from './DeactivationSheet';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/list/ListRow';
 import { RowGroup } from '../../../components/list/RowGroup';
-import { useSheetSnapshot } from '../../../entities/processes/useSheetSnapshot';
+import { useSheetSnapshot } from '../../../components/sheet/useSheetSnapshot';
 import { useCurrentUser } from '../../../entities/users/useCurrentUser';
 import { getAccountStatus } from '../getAccountStatus';
 
