@@ -1,4 +1,5 @@
-import { isAdmin } from '@parafa/domain/users';
+import { FINANCE_CLAIM_STATUSES } from '@parafa/domain/claimFlow';
+import { hasFinanceAccess, isAdmin } from '@parafa/domain/users';
 
 import { selectRecord, selectRecords } from '../../sync/overlay';
 import { selectDocumentAccessProblem } from '../documents/documentAccess';
@@ -14,12 +15,19 @@ function listParticipantIds({ steps }) {
   ]);
 }
 
+function listFinanceUserIds(state) {
+  return selectRecords(state, 'user')
+    .filter(hasFinanceAccess)
+    .map(user => user.id);
+}
+
 /** By entity, who reads a record besides admins. For display only: the server decides access. */
 const READER_SELECTORS = {
   expense_claim: (state, claim) => [
     claim.userId,
     claim.approverId,
     selectManagerId(state, claim.userId),
+    ...(FINANCE_CLAIM_STATUSES.includes(claim.status) ? listFinanceUserIds(state) : []),
     ...selectRecords(state, 'process')
       .filter(({ targetId }) => targetId === claim.id)
       .flatMap(listParticipantIds),

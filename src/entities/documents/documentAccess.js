@@ -1,9 +1,14 @@
 import { canShareDocument } from '@parafa/domain/documentPermissions';
-import { isAdmin } from '@parafa/domain/users';
+import { isNumberedInvoice } from '@parafa/domain/invoicePayments';
+import { hasFinanceAccess, isAdmin } from '@parafa/domain/users';
 
 import { listDocumentReaders } from './listDocumentReaders';
 import { selectConfirmedTable, selectRecord, selectRecords } from '../../sync/overlay';
 import { selectCurrentUser } from '../users/useCurrentUser';
+
+function canReadByRole(user, document) {
+  return isAdmin(user) || (hasFinanceAccess(user) && isNumberedInvoice(document));
+}
 
 function selectCanRead(state, document, userId) {
   if (userId === state.userId) return true;
@@ -16,7 +21,7 @@ function selectCanRead(state, document, userId) {
   return (
     document.isSharedWithCompany ||
     document.sharedWithUserIds.includes(userId) ||
-    (userId in usersById && isAdmin(usersById[userId])) ||
+    (userId in usersById && canReadByRole(usersById[userId], document)) ||
     listDocumentReaders(document, { processes, usersById }).some(reader => reader.userId === userId)
   );
 }
