@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 
-/** The `actions` of a `FormScreen` with one button, under the error that belongs to no field. */
-export function SaveActions({ errorMessage, ...buttonProps }) {
+/** The `actions` of a `FormScreen`: the error that belongs to no field, `children`, the save button. */
+export function SaveActions({ errorMessage, children, ...buttonProps }) {
   const { t } = useTranslation();
   return (
     <>
@@ -14,6 +14,7 @@ export function SaveActions({ errorMessage, ...buttonProps }) {
           <Notice tone="danger" message={errorMessage} />
         </View>
       )}
+      {children}
       <Button label={t('common.save')} {...buttonProps} />
     </>
   );

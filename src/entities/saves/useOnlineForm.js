@@ -13,7 +13,7 @@ export function useOnlineForm(record, defaultValues) {
   const [initialRecord] = useState(record);
   const form = useForm({ defaultValues });
   const request = useOnlineRequest(form);
-  const { allowLeave } = useDiscardGuard(form.formState.isDirty);
+  const { allowLeave } = useDiscardGuard(form.formState.isDirty, { isSaving: request.isSending });
 
   /** Once the user has been told of a conflict, saving again applies their edits on top of it. */
   async function submit(prepareRequest, onSaved) {

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { FormScreen } from '../../../components/layout/FormScreen';
-import { Notice } from '../../../components/Notice';
 import { RecordFormLoader } from '../../../entities/saves/RecordFormLoader';
+import { SaveActions } from '../../../entities/saves/SaveActions';
 import { AbsenceFields } from '../components/AbsenceFields';
 import { AbsenceSummary } from '../components/AbsenceSummary';
 import { useAbsenceForm } from '../hooks/useAbsenceForm';
@@ -12,15 +12,13 @@ function AbsenceForm({ subject }) {
   const { t } = useTranslation();
   const { control, saveAbsence, endAction, isSaving, errorMessage } = useAbsenceForm(subject);
   const actions = (
-    <>
+    <SaveActions errorMessage={errorMessage} isBusy={isSaving} onPress={saveAbsence}>
       {endAction && <Button variant="secondary" isDisabled={isSaving} {...endAction} />}
-      <Button label={t('common.save')} isBusy={isSaving} onPress={saveAbsence} />
-    </>
+    </SaveActions>
   );
 
   return (
     <FormScreen title={t('absences.title')} actions={actions}>
-      {errorMessage && <Notice tone="danger" message={errorMessage} />}
       <AbsenceSummary user={subject.record} />
       <AbsenceFields control={control} user={subject.record} />
     </FormScreen>

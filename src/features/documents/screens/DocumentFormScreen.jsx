@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { FormScreen } from '../../../components/layout/FormScreen';
-import { Notice } from '../../../components/Notice';
 import { RecordFormLoader } from '../../../entities/saves/RecordFormLoader';
+import { SaveActions } from '../../../entities/saves/SaveActions';
 import { DocumentFields } from '../components/DocumentFields';
 import { useDocumentForm } from '../hooks/useDocumentForm';
 
@@ -23,12 +22,13 @@ function DocumentForm({ subject }) {
   const isDraft = record === undefined || record.status === 'draft';
 
   const actions = (
-    <>
-      {errorMessage && (
-        <View className="w-full">
-          <Notice tone="danger" message={errorMessage} />
-        </View>
-      )}
+    <SaveActions
+      errorMessage={errorMessage}
+      label={isDraft ? t('documents.form.register') : t('common.save')}
+      isBusy={isSubmitting}
+      isDisabled={isSavingDraft}
+      onPress={() => saveDocument({ isDraftSave: false })}
+    >
       {isDraft && (
         <Button
           label={t('documents.form.saveDraft')}
@@ -38,13 +38,7 @@ function DocumentForm({ subject }) {
           onPress={() => saveDocument({ isDraftSave: true })}
         />
       )}
-      <Button
-        label={isDraft ? t('documents.form.register') : t('common.save')}
-        isBusy={isSubmitting}
-        isDisabled={isSavingDraft}
-        onPress={() => saveDocument({ isDraftSave: false })}
-      />
-    </>
+    </SaveActions>
   );
 
   return (

@@ -7,9 +7,9 @@ import { FormSection } from '../../../components/form/FormSection';
 import { SwitchField } from '../../../components/form/SwitchField';
 import { TextField } from '../../../components/form/TextField';
 import { FormScreen } from '../../../components/layout/FormScreen';
-import { Notice } from '../../../components/Notice';
 import { KIND_APPEARANCE } from '../../../entities/resources/resourceAppearance';
 import { RecordFormLoader } from '../../../entities/saves/RecordFormLoader';
+import { SaveActions } from '../../../entities/saves/SaveActions';
 import { useRecordForm } from '../../../entities/saves/useRecordForm';
 import { useResourceRemoval } from '../hooks/useResourceRemoval';
 import { prepareResourceSave, toResourceValues } from '../prepareResourceSave';
@@ -30,7 +30,11 @@ function ResourceForm({ subject }) {
   }));
 
   const actions = (
-    <>
+    <SaveActions
+      errorMessage={errorMessage}
+      isBusy={isSaving}
+      onPress={() => submit(prepareResourceSave)}
+    >
       {record?.active && (
         <Button
           variant="dangerOutline"
@@ -39,12 +43,7 @@ function ResourceForm({ subject }) {
           onPress={removeResource}
         />
       )}
-      <Button
-        label={t('common.save')}
-        isBusy={isSaving}
-        onPress={() => submit(prepareResourceSave)}
-      />
-    </>
+    </SaveActions>
   );
 
   return (
@@ -52,7 +51,6 @@ function ResourceForm({ subject }) {
       title={record ? t('resources.form.editTitle') : t('resources.form.newTitle')}
       actions={actions}
     >
-      {errorMessage && <Notice tone="danger" message={errorMessage} />}
       <FormSection>
         <TextField control={control} name="name" label={t('resources.form.name')} />
         <ChoiceField

@@ -2,17 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
 import { FormSection } from '../../../components/form/FormSection';
 import { TextField } from '../../../components/form/TextField';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import { SectionHeading } from '../../../components/layout/SectionHeading';
-import { Notice } from '../../../components/Notice';
 import { showToast } from '../../../components/toast/showToast';
 import { AssigneePreview } from '../../../entities/processes/AssigneePreview';
 import { prepareStart } from '../../../entities/processes/processSaves';
 import { TemplateField } from '../../../entities/processes/TemplateField';
 import { RecordFormLoader } from '../../../entities/saves/RecordFormLoader';
+import { SaveActions } from '../../../entities/saves/SaveActions';
 import { useRecordForm } from '../../../entities/saves/useRecordForm';
 import { useApplicableTemplates } from '../../../entities/templates/useApplicableTemplates';
 
@@ -67,8 +66,9 @@ function ProcessForm({ subject }) {
     navigation.replace('ProcessDetail', { id: subject.id });
   }
 
-  const startButton = (
-    <Button
+  const actions = (
+    <SaveActions
+      errorMessage={errorMessage}
       label={t('workflow.start.action')}
       isBusy={isSaving}
       isDisabled={templates.length === 0}
@@ -77,8 +77,7 @@ function ProcessForm({ subject }) {
   );
 
   return (
-    <FormScreen title={t('workflow.start.title')} actions={startButton}>
-      {errorMessage && <Notice tone="danger" message={errorMessage} />}
+    <FormScreen title={t('workflow.start.title')} actions={actions}>
       <ProcessFields control={form.control} />
       {template && (
         <>
