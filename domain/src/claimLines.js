@@ -36,7 +36,7 @@ export const LINE_FIELDS = [
 
 const DISTANCE_FRACTION_DIGIT_COUNT = 1;
 
-export function isDistance(value) {
+function isDistance(value) {
   return isFactor(value, DISTANCE_FRACTION_DIGIT_COUNT);
 }
 

@@ -17,12 +17,12 @@ export function buildMileageRate(input, { now }) {
   return editMileageRate({ id, currency, active: true, createdAt: now }, input);
 }
 
-export function isSameVehicle(first, second) {
+function isSameVehicle(first, second) {
   return first.vehicle.toLowerCase() === second.vehicle.toLowerCase();
 }
 
 /** A rate in another currency dates from before the organisation changed its own. */
-export function isRateUsable(rate, currency) {
+function isRateUsable(rate, currency) {
   return rate.active && rate.currency === currency;
 }
 

@@ -15,7 +15,7 @@ export function isOverlapping(first, second) {
   return first.start < second.end && first.end > second.start;
 }
 
-export function getDurationMs({ start, end }) {
+function getDurationMs({ start, end }) {
   return Date.parse(end) - Date.parse(start);
 }
 

@@ -2,7 +2,7 @@ import { collectErrors } from './validation.js';
 
 /** @typedef {{ from: string, to: string }} ReportPeriod Both are `YYYY-MM-DD`, and both are included. */
 
-export const MAX_REPORT_MONTH_COUNT = 36;
+const MAX_REPORT_MONTH_COUNT = 36;
 
 /** The offsets of each preset's first and last month from the current one, given its index in the year. */
 const PRESET_MONTH_OFFSETS = {

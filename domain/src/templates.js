@@ -29,7 +29,7 @@ export const TEMPLATE_FIELDS = [
   'documentTypes',
   'steps',
 ];
-export const MAX_DUE_DAYS = 365;
+const MAX_DUE_DAYS = 365;
 
 function buildTemplateStep(input, index, templateId) {
   return {

@@ -2,7 +2,7 @@ function isJsonResponse(response) {
   return /^application\/(problem\+)?json/.test(response.headers['content-type'] ?? '');
 }
 
-/** A captive portal answers 200 with a page of its own. */
+/** A captive portal responds 200 with a page of its own. */
 export function assertApiResponse(response) {
   const isFile = response.config.responseType === 'arraybuffer';
   const isExpected = isFile
@@ -10,7 +10,7 @@ export function assertApiResponse(response) {
     : response.status === 204 || (isJsonResponse(response) && typeof response.data === 'object');
   if (!isExpected) {
     throw new Error(
-      `${response.config.url} answered with content-type=${response.headers['content-type']}`,
+      `${response.config.url} responded with content-type=${response.headers['content-type']}`,
     );
   }
   return response;

@@ -1,4 +1,4 @@
-export const MAX_IMAGE_EDGE_PIXELS = 1600;
+const MAX_IMAGE_EDGE_PIXELS = 1600;
 export const JPEG_QUALITY = 0.7;
 
 /** Fits the long edge within `MAX_IMAGE_EDGE_PIXELS`, and never enlarges. */

@@ -7,7 +7,7 @@ function toBase64Url(base64) {
   return base64.replace(/\+/g, '-').replace(/\//g, '_').replace(/=/g, '');
 }
 
-/** @returns {Promise<import('./openSession').Credentials>} */
+/** @returns {Promise<import('./credentials').Credentials>} */
 async function redeemRedirect(platform, { workspace, baseUrl, state, codeVerifier }, redirectUrl) {
   const result = redirectUrl && new URL(redirectUrl).searchParams;
   if (!result?.has('code') || result.get('state') !== state) {

@@ -1,5 +1,6 @@
 import { authorize, resumeAuthorization } from './authorize';
-import { loadCredentials, openSession, removeCredentials, saveCredentials } from './openSession';
+import { loadCredentials, removeCredentials, saveCredentials } from './credentials';
+import { openSession } from './openSession';
 import { updateSyncStatus } from '../store/syncStatusSlice';
 
 /**

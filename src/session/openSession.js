@@ -1,31 +1,9 @@
+import { saveCredentials } from './credentials';
 import { revokeTokens } from '../api/authRequests';
 import { createApiClient } from '../api/createApiClient';
 import { createHttpClient } from '../api/createHttpClient';
 import { createStore } from '../store/createStore';
 import { startSyncEngine } from '../sync/startSyncEngine';
-
-/**
- * @typedef {object} Credentials
- * @property {string} baseUrl
- * @property {string} workspace
- * @property {string} userId
- * @property {import('../api/authRequests').Tokens} tokens
- */
-
-const CREDENTIALS_KEY = 'credentials';
-
-/** A secure store that cannot be decrypted, as after a restore to another phone, holds nothing. */
-export async function loadCredentials(platform) {
-  return JSON.parse(await platform.secureStore.getItem(CREDENTIALS_KEY).catch(() => null));
-}
-
-export function saveCredentials(platform, credentials) {
-  return platform.secureStore.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
-}
-
-export function removeCredentials(platform) {
-  return platform.secureStore.removeItem(CREDENTIALS_KEY);
-}
 
 /** Builds everything that belongs to one signed-in user: the store, the API client and the sync engine. */
 export async function openSession(platform, credentials, onSessionExpired) {

@@ -2,7 +2,7 @@ import { getChangedFields, hasFields } from '@parafa/domain/records';
 
 /** @typedef {import('./queueTypes').Change} Change */
 
-function referTo(entity, record) {
+function toRecordReference(entity, record) {
   return { entity, entityId: record.id, baseUpdatedAt: record.updatedAt };
 }
 
@@ -17,17 +17,17 @@ export function buildCreate(entity, id, payload, options) {
  * @returns {Change}
  */
 export function buildUpdate(entity, record, payload, options) {
-  return { ...referTo(entity, record), op: 'update', payload, ...options };
+  return { ...toRecordReference(entity, record), op: 'update', payload, ...options };
 }
 
 /** @returns {Change} */
 export function buildCommand(entity, record, action, options) {
-  return { ...referTo(entity, record), op: 'update', action, ...options };
+  return { ...toRecordReference(entity, record), op: 'update', action, ...options };
 }
 
 /** @returns {Change} */
 export function buildDelete(entity, record) {
-  return { ...referTo(entity, record), op: 'delete' };
+  return { ...toRecordReference(entity, record), op: 'delete' };
 }
 
 /**

@@ -2,7 +2,7 @@ import { io } from 'socket.io-client';
 
 const REJECTION_DELAY_MS = 5000;
 
-/** Calls `onChange` when the server may have news. `connect` is safe to call at any time. */
+/** Calls `onChange` when the server may have changes. `connect` is safe to call at any time. */
 export function createChangeSocket({ baseUrl, getAccessToken, onChange }) {
   const socket = io(baseUrl, {
     transports: ['websocket'],

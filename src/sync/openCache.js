@@ -73,7 +73,7 @@ export async function openCache({ platform, store, scope }) {
   }
 
   /** A reset or a tombstone can follow a loss of access, so either one invalidates the response. */
-  function keepUncached(changes, requestRevision) {
+  function storeUncachedRecords(changes, requestRevision) {
     if (requestRevision < resetRevision) return;
     const state = store.getState();
     const validChanges = changes.filter(({ entity, id }) => !selectHasTombstone(state, entity, id));
@@ -83,7 +83,7 @@ export async function openCache({ platform, store, scope }) {
   /** Returns false, and caches nothing, when the cache changed after `requestRevision`. */
   function applyReadResult(changes, requestRevision) {
     if (requestRevision !== revision) {
-      keepUncached(changes, requestRevision);
+      storeUncachedRecords(changes, requestRevision);
       return false;
     }
 
@@ -92,8 +92,8 @@ export async function openCache({ platform, store, scope }) {
       ({ entity, id, record }) => tables[entity]?.[id]?.updatedAt !== record?.updatedAt,
     );
     if (newChanges.length > 0) storeChanges({ changes: newChanges });
-    const goneChanges = changes.filter(change => change.record === null);
-    if (goneChanges.length > 0) store.dispatch(updateUncachedRecords(goneChanges));
+    const tombstoneChanges = changes.filter(change => change.record === null);
+    if (tombstoneChanges.length > 0) store.dispatch(updateUncachedRecords(tombstoneChanges));
     return true;
   }
 

@@ -1,5 +1,5 @@
 import { authorize } from '../../src/session/authorize';
-import { saveCredentials } from '../../src/session/openSession';
+import { saveCredentials } from '../../src/session/credentials';
 import { createTestPlatform } from '../platform/createTestPlatform';
 
 /** Signs `user` in on `platform` through the hosted page, without the sign-in screen. */

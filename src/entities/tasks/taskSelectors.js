@@ -8,7 +8,7 @@ export function isDelegatedBy(task, userId) {
 }
 
 /** Every open task in the cache, the earliest due first. */
-export const selectOpenTasks = createSelector([state => selectRecords(state, 'task')], tasks =>
+const selectOpenTasks = createSelector([state => selectRecords(state, 'task')], tasks =>
   tasks.filter(task => task.status === 'open').sort(compareTasks),
 );
 

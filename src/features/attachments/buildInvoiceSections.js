@@ -3,7 +3,7 @@ import { isAmount } from '@parafa/domain/money';
 const MAX_FRACTION_DIGITS = 8;
 
 /** A Polish number starts with its two check digits, and an IBAN with a group of four. */
-export function formatAccountNumber(number) {
+function formatAccountNumber(number) {
   const prefixLength = /^\d{26}$/.test(number) ? 2 : 4;
   const groups = number.slice(prefixLength).match(/.{1,4}/g) ?? [];
   return [number.slice(0, prefixLength), ...groups].join(' ');

@@ -43,7 +43,7 @@ export function toFormValues(document, { currency, formatAmountInput }) {
   };
 }
 
-export function toDocumentInput(values) {
+function toDocumentInput(values) {
   const input = pickFields(values, DOCUMENT_FIELDS);
   if (!hasFinancialFields(values.type)) return { ...input, ...NO_FINANCIAL_VALUES };
   if (isBlank(values.amountGross)) return { ...input, amountGross: null, currency: null };
