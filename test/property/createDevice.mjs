@@ -4,10 +4,10 @@ import { createAppProcess } from './createAppProcess.mjs';
 import { createFaultInjector } from './createFaultInjector.mjs';
 import { createIdGenerator } from './createIdGenerator.mjs';
 import { startSession } from '../../server/src/modules/auth/tokens.js';
+import { saveCredentials } from '../../src/session/credentials.js';
 import { createFakeFiles } from '../platform/createFakeFiles.js';
 import { createFakeNetwork } from '../platform/createFakeNetwork.js';
 import { createFakeStorage } from '../platform/createFakeStorage.js';
-import { saveCredentials } from '../../src/session/credentials.js';
 
 /** A phone whose storage outlives the app's processes. `userId` is the user who holds it. */
 export function createDevice({ server, transport }, name, firstUserId) {
