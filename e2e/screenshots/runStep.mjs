@@ -13,7 +13,7 @@ import { readTranslations } from '../support/signIn.mjs';
  * @property {boolean} [isCameraDenied]
  */
 
-async function translate(language, key) {
+async function translateKey(language, key) {
   const [namespace, ...segments] = key.split('.');
   const texts = await readTranslations(language, namespace);
   const text = segments.reduce((node, segment) => node?.[segment], texts);
@@ -47,7 +47,7 @@ export async function runStep({ page, language }, step) {
   }
   if (step.tapText) return findControl(page, step.tapText).click();
 
-  const label = await translate(language, step.tap ?? step.fill);
+  const label = await translateKey(language, step.tap ?? step.fill);
   if (step.fill) {
     const fields = page.getByLabel(toLabelPattern(label)).and(page.locator('input, textarea'));
     return fields.filter({ visible: true }).last().fill(step.text);

@@ -1,4 +1,4 @@
-import { authorize, resumeAuthorization } from './authorize';
+import { authorizeUser, resumeAuthorization } from './authorizeUser';
 import { loadCredentials, removeCredentials, saveCredentials } from './credentials';
 import { openSession } from './openSession';
 import { updateSyncStatus } from '../store/syncStatusSlice';
@@ -80,7 +80,7 @@ export function createSessionManager(platform) {
 
   /** Rejects when the sign-in fails. @param {{ workspace: string, baseUrl: string, language: string }} options */
   async function signIn(options) {
-    const credentials = await authorize(platform, options);
+    const credentials = await authorizeUser(platform, options);
     await saveCredentials(platform, credentials);
     await startSession(credentials);
   }

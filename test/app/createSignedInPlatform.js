@@ -1,4 +1,4 @@
-import { authorize } from '../../src/session/authorize';
+import { authorizeUser } from '../../src/session/authorizeUser';
 import { saveCredentials } from '../../src/session/credentials';
 import { createTestPlatform } from '../platform/createTestPlatform';
 
@@ -6,7 +6,7 @@ import { createTestPlatform } from '../platform/createTestPlatform';
 export async function signInOnPlatform(platform, user) {
   platform.authSession.setCredentials(user);
   const baseUrl = platform.config.apiBaseUrl;
-  const credentials = await authorize(platform, {
+  const credentials = await authorizeUser(platform, {
     workspace: user.workspace,
     baseUrl,
     language: 'en',

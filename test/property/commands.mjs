@@ -40,7 +40,7 @@ function buildRequest(device, { operation, choice, user }) {
       fileKey: crypto.generateId(),
     }),
   };
-  const request = builder.build(input, record);
+  const request = builder.buildRequest(input, record);
   return request && { ...request, label: operation, form: { values: { text } } };
 }
 

@@ -101,96 +101,106 @@ function buildNewClaimSave(input) {
 }
 
 function defineUpdate(entity, field, filter) {
-  const build = ({ text }, record) => toRequest(buildUpdate(entity, record, { [field]: text }));
-  return { entity, filter, build };
+  const buildRequest = ({ text }, record) =>
+    toRequest(buildUpdate(entity, record, { [field]: text }));
+  return { entity, filter, buildRequest };
 }
 
 function defineCommand(entity, action, filter) {
   return {
     entity,
     filter,
-    build: (_input, record) => toRequest(buildCommand(entity, record, action)),
+    buildRequest: (_input, record) => toRequest(buildCommand(entity, record, action)),
   };
 }
 
 function defineDeletion(entity, filter) {
-  return { entity, filter, build: (_input, record) => toRequest(buildDelete(entity, record)) };
+  return {
+    entity,
+    filter,
+    buildRequest: (_input, record) => toRequest(buildDelete(entity, record)),
+  };
 }
 
 function defineComment(targetType) {
-  const build = ({ id, text }, target) =>
+  const buildRequest = ({ id, text }, target) =>
     prepareCommentSave(
       { body: text, mentionedUserIds: [] },
       { id, targetType, targetId: target.id },
     );
-  return [`comment on ${targetType}`, { entity: targetType, build }];
+  return [`comment on ${targetType}`, { entity: targetType, buildRequest }];
 }
 
 /**
- * Each `build(input, record)` returns a SaveRequest. With an `entity`, `record` is one that the
+ * Each `buildRequest(input, record)` returns a SaveRequest. With an `entity`, `record` is one that the
  * device shows and that passes `filter(record, userId)`.
  *
- * @type {Record<string, { entity?: string, filter?: Function, build: (input: SaveInput, record: object) => object }>}
+ * @type {Record<string, { entity?: string, filter?: Function, buildRequest: (input: SaveInput, record: object) => object }>}
  */
 export const SAVE_BUILDERS = {
   'create company': {
-    build: ({ id, text }) => toRequest(buildCreate('company', id, { name: text })),
+    buildRequest: ({ id, text }) => toRequest(buildCreate('company', id, { name: text })),
   },
   'rename company': defineUpdate('company', 'name'),
   'delete company': defineDeletion('company'),
   'create draft': {
     entity: 'company',
-    build: (input, company) => toRequest(buildNewDocument(input, { counterpartyId: company.id })),
+    buildRequest: (input, company) =>
+      toRequest(buildNewDocument(input, { counterpartyId: company.id })),
   },
-  'create and register document': { build: buildRegistrationSave },
+  'create and register document': { buildRequest: buildRegistrationSave },
   'rename document': defineUpdate('document', 'title', hasStatus('draft', 'registered')),
-  'attach file': { entity: 'document', build: buildAttachmentSave },
+  'attach file': { entity: 'document', buildRequest: buildAttachmentSave },
   'register document': defineCommand('document', 'register', hasStatus('draft')),
   'delete draft': defineDeletion('document', hasStatus('draft')),
   'share document': {
     entity: 'document',
     filter: document => document.status !== 'draft',
-    build: buildSharingSave,
+    buildRequest: buildSharingSave,
   },
   ...Object.fromEntries(COMMENT_TARGET_TYPES.map(defineComment)),
   'edit comment': defineUpdate('comment', 'body', isOwnComment),
   'delete comment': {
     entity: 'comment',
     filter: isOwnComment,
-    build: (_input, comment) => buildCommentDeletion(comment),
+    buildRequest: (_input, comment) => buildCommentDeletion(comment),
   },
-  'start process': { entity: 'document', filter: hasStatus('registered'), build: buildStartSave },
+  'start process': {
+    entity: 'document',
+    filter: hasStatus('registered'),
+    buildRequest: buildStartSave,
+  },
   'decide step': {
     entity: 'process',
     filter: (process, userId) => getActiveStep(process)?.assigneeId === userId,
-    build: buildDecisionSave,
+    buildRequest: buildDecisionSave,
   },
   'create task': {
-    build: ({ id, text, otherUserId }) =>
+    buildRequest: ({ id, text, otherUserId }) =>
       toRequest(buildCreate('task', id, { title: text, assigneeId: otherUserId })),
   },
   'reassign task': {
     entity: 'task',
-    build: ({ text, otherUserId }, task) =>
+    buildRequest: ({ text, otherUserId }, task) =>
       toRequest(buildUpdate('task', task, { title: text, assigneeId: otherUserId })),
   },
   'complete task': defineCommand('task', 'complete', hasStatus('open')),
   'reopen task': defineCommand('task', 'reopen', hasStatus('done')),
   'delete task': defineDeletion('task'),
-  'create booking': { build: input => toRequest(buildNewBooking(input)) },
+  'create booking': { buildRequest: input => toRequest(buildNewBooking(input)) },
   'create company and booking': {
-    build: input =>
+    buildRequest: input =>
       toRequest(buildCreate('company', input.id, { name: input.text }), buildNewBooking(input)),
   },
   'cancel booking': defineCommand('booking', 'cancel', hasStatus('active')),
-  'create claim': { build: buildNewClaimSave },
-  'add claim line': { entity: 'expense_claim', filter: isOwnDraft, build: buildLineSave },
+  'create claim': { buildRequest: buildNewClaimSave },
+  'add claim line': { entity: 'expense_claim', filter: isOwnDraft, buildRequest: buildLineSave },
   'submit claim': defineCommand('expense_claim', 'submit', isOwnDraft),
   'delete claim': defineDeletion('expense_claim', isOwnDraft),
   'withdraw or approve claim': {
     entity: 'expense_claim',
     filter: hasStatus('submitted'),
-    build: ({ userId }, claim) =>
+    buildRequest: ({ userId }, claim) =>
       prepareClaimCommand(claim, claim.userId === userId ? 'withdraw' : 'approve'),
   },
 };

@@ -18,7 +18,7 @@ export function planAbsences({ timeline, users }) {
       startDate: getDate(firstDay),
       endDate: getDate(lastDay),
     };
-    const run = context => setAbsence(context, context.userId, input);
-    timeline.addAction({ daysAgo: 1, time: '15:30', by, run });
+    const runAction = context => setAbsence(context, context.userId, input);
+    timeline.addAction({ daysAgo: 1, time: '15:30', by, runAction });
   }
 }

@@ -52,7 +52,7 @@ export function planCalendar({ timeline, users, getId }) {
     timeline.addAction({
       daysAgo: 135,
       by: 'admin',
-      run: context => createResource(context, { id: getId('resource', key), ...resource }),
+      runAction: context => createResource(context, { id: getId('resource', key), ...resource }),
     });
   }
 
@@ -69,7 +69,7 @@ export function planCalendar({ timeline, users, getId }) {
       timeline.addAction({
         daysAgo: 9 - dayOffset,
         by,
-        run: context => createEvent(context, input),
+        runAction: context => createEvent(context, input),
       });
     },
   );
@@ -82,6 +82,6 @@ export function planCalendar({ timeline, users, getId }) {
       end: getTimestamp(dayOffset, end),
       purpose,
     };
-    timeline.addAction({ daysAgo: 2, by, run: context => createBooking(context, input) });
+    timeline.addAction({ daysAgo: 2, by, runAction: context => createBooking(context, input) });
   });
 }

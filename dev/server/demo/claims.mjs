@@ -43,11 +43,12 @@ export function planClaims({ timeline, dataDirectory, getId }) {
       by,
       prepare: context =>
         Promise.all(lines.map(line => prepareLine(context, dataDirectory, { ...line, date }))),
-      run: (context, preparedLines) => createClaim(context, { id, title, lines: preparedLines }),
+      runAction: (context, preparedLines) =>
+        createClaim(context, { id, title, lines: preparedLines }),
     });
     for (const [commandDaysAgo, person, action, reason] of commands) {
-      const run = context => runClaimCommand(context, id, { action, reason });
-      timeline.addAction({ daysAgo: commandDaysAgo, time: '10:35', by: person, run });
+      const runAction = context => runClaimCommand(context, id, { action, reason });
+      timeline.addAction({ daysAgo: commandDaysAgo, time: '10:35', by: person, runAction });
     }
   }
 }

@@ -31,6 +31,6 @@ export function planComments({ timeline, users, getId }) {
       body,
       mentionedUserIds,
     };
-    timeline.addAction({ daysAgo, time, by, run: context => createComment(context, input) });
+    timeline.addAction({ daysAgo, time, by, runAction: context => createComment(context, input) });
   }
 }

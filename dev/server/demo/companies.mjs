@@ -42,7 +42,8 @@ export function planCompanies({ timeline, getId }) {
     timeline.addAction({
       daysAgo: FIRST_COMPANY_DAYS_AGO - Math.floor(index / 2),
       by: index % 2 === 0 ? 'employee' : 'seller',
-      run: context => createCompany(context, { id: getId('company', key), ...getCompany(key) }),
+      runAction: context =>
+        createCompany(context, { id: getId('company', key), ...getCompany(key) }),
     });
   });
 }

@@ -26,7 +26,7 @@ function planContacts({ timeline, getId }) {
     timeline.addAction({
       daysAgo: CONTACT_DAYS_AGO,
       by: 'seller',
-      run: context => createContact(context, input),
+      runAction: context => createContact(context, input),
     });
   }
 }
@@ -47,11 +47,11 @@ function planOpportunities({ timeline, getId }) {
     };
 
     for (const [stage, daysAgo] of Object.entries(daysAgoByStage)) {
-      const run = context =>
+      const runAction = context =>
         stage === 'lead'
           ? createOpportunity(context, input)
           : updateOpportunity(context, id, { stage });
-      timeline.addAction({ daysAgo, time: '14:00', by, run });
+      timeline.addAction({ daysAgo, time: '14:00', by, runAction });
     }
   }
 }
@@ -66,7 +66,7 @@ function planActivities({ timeline, getId }) {
       type,
       body,
     };
-    timeline.addAction({ daysAgo, time, by, run: context => createActivity(context, input) });
+    timeline.addAction({ daysAgo, time, by, runAction: context => createActivity(context, input) });
   }
 }
 

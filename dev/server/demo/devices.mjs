@@ -9,9 +9,9 @@ const DEVICES = [
 export function planDevices({ timeline }) {
   for (const by of Object.keys(ROLE_HOLDERS)) {
     for (const { name, daysAgo, time } of DEVICES) {
-      const run = ({ database, userId, now }) =>
+      const runAction = ({ database, userId, now }) =>
         startSession(database, userId, new Date(now), name);
-      timeline.addAction({ daysAgo, time, by, run });
+      timeline.addAction({ daysAgo, time, by, runAction });
     }
   }
 }

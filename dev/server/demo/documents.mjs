@@ -68,7 +68,7 @@ function planAttachments(demo, row, input, time) {
       time,
       by: row.owner,
       prepare: async context => uploadFile(context, dataDirectory, await createFile()),
-      run: (context, fileKey) =>
+      runAction: (context, fileKey) =>
         addVersion(context, { id: randomUUID(), documentId: input.id, attachmentId, fileKey }),
     });
   }
@@ -88,28 +88,28 @@ function planDocument(demo, row, index) {
   const time = `08:${String((index * 17) % 60).padStart(2, '0')}`;
   const addAction = action => demo.timeline.addAction({ daysAgo, time, by: owner, ...action });
 
-  addAction({ run: context => createDocument(context, input) });
+  addAction({ runAction: context => createDocument(context, input) });
   planAttachments(demo, row, input, time);
-  if (!row.isDraft) addAction({ run: context => registerDocument(context, input.id, {}) });
+  if (!row.isDraft) addAction({ runAction: context => registerDocument(context, input.id, {}) });
 
   const sharing = {
     isSharedWithCompany: SHARED_WITH_COMPANY.includes(key),
     sharedWithUserIds: (SHARED_WITH_PEOPLE[key] ?? []).map(person => demo.users[person].id),
   };
   if (sharing.isSharedWithCompany || sharing.sharedWithUserIds.length > 0) {
-    addAction({ run: context => shareDocument(context, input.id, sharing) });
+    addAction({ runAction: context => shareDocument(context, input.id, sharing) });
   }
   if (row.type === 'invoice' && !row.isDraft && daysAgo > MAX_UNPAID_AGE_DAYS) {
     addAction({
       daysAgo: daysAgo - PAYMENT_TERM_DAYS,
       by: 'accountant',
-      run: context => recordPayment(context, input.id, {}),
+      runAction: context => recordPayment(context, input.id, {}),
     });
   }
   if (ARCHIVED.includes(key)) {
     addAction({
       daysAgo: daysAgo - ARCHIVE_AFTER_DAYS,
-      run: context => archiveDocument(context, input.id, {}),
+      runAction: context => archiveDocument(context, input.id, {}),
     });
   }
 }

@@ -25,7 +25,7 @@ export function planProducts({ timeline, getId }) {
     timeline.addAction({
       daysAgo: 135,
       by: 'admin',
-      run: context => createProduct(context, product),
+      runAction: context => createProduct(context, product),
     });
   }
 }

@@ -44,10 +44,15 @@ function planTask(
     relatedId: related && getId(...related),
   };
 
-  timeline.addAction({ daysAgo, time: '11:00', by, run: context => createTask(context, input) });
+  timeline.addAction({
+    daysAgo,
+    time: '11:00',
+    by,
+    runAction: context => createTask(context, input),
+  });
   if (doneDaysAgo) {
-    const run = context => completeTask(context, input.id, {});
-    timeline.addAction({ daysAgo: doneDaysAgo, time: '14:20', by: assignee, run });
+    const runAction = context => completeTask(context, input.id, {});
+    timeline.addAction({ daysAgo: doneDaysAgo, time: '14:20', by: assignee, runAction });
   }
 }
 

@@ -58,7 +58,7 @@ export function planTemplates({ timeline, users, getId }) {
     timeline.addAction({
       daysAgo: TEMPLATE_DAYS_AGO,
       by: 'admin',
-      run: context => createTemplate(context, input),
+      runAction: context => createTemplate(context, input),
     });
   }
 }

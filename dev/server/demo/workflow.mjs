@@ -31,8 +31,8 @@ function runCommand(context, { users, getId }, process, [command, text, assignee
 export function planWorkflow(demo) {
   for (const process of PROCESSES) {
     for (const [daysAgo, time, by, ...command] of process.events) {
-      const run = context => runCommand(context, demo, process, command);
-      demo.timeline.addAction({ daysAgo, time, by, run });
+      const runAction = context => runCommand(context, demo, process, command);
+      demo.timeline.addAction({ daysAgo, time, by, runAction });
     }
   }
 }

@@ -15,7 +15,7 @@ import { useRecordForm } from '../saves/useRecordForm';
  * @param {(values: object, target: object, slotOptions: object) => object} prepareSave `slotOptions` are for `validateSlot`.
  */
 export function useSlotForm(subject, recordValues, prepareSave) {
-  const { form, submit, isSaving, errorMessage } = useRecordForm(subject, recordValues);
+  const { form, submitForm, isSaving, errorMessage } = useRecordForm(subject, recordValues);
   const [resourceId, start, end] = useWatch({ control: form.control, name: SLOT_FIELDS });
   const [isEditedSinceSave, setIsEditedSinceSave] = useState(false);
   const slot = { resourceId, start, end };
@@ -35,7 +35,7 @@ export function useSlotForm(subject, recordValues, prepareSave) {
 
   function saveRecord(onSaved) {
     setIsEditedSinceSave(false);
-    return submit(
+    return submitForm(
       (values, target) => prepareSave(values, target, { resource, addDays: addLongestDays }),
       onSaved,
     );

@@ -29,7 +29,7 @@ export function CommentSheet({ isOpen, onClose, target, comment }) {
   const offerSharing = useShareOffer();
   const documentId = useSelector(state => selectShareableDocumentId(state, target));
   const form = useForm({ defaultValues: toFormValues() });
-  const { submit, discardRejectedSave, isSaving, errorMessage } = useFormSave(form);
+  const { submitForm, discardRejectedSave, isSaving, errorMessage } = useFormSave(form);
   const handleClose = useGuardedClose({
     hasInput: form.formState.isDirty,
     isSaving,
@@ -48,7 +48,7 @@ export function CommentSheet({ isOpen, onClose, target, comment }) {
   async function handleSave() {
     const id = crypto.generateId();
     const mentionedUserIds = listMentionedUserIds(form.getValues(), getUserName);
-    const status = await submit(({ body }) =>
+    const status = await submitForm(({ body }) =>
       prepareCommentSave({ body, mentionedUserIds }, { ...target, id, comment }),
     );
     if (!status) return;

@@ -29,7 +29,9 @@ export function NewCompanySheet({ isOpen, onClose, draft, onCreated }) {
   }
 
   async function createCompany() {
-    const status = await companySave.submit(values => prepareCompanySave(values, { id: draft.id }));
+    const status = await companySave.submitForm(values =>
+      prepareCompanySave(values, { id: draft.id }),
+    );
     if (status === null) return;
     onCreated(draft.id);
     onClose();

@@ -32,7 +32,7 @@ export function StartProcessSheet({ isOpen, onClose, targetType, target, request
   async function startProcess() {
     // Starting a workflow registers a draft document.
     if (template && targetType === 'document' && !(await confirmDuplicate(target))) return;
-    const status = await formSave.submit(() =>
+    const status = await formSave.submitForm(() =>
       prepareStart({ id: crypto.generateId(), template, targetType, target, baseCurrency }),
     );
     if (status === null) return;

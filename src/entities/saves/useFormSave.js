@@ -47,7 +47,7 @@ export function useFormSave(form, failedSave) {
    *
    * @param {(values: object) => import('../../sync/queueTypes').SaveRequest & { errors: object[] }} prepareSave
    */
-  async function submit(prepareSave) {
+  async function submitForm(prepareSave) {
     if (isSavingRef.current) return null;
 
     let result = null;
@@ -80,7 +80,7 @@ export function useFormSave(form, failedSave) {
   }
 
   return {
-    submit,
+    submitForm,
     discardRejectedSave,
     isSaving,
     errorMessage: problem && describeProblem(t, problem),

@@ -16,9 +16,9 @@ export function useOnlineForm(record, defaultValues) {
   const { allowLeave } = useDiscardGuard(form.formState.isDirty, { isSaving: request.isSending });
 
   /** Once the user has been told of a conflict, saving again applies their edits on top of it. */
-  async function submit(prepareRequest, onSaved) {
+  async function submitForm(prepareRequest, onSaved) {
     const baseUpdatedAt = (request.problem?.record ?? initialRecord)?.updatedAt;
-    const savedRecord = await request.submit(values =>
+    const savedRecord = await request.submitForm(values =>
       prepareRequest(values, { record: initialRecord, baseUpdatedAt }),
     );
     if (!savedRecord) return;
@@ -26,5 +26,5 @@ export function useOnlineForm(record, defaultValues) {
     onSaved(savedRecord);
   }
 
-  return { form, submit, isSaving: request.isSending, errorMessage: request.errorMessage };
+  return { form, submitForm, isSaving: request.isSending, errorMessage: request.errorMessage };
 }

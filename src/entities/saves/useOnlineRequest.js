@@ -15,10 +15,10 @@ function toProblem(error) {
 }
 
 /**
- * For a request that needs a connection and bypasses the queue. `send` and `submit` resolve with
+ * For a request that needs a connection and bypasses the queue. `sendRequest` and `submitForm` resolve with
  * the request's result, or with null after a failure, which `errorMessage` or a field then shows.
  *
- * @param {object} [form] The react-hook-form form that `submit` reads and that shows field errors.
+ * @param {object} [form] The react-hook-form form that `submitForm` reads and that shows field errors.
  */
 export function useOnlineRequest(form) {
   const { t } = useTranslation();
@@ -34,7 +34,7 @@ export function useOnlineRequest(form) {
   }
 
   /** @param {OnlineRequest} request */
-  async function send(request) {
+  async function sendRequest(request) {
     if (isSendingRef.current) return null;
     if (!isOnline) return showProblem({ code: 'connection_required' });
 
@@ -50,16 +50,18 @@ export function useOnlineRequest(form) {
   }
 
   /** @param {(values: object) => { errors: object[], request: OnlineRequest }} prepareRequest */
-  async function submit(prepareRequest) {
+  async function submitForm(prepareRequest) {
     // handleSubmit clears the old errors, and makes each later edit clear that of its field.
     await form.handleSubmit(() => {})();
     const { errors, request } = prepareRequest(form.getValues());
-    return errors.length > 0 ? showProblem({ code: 'validation_failed', errors }) : send(request);
+    return errors.length > 0
+      ? showProblem({ code: 'validation_failed', errors })
+      : sendRequest(request);
   }
 
   return {
-    send,
-    submit,
+    sendRequest,
+    submitForm,
     isSending,
     problem,
     errorMessage: problem && describeProblem(t, problem),

@@ -58,11 +58,11 @@ export function useRecordForm(subject, recordValues) {
    *   attempt has created it. `currentRecord` includes what such attempts applied.
    * @param {(status: 'applied' | 'pending') => void} [onSaved] Goes back by default.
    */
-  async function submit(prepareSave, onSaved = () => navigation.goBack()) {
+  async function submitForm(prepareSave, onSaved = () => navigation.goBack()) {
     const currentRecord =
       selectRecord(store.getState(), subject.entity, subject.id) ?? subject.record;
     const target = { id: subject.id, record: subject.record ?? currentRecord, currentRecord };
-    const status = await formSave.submit(values => ({
+    const status = await formSave.submitForm(values => ({
       ...prepareSave(values, target),
       form: describeForm(values),
     }));
@@ -75,7 +75,7 @@ export function useRecordForm(subject, recordValues) {
 
   return {
     form,
-    submit,
+    submitForm,
     allowLeave,
     isSaving: formSave.isSaving,
     errorMessage: formSave.errorMessage ?? (isExpired ? t('auth.expiredInForm') : null),

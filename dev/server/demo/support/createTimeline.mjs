@@ -28,19 +28,24 @@ export function createTimeline({ database, now, users }) {
    * @param {string} [action.time]
    * @param {string} action.by The key of the person who acts.
    * @param {(context) => Promise<unknown>} [action.prepare] Asynchronous work, such as an upload.
-   * @param {(context, prepared) => void} action.run Runs in a transaction.
+   * @param {(context, prepared) => void} action.runAction Runs in a transaction.
    */
-  function addAction({ daysAgo, time, by, prepare, run }) {
+  function addAction({ daysAgo, time, by, prepare, runAction }) {
     if (!(daysAgo >= 1)) throw new RangeError(`daysAgo=${daysAgo} is not in the past`);
-    actions.push({ timestamp: getDate(daysAgo, time).getTime(), user: users[by], prepare, run });
+    actions.push({
+      timestamp: getDate(daysAgo, time).getTime(),
+      user: users[by],
+      prepare,
+      runAction,
+    });
   }
 
   async function runActions() {
     const sortedActions = actions.toSorted((left, right) => left.timestamp - right.timestamp);
-    for (const { timestamp, user, prepare, run } of sortedActions) {
+    for (const { timestamp, user, prepare, runAction } of sortedActions) {
       const context = createContext({ database, user, now: new Date(timestamp) });
       const prepared = await prepare?.(context);
-      database.runTransaction(() => run(context, prepared));
+      database.runTransaction(() => runAction(context, prepared));
     }
   }
 

@@ -21,7 +21,7 @@ export function useAbsenceForm(subject) {
   const save = useSave();
   const activeUsers = useSelector(selectActiveUsers);
   const today = useToday();
-  const { form, submit, allowLeave, isSaving, errorMessage } = useRecordForm(subject, {
+  const { form, submitForm, allowLeave, isSaving, errorMessage } = useRecordForm(subject, {
     substituteId: null,
     startDate: today,
     endDate: today,
@@ -35,7 +35,7 @@ export function useAbsenceForm(subject) {
   }
 
   function saveAbsence() {
-    return submit(
+    return submitForm(
       values => prepareAbsenceSave(values, { user, activeUsers, today }),
       () => closeWithToast(t('absences.saved')),
     );

@@ -8,7 +8,7 @@ import { useOnlineRequest } from '../../../entities/saves/useOnlineRequest';
 export function useDeviceSignOut(onSignedOut) {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const { send, isSending, errorMessage } = useOnlineRequest();
+  const { sendRequest, isSending, errorMessage } = useOnlineRequest();
 
   async function signOut(path, title) {
     const isConfirmed = await confirm({
@@ -17,7 +17,7 @@ export function useDeviceSignOut(onSignedOut) {
       confirmLabel: t('account.devices.confirm'),
       isDestructive: true,
     });
-    if (!isConfirmed || !(await send(api => api.delete(path)))) return;
+    if (!isConfirmed || !(await sendRequest(api => api.delete(path)))) return;
     showToast({ message: t('account.devices.signedOut') });
     onSignedOut();
   }

@@ -15,11 +15,11 @@ import { preparePasswordRequest } from '../preparePasswordRequest';
 export function ChangePasswordScreen({ navigation }) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { currentPassword: '', newPassword: '' } });
-  const { submit, isSending, errorMessage } = useOnlineRequest(form);
+  const { submitForm, isSending, errorMessage } = useOnlineRequest(form);
   const { allowLeave } = useDiscardGuard(form.formState.isDirty, { isSaving: isSending });
 
   async function changePassword() {
-    if (!(await submit(preparePasswordRequest))) return;
+    if (!(await submitForm(preparePasswordRequest))) return;
     allowLeave();
     navigation.goBack();
     showToast({ message: t('account.password.changed') });

@@ -23,14 +23,14 @@ export function OrganisationFormScreen({ navigation }) {
   const { t } = useTranslation();
   const organisation = useOrganisation();
   const { name, currency, timeZone } = organisation;
-  const { form, submit, isSaving, errorMessage } = useOnlineForm(organisation, {
+  const { form, submitForm, isSaving, errorMessage } = useOnlineForm(organisation, {
     name,
     currency,
     timeZone,
   });
 
   const saveOrganisation = () =>
-    submit(prepareOrganisationRequest, () => {
+    submitForm(prepareOrganisationRequest, () => {
       navigation.goBack();
       showToast({ message: t('admin.saved') });
     });

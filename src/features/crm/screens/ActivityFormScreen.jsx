@@ -42,7 +42,7 @@ function ActivityForm({ subject }) {
   }
 
   function saveActivity() {
-    return recordForm.submit(
+    return recordForm.submitForm(
       (values, target) => prepareActivitySave(values, target, getLabel(values)),
       closeForm,
     );

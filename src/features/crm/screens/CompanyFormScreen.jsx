@@ -14,7 +14,7 @@ function CompanyForm({ subject }) {
     <CrmForm
       subject={subject}
       recordForm={recordForm}
-      onSave={() => recordForm.submit(prepareCompanySave)}
+      onSave={() => recordForm.submitForm(prepareCompanySave)}
     >
       <FormSection>
         <CompanyFormFields form={recordForm.form} companyId={subject.id} />

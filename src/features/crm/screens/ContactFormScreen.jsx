@@ -19,7 +19,7 @@ function ContactForm({ subject }) {
   const company = useSelectedCompany(recordForm.form.control);
 
   function saveContact() {
-    return recordForm.submit((values, target) => prepareContactSave(values, target, company));
+    return recordForm.submitForm((values, target) => prepareContactSave(values, target, company));
   }
 
   return (

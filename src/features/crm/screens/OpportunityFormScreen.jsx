@@ -31,7 +31,7 @@ function useOpportunityValues(record) {
 function OpportunityForm({ subject }) {
   const { id, record } = subject;
   const recordForm = useRecordForm(subject, useOpportunityValues(record));
-  const { form, submit } = recordForm;
+  const { form, submitForm } = recordForm;
   const company = useSelectedCompany(form.control);
   const runningProcess = useSelector(state => selectRunningProcessByTargetId(state).get(id));
   const confirmStage = useConfirmStage();
@@ -40,7 +40,7 @@ function OpportunityForm({ subject }) {
     const prepareSave = (values, target) => prepareOpportunitySave(values, target, company);
     const isValid = prepareSave(form.getValues(), subject).errors.length === 0;
     if (isValid && !(await confirmStage(record?.stage, form.getValues('stage')))) return;
-    await submit(prepareSave);
+    await submitForm(prepareSave);
   }
 
   return (

@@ -24,11 +24,11 @@ export function ShareSheet({ isOpen, onClose, document, processes }) {
   const { isSharedWithCompany, sharedWithUserIds } = document;
   const sharing = { isSharedWithCompany, sharedWithUserIds };
   const form = useForm({ values: sharing, resetOptions: { keepDirtyValues: true } });
-  const { submit, discardRejectedSave, isSaving, errorMessage } = useFormSave(form);
+  const { submitForm, discardRejectedSave, isSaving, errorMessage } = useFormSave(form);
   const requestClose = useGuardedClose({ hasInput: form.formState.isDirty, isSaving, onClose });
 
   async function saveSharing() {
-    const status = await submit(values => ({
+    const status = await submitForm(values => ({
       label: document.title,
       changes: [buildCommand('document', baseDocument, 'share', { payload: values })],
       errors: [],

@@ -48,7 +48,7 @@ export function useDocumentForm(subject) {
   const { confirmDuplicate, isChecking } = useConfirmDuplicate();
   const currentRecord = useCachedRecord('document', id) ?? record;
   const recordValues = useRecordValues(record);
-  const { form, submit, isSaving, errorMessage } = useRecordForm(subject, recordValues);
+  const { form, submitForm, isSaving, errorMessage } = useRecordForm(subject, recordValues);
   const invoiceFill = useInvoiceFill(form, getPresetValues(recordValues, record));
   const template = useChosenTemplate(form.control);
   const [wasDraftSave, setWasDraftSave] = useState(false);
@@ -69,7 +69,7 @@ export function useDocumentForm(subject) {
     if (isRegistering && !(await confirmDuplicate(document, currentRecord))) return;
 
     setWasDraftSave(isDraftSave);
-    await submit(prepareSave, () =>
+    await submitForm(prepareSave, () =>
       record ? navigation.goBack() : navigation.replace('DocumentDetail', { id }),
     );
   }

@@ -18,7 +18,7 @@ export function CatalogueForm({
   children,
 }) {
   const { t } = useTranslation();
-  const { form, submit, allowLeave, isSaving, errorMessage } = recordForm;
+  const { form, submitForm, allowLeave, isSaving, errorMessage } = recordForm;
   const deleteAfterConfirmation = useConfirmedDeletion(allowLeave);
   const deleteRecord = () =>
     deleteAfterConfirmation(
@@ -47,7 +47,7 @@ export function CatalogueForm({
           label={t('common.save')}
           errorMessage={errorMessage}
           isBusy={isSaving}
-          onPress={() => submit(prepareSave)}
+          onPress={() => submitForm(prepareSave)}
         />
       }
     >

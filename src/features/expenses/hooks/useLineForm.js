@@ -32,7 +32,7 @@ export function useLineForm(subject, savedLine) {
   const { records: rates } = useRateList();
   const drafts = useSelector(selectDraftClaims).filter(canAddLine);
   const defaults = useLineDefaults(subject.record);
-  const { form, submit, ...formState } = useRecordForm(subject, {
+  const { form, submitForm, ...formState } = useRecordForm(subject, {
     ...defaults.values,
     ...(savedLine && toFormValues(savedLine, { rates, ...formatters })),
     claimId: subject.record ? null : (drafts[0]?.id ?? NEW_CLAIM),
@@ -63,6 +63,6 @@ export function useLineForm(subject, savedLine) {
     if (!savedLine) form.setValue('categoryId', defaults.findLastCategoryId(kind));
   }
 
-  const saveLine = () => submit(prepareSave, leaveForm);
+  const saveLine = () => submitForm(prepareSave, leaveForm);
   return { ...formState, form, line, currency, drafts, rateChoices, changeKind, saveLine };
 }

@@ -15,12 +15,12 @@ function ClaimForm({ subject }) {
   const navigation = useNavigation();
   const { currency } = useOrganisation();
   const { id, record } = subject;
-  const { form, submit, isSaving, errorMessage } = useRecordForm(subject, {
+  const { form, submitForm, isSaving, errorMessage } = useRecordForm(subject, {
     title: record?.title ?? '',
   });
 
   const saveClaim = () =>
-    submit(
+    submitForm(
       (values, target) => prepareTitleSave(values, target, currency),
       () => (record ? navigation.goBack() : navigation.replace('ClaimDetail', { id })),
     );

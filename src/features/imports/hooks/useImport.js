@@ -11,14 +11,14 @@ const INITIAL_OPTIONS = { encoding: 'utf-8', columnMapping: {} };
 export function useImport({ kind, file }) {
   const sync = useSync();
   const { files, haptics } = usePlatform();
-  const { send, isSending, problem, errorMessage } = useOnlineRequest();
+  const { sendRequest, isSending, problem, errorMessage } = useOnlineRequest();
   const [request, setRequest] = useState({ ...INITIAL_OPTIONS, dryRun: true });
   const [response, setResponse] = useState({ result: null, isImported: false });
   const [progress, setProgress] = useState(null);
   const signalRef = useRef(null);
 
-  function sendRequest(newRequest) {
-    return send(async api => {
+  function runImportRequest(newRequest) {
+    return sendRequest(async api => {
       const dependencies = { api, sync, files, signal: signalRef.current };
       const result = await postImport(dependencies, { ...newRequest, kind, file }, setProgress);
       setResponse({ result, isImported: !newRequest.dryRun });
@@ -26,7 +26,7 @@ export function useImport({ kind, file }) {
     });
   }
 
-  const sendFirstRequest = useEffectEvent(() => sendRequest(request));
+  const sendFirstRequest = useEffectEvent(() => runImportRequest(request));
   useEffect(() => {
     const controller = new AbortController();
     signalRef.current = controller.signal;
@@ -38,7 +38,7 @@ export function useImport({ kind, file }) {
     if (isSending) return;
     const newRequest = { ...request, dryRun: true, ...changes };
     setRequest(newRequest);
-    sendRequest(newRequest);
+    runImportRequest(newRequest);
   }
 
   function mapColumn(field, index) {

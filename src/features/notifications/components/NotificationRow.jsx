@@ -21,7 +21,7 @@ export function NotificationRow({ notification }) {
   const getUserName = useUserNames();
   const markRead = useMarkRead();
   const { kind, actorId, targetType, targetId, createdAt, isUnread } = notification;
-  // The cached record follows a rename, which does not send the notification again.
+  // The cached record includes a rename that is still queued.
   const title = useCachedRecord(targetType, targetId)?.title ?? notification.targetTitle;
   const heading = t(`notifications.kind.${kind}`);
   const time = formatRelativeDateTime(createdAt, { isSentenceStart: !actorId });

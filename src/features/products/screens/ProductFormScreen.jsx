@@ -20,7 +20,7 @@ function ProductForm({ subject }) {
   const { t } = useTranslation();
   const products = useSelector(state => selectRecords(state, 'product'));
   const recordValues = toProductValues(subject.record, useFormatters());
-  const { form, submit, isSaving, errorMessage } = useRecordForm(subject, recordValues);
+  const { form, submitForm, isSaving, errorMessage } = useRecordForm(subject, recordValues);
   const { control } = form;
   const kindOptions = PRODUCT_KINDS.map(kind => ({
     value: kind,
@@ -28,7 +28,7 @@ function ProductForm({ subject }) {
     icon: PRODUCT_KIND_APPEARANCE[kind].icon,
   }));
   const saveProduct = () =>
-    submit((values, target) => prepareProductSave(values, target, products));
+    submitForm((values, target) => prepareProductSave(values, target, products));
 
   return (
     <FormScreen

@@ -17,7 +17,7 @@ import { prepareResourceSave, toResourceValues } from '../prepareResourceSave';
 function ResourceForm({ subject }) {
   const { t } = useTranslation();
   const { record } = subject;
-  const { form, submit, allowLeave, isSaving, errorMessage } = useRecordForm(
+  const { form, submitForm, allowLeave, isSaving, errorMessage } = useRecordForm(
     subject,
     toResourceValues(record),
   );
@@ -33,7 +33,7 @@ function ResourceForm({ subject }) {
     <SaveActions
       errorMessage={errorMessage}
       isBusy={isSaving}
-      onPress={() => submit(prepareResourceSave)}
+      onPress={() => submitForm(prepareResourceSave)}
     >
       {record?.active && (
         <Button

@@ -35,7 +35,10 @@ export function useTaskForm(subject) {
   const { record } = subject;
   const navigation = useNavigation();
   const offerSharing = useShareOffer();
-  const { form, submit, isSaving, errorMessage } = useRecordForm(subject, useRecordValues(record));
+  const { form, submitForm, isSaving, errorMessage } = useRecordForm(
+    subject,
+    useRecordValues(record),
+  );
 
   async function handleSaved() {
     const task = form.getValues();
@@ -48,7 +51,7 @@ export function useTaskForm(subject) {
 
   return {
     control: form.control,
-    saveTask: () => submit(prepareTaskSave, handleSaved),
+    saveTask: () => submitForm(prepareTaskSave, handleSaved),
     isSaving,
     errorMessage,
   };

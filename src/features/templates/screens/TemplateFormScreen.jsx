@@ -17,7 +17,7 @@ import { prepareTemplateSave, toTemplateValues } from '../templateSaves';
 function TemplateForm({ subject }) {
   const { t } = useTranslation();
   const { record } = subject;
-  const { form, submit, allowLeave, isSaving, errorMessage } = useRecordForm(
+  const { form, submitForm, allowLeave, isSaving, errorMessage } = useRecordForm(
     subject,
     toTemplateValues(record),
   );
@@ -46,7 +46,7 @@ function TemplateForm({ subject }) {
         <SaveActions
           errorMessage={errorMessage}
           isBusy={isSaving}
-          onPress={() => submit(prepareTemplateSave)}
+          onPress={() => submitForm(prepareTemplateSave)}
         />
       }
       isScrollable={false}

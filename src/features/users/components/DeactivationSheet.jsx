@@ -16,11 +16,11 @@ export function DeactivationSheet({ leaver, ...sheetProps }) {
   const { t } = useTranslation();
   const activeUsers = useSelector(selectActiveUsers);
   const form = useForm({ defaultValues: { successorId: leaver.managerId } });
-  const { submit, isSending, errorMessage } = useOnlineRequest(form);
+  const { submitForm, isSending, errorMessage } = useOnlineRequest(form);
   const isCandidate = useCallback(user => user.id !== leaver.id, [leaver.id]);
 
   async function deactivateUser() {
-    const response = await submit(values =>
+    const response = await submitForm(values =>
       prepareDeactivationRequest(values, leaver, activeUsers),
     );
     if (!response) return;

@@ -10,10 +10,10 @@ export function useAccountActions(user) {
   const { t } = useTranslation();
   const { sharing } = usePlatform();
   const organisation = useOrganisation();
-  const { send, isSending, errorMessage } = useOnlineRequest();
+  const { sendRequest, isSending, errorMessage } = useOnlineRequest();
 
   async function shareLink() {
-    const response = await send(api => api.post(`/users/${user.id}/activation-link`));
+    const response = await sendRequest(api => api.post(`/users/${user.id}/activation-link`));
     if (!response) return;
 
     const textKey = user.isActivated ? 'users.link.resetText' : 'users.link.activationText';
@@ -24,7 +24,7 @@ export function useAccountActions(user) {
   }
 
   async function reactivateUser() {
-    const response = await send(api => api.post(`/users/${user.id}/reactivate`, {}));
+    const response = await sendRequest(api => api.post(`/users/${user.id}/reactivate`, {}));
     if (response) showToast({ message: t('users.reactivate.done') });
   }
 

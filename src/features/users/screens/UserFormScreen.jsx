@@ -58,7 +58,7 @@ function UserForm({ subject: { id, record } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const activeUsers = useSelector(selectActiveUsers);
-  const { form, submit, isSaving, errorMessage } = useOnlineForm(record, toUserValues(record));
+  const { form, submitForm, isSaving, errorMessage } = useOnlineForm(record, toUserValues(record));
 
   function closeForm() {
     if (!record) return navigation.replace('UserDetail', { id });
@@ -67,7 +67,7 @@ function UserForm({ subject: { id, record } }) {
   }
 
   const saveUser = () =>
-    submit(
+    submitForm(
       (values, target) => prepareUserRequest(values, { ...target, id }, activeUsers),
       closeForm,
     );

@@ -49,7 +49,7 @@ function ProcessForm({ subject }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const templates = useApplicableTemplates(TARGET_TYPE);
-  const { form, submit, isSaving, errorMessage } = useRecordForm(subject, {
+  const { form, submitForm, isSaving, errorMessage } = useRecordForm(subject, {
     templateId: templates.length === 1 ? templates[0].id : null,
     title: '',
     description: '',
@@ -72,7 +72,7 @@ function ProcessForm({ subject }) {
       label={t('workflow.start.action')}
       isBusy={isSaving}
       isDisabled={templates.length === 0}
-      onPress={() => submit(prepareSave, showProcess)}
+      onPress={() => submitForm(prepareSave, showProcess)}
     />
   );
 

@@ -32,7 +32,7 @@ async function redeemRedirect(platform, { workspace, baseUrl, state, codeVerifie
 }
 
 /** Signs in on the server's hosted page, with the authorization code flow and PKCE (RFC 8252). */
-export async function authorize(platform, { workspace, baseUrl, language }) {
+export async function authorizeUser(platform, { workspace, baseUrl, language }) {
   const { authSession, crypto, secureStore } = platform;
   const state = crypto.generateId();
   const codeVerifier = crypto.generateId() + crypto.generateId();
