@@ -34,4 +34,7 @@ function createProject(platform) {
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
   testTimeout: 60_000,
+  // The default is one worker on two cores, and a worker's heap grows with each app test file.
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1200MB',
 };
