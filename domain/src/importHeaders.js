@@ -27,18 +27,34 @@ export function matchColumns(kind, headings) {
   );
 }
 
+function countDistinctTexts({ cells }) {
+  return new Set(cells.map(cell => cell.text).filter(Boolean)).size;
+}
+
 /** A title can hold a known heading too, but it has one text where a header has several. */
-function scoreHeader(kind, { cells }) {
-  const texts = cells.map(cell => cell.text);
+function scoreHeader(kind, row) {
+  const texts = row.cells.map(cell => cell.text);
   const matchCount = Object.values(matchColumns(kind, texts)).filter(
     index => index !== null,
   ).length;
-  const hasSeveralTexts = new Set(texts.filter(Boolean)).size > 1;
+  const hasSeveralTexts = countDistinctTexts(row) > 1;
   return 2 * matchCount + Number(hasSeveralTexts);
 }
 
+/** A title is narrower than its table, and a data row can hold more heading words than the header. */
+function isEarlierHeader(kind, row, bestRow) {
+  const columnMapping = matchColumns(
+    kind,
+    row.cells.map(cell => cell.text),
+  );
+  return (
+    listMissingFields(kind, columnMapping).length === 0 &&
+    countDistinctTexts(row) >= countDistinctTexts(bestRow)
+  );
+}
+
 /**
- * Finds the row that looks most like a header, the first among equals.
+ * Finds the row that looks most like a header, unless an earlier row of its sheet is one too.
  *
  * @param {{ rows: SheetRow[] }[]} sheets
  * @returns {{ sheet: object, headerIndex: number } | undefined} Undefined when no sheet has a row.
@@ -49,7 +65,14 @@ export function findHeader(kind, sheets) {
       .slice(0, HEADER_SEARCH_ROW_COUNT)
       .map((row, headerIndex) => ({ sheet, headerIndex, score: scoreHeader(kind, row) })),
   );
-  return candidates.sort((first, second) => second.score - first.score)[0];
+  const [best] = candidates.sort((first, second) => second.score - first.score);
+  if (!best) return undefined;
+
+  const { sheet, headerIndex } = best;
+  const earlierIndex = sheet.rows
+    .slice(0, headerIndex)
+    .findIndex(row => isEarlierHeader(kind, row, sheet.rows[headerIndex]));
+  return { sheet, headerIndex: earlierIndex >= 0 ? earlierIndex : headerIndex };
 }
 
 /** @param {ColumnMapping} columnMapping */

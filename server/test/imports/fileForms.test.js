@@ -192,3 +192,21 @@ test('rejects a workbook whose entry is larger than it declares', async t => {
 
   assert.equal((await readContent(t, content)).problem.code, 'workbook_damaged');
 });
+
+test('keeps the rows above a data row that has more heading words than the header', async t => {
+  const file = await readContent(t, 'Nazwa;Segment;Kanał\nBeta;Dostawca;List\nAlfa;Klient;Telefon');
+
+  assert.deepEqual(
+    file.rows.map(({ row }) => row),
+    [2, 3],
+  );
+});
+
+test('takes a narrower row with a heading word above the header as a title', async t => {
+  const file = await readContent(t, 'Firma;Nowak Meble\nNazwa;NIP;Adres\nAlfa;5260250274;Kalisz');
+
+  assert.deepEqual(
+    file.rows.map(({ row }) => row),
+    [3],
+  );
+});
