@@ -8,12 +8,13 @@ const NOW = '2027-01-12T08:41:00Z';
 /** The preview with the demo data and a fixed clock. `getRecordId` resolves a shot's `record`. */
 export async function startShotPreview() {
   let demo;
-  async function seed(options) {
+  async function seedDatabase(options) {
     demo = await seedDemo(options);
   }
   const preview = await startPreview({
     query: { now: NOW },
-    startServer: options => startFakeServer({ ...options, initialNow: new Date(NOW), seed }),
+    startServer: options =>
+      startFakeServer({ ...options, initialNow: new Date(NOW), seed: seedDatabase }),
   });
 
   function getRecordId([entity, key]) {

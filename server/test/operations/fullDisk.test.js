@@ -42,9 +42,9 @@ function failFileWrites(t) {
     code: 'ENOSPC',
     syscall: 'write',
   });
-  const write = (...parameters) => parameters.at(-1)(error);
+  const failWrite = (...parameters) => parameters.at(-1)(error);
   return t.mock.method(fs, 'createWriteStream', filePath =>
-    createWriteStream(filePath, { fs: { open, close, write } }),
+    createWriteStream(filePath, { fs: { open, close, write: failWrite } }),
   );
 }
 
