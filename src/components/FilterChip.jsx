@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { Chip } from './Chip';
+import { joinParts } from './joinParts';
 import { OptionSheet } from './sheet/OptionSheet';
 
 /** `value` is the array of selected option values. */
@@ -10,7 +11,7 @@ export function FilterChip({ label, options, value, onChange }) {
   return (
     <>
       <Chip
-        label={isActive ? `${label} · ${value.length}` : label}
+        label={isActive ? joinParts([label, value.length]) : label}
         trailingIcon="chevron-down"
         isSelected={isActive}
         onPress={() => setIsOpen(true)}

@@ -1,11 +1,12 @@
 import { Pressable, View } from 'react-native';
 
+import { joinParts } from './joinParts';
 import { Text } from './Text';
 import { SHADOWS } from '../theme/shadows';
 import { useTheme } from '../theme/ThemeProvider';
 
 function Segment({ label, count, isSelected, onPress }) {
-  const text = count ? `${label} · ${count}` : label;
+  const text = count ? joinParts([label, count]) : label;
   return (
     <Pressable
       role="tab"

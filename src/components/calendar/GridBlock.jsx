@@ -4,6 +4,7 @@ import { MAX_GRID_FONT_SCALE } from './gridMetrics';
 import { useFormatters } from '../../i18n/useFormatters';
 import { TONES } from '../../theme/tones';
 import { Icon } from '../Icon';
+import { joinParts } from '../joinParts';
 import { Text } from '../Text';
 
 /**
@@ -88,7 +89,7 @@ function FullContent({ item, height, color }) {
       </View>
       {lineCount > titleLineCount && (
         <Text {...textProps} variant="small" numberOfLines={lineCount - titleLineCount}>
-          {[formatPeriod(item), item.subtitle].filter(Boolean).join(' · ')}
+          {joinParts([formatPeriod(item), item.subtitle])}
         </Text>
       )}
     </>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { findFreeAlternative } from './findFreeAlternative';
 import { toDay } from '../../components/calendar/days';
 import { Chip, ChipRow } from '../../components/Chip';
+import { joinParts } from '../../components/joinParts';
 import { Notice } from '../../components/Notice';
 import { useFormatters } from '../../i18n/useFormatters';
 import { isActiveResource, useResourceList } from '../resources/resourceList';
@@ -34,7 +35,7 @@ export function OverlapNotice({ slotForm }) {
           start: formatMoment(conflict.start),
           end: formatMoment(conflict.end),
         })}
-        message={[conflict.purpose, getUserName(conflict.userId)].filter(Boolean).join(' · ')}
+        message={joinParts([conflict.purpose, getUserName(conflict.userId)])}
       />
       <ChipRow isWrapping>
         <Chip

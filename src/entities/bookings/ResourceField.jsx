@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PickerField } from '../../components/form/PickerField';
+import { joinParts } from '../../components/joinParts';
 import { OptionSheet } from '../../components/sheet/OptionSheet';
 import { describeResource, KIND_APPEARANCE } from '../resources/resourceAppearance';
 import { isActiveResource, useResourceList } from '../resources/resourceList';
@@ -21,7 +22,7 @@ export function ResourceField({ slotForm, isOptional = false }) {
     return {
       value: record.id,
       label: record.name,
-      subtitle: `${describeResource(t, record)} · ${availability}`,
+      subtitle: joinParts([describeResource(t, record), availability]),
       icon: KIND_APPEARANCE[record.kind].icon,
       tone: isBooked ? 'neutral' : KIND_APPEARANCE[record.kind].tone,
     };

@@ -7,6 +7,7 @@ import { useSelector } from 'react-redux';
 import { CLAIM_STATUS_APPEARANCE } from './claimAppearance';
 import { Badge } from '../../components/Badge';
 import { IconTile } from '../../components/IconTile';
+import { joinParts } from '../../components/joinParts';
 import { ListRow } from '../../components/list/ListRow';
 import { PendingBadge } from '../../components/PendingBadge';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -33,7 +34,7 @@ export const ClaimRow = memo(function ClaimRow({ claim, onPress }) {
     <ListRow
       leading={<IconTile {...appearance} />}
       title={claim.title}
-      subtitle={addSubstitution(summary.join(' · '), isAwaitingMe ? claim.absentUserId : null)}
+      subtitle={addSubstitution(joinParts(summary), isAwaitingMe ? claim.absentUserId : null)}
       detail={formatRelativeDate(claim.history.at(-1)?.at ?? claim.createdAt, {
         isSentenceStart: true,
       })}

@@ -3,6 +3,7 @@ import { memo } from 'react';
 
 import { formatPhone } from './formatPhone';
 import { Avatar } from '../../components/Avatar';
+import { joinParts } from '../../components/joinParts';
 import { ListRow } from '../../components/list/ListRow';
 import { PendingBadge } from '../../components/PendingBadge';
 
@@ -20,7 +21,7 @@ export const ContactRow = memo(function ContactRow({
     <ListRow
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={[role, isCompanyShown && companyName].filter(Boolean).join(' · ')}
+      subtitle={joinParts([role, isCompanyShown && companyName])}
       detail={formatPhone(phone) ?? email}
       badge={isPending && <PendingBadge />}
       action={action}

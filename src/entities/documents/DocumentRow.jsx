@@ -9,6 +9,7 @@ import { describeRegisterNumber } from './describeRegisterNumber';
 import { DOCUMENT_STATUS_TONES, DOCUMENT_TYPE_APPEARANCE } from './documentAppearance';
 import { Badge } from '../../components/Badge';
 import { IconTile } from '../../components/IconTile';
+import { joinParts } from '../../components/joinParts';
 import { ListRow } from '../../components/list/ListRow';
 import { PendingBadge } from '../../components/PendingBadge';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -47,7 +48,7 @@ export const DocumentRow = memo(function DocumentRow({ document, detail, onPress
     <ListRow
       leading={<IconTile {...DOCUMENT_TYPE_APPEARANCE[type]} />}
       title={document.title}
-      subtitle={summary.join(' · ')}
+      subtitle={joinParts(summary)}
       detail={detail ?? describeRegisterNumber(t, applyRunningProcess(document, process))}
       badge={
         <View className="shrink flex-row flex-wrap gap-1.5">

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { toDay } from '../../components/calendar/days';
+import { joinParts } from '../../components/joinParts';
 import { ListRow } from '../../components/list/ListRow';
 import { PendingBadge } from '../../components/PendingBadge';
 import { Text } from '../../components/Text';
@@ -33,9 +34,7 @@ export function EventRow({ event, day }) {
         </View>
       }
       title={event.title}
-      subtitle={[resource?.name, count > 1 && t('calendar.peopleCount', { count })]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinParts([resource?.name, count > 1 && t('calendar.peopleCount', { count })])}
       trailing={event.isPending && <PendingBadge />}
       hasChevron
       onPress={() => navigation.navigate('EventDetail', { id: event.id })}

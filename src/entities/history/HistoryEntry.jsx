@@ -4,6 +4,7 @@ import { useStore } from 'react-redux';
 import { describeAction, describeActor, describeFieldChanges } from './describeEntry';
 import { FieldChanges } from './FieldChanges';
 import { getActionAppearance } from './getActionAppearance';
+import { joinParts } from '../../components/joinParts';
 import { TimelineItem } from '../../components/Timeline';
 import { useFormatters } from '../../i18n/useFormatters';
 import { selectRecord } from '../../sync/overlay';
@@ -21,7 +22,7 @@ export function HistoryEntry({ entry }) {
     <TimelineItem
       {...getActionAppearance(entry.action)}
       title={describeAction(t, entry)}
-      subtitle={`${describeActor(t, getUserName, entry)} · ${time}`}
+      subtitle={joinParts([describeActor(t, getUserName, entry), time])}
       note={entry.comment && t('workflow.history.quote', { text: entry.comment })}
     >
       <FieldChanges changes={describeFieldChanges(entry, { t, formatters, findRecord })} />

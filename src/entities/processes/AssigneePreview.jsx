@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 
 import { StepKindBadge } from './StepKindBadge';
 import { useThresholdLabels } from './useThresholdLabels';
+import { joinParts } from '../../components/joinParts';
 import { Timeline, TimelineItem } from '../../components/Timeline';
 import { selectActiveUsers } from '../users/selectActiveUsers';
 import { useCurrentUser, useOrganisation } from '../users/useCurrentUser';
@@ -25,7 +26,7 @@ export function AssigneePreview({ template, targetType = 'none', target, request
     const start = { startedBy: user.id, requesterId: requesterId ?? user.id };
     const name = getUserName(resolveAssigneeId(step, start, activeUsers), { isSelfYou: true });
     const threshold = amount === null ? describeUncomparedAmount(step) : describeThreshold(step);
-    const summary = `${name} · ${t('workflow.start.dueDays', { count: step.dueDays })}`;
+    const summary = joinParts([name, t('workflow.start.dueDays', { count: step.dueDays })]);
     return threshold ? `${summary}\n${threshold}` : summary;
   }
 

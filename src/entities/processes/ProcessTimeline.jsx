@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { StepTimelineItem } from './StepTimelineItem';
+import { joinParts } from '../../components/joinParts';
 import { Timeline, TimelineItem } from '../../components/Timeline';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useNow } from '../records/useNow';
@@ -12,7 +13,7 @@ export function ProcessTimeline({ process }) {
   const getUserName = useUserNames();
   const now = useNow();
   const describeEvent = (userId, at) =>
-    `${getUserName(userId, { isSelfYou: true })} · ${formatRelativeDateTime(at)}`;
+    joinParts([getUserName(userId, { isSelfYou: true }), formatRelativeDateTime(at)]);
 
   return (
     <Timeline>

@@ -1,6 +1,7 @@
 import { ProcessRowFrame } from './ProcessRowFrame';
 import { getConfirmedStep } from './processState';
 import { useTargetSummary } from './targets/useTargetSummary';
+import { joinParts } from '../../components/joinParts';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useSubstitutionLabel } from '../absences/useSubstitutionLabel';
@@ -21,7 +22,7 @@ export function StepRow({ process, now }) {
       now={now}
       appearance={appearance}
       title={step.name}
-      subtitle={[process.title, amountText].filter(Boolean).join(' · ')}
+      subtitle={joinParts([process.title, amountText])}
       detail={addSubstitution(requesterName, step.absentUserId)}
       badge={
         <Text variant="small" color="muted">

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PRODUCT_KIND_APPEARANCE } from './productAppearance';
 import { IconTile } from '../../components/IconTile';
+import { joinParts } from '../../components/joinParts';
 import { ListRow } from '../../components/list/ListRow';
 import { PendingBadge } from '../../components/PendingBadge';
 import { Text } from '../../components/Text';
@@ -18,7 +19,7 @@ export function ProductRow({ product }) {
     <ListRow
       leading={<IconTile {...PRODUCT_KIND_APPEARANCE[product.kind]} />}
       title={product.name}
-      subtitle={`${product.code} · ${product.unit}`}
+      subtitle={joinParts([product.code, product.unit])}
       detail={t('products.list.gross', { amount: formatAmount(getGrossPrice(product)) })}
       badge={
         <Text variant="bodyStrong" isTabular>

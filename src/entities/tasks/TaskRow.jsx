@@ -7,6 +7,7 @@ import { formatDueAt } from './dueTimes';
 import { RELATED_KINDS } from './relatedKinds';
 import { hasTaskBadges, TaskBadges } from './TaskBadges';
 import { TaskCheckbox } from './TaskCheckbox';
+import { joinParts } from '../../components/joinParts';
 import { ListRow } from '../../components/list/ListRow';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useCachedRecord } from '../records/useRecord';
@@ -52,7 +53,7 @@ export const TaskRow = memo(function TaskRow({ task, now, subjectId, isRelatedHi
         <ListRow
           title={task.title}
           titleColor={task.status === 'done' ? 'muted' : 'text'}
-          subtitle={labels.filter(Boolean).join(' · ')}
+          subtitle={joinParts(labels)}
           badge={hasTaskBadges(task, now) && <TaskBadges task={task} now={now} />}
           onPress={() => navigation.navigate('TaskDetail', { id: task.id })}
         />

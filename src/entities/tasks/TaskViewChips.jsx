@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { selectDelegatedOpenTasks, selectMyOpenTasks } from './taskSelectors';
 import { Chip, ChipRow } from '../../components/Chip';
+import { joinParts } from '../../components/joinParts';
 
 export function TaskViewChips({ view, onChange }) {
   const { t } = useTranslation();
@@ -20,7 +21,7 @@ export function TaskViewChips({ view, onChange }) {
           <Chip
             key={scope}
             role="radio"
-            label={[t(`tasks.view.${scope}`), !isShowingDone && count].filter(Boolean).join(' · ')}
+            label={joinParts([t(`tasks.view.${scope}`), !isShowingDone && count])}
             isSelected={view.scope === scope}
             onPress={() => onChange({ ...view, scope })}
           />

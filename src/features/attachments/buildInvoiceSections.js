@@ -1,5 +1,7 @@
 import { isAmount } from '@parafa/domain/money';
 
+import { joinParts } from '../../components/joinParts';
+
 const MAX_FRACTION_DIGITS = 8;
 
 /** A Polish number starts with its two check digits, and an IBAN with a group of four. */
@@ -59,7 +61,7 @@ function buildLineRows(lines, text) {
     return {
       layout: 'line',
       title: line.description ?? t('invoices.view.unnamedLine'),
-      caption: captions.filter(Boolean).join(' · '),
+      caption: joinParts(captions),
       amount: amount && t(amountKey, { amount: formatAmount(amount) }),
       badgeLabel: line.isBeforeCorrection && t('invoices.view.beforeCorrection'),
     };

@@ -3,6 +3,7 @@ import { canApprove, hasFinanceAccess, isAdmin } from '@parafa/domain/users';
 import { selectExpensesSubtitle } from './selectExpensesSubtitle';
 import { selectProductsSubtitle } from './selectProductsSubtitle';
 import { getDayPeriod, toDay } from '../../components/calendar/days';
+import { joinParts } from '../../components/joinParts';
 import { isInCalendar } from '../../entities/events/eventList';
 import { selectMyOpenTasks } from '../../entities/tasks/taskSelectors';
 import { selectRecords } from '../../sync/overlay';
@@ -30,7 +31,7 @@ function selectCalendarSubtitle(state, t, now) {
     events.length > 0 && t('calendar.todayCount', { count: events.length }),
     tasks.length > 0 && t('calendar.openTaskCount', { count: tasks.length }),
   ];
-  return parts.filter(Boolean).join(' · ') || null;
+  return joinParts(parts) || null;
 }
 
 function selectSettingsSubtitle(state, t) {

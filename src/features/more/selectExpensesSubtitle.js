@@ -1,3 +1,4 @@
+import { joinParts } from '../../components/joinParts';
 import { selectAwaitingClaims, selectDraftClaims } from '../../entities/claims/claimSelectors';
 
 export function selectExpensesSubtitle(state, t) {
@@ -7,5 +8,5 @@ export function selectExpensesSubtitle(state, t) {
     draftCount > 0 && t('expenses.menu.draftCount', { count: draftCount }),
     awaitingCount > 0 && t('expenses.menu.awaitingCount', { count: awaitingCount }),
   ];
-  return parts.filter(Boolean).join(' · ') || null;
+  return joinParts(parts) || null;
 }

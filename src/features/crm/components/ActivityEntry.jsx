@@ -2,6 +2,7 @@ import { canChangeActivity } from '@parafa/domain/activities';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { joinParts } from '../../../components/joinParts';
 import { PendingBadge } from '../../../components/PendingBadge';
 import { TimelineItem } from '../../../components/Timeline';
 import { useCachedRecord } from '../../../entities/records/useRecord';
@@ -31,7 +32,7 @@ export function ActivityEntry({ entry: { activity } }) {
           ? t(`crm.activity.withContact.${type}`, { name: contact.name })
           : t(`crm.activity.type.${type}`)
       }
-      subtitle={subtitleParts.join(' · ')}
+      subtitle={joinParts(subtitleParts)}
       note={activity.body}
       trailing={activity.isPending && <PendingBadge />}
       onPress={canEdit ? () => navigation.navigate('ActivityForm', { id }) : undefined}

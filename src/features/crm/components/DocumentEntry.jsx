@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { joinParts } from '../../../components/joinParts';
 import { TimelineItem } from '../../../components/Timeline';
 import { describeRegisterNumber } from '../../../entities/documents/describeRegisterNumber';
 import { DOCUMENT_TYPE_APPEARANCE } from '../../../entities/documents/documentAppearance';
@@ -15,7 +16,10 @@ export function DocumentEntry({ entry: { document, at } }) {
     <TimelineItem
       {...DOCUMENT_TYPE_APPEARANCE[document.type]}
       title={document.title}
-      subtitle={`${formatRelativeDate(at, { isSentenceStart: true })} · ${describeRegisterNumber(t, document)}`}
+      subtitle={joinParts([
+        formatRelativeDate(at, { isSentenceStart: true }),
+        describeRegisterNumber(t, document),
+      ])}
       onPress={() => navigation.navigate('DocumentDetail', { id: document.id })}
     />
   );

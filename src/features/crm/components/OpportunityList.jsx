@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux';
 import { CrmList } from './CrmList';
 import { PipelineCard } from './PipelineCard';
 import { StageChips } from './StageChips';
+import { joinParts } from '../../../components/joinParts';
 import { OPPORTUNITY_LIST } from '../../../entities/opportunities/opportunityList';
 import { OpportunityRow } from '../../../entities/opportunities/OpportunityRow';
 import { useRecordList } from '../../../entities/records/useRecordList';
@@ -37,7 +38,7 @@ function useStageSections(opportunities, pipeline) {
       groupByStage(opportunities).map(({ stage, items }) => {
         const totals = pipeline?.stages.find(summary => summary.stage === stage)?.totals ?? [];
         const amounts = totals.map(({ amount, currency }) => formatMoney(amount, currency));
-        return { key: stage, title: [t(`crm.stage.${stage}`), ...amounts].join(' · '), items };
+        return { key: stage, title: joinParts([t(`crm.stage.${stage}`), ...amounts]), items };
       }),
     [opportunities, pipeline, t, formatMoney],
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { joinParts } from '../../../components/joinParts';
 import { TimelineItem } from '../../../components/Timeline';
 import { STAGE_TONES } from '../../../entities/opportunities/opportunityAppearance';
 import { useUserNames } from '../../../entities/users/useUserNames';
@@ -28,7 +29,7 @@ export function StageChangeEntry({ entry: { opportunity, change, isCreation }, i
       title={t(isCreation ? 'crm.timeline.created' : 'crm.timeline.moved', {
         stage: t(`crm.stage.${stage}`),
       })}
-      subtitle={subtitleParts.join(' · ')}
+      subtitle={joinParts(subtitleParts)}
       note={isLinked && opportunity.title}
       onPress={
         isLinked

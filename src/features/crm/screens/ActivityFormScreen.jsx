@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../components/IconButton';
+import { joinParts } from '../../../components/joinParts';
 import { showToast } from '../../../components/toast/showToast';
 import { RecordFormLoader } from '../../../entities/saves/RecordFormLoader';
 import { useDeleteRecord } from '../../../entities/saves/useDeleteRecord';
@@ -33,8 +34,7 @@ function ActivityForm({ subject }) {
   const recordForm = useRecordForm(subject, initialValues);
   const company = useSelectedCompany(recordForm.form.control);
   const deleteRecord = useDeleteRecord('activity', recordForm.allowLeave);
-  const getLabel = ({ type }) =>
-    [t(`crm.activity.type.${type}`), company?.name].filter(Boolean).join(' · ');
+  const getLabel = ({ type }) => joinParts([t(`crm.activity.type.${type}`), company?.name]);
 
   function closeForm() {
     navigation.goBack();

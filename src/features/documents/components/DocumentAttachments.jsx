@@ -2,6 +2,7 @@ import { listAttachments } from '@parafa/domain/attachments';
 import { useTranslation } from 'react-i18next';
 
 import { DashedButton } from '../../../components/DashedButton';
+import { joinParts } from '../../../components/joinParts';
 import { RowGroup } from '../../../components/list/RowGroup';
 import { TextLink } from '../../../components/TextLink';
 import { FileRow } from '../../../entities/attachments/FileRow';
@@ -14,7 +15,10 @@ function AttachmentRow({ latestVersion, onOpenVersions }) {
   return (
     <FileRow
       file={latestVersion}
-      subtitle={`${t('documents.versions.number', { versionNo })} · ${formatFileSize(sizeBytes)}`}
+      subtitle={joinParts([
+        t('documents.versions.number', { versionNo }),
+        formatFileSize(sizeBytes),
+      ])}
       action={
         <TextLink
           label={t('documents.versions.title')}

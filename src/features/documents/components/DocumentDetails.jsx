@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { joinParts } from '../../../components/joinParts';
 import { SectionHeading } from '../../../components/layout/SectionHeading';
 import { DetailRow } from '../../../components/list/DetailRow';
 import { RowGroup } from '../../../components/list/RowGroup';
@@ -28,7 +29,7 @@ export function DocumentDetails({ document }) {
     },
     {
       label: t('finance.paidAt'),
-      value: paidAt && `${formatDateTime(paidAt)} · ${getUserName(paidBy)}`,
+      value: paidAt && joinParts([formatDateTime(paidAt), getUserName(paidBy)]),
     },
     { label: t('documents.detail.sharedWith'), value: sharedWith },
   ].filter(row => row.value);

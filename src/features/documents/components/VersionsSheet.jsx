@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
+import { joinParts } from '../../../components/joinParts';
 import { RowGroup } from '../../../components/list/RowGroup';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { useCloseThenRun } from '../../../components/sheet/useCloseThenRun';
@@ -19,8 +20,8 @@ export function VersionsSheet({ isOpen, onClose, versions, onAddVersion }) {
 
   function describeVersion({ versionNo, sizeBytes, createdBy, createdAt }) {
     return [
-      `${t('documents.versions.number', { versionNo })} · ${formatFileSize(sizeBytes)}`,
-      `${getUserName(createdBy)} · ${formatRelativeDateTime(createdAt)}`,
+      joinParts([t('documents.versions.number', { versionNo }), formatFileSize(sizeBytes)]),
+      joinParts([getUserName(createdBy), formatRelativeDateTime(createdAt)]),
     ].join('\n');
   }
 

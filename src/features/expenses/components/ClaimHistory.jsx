@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { joinParts } from '../../../components/joinParts';
 import { Timeline, TimelineItem } from '../../../components/Timeline';
 import { getActionAppearance } from '../../../entities/history/getActionAppearance';
 import { useUserNames } from '../../../entities/users/useUserNames';
@@ -25,7 +26,10 @@ export function ClaimHistory({ history }) {
           key={index}
           {...getActionAppearance(entry.action)}
           title={t(`expenses.history.${entry.action}`)}
-          subtitle={`${describeActor(t, getUserName, entry)} · ${formatRelativeDateTime(entry.at)}`}
+          subtitle={joinParts([
+            describeActor(t, getUserName, entry),
+            formatRelativeDateTime(entry.at),
+          ])}
           note={entry.reason}
         />
       ))}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { HeroCard } from '../../../components/HeroCard';
+import { joinParts } from '../../../components/joinParts';
 import { Notice } from '../../../components/Notice';
 import { PendingBadge } from '../../../components/PendingBadge';
 import { useCurrentUser } from '../../../entities/users/useCurrentUser';
@@ -37,7 +38,7 @@ function ClaimHero({ claim }) {
 
   return (
     <HeroCard
-      overline={`${status} · ${t('expenses.lineCount', { count: lines.length })}`}
+      overline={joinParts([status, t('expenses.lineCount', { count: lines.length })])}
       amount={formatMoney(claim.totalGross, currency)}
       columns={columns.filter(Boolean)}
     />

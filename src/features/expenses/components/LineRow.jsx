@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { FileThumbnail } from '../../../components/FileThumbnail';
 import { IconTile } from '../../../components/IconTile';
+import { joinParts } from '../../../components/joinParts';
 import { ListRow } from '../../../components/list/ListRow';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
@@ -60,8 +61,8 @@ function useLineTexts(line, isEditable) {
   ];
   const details = [line.route, line.description, ...(isEditable ? [] : reviewFacts)];
   return {
-    subtitle: `${formatShortDate(line.date)} · ${source}`,
-    detail: details.filter(Boolean).join(' · '),
+    subtitle: joinParts([formatShortDate(line.date), source]),
+    detail: joinParts(details),
   };
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ReasonSheet } from './ReasonSheet';
 import { Button } from '../../../components/Button';
+import { joinParts } from '../../../components/joinParts';
 import { ActionBar } from '../../../components/layout/ActionBar';
 import { useSheetSnapshot } from '../../../components/sheet/useSheetSnapshot';
 import { useCurrentUser } from '../../../entities/users/useCurrentUser';
@@ -19,7 +20,10 @@ export function PaymentActionBar({ claims, isVisible }) {
   const { snapshot, openSheet, sheetProps } = useSheetSnapshot();
   const [firstClaim] = claims;
   const caption = firstClaim
-    ? `${t('expenses.claimCount', { count: claims.length })} · ${formatMoney(sumReimbursements(claims), firstClaim.currency)}`
+    ? joinParts([
+        t('expenses.claimCount', { count: claims.length }),
+        formatMoney(sumReimbursements(claims), firstClaim.currency),
+      ])
     : t('expenses.payments.hint');
 
   return (

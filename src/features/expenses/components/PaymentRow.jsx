@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
+import { joinParts } from '../../../components/joinParts';
 import { ListRow } from '../../../components/list/ListRow';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -58,7 +59,7 @@ export function PaymentRow({ item, ...selection }) {
       {...selection}
       claims={claims}
       title={item.title}
-      subtitle={`${amount} · ${formatShortDate(item.submittedAt)}`}
+      subtitle={joinParts([amount, formatShortDate(item.submittedAt)])}
       action={
         <IconButton
           icon="chevron-forward"

@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Avatar } from '../../../components/Avatar';
 import { IconButton } from '../../../components/IconButton';
+import { joinParts } from '../../../components/joinParts';
 import { TabHeader } from '../../../components/layout/TabHeader';
 import { Text } from '../../../components/Text';
 import { NotificationBell } from '../../../entities/notifications/NotificationBell';
@@ -50,7 +51,7 @@ export function HomeHeader() {
           {t(`home.greeting.${getGreetingKey(now)}`, { name: firstName })}
         </Text>
         <Text variant="small" color="muted" numberOfLines={2}>
-          {`${organisation.name} · ${formatWeekday(now)} ${formatShortDate(now)}`}
+          {joinParts([organisation.name, `${formatWeekday(now)} ${formatShortDate(now)}`])}
         </Text>
       </View>
     </TabHeader>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconTile } from '../../../components/IconTile';
+import { joinParts } from '../../../components/joinParts';
 import { Text } from '../../../components/Text';
 import { getFieldLabel } from '../columnLabels';
 import { getRowStatus } from '../importRows';
@@ -39,7 +40,7 @@ export function ImportRow({ kind, importRow }) {
         </Text>
         {details.length > 0 && (
           <Text variant="small" color="muted" numberOfLines={3}>
-            {details.join(' · ')}
+            {joinParts(details)}
           </Text>
         )}
         {errors.map(error => (

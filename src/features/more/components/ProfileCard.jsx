@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
+import { joinParts } from '../../../components/joinParts';
 import { Text } from '../../../components/Text';
 import { useCurrentUser, useOrganisation } from '../../../entities/users/useCurrentUser';
 import { selectSyncBadge } from '../syncBadge';
@@ -25,7 +26,7 @@ export function ProfileCard() {
         <View className="shrink gap-px">
           <Text variant="bodyStrong">{user.displayName}</Text>
           <Text variant="small" color="muted">
-            {[t(`users.role.${user.role}`), organisation.name].join(' · ')}
+            {joinParts([t(`users.role.${user.role}`), organisation.name])}
           </Text>
         </View>
         <Badge label={t(labelKey)} tone={tone} icon={icon} />

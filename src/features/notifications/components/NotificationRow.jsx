@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconTile } from '../../../components/IconTile';
+import { joinParts } from '../../../components/joinParts';
 import { RowFrame } from '../../../components/list/RowFrame';
 import { Text } from '../../../components/Text';
 import { useMarkRead } from '../../../entities/notifications/useMarkRead';
@@ -25,7 +26,7 @@ export function NotificationRow({ notification }) {
   const title = useCachedRecord(targetType, targetId)?.title ?? notification.targetTitle;
   const heading = t(`notifications.kind.${kind}`);
   const time = formatRelativeDateTime(createdAt, { isSentenceStart: !actorId });
-  const origin = actorId ? `${getUserName(actorId)} · ${time}` : time;
+  const origin = actorId ? joinParts([getUserName(actorId), time]) : time;
   const labelParts = [isUnread && t('notifications.unreadItem'), heading, title, origin];
 
   async function openRecord() {

@@ -6,6 +6,7 @@ import { BarRow } from './BarRow';
 import { WinRateRow } from './WinRateRow';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { HeroCard } from '../../../components/HeroCard';
+import { joinParts } from '../../../components/joinParts';
 import { SectionHeading } from '../../../components/layout/SectionHeading';
 import { RowGroup } from '../../../components/list/RowGroup';
 import { STAGE_CHART_COLORS } from '../../../entities/opportunities/opportunityAppearance';
@@ -38,7 +39,7 @@ function CurrencyPipeline({ pipeline, onOpenRows }) {
   return (
     <>
       <HeroCard
-        overline={`${t('reports.pipeline.open')} · ${describeCount(open.count)}`}
+        overline={joinParts([t('reports.pipeline.open'), describeCount(open.count)])}
         amount={formatMoney(open.amount, currency)}
         onPress={
           open.count > 0 ? () => openRows(t('reports.pipeline.open'), OPEN_STAGES) : undefined

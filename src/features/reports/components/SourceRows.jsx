@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '../../../components/Badge';
+import { joinParts } from '../../../components/joinParts';
 import { RowFrame } from '../../../components/list/RowFrame';
 import { Text } from '../../../components/Text';
 import { STAGE_TONES } from '../../../entities/opportunities/opportunityAppearance';
@@ -50,7 +51,7 @@ export function SpendingLineRow({ row, page }) {
       id={row.claimId}
       title={row.description ?? row.categoryName}
       subtitle={row.claimTitle}
-      detail={`${formatShortDate(row.date)} · ${getUserName(row.userId)}`}
+      detail={joinParts([formatShortDate(row.date), getUserName(row.userId)])}
       value={formatMoney(row.amount, page.currency)}
     />
   );
@@ -84,7 +85,7 @@ export function WorkflowStepRow({ row, page }) {
       id={row.processId}
       title={row.processTitle}
       subtitle={row.name}
-      detail={`${getUserName(row.assigneeId)} · ${date}`}
+      detail={joinParts([getUserName(row.assigneeId), date])}
       value={formatDuration(row.seconds)}
       valueColor={page.state === 'overdue' ? 'danger' : 'text'}
     />

@@ -6,6 +6,7 @@ import { MonthChart } from './MonthChart';
 import { Card } from '../../../components/Card';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { HeroCard } from '../../../components/HeroCard';
+import { joinParts } from '../../../components/joinParts';
 import { SectionHeading } from '../../../components/layout/SectionHeading';
 import { RowGroup } from '../../../components/list/RowGroup';
 import { useReportFormatters } from '../hooks/useReportFormatters';
@@ -62,7 +63,7 @@ export function SpendingReport({ report, onOpenRows }) {
   return (
     <>
       <HeroCard
-        overline={`${t('reports.spending.total')} · ${describeCount(count)}`}
+        overline={joinParts([t('reports.spending.total'), describeCount(count)])}
         amount={formatMoney(amount, currency)}
         onPress={() => onOpenRows(t('reports.spending.total'))}
       />
@@ -76,7 +77,7 @@ export function SpendingReport({ report, onOpenRows }) {
               key={category.id}
               label={category.name}
               value={formatMoney(category.amount, currency)}
-              detail={`${formatShare(share)} · ${describeCount(category.count)}`}
+              detail={joinParts([formatShare(share), describeCount(category.count)])}
               fraction={share}
               color={getCategoryColor(index)}
               onPress={() => onOpenRows(category.name, { categoryId: category.id })}

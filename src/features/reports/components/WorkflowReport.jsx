@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TemplateFigures } from './TemplateFigures';
 import { HeroCard } from '../../../components/HeroCard';
 import { IconTile } from '../../../components/IconTile';
+import { joinParts } from '../../../components/joinParts';
 import { ListRow } from '../../../components/list/ListRow';
 import { RowGroup } from '../../../components/list/RowGroup';
 import { useReportFormatters } from '../hooks/useReportFormatters';
@@ -40,7 +41,10 @@ export function WorkflowReport({ report: { finished, overdue, templates }, onOpe
     <>
       {finished.count > 0 && (
         <HeroCard
-          overline={`${t('reports.workflow.average.finished')} · ${t('reports.workflow.stepCount', { count: finished.count })}`}
+          overline={joinParts([
+            t('reports.workflow.average.finished'),
+            t('reports.workflow.stepCount', { count: finished.count }),
+          ])}
           amount={formatDuration(finished.averageSeconds)}
           onPress={() => openRows('finished')}
         />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { toDay } from '../../../components/calendar/days';
+import { joinParts } from '../../../components/joinParts';
 import { GroupedList } from '../../../components/list/GroupedList';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { AwaitingBadge } from '../../../entities/bookings/AwaitingBadge';
@@ -23,7 +24,7 @@ function BookingRow({ booking }) {
   return (
     <ResourceRow
       resource={resource}
-      subtitle={[formatPeriod(booking), booking.purpose].filter(Boolean).join(' · ')}
+      subtitle={joinParts([formatPeriod(booking), booking.purpose])}
       badge={booking.isPending && <AwaitingBadge />}
       hasChevron
       onPress={() => navigation.navigate(...getBookingRoute(booking))}

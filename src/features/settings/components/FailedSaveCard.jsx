@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { InputSummary } from './InputSummary';
 import { Card } from '../../../components/Card';
 import { Chip, ChipRow } from '../../../components/Chip';
+import { joinParts } from '../../../components/joinParts';
 import { Text } from '../../../components/Text';
 import { describeFailure, describeProblem } from '../../../entities/saves/describeFailure';
 import { useUserNames } from '../../../entities/users/useUserNames';
@@ -38,7 +39,7 @@ export function FailedSaveCard({ save }) {
       <View accessible className="gap-0.5">
         <Text variant="bodyStrong">{describeFailure(t, save)}</Text>
         <Text variant="small" color="muted">
-          {[describeChanges(t, changes), formatRelativeDateTime(changes[0].createdAt)].join(' · ')}
+          {joinParts([describeChanges(t, changes), formatRelativeDateTime(changes[0].createdAt)])}
         </Text>
         <Text variant="small" color="danger">
           {describeCause()}

@@ -1,3 +1,5 @@
+import { joinParts } from '../../../components/joinParts';
+
 /** What a save does, in words. Each change is `settings.changes.<entity>.<action or op>`. */
 export function describeChanges(t, changes) {
   // An upload is always followed by the change that uses the file, which says more.
@@ -6,5 +8,5 @@ export function describeChanges(t, changes) {
     ({ entity, op, action }) =>
       t([`settings.changes.${entity}.${action ?? op}`, `settings.changes.other.${op}`]),
   );
-  return [...new Set(descriptions)].join(' · ');
+  return joinParts([...new Set(descriptions)]);
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '../../../components/IconTile';
+import { joinParts } from '../../../components/joinParts';
 import { ListRow } from '../../../components/list/ListRow';
 import { RowGroup } from '../../../components/list/RowGroup';
 import { ListSkeleton } from '../../../components/states/ListSkeleton';
@@ -24,7 +25,7 @@ export function RelatedRecordCard({ relatedType, relatedId }) {
         <ListRow
           leading={<IconTile {...kind.appearance} />}
           title={kind.getTitle(record)}
-          subtitle={[kindName, kind.getSubtitle(record, t)].filter(Boolean).join(' · ')}
+          subtitle={joinParts([kindName, kind.getSubtitle(record, t)])}
           hasChevron
           onPress={() => navigation.navigate(...getRecordRoute(relatedType, relatedId))}
         />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { HeroCard } from '../../../components/HeroCard';
+import { joinParts } from '../../../components/joinParts';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../entities/records/useNow';
@@ -30,7 +31,10 @@ export function TaskSummary({ task }) {
         <Notice
           tone="success"
           title={t('tasks.section.done')}
-          message={`${getUserName(task.completedBy)} · ${formatters.formatRelativeDateTime(task.completedAt)}`}
+          message={joinParts([
+            getUserName(task.completedBy),
+            formatters.formatRelativeDateTime(task.completedAt),
+          ])}
         />
       )}
       <HeroCard

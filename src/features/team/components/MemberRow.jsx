@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
+import { joinParts } from '../../../components/joinParts';
 import { ListRow } from '../../../components/list/ListRow';
 
 export function MemberRow({ member }) {
@@ -18,7 +19,7 @@ export function MemberRow({ member }) {
     <ListRow
       leading={<Avatar name={user.displayName} />}
       title={user.displayName}
-      detail={counts.filter(Boolean).join(' · ') || t('team.nothingOpen')}
+      detail={joinParts(counts) || t('team.nothingOpen')}
       badge={
         overdueCount > 0 && (
           <Badge label={t('common.lateCount', { count: overdueCount })} tone="overdue" />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '../../../components/IconTile';
+import { joinParts } from '../../../components/joinParts';
 import { ListRow } from '../../../components/list/ListRow';
 import { getRecordRoute } from '../../../entities/records/recordRoutes';
 import { useUserNames } from '../../../entities/users/useUserNames';
@@ -30,8 +31,8 @@ export function WorkItemRow({ item, isUserShown = false }) {
     <ListRow
       leading={<IconTile {...KIND_APPEARANCE[item.kind]} />}
       title={item.title}
-      subtitle={[t(`team.work.${item.kind}`), item.subtitle].filter(Boolean).join(' · ')}
-      detail={details.filter(Boolean).join(' · ')}
+      subtitle={joinParts([t(`team.work.${item.kind}`), item.subtitle])}
+      detail={joinParts(details)}
       onPress={() => navigation.navigate(...getRecordRoute(item.entity, item.recordId))}
     />
   );

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { Field } from '../../../components/form/Field';
 import { Icon } from '../../../components/Icon';
+import { joinParts } from '../../../components/joinParts';
 import { Text } from '../../../components/Text';
 import { StepKindBadge } from '../../../entities/processes/StepKindBadge';
 import { useThresholdLabels } from '../../../entities/processes/useThresholdLabels';
@@ -52,7 +53,10 @@ export function StepCard({ step, index, stepCount, error, isDragged, onDrag, onM
                 <StepKindBadge kind={step.kind} />
               </View>
               <Text variant="small" color="muted">
-                {`${getAssigneeLabel(step)} · ${t('workflow.start.dueDays', { count: step.dueDays })}`}
+                {joinParts([
+                  getAssigneeLabel(step),
+                  t('workflow.start.dueDays', { count: step.dueDays }),
+                ])}
               </Text>
               {threshold && (
                 <Text variant="smallStrong" color="warning">

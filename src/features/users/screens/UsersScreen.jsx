@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { joinParts } from '../../../components/joinParts';
 import { FloatingButton } from '../../../components/layout/FloatingButton';
 import { Screen } from '../../../components/layout/Screen';
 import { StackHeader } from '../../../components/layout/StackHeader';
@@ -27,7 +28,7 @@ export function UsersScreen({ navigation }) {
   const list = useRecordList(USER_LIST, { query, params: null });
   const sections = SECTION_STATUSES.map(status => {
     const items = list.records.filter(user => getAccountStatus(user) === status);
-    return { key: status, title: `${t(`users.section.${status}`)} · ${items.length}`, items };
+    return { key: status, title: joinParts([t(`users.section.${status}`), items.length]), items };
   });
 
   return (

@@ -1,3 +1,4 @@
+import { joinParts } from '../../../components/joinParts';
 import { ProcessRowFrame } from '../../../entities/processes/ProcessRowFrame';
 import { getConfirmedStep } from '../../../entities/processes/processState';
 import { ProcessStatusBadge } from '../../../entities/processes/ProcessStatusBadge';
@@ -18,7 +19,7 @@ export function ProcessRow({ process, now }) {
       now={now}
       appearance={appearance}
       title={process.title}
-      subtitle={[reference, step?.name ?? process.name].filter(Boolean).join(' · ')}
+      subtitle={joinParts([reference, step?.name ?? process.name])}
       detail={
         step
           ? getUserName(step.assigneeId, { isSelfYou: true })
