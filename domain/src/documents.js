@@ -101,6 +101,7 @@ export function buildDocument(input, { userId, now }) {
     sharedWithUserIds: [],
     versions: [],
     registeredAt: null,
+    registeredBy: null,
     paidAt: null,
     paidBy: null,
     createdAt: now,
@@ -147,9 +148,9 @@ export function validateDocument(document, previous) {
   ];
 }
 
-export function markRegistered(document, { now }) {
+export function markRegistered(document, { userId, now }) {
   return document.status === 'draft'
-    ? { ...document, status: 'registered', registeredAt: now }
+    ? { ...document, status: 'registered', registeredAt: now, registeredBy: userId }
     : document;
 }
 

@@ -38,6 +38,7 @@ CREATE TABLE documents (
   is_shared_with_company INTEGER NOT NULL,
   shared_with_user_ids TEXT NOT NULL,
   registered_at TEXT,
+  registered_by TEXT REFERENCES users (id),
   created_at TEXT NOT NULL,
   updated_at TEXT,
   CHECK ((status = 'draft') = (register_no IS NULL))

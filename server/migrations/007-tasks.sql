@@ -29,4 +29,4 @@ CREATE VIRTUAL TABLE tasks_search USING fts5 (search_key, content = '', contentl
 -- A user's recent work, for team activity.
 CREATE INDEX tasks_by_completion ON tasks (completed_by, completed_at) WHERE completed_at IS NOT NULL;
 CREATE INDEX steps_by_completion ON steps (finished_by, finished_at) WHERE finished_at IS NOT NULL;
-CREATE INDEX documents_by_registration ON documents (owner_id, registered_at) WHERE registered_at IS NOT NULL;
+CREATE INDEX documents_by_registration ON documents (registered_by, registered_at) WHERE registered_at IS NOT NULL;

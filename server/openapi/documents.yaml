@@ -319,6 +319,7 @@ schemas:
         paidAt,
         paidBy,
         registeredAt,
+        registeredBy,
         createdAt,
         updatedAt,
       ]
@@ -349,6 +350,7 @@ schemas:
       paidAt: { $ref: 'common.yaml#/schemas/NullableTimestamp' }
       paidBy: { $ref: 'common.yaml#/schemas/NullableId' }
       registeredAt: { $ref: 'common.yaml#/schemas/NullableTimestamp' }
+      registeredBy: { $ref: 'common.yaml#/schemas/NullableId' }
       createdAt: { $ref: 'common.yaml#/schemas/Timestamp' }
       updatedAt: { $ref: 'common.yaml#/schemas/Timestamp' }
 

@@ -69,6 +69,14 @@ test("lists direct reports' registered documents without their drafts", async t 
   assert.deepEqual(await listValues(approver, '/team/documents', 'id'), [document.id]);
 });
 
+test('omits a document that a direct report inherited from a deactivated user', async t => {
+  const { admin, approver, employee, colleague } = await createTeam(t);
+  await createRegisteredDocument(colleague);
+  await admin.post(`/users/${colleague.id}/deactivate`, { successorId: employee.id });
+
+  assert.deepEqual(await listValues(approver, '/team/documents', 'id'), []);
+});
+
 test('includes own, delegated and team tasks in the snapshot however many are newer', async t => {
   const { server, approver, employee, colleague } = await createTeam(t);
   const tasks = [

@@ -15,7 +15,7 @@ const SELECT_DOCUMENT = `
     addressee_id AS addresseeId, doc_date AS docDate, description, external_number AS externalNumber,
     amount_gross AS amountGross, currency, due_date AS dueDate, owner_id AS ownerId,
     is_shared_with_company AS isSharedWithCompany, shared_with_user_ids AS sharedWithUserIds,
-    paid_at AS paidAt, paid_by AS paidBy,
+    paid_at AS paidAt, paid_by AS paidBy, registered_by AS registeredBy,
     registered_at AS registeredAt, created_at AS createdAt, updated_at AS updatedAt,
     (SELECT json_group_array(json_object(
         'id', version.id, 'documentId', document_id, 'attachmentId', attachment_id,
@@ -93,17 +93,19 @@ export function saveDocument(database, document) {
   database.execute(
     `INSERT INTO documents (id, org_id, register_no, title, type, status, previous_status,
        counterparty_id, addressee_id, doc_date, description, external_number, amount_gross, currency,
-       due_date, owner_id, is_shared_with_company, shared_with_user_ids, registered_at, created_at)
+       due_date, owner_id, is_shared_with_company, shared_with_user_ids, registered_at,
+       registered_by, created_at)
      VALUES (@id, @orgId, @registerNo, @title, @type, @status, @previousStatus,
        @counterpartyId, @addresseeId, @docDate, @description, @externalNumber, @amountGross, @currency,
-       @dueDate, @ownerId, @isSharedWithCompany, @sharedWithUserIds, @registeredAt, @createdAt)
+       @dueDate, @ownerId, @isSharedWithCompany, @sharedWithUserIds, @registeredAt,
+       @registeredBy, @createdAt)
      ON CONFLICT (id) DO UPDATE SET register_no = @registerNo, title = @title, type = @type,
        status = @status, previous_status = @previousStatus, counterparty_id = @counterpartyId,
        addressee_id = @addresseeId, doc_date = @docDate, description = @description,
        external_number = @externalNumber, amount_gross = @amountGross, currency = @currency,
        due_date = @dueDate, owner_id = @ownerId, is_shared_with_company = @isSharedWithCompany,
        shared_with_user_ids = @sharedWithUserIds, registered_at = @registeredAt,
-       paid_at = @paidAt, paid_by = @paidBy`,
+       registered_by = @registeredBy, paid_at = @paidAt, paid_by = @paidBy`,
     toRow(document),
   );
   updateInvoiceKey(database, document);

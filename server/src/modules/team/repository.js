@@ -32,7 +32,7 @@ const TEAM_PROCESS_LIST = defineTeamList(
 const TEAM_DOCUMENT_LIST = defineTeamList(
   DOCUMENT_LIST,
   `documents.sequence IN (
-    SELECT sequence FROM documents WHERE owner_id IN ${DIRECT_REPORT_IDS_SQL} AND registered_at >= @since)`,
+    SELECT sequence FROM documents WHERE registered_by IN ${DIRECT_REPORT_IDS_SQL} AND registered_at >= @since)`,
 );
 
 export function listTeamTasks(database, user, query) {

@@ -16,7 +16,7 @@ const KIND_APPEARANCE = {
   task: { icon: 'checkmark-done-outline', tone: 'success' },
 };
 
-/** @param {{ item: import('../teamWork').WorkItem, isUserShown?: boolean }} props */
+/** @param {{ item: import('../recentWork').WorkItem, isUserShown?: boolean }} props */
 export function WorkItemRow({ item, isUserShown = false }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

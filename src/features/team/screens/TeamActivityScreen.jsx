@@ -8,8 +8,8 @@ import { ListPlaceholder } from '../../../entities/records/ListPlaceholder';
 import { MemberRow } from '../components/MemberRow';
 import { WorkItemRow } from '../components/WorkItemRow';
 import { WorkloadHero } from '../components/WorkloadHero';
-import { compareLatestFirst } from '../teamWork';
-import { useTeamMembers } from '../useTeamMembers';
+import { useTeamMembers } from '../hooks/useTeamMembers';
+import { compareLatestFirst } from '../recentWork';
 
 const getKey = item => item.user?.id ?? item.id;
 

@@ -11,7 +11,7 @@ import { MissingRecordScreen } from '../../../entities/records/MissingRecordScre
 import { TaskRow } from '../../../entities/tasks/TaskRow';
 import { WorkItemRow } from '../components/WorkItemRow';
 import { WorkloadHero } from '../components/WorkloadHero';
-import { useTeamMembers } from '../useTeamMembers';
+import { useTeamMembers } from '../hooks/useTeamMembers';
 
 const getKey = ({ process, task, workItem }) => (process ?? task ?? workItem).id;
 

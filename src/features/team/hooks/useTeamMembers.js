@@ -1,9 +1,9 @@
 import { useSelector } from 'react-redux';
 
-import { selectTeamMembers } from './selectTeamMembers';
-import { useNow } from '../../entities/records/useNow';
-import { selectCacheStatus } from '../../entities/records/useRecordList';
-import { useSync } from '../../session/SessionContext';
+import { useNow } from '../../../entities/records/useNow';
+import { selectCacheStatus } from '../../../entities/records/useRecordList';
+import { useSync } from '../../../session/SessionContext';
+import { selectTeamMembers } from '../selectTeamMembers';
 
 const NO_MEMBERS = [];
 
