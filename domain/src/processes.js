@@ -44,7 +44,7 @@ export function canDecideStep(user, step, process) {
 }
 
 export function canCancelProcess(user, process) {
-  return process.startedBy === user.id || isAdmin(user);
+  return process.ownerId === user.id || isAdmin(user);
 }
 
 export function validateProcessStart({ templateId, targetType, targetId, title, description }) {
@@ -103,6 +103,7 @@ export function buildProcess(input, template, { userId, now }) {
     status: 'running',
     currentStep: 1,
     startedBy: userId,
+    ownerId: userId,
     requesterId: userId,
     startedAt: now,
     finishedAt: null,

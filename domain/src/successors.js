@@ -26,6 +26,11 @@ export function validateDeactivation(leaver, { successorId }, activeUsers) {
   });
 }
 
+/** @param {Transfer} transfer */
+export function replaceLeaver(userId, { leaver, successor }) {
+  return userId === leaver.id ? successor.id : userId;
+}
+
 /** The successor, or the leaver's manager when `report` is the successor or is above them. */
 export function resolveNewManagerId(report, { leaver, successor }, activeUsers) {
   const wouldFormCycle = hasManagerCycle({ ...report, managerId: successor.id }, activeUsers);

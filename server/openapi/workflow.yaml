@@ -15,7 +15,7 @@ paths:
           }
         - { name: targetType, in: query, schema: { $ref: '#/schemas/TargetType' } }
         - { name: targetId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
-        - { name: startedBy, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
+        - { name: ownerId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
         - {
             name: assigneeId,
             in: query,
@@ -234,6 +234,7 @@ schemas:
         status,
         currentStep,
         startedBy,
+        ownerId,
         requesterId,
         startedAt,
         finishedAt,
@@ -254,6 +255,9 @@ schemas:
       status: { $ref: '#/schemas/ProcessStatus' }
       currentStep: { type: integer }
       startedBy: { $ref: 'common.yaml#/schemas/Id' }
+      ownerId:
+        $ref: 'common.yaml#/schemas/Id'
+        description: The starter, or whoever took the process over at their deactivation
       requesterId: { $ref: 'common.yaml#/schemas/Id' }
       startedAt: { $ref: 'common.yaml#/schemas/Timestamp' }
       finishedAt: { $ref: 'common.yaml#/schemas/NullableTimestamp' }

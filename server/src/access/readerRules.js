@@ -77,7 +77,8 @@ function listTargetReaders(database, { orgId, targetType, targetId }) {
 
 function listProcessReaders(database, id) {
   const process = database.getRow(
-    `SELECT org_id AS orgId, started_by AS startedBy, target_type AS targetType, target_id AS targetId
+    `SELECT org_id AS orgId, started_by AS startedBy, owner_id AS ownerId, target_type AS targetType,
+       target_id AS targetId
      FROM processes WHERE id = @id`,
     { id },
   );
@@ -86,7 +87,7 @@ function listProcessReaders(database, id) {
     { id },
   );
   return [
-    ...toReaders([process.startedBy, ...assigneeIds, getAdminsId(process.orgId)]),
+    ...toReaders([process.startedBy, process.ownerId, ...assigneeIds, getAdminsId(process.orgId)]),
     ...listTargetReaders(database, process),
   ];
 }

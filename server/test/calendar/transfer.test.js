@@ -1,44 +1,56 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import {
-  buildPeriod,
-  createBooking,
-  createEvent,
-  createTeamWithRoom,
-} from '../support/calendar.js';
-import { listValues } from '../support/records.js';
+import { createBooking, createEvent, createTeamWithRoom } from '../support/calendar.js';
+import { getRecord, listValues } from '../support/records.js';
+import { deactivateUser } from '../support/users.js';
 
-function deactivateEmployee({ admin, employee, colleague }) {
-  return admin.post(`/users/${employee.id}/deactivate`, { successorId: colleague.id }).expect(200);
+const AFTER_PERIOD = '2027-01-14T09:00:00Z';
+
+function createEventWithRoom(client, room) {
+  return createEvent(client, { resourceId: room.id });
 }
 
-test("hands a leaver's upcoming events and bookings to the successor", async t => {
-  const team = await createTeamWithRoom(t);
-  const { employee, colleague, room } = team;
-  await createEvent(employee, { resourceId: room.id });
-  await createBooking(employee, room, buildPeriod('12:00', '13:00'));
+for (const [description, createRecord, path, field] of [
+  ['event', createEventWithRoom, '/events', 'ownerId'],
+  ["event's booking", createEventWithRoom, '/bookings', 'userId'],
+  ['booking', createBooking, '/bookings', 'userId'],
+]) {
+  test(`hands a leaver's upcoming ${description} to the successor`, async t => {
+    const { admin, employee, colleague, room } = await createTeamWithRoom(t);
+    await createRecord(employee, room);
 
-  await deactivateEmployee(team);
+    await deactivateUser(admin, employee, colleague);
 
-  assert.deepEqual(
-    await listValues(colleague, '/events', 'ownerId', { participantId: colleague.id }),
-    [colleague.id],
-  );
-  assert.deepEqual(await listValues(colleague, '/bookings', 'userId'), [
-    colleague.id,
-    colleague.id,
-  ]);
+    assert.deepEqual(await listValues(colleague, path, field), [colleague.id]);
+  });
+
+  test(`leaves a past ${description} with the leaver`, async t => {
+    const { server, admin, employee, colleague, room } = await createTeamWithRoom(t);
+    await createRecord(employee, room);
+    server.clock.setNow(AFTER_PERIOD);
+
+    await deactivateUser(admin, employee, colleague);
+
+    assert.deepEqual(await listValues(admin, path, field), [employee.id]);
+  });
+}
+
+test('removes a leaver from the attendees of an upcoming event', async t => {
+  const { admin, approver, employee, colleague } = await createTeamWithRoom(t);
+  const event = await createEvent(admin, { attendeeIds: [employee.id, approver.id] });
+
+  await deactivateUser(admin, employee, colleague);
+
+  assert.deepEqual((await getRecord(admin, '/events', event)).attendeeIds, [approver.id]);
 });
 
-test('leaves past events and bookings with the leaver', async t => {
-  const team = await createTeamWithRoom(t);
-  const { server, admin, employee, room } = team;
-  await createEvent(employee, { resourceId: room.id });
-  server.clock.setNow('2027-01-14T09:00:00Z');
+test('keeps a leaver among the attendees of a past event', async t => {
+  const { server, admin, employee, colleague } = await createTeamWithRoom(t);
+  const event = await createEvent(admin, { attendeeIds: [employee.id] });
+  server.clock.setNow(AFTER_PERIOD);
 
-  await deactivateEmployee(team);
+  await deactivateUser(admin, employee, colleague);
 
-  assert.deepEqual(await listValues(admin, '/events', 'ownerId'), [employee.id]);
-  assert.deepEqual(await listValues(admin, '/bookings', 'userId'), [employee.id]);
+  assert.deepEqual((await getRecord(admin, '/events', event)).attendeeIds, [employee.id]);
 });

@@ -55,7 +55,7 @@ const QUERIES_BY_PATH = {
     { status: 'running' },
     { targetType: 'none' },
     { targetId: ID },
-    { startedBy: ID },
+    { ownerId: ID },
     { assigneeId: ID },
   ],
   '/steps': [{ status: 'done' }],
@@ -170,7 +170,7 @@ for (const [path, query, indexName] of [
   ['/reports/workflow', {}, 'steps_by_finished_at'],
   ['/reports/workflow/steps', { state: 'overdue' }, 'active_steps_by_due_at'],
   ['/workflow/instances', { targetId: ID }, 'processes_by_target'],
-  ['/workflow/instances', { startedBy: ID, status: 'running' }, 'processes_by_starter'],
+  ['/workflow/instances', { ownerId: ID, status: 'running' }, 'processes_by_owner'],
   ['/workflow/instances', { assigneeId: ID }, 'steps_by_assignee'],
 ]) {
   test(`filters ${path} through ${indexName}, not through all of the organisation's rows`, async t => {

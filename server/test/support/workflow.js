@@ -67,6 +67,10 @@ export function postStepCommand(client, process, command, body = {}) {
   return client.post(`/steps/${getActiveStep(process).id}/${command}`, body);
 }
 
+export function postCancellation(client, process, reason = 'Duplicate') {
+  return client.post(`/workflow/instances/${process.id}/cancel`, { reason });
+}
+
 export async function runStepCommand(client, process, command, body) {
   return (await postStepCommand(client, process, command, body).expect(200)).body;
 }

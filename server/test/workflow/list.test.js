@@ -53,7 +53,7 @@ test('narrows processes by each filter', async t => {
     { status: 'running' },
     { targetType: 'document' },
     { targetId: document.id },
-    { startedBy: employee.id },
+    { ownerId: employee.id },
     { assigneeId: approver.id },
     { q: 'oak' },
   ]) {

@@ -32,7 +32,11 @@ const READER_SELECTORS = {
       .filter(({ targetId }) => targetId === claim.id)
       .flatMap(listParticipantIds),
   ],
-  process: (_state, process) => [process.startedBy, ...listParticipantIds(process)],
+  process: (_state, process) => [
+    process.startedBy,
+    process.ownerId,
+    ...listParticipantIds(process),
+  ],
   task: (state, task) => [task.creatorId, task.assigneeId, selectManagerId(state, task.assigneeId)],
 };
 

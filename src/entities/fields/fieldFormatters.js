@@ -125,6 +125,7 @@ export const FIELD_FORMATTERS = {
     description: formatText,
     assigneeId: formatUser,
     absentUserId: formatUser,
+    ownerId: formatUser,
     comment: formatText,
     reason: formatText,
   },

@@ -33,8 +33,8 @@ export const INBOX_VIEWS = {
   },
   started: {
     segment: 'started',
-    isListed: (process, { userId }) => process.startedBy === userId,
-    getParams: userId => ({ startedBy: userId }),
+    isListed: (process, { userId }) => process.ownerId === userId,
+    getParams: userId => ({ ownerId: userId }),
   },
   team: { segment: 'team', isListed: isTeamProcess, getParams: () => ({ status: 'running' }) },
   company: {

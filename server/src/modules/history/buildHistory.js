@@ -38,13 +38,14 @@ function createProcessEntry(event) {
   const assignment = {
     assigneeId: assigneeId ?? successorId,
     absentUserId: event.fields.absentUserId,
+    ownerId: event.fields.ownerId,
   };
   return createEntry(event, {
     action: getEntryAction(event, assignment.absentUserId),
     onBehalfOfId: onBehalfOfId ?? null,
     subject: stepName ?? name ?? null,
     comment: comment ?? reason ?? null,
-    changes: listChanges({}, assignment, ['assigneeId', 'absentUserId']),
+    changes: listChanges({}, assignment, Object.keys(assignment)),
   });
 }
 

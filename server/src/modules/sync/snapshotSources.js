@@ -108,7 +108,7 @@ export const SNAPSHOT_SOURCES = [
   {
     entity: 'process',
     listRecords: listProcesses,
-    getFilter: ({ userId }) => ({ startedBy: userId, status: ['running'] }),
+    getFilter: ({ userId }) => ({ ownerId: userId, status: ['running'] }),
     listRelated: listTargetWithComments,
   },
   {

@@ -16,7 +16,7 @@ const STEP_JSON = `json_object(
 const SELECT_PROCESS = `
   SELECT id, org_id AS orgId, template_id AS templateId, name, title, description,
     target_type AS targetType, target_id AS targetId, status, current_step AS currentStep,
-    started_by AS startedBy, requester_id AS requesterId, started_at AS startedAt,
+    started_by AS startedBy, owner_id AS ownerId, requester_id AS requesterId, started_at AS startedAt,
     finished_at AS finishedAt, cancelled_by AS cancelledBy, cancel_reason AS cancelReason,
     updated_at AS updatedAt,
     (SELECT json_group_array(${STEP_JSON} ORDER BY step_order) FROM steps
@@ -43,7 +43,7 @@ export const PROCESS_LIST = {
     status: { sql: 'processes.status IN (SELECT value FROM json_each(@status))' },
     targetType: { sql: 'processes.target_type = @targetType' },
     targetId: { sql: 'processes.target_id = @targetId', isSelective: true },
-    startedBy: { sql: 'processes.started_by = @startedBy', isSelective: true },
+    ownerId: { sql: 'processes.owner_id = @ownerId', isSelective: true },
     assigneeId: {
       sql: `processes.sequence IN (
         SELECT parent.sequence FROM steps JOIN processes AS parent ON parent.id = process_id
@@ -118,10 +118,10 @@ function saveStep(database, step) {
 export function saveProcess(database, process) {
   database.execute(
     `INSERT INTO processes (id, org_id, template_id, name, title, description, target_type, target_id,
-       status, current_step, started_by, requester_id, started_at, finished_at)
+       status, current_step, started_by, owner_id, requester_id, started_at, finished_at)
      VALUES (@id, @orgId, @templateId, @name, @title, @description, @targetType, @targetId,
-       @status, @currentStep, @startedBy, @requesterId, @startedAt, @finishedAt)
-     ON CONFLICT (id) DO UPDATE SET status = @status, current_step = @currentStep,
+       @status, @currentStep, @startedBy, @ownerId, @requesterId, @startedAt, @finishedAt)
+     ON CONFLICT (id) DO UPDATE SET status = @status, current_step = @currentStep, owner_id = @ownerId,
        finished_at = @finishedAt, cancelled_by = @cancelledBy, cancel_reason = @cancelReason`,
     process,
   );

@@ -23,7 +23,7 @@ export const WORKFLOW_ROWS = [
   ...buildListRows('listProcesses', 'approvalProcess', [
     buildSearchQuery,
     ({ processDocument }) => ({ targetType: 'document', targetId: processDocument.id }),
-    ({ employee }) => ({ startedBy: employee.id }),
+    ({ employee }) => ({ ownerId: employee.id }),
     ({ approver }) => ({ assigneeId: approver.id }),
   ]),
   ...buildReadRows('getProcess', ['approvalProcess', 'taskProcess']),

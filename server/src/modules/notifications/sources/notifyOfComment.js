@@ -5,7 +5,7 @@ import { notifyUsers } from '../notifyUsers.js';
 const OWNER_QUERIES = {
   document: 'SELECT owner_id, addressee_id FROM documents WHERE id = @targetId',
   expense_claim: 'SELECT user_id FROM expense_claims WHERE id = @targetId',
-  process: 'SELECT started_by, requester_id FROM processes WHERE id = @targetId',
+  process: 'SELECT owner_id, requester_id FROM processes WHERE id = @targetId',
   task: 'SELECT creator_id, assignee_id FROM tasks WHERE id = @targetId',
 };
 

@@ -16,20 +16,20 @@ function notifyAssignee(context, process, target) {
   });
 }
 
-function notifyStarter(context, process, target) {
+function notifyOwner(context, process, target) {
   const verdict = getProcessVerdict(process);
   const isOwnClaim =
-    process.targetType === 'expense_claim' && process.startedBy === process.requesterId;
+    process.targetType === 'expense_claim' && process.ownerId === process.requesterId;
   // The claim notifies its claimant of the verdict.
   if (verdict && isOwnClaim) return;
 
   const kind = `process_${verdict ?? process.status}`;
-  notifyUsers(context, [process.startedBy], { ...target, kind });
+  notifyUsers(context, [process.ownerId], { ...target, kind });
 }
 
 export function notifyOfProcess(context, { id }) {
   const process = findProcess(context.database, id);
   const target = { targetType: 'process', targetId: id };
   if (process.status === 'running') notifyAssignee(context, process, target);
-  else notifyStarter(context, process, target);
+  else notifyOwner(context, process, target);
 }
