@@ -24,6 +24,13 @@ export function isStepOpen(step) {
   return step.status === 'waiting' || step.status === 'active';
 }
 
+/** Everyone who holds or has held one of the process's steps. */
+export function listParticipantIds({ steps }) {
+  return steps
+    .filter(step => !step.isBelowThreshold)
+    .flatMap(step => [step.assigneeId, ...step.reassignments.map(({ fromUserId }) => fromUserId)]);
+}
+
 export function hasGivenApproval(process) {
   return process.steps.some(step => step.status === 'approved');
 }

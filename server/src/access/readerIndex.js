@@ -1,4 +1,5 @@
 import { READER_RULES } from './readerRules.js';
+import { toReaderRow } from './readers.js';
 import { moveToEndOfChangeLog } from '../db/changeLog.js';
 import { ENTITY_TABLES } from '../db/entityTables.js';
 import { republishNotifications } from '../modules/notifications/repository.js';
@@ -20,9 +21,11 @@ function deleteReaderRows(database, row) {
 }
 
 /** Returns whether the stored readers changed. */
-function storeReaders(database, { entity, id }) {
+function storeReaders(database, { orgId, entity, id }) {
   const row = { entity, sequence: getSequence(database, { entity, id }) };
-  const readers = READER_RULES[entity](database, id);
+  const readers = READER_RULES[entity](database, id).map(reader =>
+    toReaderRow(database, orgId, reader),
+  );
   const storedReaders = database.getRows(
     `SELECT reader_id AS readerId, managed_user_id AS managedUserId FROM record_readers
      WHERE entity = @entity AND record_sequence = @sequence`,
@@ -55,7 +58,7 @@ function listDependants(database, { entity, id }) {
  * notifications move to the end of the change log, so that each device gains or drops them.
  */
 export function refreshReaders(database, { orgId, entity, id }) {
-  if (!(entity in READER_RULES) || !storeReaders(database, { entity, id })) return;
+  if (!(entity in READER_RULES) || !storeReaders(database, { orgId, entity, id })) return;
 
   moveToEndOfChangeLog(database, { orgId, entity, id });
   republishNotifications({ database, orgId }, { targetType: entity, targetId: id });

@@ -1,33 +1,19 @@
+function getGroupId(group, orgId) {
+  return `${group}:${orgId}`;
+}
+
 /**
- * A user, a group, or whoever manages `managedUserId`. An empty string stands for none, since both
- * fields are part of a primary key.
- *
- * @typedef {{ readerId: string, managedUserId: string }} Reader
+ * The `record_readers` columns of a domain `Reader`. An empty string stands for none, since both are
+ * part of a primary key. A user without a manager still gets a row, which `replaceManagerReader`
+ * fills in later.
  */
+export function toReaderRow(database, orgId, { userId, managedUserId, group }) {
+  if (!managedUserId) return { readerId: userId ?? getGroupId(group, orgId), managedUserId: '' };
 
-export function getEveryoneId(orgId) {
-  return `everyone:${orgId}`;
-}
-
-export function getAdminsId(orgId) {
-  return `admins:${orgId}`;
-}
-
-export function getFinanceId(orgId) {
-  return `finance:${orgId}`;
-}
-
-/** Skips empty entries, so that a rule can list an optional user or group. */
-export function toReaders(readerIds) {
-  return readerIds.filter(Boolean).map(readerId => ({ readerId, managedUserId: '' }));
-}
-
-/** A user without a manager still gets a row, which `replaceManagerReader` fills in later. */
-export function getManagerReader(database, userId) {
-  const managerId = database.getValue('SELECT manager_id FROM users WHERE id = @userId', {
-    userId,
+  const managerId = database.getValue('SELECT manager_id FROM users WHERE id = @managedUserId', {
+    managedUserId,
   });
-  return { readerId: managerId ?? '', managedUserId: userId };
+  return { readerId: managerId ?? '', managedUserId };
 }
 
 /** Hands the records that are read as `userId`'s manager to the new manager. */
@@ -44,8 +30,8 @@ export function getAccessParameters(user) {
   return {
     orgId: user.orgId,
     userId: user.id,
-    everyoneId: getEveryoneId(user.orgId),
-    adminsId: user.role === 'admin' ? getAdminsId(user.orgId) : null,
-    financeId: user.canManageFinance ? getFinanceId(user.orgId) : null,
+    everyoneId: getGroupId('everyone', user.orgId),
+    adminsId: user.role === 'admin' ? getGroupId('admins', user.orgId) : null,
+    financeId: user.canManageFinance ? getGroupId('finance', user.orgId) : null,
   };
 }

@@ -5,7 +5,6 @@ import { useSelector } from 'react-redux';
 
 import { CommentField } from './CommentField';
 import { prepareCommentSave } from './commentSaves';
-import { selectShareableDocumentId } from './mentionAccess';
 import { MentionNotices } from './MentionNotices';
 import { listMentionedUserIds } from './mentions';
 import { Button } from '../../components/Button';
@@ -13,6 +12,7 @@ import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/sheet/Sheet';
 import { useGuardedClose } from '../../components/sheet/useGuardedClose';
 import { usePlatform } from '../../platform/PlatformContext';
+import { selectShareableDocumentId } from '../access/selectAccessProblem';
 import { useShareOffer } from '../documents/useShareOffer';
 import { useFormSave } from '../saves/useFormSave';
 import { useUserNames } from '../users/useUserNames';
@@ -27,7 +27,9 @@ export function CommentSheet({ isOpen, onClose, target, comment }) {
   const { crypto } = usePlatform();
   const getUserName = useUserNames();
   const offerSharing = useShareOffer();
-  const documentId = useSelector(state => selectShareableDocumentId(state, target));
+  const documentId = useSelector(state =>
+    selectShareableDocumentId(state, target.targetType, target.targetId),
+  );
   const form = useForm({ defaultValues: toFormValues() });
   const { submitForm, discardRejectedSave, isSaving, errorMessage } = useFormSave(form);
   const handleClose = useGuardedClose({

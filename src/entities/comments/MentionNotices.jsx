@@ -2,14 +2,16 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { selectMentionProblem } from './mentionAccess';
 import { listMentionedUserIds } from './mentions';
 import { Notice } from '../../components/Notice';
+import { selectAccessProblem } from '../access/selectAccessProblem';
 import { useUserNames } from '../users/useUserNames';
 
 function MentionNotice({ target, userId, name }) {
   const { t } = useTranslation();
-  const problem = useSelector(state => selectMentionProblem(state, target, userId));
+  const problem = useSelector(state =>
+    selectAccessProblem(state, target.targetType, target.targetId, userId),
+  );
   if (problem === null) return null;
 
   const canShare = problem === 'unshared';

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 
-import { selectDocumentAccessProblem } from './documentAccess';
 import { useConfirm } from '../../components/sheet/ConfirmProvider';
 import { showToast } from '../../components/toast/showToast';
 import { buildCommand } from '../../sync/changes';
 import { selectRecord } from '../../sync/overlay';
+import { selectAccessProblem } from '../access/selectAccessProblem';
 import { useSave } from '../saves/useSave';
 import { useUserNames } from '../users/useUserNames';
 
@@ -22,7 +22,7 @@ export function useShareOffer() {
 
   return async function offerSharing(documentId, userIds) {
     const newUserIds = userIds.filter(
-      id => selectDocumentAccessProblem(store.getState(), documentId, id) === 'unshared',
+      id => selectAccessProblem(store.getState(), 'document', documentId, id) === 'unshared',
     );
     if (newUserIds.length === 0) return;
 

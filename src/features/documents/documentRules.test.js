@@ -4,10 +4,10 @@ import { buildDocument } from '@parafa/domain/documents';
 import { listAllowedActions } from './documentActions';
 import { createDocumentFilter, EMPTY_FILTERS } from './documentFilters';
 import { getDefaultValues, toFormValues } from './documentFormValues';
+import { listPermanentReaders } from './listPermanentReaders';
 import { prepareDocumentSave } from './prepareDocumentSave';
 import { splitByWeek } from './splitByWeek';
 import { applyRunningProcess } from '../../entities/documents/applyRunningProcess';
-import { listDocumentReaders } from '../../entities/documents/listDocumentReaders';
 
 const OWNER = { id: 'owner', role: 'employee' };
 const ACTOR = { userId: OWNER.id, now: '2027-01-12T09:00:00.000Z' };
@@ -111,9 +111,11 @@ test('splitByWeek starts the week on Monday', () => {
   });
 });
 
-test('listDocumentReaders lists a manager with a step once', () => {
-  const readers = listDocumentReaders(createDocument(), {
-    processes: [{ steps: [{ assigneeId: 'manager' }, { assigneeId: null }] }],
+test('listPermanentReaders lists a manager with a step once', () => {
+  const readers = listPermanentReaders(createDocument({ status: 'registered' }), {
+    processes: [
+      { steps: ['manager', null].map(assigneeId => ({ assigneeId, reassignments: [] })) },
+    ],
     usersById: { owner: { managerId: 'manager' } },
   });
   expect(readers.map(reader => reader.userId)).toEqual(['owner', 'manager']);

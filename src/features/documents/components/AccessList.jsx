@@ -9,10 +9,10 @@ import { Field } from '../../../components/form/Field';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/list/ListRow';
 import { RowGroup } from '../../../components/list/RowGroup';
-import { listDocumentReaders } from '../../../entities/documents/listDocumentReaders';
 import { UserSheet } from '../../../entities/users/UserSheet';
 import { useUserNames } from '../../../entities/users/useUserNames';
 import { selectConfirmedTable } from '../../../sync/overlay';
+import { listPermanentReaders } from '../listPermanentReaders';
 
 function ReaderRow({ userId, reason, onRemove }) {
   const { t } = useTranslation();
@@ -42,7 +42,7 @@ export function AccessList({ control, document, processes }) {
   const usersById = useSelector(state => selectConfirmedTable(state, 'user'));
   const { field, fieldState } = useController({ control, name: 'sharedWithUserIds' });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const readers = listDocumentReaders(document, { processes, usersById });
+  const readers = listPermanentReaders(document, { processes, usersById });
   const isReader = userId => readers.some(reader => reader.userId === userId);
   const sharedIds = field.value.filter(userId => !isReader(userId));
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Notice } from '../../../components/Notice';
-import { selectDocumentAccessProblem } from '../../../entities/documents/documentAccess';
+import { selectAccessProblem } from '../../../entities/access/selectAccessProblem';
 import { useTargetProcesses } from '../../../entities/processes/useTargetProcesses';
 import { useUserNames } from '../../../entities/users/useUserNames';
 
@@ -13,7 +13,7 @@ export function DocumentAccessNotice({ task, onShare }) {
   // The document's participants are among its readers, so its processes must be in the cache.
   useTargetProcesses('document', task.relatedId);
   const problem = useSelector(state =>
-    selectDocumentAccessProblem(state, task.relatedId, task.assigneeId),
+    selectAccessProblem(state, 'document', task.relatedId, task.assigneeId),
   );
   if (problem === null) return null;
 

@@ -1,4 +1,4 @@
-import { selectMentionProblem } from './mentionAccess';
+import { selectAccessProblem } from './selectAccessProblem';
 import { loadCache } from '../../store/cacheSlice';
 import { createStore } from '../../store/createStore';
 import { replaceQueue } from '../../store/queueSlice';
@@ -15,13 +15,13 @@ function getAccountantProblem(targetType, target) {
   };
   store.dispatch(loadCache({ tables }));
   store.dispatch(replaceQueue(createEmptyQueue('device')));
-  return selectMentionProblem(store.getState(), { targetType, targetId: target.id }, ACCOUNTANT.id);
+  return selectAccessProblem(store.getState(), targetType, target.id, ACCOUNTANT.id);
 }
 
 test.each([
   ['invoice', null],
   ['contract', 'unshared'],
-])('mentioning a finance user on a registered %s has the problem %s', (type, expected) => {
+])('gives a finance user on a registered %s the problem %s', (type, expected) => {
   const document = {
     id: 'document',
     type,
@@ -39,7 +39,7 @@ test.each([
   ['approved', null],
   ['paid', null],
   ['submitted', 'restricted'],
-])('mentioning a finance user on a claim that is %s has the problem %s', (status, expected) => {
+])('gives a finance user on a claim that is %s the problem %s', (status, expected) => {
   const claim = { id: 'claim', status, userId: AUTHOR.id, approverId: 'approver' };
 
   expect(getAccountantProblem('expense_claim', claim)).toBe(expected);
