@@ -20,7 +20,7 @@ paths:
           }
         - name: isUnpaidInvoice
           in: query
-          description: Only invoices that are not paid, rejected or archived
+          description: Only invoices that are not paid, rejected or archived. Without `q`, the earliest due date comes first and undated invoices last
           schema: { type: boolean, enum: [true] }
         - { name: ownerId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
         - { name: counterpartyId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }

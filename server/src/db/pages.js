@@ -102,10 +102,10 @@ export function listNewestFirst(database, user, definition, query) {
 }
 
 /**
- * Like `listNewestFirst`, in the order of the table's `sort_key`. Search results stay newest
- * first: sorting them would read every match of a common word.
+ * Like `listNewestFirst`, in the order of `sortKeySql`, an indexed text expression. Search results
+ * stay newest first: sorting them would read every match of a common word.
  */
-export function listAlphabetically(database, user, definition, query) {
+export function listBySortKey(database, user, { sortKeySql, ...definition }, query) {
   const { limit, cursor, q } = query;
   if (q) return listNewestFirst(database, user, definition, query);
 
@@ -116,10 +116,10 @@ export function listAlphabetically(database, user, definition, query) {
   const filter = getFilterClause(definition, query);
 
   const keys = database.getRows(
-    `SELECT sort_key AS sortKey, sequence FROM ${table}
+    `SELECT ${sortKeySql} AS sortKey, sequence FROM ${table}
      WHERE ${getAccessPredicate(definition.entity)}${filter.sql}
-       AND (sort_key, sequence) > (@afterSortKey, @afterSequence)
-     ORDER BY sort_key, sequence ${LIMIT_SQL}`,
+       AND (${sortKeySql}, sequence) > (@afterSortKey, @afterSequence)
+     ORDER BY sortKey, sequence ${LIMIT_SQL}`,
     {
       ...filter.parameters,
       ...user.accessParameters,
@@ -131,7 +131,12 @@ export function listAlphabetically(database, user, definition, query) {
   const sequences = keys.slice(0, limit).map(key => key.sequence);
   const lastKey = keys[limit - 1];
   return {
-    items: loadRecords(database, definition, sequences, `${table}.sort_key, ${table}.sequence`),
+    items: loadRecords(database, definition, sequences, `${sortKeySql}, ${table}.sequence`),
     nextCursor: keys.length > limit ? encodeCursor([lastKey.sortKey, lastKey.sequence]) : null,
   };
+}
+
+export function listAlphabetically(database, user, definition, query) {
+  const sortKeySql = `${ENTITY_TABLES[definition.entity]}.sort_key`;
+  return listBySortKey(database, user, { ...definition, sortKeySql }, query);
 }

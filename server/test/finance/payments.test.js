@@ -135,6 +135,25 @@ test('leaves paid and archived invoices out of the unpaid ones', async t => {
   );
 });
 
+test('pages unpaid invoices by due date, with the undated ones last', async t => {
+  const { admin } = await createTeam(t);
+  for (const dueDate of ['2026-11-02', null, '2027-03-01', '2027-01-20']) {
+    await createRegisteredDocument(admin, { dueDate });
+  }
+  const query = { isUnpaidInvoice: true, limit: 2 };
+
+  const { body: firstPage } = await admin.get('/documents', query);
+  const { body: lastPage } = await admin.get('/documents', {
+    ...query,
+    cursor: firstPage.nextCursor,
+  });
+
+  assert.deepEqual(
+    [...firstPage.items, ...lastPage.items].map(invoice => invoice.dueDate),
+    ['2026-11-02', '2027-01-20', '2027-03-01', null],
+  );
+});
+
 test('lets an accountant mark a claim as paid', async t => {
   const team = await createClaimTeam(t);
 

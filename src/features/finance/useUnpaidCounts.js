@@ -7,7 +7,7 @@ import { useSession } from '../../session/SessionContext';
 import { selectConfirmedTable } from '../../sync/overlay';
 
 /**
- * The server's counts, because the cache holds only the newest invoices. Null while there are none.
+ * The server's counts, because the cache holds a limited number of invoices. Null while there are none.
  *
  * @returns {import('../../api/schema').UnpaidInvoiceCounts | null}
  */

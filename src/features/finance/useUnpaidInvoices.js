@@ -2,17 +2,18 @@ import { isPaymentOverdue, isUnpaidInvoice } from '@parafa/domain/invoicePayment
 import { useMemo } from 'react';
 
 import { DOCUMENT_LIST } from '../../entities/documents/documentList';
-import { compareNewestFirst, compareStrings } from '../../entities/records/recordKeys';
+import { compareStrings } from '../../entities/records/recordKeys';
 import { useRecordList } from '../../entities/records/useRecordList';
 import { useToday } from '../../entities/records/useToday';
 
 const LAST_DAY = '9999-12-31';
 const UNPAID_INVOICES = { filter: isUnpaidInvoice, params: { isUnpaidInvoice: true } };
 
+/** The order of the server's pages. */
 function compareByDueDate(first, second) {
   return (
     compareStrings(first.dueDate ?? LAST_DAY, second.dueDate ?? LAST_DAY) ||
-    compareNewestFirst(first, second)
+    compareStrings(first.createdAt, second.createdAt)
   );
 }
 

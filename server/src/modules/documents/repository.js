@@ -3,7 +3,7 @@ import { PAYABLE_STATUSES } from '@parafa/domain/invoicePayments';
 import { fromMinorUnits, toMinorUnits } from '@parafa/domain/money';
 
 import { getAccessPredicate } from '../../access/accessPredicate.js';
-import { listNewestFirst } from '../../db/pages.js';
+import { listBySortKey, listNewestFirst } from '../../db/pages.js';
 import { removeFromSearchIndex, updateSearchIndex } from '../../db/searchIndex.js';
 import { DUPLICATE_OF_REGISTER_NO_SQL, updateInvoiceKey } from '../invoices/repository.js';
 
@@ -61,13 +61,18 @@ export const DOCUMENT_LIST = {
   },
 };
 
+/** The index `documents_by_unpaid_invoice` holds this expression. */
+const DUE_DATE_LIST = { ...DOCUMENT_LIST, sortKeySql: "ifnull(documents.due_date, '9999-12-31')" };
+
 export function findDocument(database, id) {
   const row = database.getRow(`${SELECT_DOCUMENT} WHERE id = @id`, { id });
   return row && toDocument(row);
 }
 
 export function listDocuments(database, user, query) {
-  return listNewestFirst(database, user, DOCUMENT_LIST, query);
+  return query.isUnpaidInvoice
+    ? listBySortKey(database, user, DUE_DATE_LIST, query)
+    : listNewestFirst(database, user, DOCUMENT_LIST, query);
 }
 
 /** @param {string} today `YYYY-MM-DD` */
