@@ -60,7 +60,7 @@ function checkReportDate(date) {
 }
 
 function checkPeriodLength({ from, to }) {
-  if (to < from) return 'report_period_reversed';
+  if (to < from) return 'period_reversed';
   const monthCount = toMonthOrdinal(to) - toMonthOrdinal(from) + 1;
   return monthCount > MAX_REPORT_MONTH_COUNT ? 'report_period_too_long' : null;
 }

@@ -33,7 +33,7 @@ for (const [to, code] of [
   [null, 'required'],
   ['2024-02-30', 'invalid_report_date'],
   ['9999-12-31', 'invalid_report_date'],
-  ['2023-12-31', 'report_period_reversed'],
+  ['2023-12-31', 'period_reversed'],
   ['2027-01-01', 'report_period_too_long'],
 ]) {
   test(`rejects a period from 2024-01-01 to ${to}`, () => {

@@ -34,7 +34,7 @@ test('rejects a period that ends before it starts', async t => {
 
   const response = await admin.get('/reports/spending', { from: '2027-01-02', to: '2027-01-01' });
 
-  assertFieldError(response, 'to', 'report_period_reversed');
+  assertFieldError(response, 'to', 'period_reversed');
 });
 
 test('rejects a malformed cursor', async t => {

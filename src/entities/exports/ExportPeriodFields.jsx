@@ -1,29 +1,30 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { PERIOD_NAMES, resolvePeriod } from './resolvePeriod';
+import { resolvePeriod } from './resolvePeriod';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateField } from '../../components/form/DateField';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useNow } from '../records/useNow';
+import { useToday } from '../records/useToday';
 
+const PRESETS = ['last_month', 'this_month', 'this_year', 'custom'];
 const DATE_FIELDS = ['from', 'to'];
 
 export function ExportPeriodFields({ control, isDisabled }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const values = useWatch({ control });
-  const { from, to } = resolvePeriod(values, useNow());
-  const isCustom = values.periodName === 'custom';
+  const { from, to } = resolvePeriod(values, useToday());
+  const isCustom = values.preset === 'custom';
 
   return (
     <>
       <ChoiceField
         control={control}
-        name="periodName"
-        label={t('exports.period.label')}
+        name="preset"
+        label={t('periods.title')}
         hint={isCustom ? undefined : `${formatDate(from)} – ${formatDate(to)}`}
-        options={PERIOD_NAMES.map(value => ({ value, label: t(`exports.period.${value}`) }))}
+        options={PRESETS.map(value => ({ value, label: t(`periods.${value}`) }))}
         isDisabled={isDisabled}
       />
       {isCustom &&
@@ -32,7 +33,7 @@ export function ExportPeriodFields({ control, isDisabled }) {
             key={name}
             control={control}
             name={name}
-            label={t(`exports.period.${name}`)}
+            label={t(`periods.${name}`)}
             isDisabled={isDisabled}
           />
         ))}

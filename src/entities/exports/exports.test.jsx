@@ -42,7 +42,7 @@ test('says that a period is empty', async () => {
 
 test('rejects a period that ends before it starts', async () => {
   await openRegisterExport();
-  await pressControl('Other dates', 'radio');
+  await pressControl('Custom period', 'radio');
   await pickDate(/^From/, new Date(2027, 2, 1));
 
   await pressControl('Export');

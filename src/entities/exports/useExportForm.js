@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { resolvePeriod } from './resolvePeriod';
 import { findRejection } from '../../api/problems';
 import { useSync } from '../../session/SessionContext';
-import { useNow } from '../records/useNow';
+import { useToday } from '../records/useToday';
 import { describeProblem } from '../saves/describeFailure';
 import { showFieldErrors } from '../saves/fieldErrors';
 
@@ -14,12 +14,12 @@ import { showFieldErrors } from '../saves/fieldErrors';
  * The options of an export, and its download. `onDownloaded` receives the file. `notice` holds the
  * `Notice` props for an attempt that gave none. Unmounting cancels the download.
  */
-export function useExportForm({ kind, periodName = 'thisMonth', onDownloaded }) {
+export function useExportForm({ kind, preset = 'this_month', onDownloaded }) {
   const { t, i18n } = useTranslation();
   const sync = useSync();
-  const now = useNow();
+  const today = useToday();
   const form = useForm({
-    defaultValues: { format: 'xlsx', periodName, ...resolvePeriod({ periodName }, now) },
+    defaultValues: { format: 'xlsx', preset, ...resolvePeriod({ preset }, today) },
   });
   const [notice, setNotice] = useState(null);
   const controllerRef = useRef(null);
@@ -40,7 +40,7 @@ export function useExportForm({ kind, periodName = 'thisMonth', onDownloaded }) 
   }
 
   async function downloadFile(values) {
-    const period = isPeriodRequired(kind) ? resolvePeriod(values, now) : {};
+    const period = isPeriodRequired(kind) ? resolvePeriod(values, today) : {};
     const request = { kind, format: values.format, language: i18n.language, ...period };
     const errors = validateExport(request);
     if (errors.length > 0) return showFieldErrors(form, errors);

@@ -6,29 +6,30 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Timeline } from '../../components/Timeline';
 import { selectConfirmedTable } from '../../sync/overlay';
-import { OnlineListStatus } from '../records/OnlineListStatus';
-import { useOnlineList } from '../records/useOnlineList';
+import { ServerPagesStatus } from '../records/ServerPagesStatus';
+import { useServerPages } from '../records/useServerPages';
 
 function ServerHistory({ path, revision }) {
   const { t } = useTranslation();
-  const list = useOnlineList(path, revision);
+  const request = useServerPages(path, { revision });
+  const entries = request.pages.flatMap(page => page.items);
 
   return (
     <>
-      {list.items?.length > 0 && (
+      {entries.length > 0 && (
         <Timeline>
-          {list.items.map(entry => (
+          {entries.map(entry => (
             <HistoryEntry key={entry.id} entry={entry} />
           ))}
         </Timeline>
       )}
-      <OnlineListStatus list={list} offlineMessage={t('history.offline')} />
-      {list.hasMore && (
+      <ServerPagesStatus request={request} offlineMessage={t('history.offline')} />
+      {request.hasMore && (
         <Button
           label={t('common.showMore')}
           variant="secondary"
-          isBusy={list.isLoading}
-          onPress={list.loadMore}
+          isBusy={request.isLoadingMore}
+          onPress={request.loadMore}
         />
       )}
     </>
@@ -46,7 +47,7 @@ export function RecordHistory({ entity, record, processes = [] }) {
     <>
       {isPending && <Notice icon="cloud-upload-outline" message={t('history.pending')} />}
       {(isConfirmed || !isPending) && (
-        <ServerHistory key={id} path={`/history/${entity}/${id}`} revision={revision} />
+        <ServerHistory path={`/history/${entity}/${id}`} revision={revision} />
       )}
     </>
   );

@@ -1,11 +1,12 @@
 import { toSearchText } from '@parafa/domain/search';
 import { useDeferredValue, useMemo } from 'react';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 
+import { fetchFullRecordPage, fetchRecordPage } from './fetchRecordPage';
 import { mergeRecords, searchRecords, sortRecords } from './listRecords';
 import { useServerPages } from './useServerPages';
 import { useSync } from '../../session/SessionContext';
-import { selectRecords } from '../../sync/overlay';
+import { selectIsSuperseded, selectRecords } from '../../sync/overlay';
 
 /**
  * How an entity is listed. Define it once, outside any component.
@@ -17,7 +18,16 @@ import { selectRecords } from '../../sync/overlay';
  * @property {boolean} [isLoadedInFull] For a date range on a grid, which has no end to scroll to.
  */
 
+export const SEARCH_DEBOUNCE_MS = 250;
 const NO_PARAMS = {};
+
+function useUncachedRecords(entity, pages) {
+  const records = useMemo(() => pages.flatMap(page => (page.isCached ? [] : page.items)), [pages]);
+  return useSelector(
+    state => records.filter(record => !selectIsSuperseded(state, entity, record.id)),
+    shallowEqual,
+  );
+}
 
 /** What a list shows while it has no records: `loading`, `unavailable` or `ready`. */
 export function selectCacheStatus(state) {
@@ -35,21 +45,25 @@ export function selectCacheStatus(state) {
  * @param {object | null} [options.params] The same filter as query parameters, or null for the cache alone.
  */
 export function useRecordList(definition, { query = '', filter, params = NO_PARAMS } = {}) {
-  const { entity, compare, getSearchKey } = definition;
+  const { entity, compare, getSearchKey, isLoadedInFull } = definition;
   const sync = useSync();
   const searchText = toSearchText(useDeferredValue(query));
   const cachedRecords = useSelector(state => selectRecords(state, entity));
   const cacheStatus = useSelector(selectCacheStatus);
-  const pages = useServerPages(
-    entity,
-    params && { ...params, q: searchText || undefined },
-    definition,
-  );
+  const request = useServerPages(entity, {
+    params: { ...params, q: searchText || undefined },
+    isEnabled: params !== null,
+    debounceMs: searchText ? SEARCH_DEBOUNCE_MS : 0,
+    // The records of later pages stay in the cache, which a pull keeps current.
+    maxReloadPageCount: 1,
+    fetchPage: isLoadedInFull ? fetchFullRecordPage : fetchRecordPage,
+  });
+  const uncachedRecords = useUncachedRecords(entity, request.pages);
 
   const sortedRecords = useMemo(() => {
-    const allRecords = mergeRecords(cachedRecords, pages.uncachedRecords);
+    const allRecords = mergeRecords(cachedRecords, uncachedRecords);
     return sortRecords(allRecords, { compare, filter });
-  }, [cachedRecords, pages.uncachedRecords, filter, compare]);
+  }, [cachedRecords, uncachedRecords, filter, compare]);
 
   const records = useMemo(
     () => searchRecords(sortedRecords, { searchText, getSearchKey }),
@@ -59,8 +73,8 @@ export function useRecordList(definition, { query = '', filter, params = NO_PARA
   return {
     records,
     status: cacheStatus,
-    isLoadingMore: pages.isLoadingMore || (searchText !== '' && pages.isLoadingFirstPage),
-    loadMore: pages.loadMore,
+    isLoadingMore: request.isLoadingMore || (searchText !== '' && request.isLoadingFirstPage),
+    loadMore: request.loadMore,
     refresh: sync.syncNow,
   };
 }

@@ -1,103 +1,112 @@
-import { MAX_PAGE_SIZE } from '@parafa/domain/limits';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { shallowEqual, useSelector, useStore } from 'react-redux';
+import { useSelector } from 'react-redux';
 
-import { fetchAllPages } from './fetchAllPages';
 import { useIsOnline } from './useIsOnline';
-import { useSync } from '../../session/SessionContext';
+import { useSession } from '../../session/SessionContext';
 import { selectResetCount } from '../../store/cacheSlice';
-import { selectConfirmedTable, selectIsSuperseded } from '../../sync/overlay';
 
-export const SEARCH_DEBOUNCE_MS = 250;
-const NO_RECORDS = [];
+const NO_PAGES = [];
+const INITIAL_STATE = { pages: NO_PAGES, isLoadingMore: false, hasFailed: false };
 
-/** The cache already holds the most recent records, so this pages on until it finds others. */
-async function fetchUnseenPage({ sync, store }, entity, params, startCursor) {
-  let cursor = startCursor;
-  for (;;) {
-    const knownRecords = selectConfirmedTable(store.getState(), entity);
-    const page = await sync.fetchPage(entity, { ...params, cursor, limit: MAX_PAGE_SIZE });
-    if (page.nextCursor === null || page.items.some(record => !knownRecords[record.id])) {
-      return page;
-    }
-    cursor = page.nextCursor;
-  }
+async function fetchApiPage({ api }, path, params) {
+  return (await api.get(path, { params })).data;
 }
 
-function appendPage(uncachedRecords, page) {
-  return {
-    nextCursor: page.nextCursor,
-    uncachedRecords: page.isCached ? uncachedRecords : [...uncachedRecords, ...page.items],
-  };
+/** Appends pages to `loadedPages` until there are `pageCount`, or no more. */
+async function appendPages(loadedPages, pageCount, fetchPageAt) {
+  const pages = [...loadedPages];
+  do {
+    pages.push(await fetchPageAt(pages.at(-1)?.nextCursor));
+  } while (pages.length < pageCount && pages.at(-1).nextCursor);
+  return pages;
 }
 
-function useCurrentRecords(entity, uncachedRecords) {
-  return useSelector(
-    state => uncachedRecords.filter(record => !selectIsSuperseded(state, entity, record.id)),
-    shallowEqual,
+/** The state of the pages that `requestKey` names. Only the latest load writes to it. */
+function usePageLoader(requestKey, fetchPage) {
+  const session = useSession();
+  const [lastState, setState] = useState(INITIAL_STATE);
+  const latestLoadRef = useRef(null);
+
+  const loadPages = useCallback(
+    async (loadedPages, pageCount) => {
+      const { resource, params } = JSON.parse(requestKey);
+      const load = { requestKey, pageCount, isSettled: false };
+      latestLoadRef.current = load;
+      const updateState = fields =>
+        setState(current => ({
+          ...(current.requestKey === requestKey ? current : INITIAL_STATE),
+          ...fields,
+          requestKey,
+        }));
+
+      updateState({ hasFailed: false, isLoadingMore: loadedPages.length > 0 });
+      const result = await appendPages(loadedPages, pageCount, cursor =>
+        fetchPage(session, resource, { ...params, cursor }),
+      ).then(
+        pages => ({ pages }),
+        () => ({ hasFailed: true }),
+      );
+      load.isSettled = true;
+      if (latestLoadRef.current === load) updateState({ ...result, isLoadingMore: false });
+    },
+    [session, fetchPage, requestKey],
   );
+
+  const getLatestLoad = useCallback(
+    () => (latestLoadRef.current?.requestKey === requestKey ? latestLoadRef.current : null),
+    [requestKey],
+  );
+
+  const state = lastState.requestKey === requestKey ? lastState : INITIAL_STATE;
+  return { state, loadPages, getLatestLoad };
 }
 
 /**
- * Asks the server for the first page of a list while online, and for more on request. The records
- * go to the cache; those that could not are in `uncachedRecords`. Null `params` turn it off.
- * With `isLoadedInFull`, it asks for every page at once.
+ * The server's pages of `resource`: the first while online, and more on request. A reconnect and
+ * `reload` request them again from the first, and they stay on screen offline or after a failure.
+ *
+ * @param {string} resource An API path, or what `fetchPage` takes instead.
+ * @param {object} [options]
+ * @param {object} [options.params] Query parameters. Other values discard the pages.
+ * @param {boolean} [options.isEnabled] While false, nothing is requested. Turning it on reloads.
+ * @param {unknown} [options.revision] A new value reloads.
+ * @param {number} [options.debounceMs] Delays each automatic load.
+ * @param {number} [options.maxReloadPageCount] By default, a reload keeps the number of pages.
+ * @param {(session: object, resource: string, params: object) => Promise<object>} [options.fetchPage] Must keep its identity between renders.
  */
-export function useServerPages(entity, params, { isLoadedInFull = false } = {}) {
-  const sync = useSync();
-  const store = useStore();
-  const isEnabled = useIsOnline() && params !== null;
-  const paramsJson = JSON.stringify(params);
-  // A reset can follow a loss of access, so the pages from before it are requested again.
-  const requestKey = `${useSelector(selectResetCount)}/${paramsJson}`;
-  const [lastState, setState] = useState(null);
-  const isLoadingMoreRef = useRef(false);
-  const state = lastState?.requestKey === requestKey ? lastState : null;
-  const uncachedRecords = useCurrentRecords(entity, state?.uncachedRecords ?? NO_RECORDS);
+export function useServerPages(resource, options = {}) {
+  const { params, isEnabled = true, revision, debounceMs = 0 } = options;
+  const { maxReloadPageCount = Infinity, fetchPage = fetchApiPage } = options;
+  const canRequest = useIsOnline() && isEnabled;
+  // A cache reset can follow a loss of access, so it discards the pages.
+  const resetCount = useSelector(selectResetCount);
+  const requestKey = JSON.stringify({ resource, params, resetCount });
+  const { state, loadPages, getLatestLoad } = usePageLoader(requestKey, fetchPage);
+  const { pages, isLoadingMore, hasFailed } = state;
+  const hasMore = Boolean(pages.at(-1)?.nextCursor);
 
-  useEffect(() => {
-    if (!isEnabled) return undefined;
-    const firstPageParams = JSON.parse(paramsJson);
-    let isCurrent = true;
-
-    async function loadFirstPage() {
-      const request = isLoadedInFull
-        ? fetchAllPages(sync, entity, firstPageParams)
-        : sync.fetchPage(entity, firstPageParams);
-      const page = await request.catch(() => null);
-      const result = page
-        ? appendPage(NO_RECORDS, page)
-        : { nextCursor: '', uncachedRecords: NO_RECORDS };
-      if (isCurrent) setState({ requestKey, ...result });
-    }
-    const timer = setTimeout(loadFirstPage, firstPageParams.q ? SEARCH_DEBOUNCE_MS : 0);
-    return () => {
-      isCurrent = false;
-      clearTimeout(timer);
-    };
-  }, [sync, entity, paramsJson, requestKey, isEnabled, isLoadedInFull]);
+  const reload = useCallback(async () => {
+    const pageCount = Math.min(getLatestLoad()?.pageCount ?? 1, maxReloadPageCount);
+    if (canRequest) await loadPages(NO_PAGES, pageCount);
+  }, [canRequest, getLatestLoad, loadPages, maxReloadPageCount]);
 
   const loadMore = useCallback(async () => {
-    if (!isEnabled || !state || state.nextCursor === null || isLoadingMoreRef.current) return;
-    const replaceState = next =>
-      setState(current => (current?.requestKey === requestKey ? next : current));
+    if (!canRequest || !getLatestLoad()?.isSettled) return;
+    if (hasMore || pages.length === 0) await loadPages(pages, pages.length + 1);
+  }, [canRequest, getLatestLoad, hasMore, loadPages, pages]);
 
-    isLoadingMoreRef.current = true;
-    replaceState({ ...state, isLoadingMore: true });
-    const page = await fetchUnseenPage(
-      { sync, store },
-      entity,
-      JSON.parse(paramsJson),
-      state.nextCursor,
-    ).catch(() => null);
-    isLoadingMoreRef.current = false;
-    replaceState(page ? { requestKey, ...appendPage(state.uncachedRecords, page) } : state);
-  }, [sync, store, entity, paramsJson, requestKey, isEnabled, state]);
+  useEffect(() => {
+    const timer = setTimeout(reload, debounceMs);
+    return () => clearTimeout(timer);
+  }, [reload, debounceMs, revision]);
 
   return {
-    uncachedRecords,
-    isLoadingFirstPage: isEnabled && state === null,
-    isLoadingMore: state?.isLoadingMore ?? false,
+    pages,
+    hasMore,
+    isLoadingFirstPage: canRequest && pages.length === 0 && !hasFailed,
+    isLoadingMore,
+    hasFailed,
     loadMore,
+    reload,
   };
 }

@@ -21,6 +21,7 @@ import invoices from './invoices.json';
 import more from './more.json';
 import navigation from './navigation.json';
 import notifications from './notifications.json';
+import periods from './periods.json';
 import products from './products.json';
 import reports from './reports.json';
 import resources from './resources.json';
@@ -56,6 +57,7 @@ export const pl = {
   more,
   navigation,
   notifications,
+  periods,
   products,
   reports,
   resources,

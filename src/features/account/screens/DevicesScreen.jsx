@@ -6,21 +6,21 @@ import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { RowGroup } from '../../../components/list/RowGroup';
-import { OnlineListStatus } from '../../../entities/records/OnlineListStatus';
-import { useOnlineList } from '../../../entities/records/useOnlineList';
+import { ServerPagesStatus } from '../../../entities/records/ServerPagesStatus';
+import { useServerPages } from '../../../entities/records/useServerPages';
 import { DeviceRow } from '../components/DeviceRow';
 import { OtherDevices } from '../components/OtherDevices';
 
 export function DevicesScreen() {
   const { t } = useTranslation();
-  const list = useOnlineList(SESSIONS_PATH);
-  const [currentDevice, ...otherDevices] = list.items ?? [];
+  const request = useServerPages(SESSIONS_PATH);
+  const [currentDevice, ...otherDevices] = request.pages.flatMap(page => page.items);
 
   return (
     <Screen>
       <StackHeader title={t('account.devices.title')} />
-      <ScrollContent onRefresh={async () => list.reload()}>
-        <OnlineListStatus list={list} offlineMessage={t('account.devices.offline')} />
+      <ScrollContent onRefresh={request.reload}>
+        <ServerPagesStatus request={request} offlineMessage={t('account.devices.offline')} />
         {currentDevice && (
           <>
             <SectionHeader title={t('account.devices.current')} />
@@ -28,7 +28,7 @@ export function DevicesScreen() {
               <DeviceRow device={currentDevice} />
             </RowGroup>
             <SectionHeader title={t('account.devices.others')} />
-            <OtherDevices devices={otherDevices} onSignedOut={list.reload} />
+            <OtherDevices devices={otherDevices} onSignedOut={request.reload} />
           </>
         )}
       </ScrollContent>

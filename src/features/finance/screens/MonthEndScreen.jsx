@@ -28,7 +28,7 @@ export function MonthEndScreen() {
   const isOnline = useIsOnline();
   const { control, startExport, cancelExport, isDownloading, notice } = useExportForm({
     kind: 'month-end',
-    periodName: 'lastMonth',
+    preset: 'last_month',
     onDownloaded: useShareExport(),
   });
 

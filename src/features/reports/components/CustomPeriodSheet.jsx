@@ -28,19 +28,19 @@ export function CustomPeriodSheet({ isOpen, onClose, period = NO_PERIOD, onChang
       isOpen={isOpen}
       onClose={onClose}
       onClosed={() => form.reset(period)}
-      title={t('reports.period.custom')}
+      title={t('periods.custom')}
       actions={
         <>
           <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
           <Button
-            label={t('reports.period.apply')}
+            label={t('reports.applyPeriod')}
             onPress={() => form.handleSubmit(applyPeriod)()}
           />
         </>
       }
     >
-      <DateField control={form.control} name="from" label={t('reports.period.from')} />
-      <DateField control={form.control} name="to" label={t('reports.period.to')} />
+      <DateField control={form.control} name="from" label={t('periods.from')} />
+      <DateField control={form.control} name="to" label={t('periods.to')} />
     </Sheet>
   );
 }

@@ -23,7 +23,7 @@ export function PeriodPicker({ value, resolvedPeriod, onChange }) {
   return (
     <View className="-my-[5px] flex-row flex-wrap items-center justify-between gap-x-3">
       <Chip
-        label={t(`reports.period.${choice}`)}
+        label={t(`periods.${choice}`)}
         icon="calendar-outline"
         trailingIcon="chevron-down"
         onPress={() => setOpenSheet('presets')}
@@ -36,10 +36,10 @@ export function PeriodPicker({ value, resolvedPeriod, onChange }) {
       <OptionSheet
         isOpen={openSheet === 'presets'}
         onClose={closeSheet}
-        title={t('reports.period.title')}
+        title={t('periods.title')}
         options={[...REPORT_PRESETS, CUSTOM].map(key => ({
           value: key,
-          label: t(`reports.period.${key}`),
+          label: t(`periods.${key}`),
         }))}
         value={choice}
         onChange={preset => (preset === CUSTOM ? setOpenSheet(CUSTOM) : onChange({ preset }))}

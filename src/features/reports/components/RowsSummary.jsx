@@ -18,7 +18,7 @@ export function RowsSummary({ reportKey, page: { summary, period, currency, stat
     <HeroCard
       {...figure}
       columns={[
-        { label: t('reports.period.title'), value: formatDateRange(period) },
+        { label: t('periods.title'), value: formatDateRange(period) },
         { label: t(`reports.${reportKey}.rowLabel`), value: formatNumber(summary.count) },
       ]}
     />

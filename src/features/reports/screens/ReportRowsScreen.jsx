@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,10 +7,9 @@ import { StackHeader } from '../../../components/layout/StackHeader';
 import { GroupedList } from '../../../components/list/GroupedList';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { ListSkeleton } from '../../../components/states/ListSkeleton';
-import { ReportPlaceholder } from '../components/ReportPlaceholder';
+import { useServerPages } from '../../../entities/records/useServerPages';
+import { ReportStatus } from '../components/ReportStatus';
 import { RowsSummary } from '../components/RowsSummary';
-import { StaleNotice } from '../components/StaleNotice';
-import { useReportPages } from '../hooks/useReportPages';
 import { REPORT_KINDS } from '../reportKinds';
 
 /** The records behind one figure of a report. */
@@ -17,7 +17,7 @@ export function ReportRowsScreen({ route }) {
   const { t } = useTranslation();
   const { reportKey, title, query } = route.params;
   const { rowsPath, appearance } = REPORT_KINDS[reportKey];
-  const request = useReportPages(rowsPath, query);
+  const request = useServerPages(rowsPath, { params: query, isEnabled: useIsFocused() });
   const { pages } = request;
   const [firstPage] = pages;
   const hasRows = firstPage?.items.length > 0;
@@ -40,7 +40,7 @@ export function ReportRowsScreen({ route }) {
         sections={sections}
         renderItem={renderItem}
         header={hasRows && <RowsSummary reportKey={reportKey} page={firstPage} />}
-        footer={hasRows && <StaleNotice request={request} />}
+        footer={hasRows && <ReportStatus request={request} />}
         empty={
           firstPage ? (
             <EmptyState
@@ -49,11 +49,11 @@ export function ReportRowsScreen({ route }) {
               message={t('reports.rows.empty.message')}
             />
           ) : (
-            <ReportPlaceholder request={request} skeleton={<ListSkeleton />} />
+            <ReportStatus request={request} skeleton={<ListSkeleton />} />
           )
         }
-        onRefresh={request.refresh}
-        onEndReached={request.loadMore}
+        onRefresh={request.reload}
+        onEndReached={request.hasFailed ? undefined : request.loadMore}
         isLoadingMore={request.isLoadingMore}
       />
     </Screen>

@@ -3,7 +3,7 @@ import { useDeferredValue, useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { useIsOnline } from '../../../entities/records/useIsOnline';
-import { SEARCH_DEBOUNCE_MS } from '../../../entities/records/useServerPages';
+import { SEARCH_DEBOUNCE_MS } from '../../../entities/records/useRecordList';
 import { useSync } from '../../../session/SessionContext';
 import { selectResetCount } from '../../../store/cacheSlice';
 import { selectResultGroups } from '../selectResultGroups';

@@ -5,13 +5,13 @@ import { SESSIONS_PATH } from '../../../api/resourcePaths';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { DetailRow } from '../../../components/list/DetailRow';
 import { RowGroup } from '../../../components/list/RowGroup';
-import { useOnlineList } from '../../../entities/records/useOnlineList';
+import { useServerPages } from '../../../entities/records/useServerPages';
 
 export function AccountSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   // Both of its screens can sign devices out, so the count loads again on return.
-  const devices = useOnlineList(SESSIONS_PATH, useIsFocused());
+  const { pages } = useServerPages(SESSIONS_PATH, { isEnabled: useIsFocused() });
 
   return (
     <>
@@ -25,7 +25,7 @@ export function AccountSection() {
         <DetailRow
           icon="phone-portrait-outline"
           label={t('account.devices.title')}
-          value={devices.items?.length}
+          value={pages[0]?.items.length}
           onPress={() => navigation.navigate('Devices')}
         />
       </RowGroup>

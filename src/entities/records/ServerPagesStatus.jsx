@@ -7,12 +7,20 @@ import { ErrorState } from '../../components/states/ErrorState';
 import { ListSkeleton } from '../../components/states/ListSkeleton';
 import { OfflineNotice } from '../saves/OfflineNotice';
 
-/** The loading, failed and offline states of a list from `useOnlineList`. */
-export function OnlineListStatus({ list, offlineMessage }) {
+/**
+ * The loading, failed and offline states of a `request` from `useServerPages`: in place of its
+ * content while it has no page, and as a notice beside it afterwards.
+ */
+export function ServerPagesStatus({
+  request,
+  offlineMessage,
+  skeleton = <ListSkeleton rowCount={3} />,
+}) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
 
-  if (!isOnline && !list.items) {
+  if (request.pages.length === 0) {
+    if (isOnline) return request.hasFailed ? <ErrorState onRetry={request.reload} /> : skeleton;
     return (
       <EmptyState
         icon="cloud-offline-outline"
@@ -22,15 +30,13 @@ export function OnlineListStatus({ list, offlineMessage }) {
       />
     );
   }
-  if (list.isLoading && !list.items) return <ListSkeleton rowCount={3} />;
-  if (!list.hasFailed) return <OfflineNotice message={offlineMessage} />;
-  if (!list.items) return <ErrorState onRetry={list.reload} />;
+  if (!isOnline || !request.hasFailed) return <OfflineNotice message={offlineMessage} />;
   return (
     <Notice
       tone="danger"
       title={t('common.loadError.title')}
       message={t('common.loadError.message')}
-      action={{ label: t('common.retry'), onPress: list.reload }}
+      action={{ label: t('common.retry'), onPress: request.reload }}
     />
   );
 }
