@@ -11,8 +11,8 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { propagateCompanyName } from './propagateCompanyName.js';
 import { deleteCompanyRow, saveCompany } from './repository.js';
 import { assertValid } from '../../http/errors.js';
-import { isRecordUsed } from '../../records/isRecordUsed.js';
-import { logDeletion, logWrite } from '../../records/logWrite.js';
+import { deleteOrArchive } from '../../records/deleteOrArchive.js';
+import { logWrite } from '../../records/logWrite.js';
 import { getReadableRecord } from '../../records/readableRecords.js';
 import { assertIdUnused, assertNoConflict } from '../../records/writeGuards.js';
 
@@ -63,13 +63,10 @@ export function unarchiveCompany(context, id, { baseUpdatedAt }) {
   setActive(context, getCompanyForWrite(context, id, baseUpdatedAt), true);
 }
 
-/** A company that other records use is archived instead. */
 export function deleteCompany(context, id, { baseUpdatedAt }) {
-  const company = getCompanyForWrite(context, id, baseUpdatedAt);
-  if (isRecordUsed(context.database, 'company', id)) {
-    setActive(context, company, false);
-    return;
-  }
-  logDeletion(context, { entity: 'company', id });
-  deleteCompanyRow(context.database, id);
+  deleteOrArchive(
+    context,
+    { entity: 'company', id, baseUpdatedAt },
+    { saveRecord: saveCompany, deleteRow: deleteCompanyRow },
+  );
 }

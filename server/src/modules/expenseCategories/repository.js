@@ -39,11 +39,6 @@ export function saveExpenseCategory(database, category) {
   updateSearchIndex(database, { entity: 'expense_category', id: category.id }, [category.name]);
 }
 
-export function isExpenseCategoryUsed(database, id) {
-  const sql = 'SELECT 1 FROM expense_lines WHERE category_id = @id';
-  return database.getValue(sql, { id }) !== undefined;
-}
-
 export function deleteExpenseCategoryRow(database, id) {
   removeFromSearchIndex(database, { entity: 'expense_category', id });
   database.execute('DELETE FROM expense_categories WHERE id = @id', { id });

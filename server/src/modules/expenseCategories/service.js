@@ -8,12 +8,12 @@ import { getChangedFields, hasFields } from '@parafa/domain/records';
 
 import {
   deleteExpenseCategoryRow,
-  isExpenseCategoryUsed,
   listAllExpenseCategories,
   saveExpenseCategory,
 } from './repository.js';
 import { assertValid } from '../../http/errors.js';
-import { logDeletion, logWrite } from '../../records/logWrite.js';
+import { deleteOrArchive } from '../../records/deleteOrArchive.js';
+import { logWrite } from '../../records/logWrite.js';
 import { getReadableRecord } from '../../records/readableRecords.js';
 import { assertIdUnused, assertNoConflict } from '../../records/writeGuards.js';
 
@@ -43,19 +43,10 @@ export function updateExpenseCategory(context, id, input) {
   });
 }
 
-/** A category that a line uses is archived instead. */
 export function deleteExpenseCategory(context, id, { baseUpdatedAt }) {
-  const previous = getReadableRecord(context, 'expense_category', id);
-  assertNoConflict(context, 'expense_category', id, baseUpdatedAt);
-
-  if (isExpenseCategoryUsed(context.database, id)) {
-    commitCategory(context, {
-      action: 'archive',
-      previous,
-      category: { ...previous, active: false },
-    });
-    return;
-  }
-  logDeletion(context, { entity: 'expense_category', id });
-  deleteExpenseCategoryRow(context.database, id);
+  deleteOrArchive(
+    context,
+    { entity: 'expense_category', id, baseUpdatedAt },
+    { saveRecord: saveExpenseCategory, deleteRow: deleteExpenseCategoryRow },
+  );
 }

@@ -34,11 +34,6 @@ export function saveMileageRate(database, rate) {
   );
 }
 
-export function isMileageRateUsed(database, id) {
-  const sql = 'SELECT 1 FROM expense_lines WHERE mileage_rate_id = @id';
-  return database.getValue(sql, { id }) !== undefined;
-}
-
 export function deleteMileageRateRow(database, id) {
   database.execute('DELETE FROM mileage_rates WHERE id = @id', { id });
 }

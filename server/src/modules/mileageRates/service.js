@@ -6,14 +6,10 @@ import {
 } from '@parafa/domain/mileageRates';
 import { getChangedFields, hasFields } from '@parafa/domain/records';
 
-import {
-  deleteMileageRateRow,
-  isMileageRateUsed,
-  listAllMileageRates,
-  saveMileageRate,
-} from './repository.js';
+import { deleteMileageRateRow, listAllMileageRates, saveMileageRate } from './repository.js';
 import { assertValid } from '../../http/errors.js';
-import { logDeletion, logWrite } from '../../records/logWrite.js';
+import { deleteOrArchive } from '../../records/deleteOrArchive.js';
+import { logWrite } from '../../records/logWrite.js';
 import { getReadableRecord } from '../../records/readableRecords.js';
 import { assertIdUnused, assertNoConflict } from '../../records/writeGuards.js';
 import { findOrganisation } from '../organisations/repository.js';
@@ -41,15 +37,10 @@ export function updateMileageRate(context, id, input) {
   commitRate(context, { action: 'update', previous, rate: editMileageRate(previous, input) });
 }
 
-/** A rate that a line uses is archived instead. */
 export function deleteMileageRate(context, id, { baseUpdatedAt }) {
-  const previous = getReadableRecord(context, 'mileage_rate', id);
-  assertNoConflict(context, 'mileage_rate', id, baseUpdatedAt);
-
-  if (isMileageRateUsed(context.database, id)) {
-    commitRate(context, { action: 'archive', previous, rate: { ...previous, active: false } });
-    return;
-  }
-  logDeletion(context, { entity: 'mileage_rate', id });
-  deleteMileageRateRow(context.database, id);
+  deleteOrArchive(
+    context,
+    { entity: 'mileage_rate', id, baseUpdatedAt },
+    { saveRecord: saveMileageRate, deleteRow: deleteMileageRateRow },
+  );
 }

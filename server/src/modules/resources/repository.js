@@ -45,10 +45,6 @@ export function saveResource(database, resource) {
   );
 }
 
-export function isResourceUsed(database, id) {
-  return database.getValue('SELECT 1 FROM bookings WHERE resource_id = @id', { id }) !== undefined;
-}
-
 export function deleteResourceRow(database, id) {
   removeFromSearchIndex(database, { entity: 'resource', id });
   database.execute('DELETE FROM resources WHERE id = @id', { id });

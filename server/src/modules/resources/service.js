@@ -6,9 +6,10 @@ import {
   validateResource,
 } from '@parafa/domain/resources';
 
-import { deleteResourceRow, isResourceUsed, saveResource } from './repository.js';
+import { deleteResourceRow, saveResource } from './repository.js';
 import { assertValid } from '../../http/errors.js';
-import { logDeletion, logWrite } from '../../records/logWrite.js';
+import { deleteOrArchive } from '../../records/deleteOrArchive.js';
+import { logWrite } from '../../records/logWrite.js';
 import { getReadableRecord } from '../../records/readableRecords.js';
 import { assertIdUnused, assertNoConflict } from '../../records/writeGuards.js';
 
@@ -36,19 +37,11 @@ export function updateResource(context, id, input) {
   commitResource(context, { action: 'update', previous, resource: editResource(previous, input) });
 }
 
-/** A resource that has been booked is archived instead, and its bookings stand. */
+/** The bookings of an archived resource stand. */
 export function deleteResource(context, id, { baseUpdatedAt }) {
-  const previous = getReadableRecord(context, 'resource', id);
-  assertNoConflict(context, 'resource', id, baseUpdatedAt);
-
-  if (isResourceUsed(context.database, id)) {
-    commitResource(context, {
-      action: 'archive',
-      previous,
-      resource: { ...previous, active: false },
-    });
-    return;
-  }
-  logDeletion(context, { entity: 'resource', id });
-  deleteResourceRow(context.database, id);
+  deleteOrArchive(
+    context,
+    { entity: 'resource', id, baseUpdatedAt },
+    { saveRecord: saveResource, deleteRow: deleteResourceRow },
+  );
 }

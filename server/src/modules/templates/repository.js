@@ -74,10 +74,6 @@ export function saveTemplate(database, template) {
   );
 }
 
-export function isTemplateUsed(database, id) {
-  return database.getValue('SELECT 1 FROM processes WHERE template_id = @id', { id }) !== undefined;
-}
-
 export function deleteTemplateRow(database, id) {
   removeFromSearchIndex(database, { entity: 'template', id });
   database.execute('DELETE FROM templates WHERE id = @id', { id });

@@ -8,9 +8,10 @@ import {
 import { collectErrors } from '@parafa/domain/validation';
 import { randomUUID } from 'node:crypto';
 
-import { deleteTemplateRow, isTemplateUsed, saveTemplate } from './repository.js';
+import { deleteTemplateRow, saveTemplate } from './repository.js';
 import { assertValid } from '../../http/errors.js';
-import { logDeletion, logWrite } from '../../records/logWrite.js';
+import { deleteOrArchive } from '../../records/deleteOrArchive.js';
+import { logWrite } from '../../records/logWrite.js';
 import { checkReference, getReadableRecord } from '../../records/readableRecords.js';
 import { assertIdUnused, assertNoConflict } from '../../records/writeGuards.js';
 
@@ -45,19 +46,10 @@ export function updateTemplate(context, id, input) {
   commitTemplate(context, { action: 'update', previous, template });
 }
 
-/** A template that a process has used is archived instead. */
 export function deleteTemplate(context, id, { baseUpdatedAt }) {
-  const previous = getReadableRecord(context, 'template', id);
-  assertNoConflict(context, 'template', id, baseUpdatedAt);
-
-  if (isTemplateUsed(context.database, id)) {
-    commitTemplate(context, {
-      action: 'archive',
-      previous,
-      template: { ...previous, active: false },
-    });
-    return;
-  }
-  logDeletion(context, { entity: 'template', id });
-  deleteTemplateRow(context.database, id);
+  deleteOrArchive(
+    context,
+    { entity: 'template', id, baseUpdatedAt },
+    { saveRecord: saveTemplate, deleteRow: deleteTemplateRow },
+  );
 }
