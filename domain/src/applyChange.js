@@ -74,6 +74,7 @@ const REDUCERS = {
     reassign: applyReassignment,
     cancel: applyCancellation,
   },
+  product: { create: buildProduct, update: editProduct },
   resource: { create: buildResource, update: editResource },
   task: {
     create: buildTask,
@@ -81,7 +82,6 @@ const REDUCERS = {
     complete: (task, _input, actor) => markTaskDone(task, actor),
     reopen: markTaskOpen,
   },
-  product: { create: buildProduct, update: editProduct },
   template: { create: buildTemplate, update: editTemplate },
   user: {
     'set-absence': (user, input) => ({ ...user, absence: getAbsenceOn(input, input.today) }),

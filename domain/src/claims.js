@@ -1,7 +1,7 @@
 import { buildLine, isReceiptMissing, validateLine } from './claimLines.js';
 import { MAX_CLAIM_LINE_COUNT } from './limits.js';
 import { isAmount, sumAmounts } from './money.js';
-import { checkRequiredName, collectErrors, prefixErrors } from './validation.js';
+import { checkRequiredName, checkUniqueIds, collectErrors, prefixErrors } from './validation.js';
 
 /** Each line is converted and rounded before it is added. An invalid line counts as zero. */
 export function sumLines(lines) {
@@ -76,8 +76,7 @@ export function omitLine(claim, { lineId }) {
 /** The error code of the lines as a whole, or null. */
 export function checkLines({ lines, totalGross }) {
   if (lines.length > MAX_CLAIM_LINE_COUNT) return 'too_many_lines';
-  if (new Set(lines.map(line => line.id)).size < lines.length) return 'duplicate_id';
-  return isAmount(totalGross) ? null : 'total_too_large';
+  return checkUniqueIds(lines) ?? (isAmount(totalGross) ? null : 'total_too_large');
 }
 
 /** Names each error of `validate(line)` as `lines.<index>.<field>`. */

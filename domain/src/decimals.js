@@ -44,3 +44,8 @@ export function multiplyFactors(quantity, unitPrice) {
 export function extractTax(amount, percentage) {
   return divideHalfUp(BigInt(toMinorUnits(amount)) * BigInt(percentage), BigInt(100 + percentage));
 }
+
+/** `percentage` % of a non-negative `amount`, both with two decimals, in minor units, rounded half up. */
+export function multiplyByPercentage(amount, percentage) {
+  return divideHalfUp(BigInt(toMinorUnits(amount)) * BigInt(toMinorUnits(percentage)), 10_000n);
+}

@@ -1,17 +1,12 @@
 import { isAmount, isCurrencyCode, normalizeAmount, sumAmounts } from './money.js';
+import { isCalendarDate } from './validation.js';
 import { getLocalName, readText, XmlFileError } from './xml.js';
 
 const DECIMAL_PATTERN = /^-?\d{1,16}(\.\d{1,8})?$/;
-const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
 export function createValueError(element, path, reason) {
   const field = `${getLocalName(element)}/${path}`;
   return new XmlFileError('invoice_invalid', `element ${field} ${reason}`, field);
-}
-
-/** `Date` turns 30 February into a day in March, so the date must survive a round trip. */
-function isDate(text) {
-  return DATE_PATTERN.test(text) && Boolean(new Date(text).toJSON()?.startsWith(text));
 }
 
 /** Each reader returns null for an absent element, and throws for a value of the wrong form. */
@@ -22,7 +17,7 @@ function readValue(element, path, isValid, expectedForm) {
 }
 
 export function readDate(element, path) {
-  return readValue(element, path, isDate, 'a date such as 2026-02-15');
+  return readValue(element, path, isCalendarDate, 'a date such as 2026-02-15');
 }
 
 export function readCurrency(element, path) {

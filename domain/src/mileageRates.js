@@ -39,7 +39,7 @@ export function listRatesInForce(rates, { date, currency }) {
 }
 
 /** A saved line keeps the rate that it used until its date or its rate is changed. */
-export function keepsStoredRate(line, savedLine) {
+export function isStoredRateKept(line, savedLine) {
   return savedLine?.mileageRateId === line.mileageRateId && savedLine?.date === line.date;
 }
 

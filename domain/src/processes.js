@@ -156,22 +156,22 @@ export function applyDecision(process, { stepId, decision, comment }, { userId, 
     : advanceProcess(decided, now);
 }
 
+/**
+ * The step fields that give `step` to `toUserId` and add the move to its history.
+ *
+ * @param {{ toUserId: string, byUserId: string | null, at: string, comment?: string | null, absentUserId?: string }} move
+ */
+export function getReassignmentFields(step, move) {
+  const reassignment = { fromUserId: step.assigneeId, comment: null, ...move };
+  return { assigneeId: move.toUserId, reassignments: [...step.reassignments, reassignment] };
+}
+
 export function applyReassignment(process, { stepId, assigneeId, comment }, { userId, now }) {
   const step = getActiveStep(process);
   if (step?.id !== stepId || step.assigneeId === assigneeId) return process;
 
-  const reassignment = {
-    fromUserId: step.assigneeId,
-    toUserId: assigneeId,
-    byUserId: userId,
-    comment: trimToNull(comment),
-    at: now,
-  };
-  return patchStep(process, stepId, {
-    assigneeId,
-    absentUserId: null,
-    reassignments: [...step.reassignments, reassignment],
-  });
+  const move = { toUserId: assigneeId, byUserId: userId, comment: trimToNull(comment), at: now };
+  return patchStep(process, stepId, { ...getReassignmentFields(step, move), absentUserId: null });
 }
 
 export function applyCancellation(process, { reason }, { userId, now }) {

@@ -1,3 +1,4 @@
+import { multiplyByPercentage } from './decimals.js';
 import { fromMinorUnits, isAmount, normalizeAmount, toMinorUnits } from './money.js';
 import { pickFields } from './records.js';
 import { checkRequired, checkRequiredName, collectErrors } from './validation.js';
@@ -6,7 +7,7 @@ export const PRODUCT_KINDS = ['product', 'service'];
 export const PRODUCT_FIELDS = ['code', 'name', 'kind', 'unit', 'netPrice', 'vatRate', 'active'];
 
 /** 100.00%, in the hundredths of a percent that `toMinorUnits` gives for a rate. */
-const FULL_RATE = 10_000n;
+const FULL_RATE = 10_000;
 
 export function editProduct(product, input) {
   const edited = { ...product, ...pickFields(input, PRODUCT_FIELDS) };
@@ -31,8 +32,7 @@ export function toCodeKey(code) {
 
 /** `netPrice` × `vatRate`%, rounded half up. Both must be valid. */
 export function getVatAmount({ netPrice, vatRate }) {
-  const scaledAmount = BigInt(toMinorUnits(netPrice)) * BigInt(toMinorUnits(vatRate));
-  return fromMinorUnits(Number((scaledAmount + FULL_RATE / 2n) / FULL_RATE));
+  return fromMinorUnits(multiplyByPercentage(netPrice, vatRate));
 }
 
 export function getGrossPrice(product) {

@@ -1,4 +1,4 @@
-import { collectErrors } from './validation.js';
+import { collectErrors, isCalendarDate } from './validation.js';
 
 /** @typedef {{ from: string, to: string }} ReportPeriod Both are `YYYY-MM-DD`, and both are included. */
 
@@ -53,10 +53,7 @@ export function splitIntoMonths({ from, to }) {
 
 function checkReportDate(date) {
   if (!date) return 'required';
-  const isValid =
-    /^2\d{3}-\d{2}-\d{2}$/.test(date) &&
-    toDate(toMonthOrdinal(date), Number(date.slice(8))) === date;
-  return isValid ? null : 'invalid_report_date';
+  return date.startsWith('2') && isCalendarDate(date) ? null : 'invalid_report_date';
 }
 
 function checkPeriodLength({ from, to }) {

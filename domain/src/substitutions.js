@@ -1,5 +1,5 @@
 import { resolveActingUserId } from './absences.js';
-import { getActiveStep, patchStep } from './processes.js';
+import { getActiveStep, getReassignmentFields, patchStep } from './processes.js';
 
 /*
  * Each function moves open work to a substitute or back to its owner, and returns its argument
@@ -15,18 +15,10 @@ export function applyStepSubstitution(process, activeUsers, now) {
   );
   if (assigneeId === step.assigneeId) return process;
 
-  const reassignment = {
-    fromUserId: step.assigneeId,
-    toUserId: assigneeId,
-    byUserId: null,
-    absentUserId: ownerId,
-    comment: null,
-    at: now,
-  };
+  const move = { toUserId: assigneeId, byUserId: null, absentUserId: ownerId, at: now };
   return patchStep(process, step.id, {
-    assigneeId,
+    ...getReassignmentFields(step, move),
     absentUserId: assigneeId === ownerId ? null : ownerId,
-    reassignments: [...step.reassignments, reassignment],
   });
 }
 

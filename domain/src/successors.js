@@ -1,5 +1,5 @@
 import { checkNewAssignee, resolveApproverId, resolveAssigneeId } from './assignees.js';
-import { isStepOpen } from './processes.js';
+import { getReassignmentFields, isStepOpen } from './processes.js';
 import { canApprove, hasManagerCycle } from './users.js';
 import { checkRequired, collectErrors } from './validation.js';
 
@@ -14,10 +14,10 @@ function checkSuccessor(leaver, successorId, activeUsers) {
   const successor = activeUsers.find(user => user.id === successorId);
   if (!successor) return 'not_found';
 
-  const willManage = activeUsers.some(
+  const hasOtherReports = activeUsers.some(
     user => user.managerId === leaver.id && user.id !== successorId,
   );
-  return willManage && !canApprove(successor) ? 'successor_cannot_manage' : null;
+  return hasOtherReports && !canApprove(successor) ? 'successor_cannot_manage' : null;
 }
 
 export function validateDeactivation(leaver, { successorId }, activeUsers) {
@@ -33,8 +33,8 @@ export function replaceLeaver(userId, { leaver, successor }) {
 
 /** The successor, or the leaver's manager when `report` is the successor or is above them. */
 export function resolveNewManagerId(report, { leaver, successor }, activeUsers) {
-  const wouldFormCycle = hasManagerCycle({ ...report, managerId: successor.id }, activeUsers);
-  return wouldFormCycle ? leaver.managerId : successor.id;
+  const hasCycle = hasManagerCycle({ ...report, managerId: successor.id }, activeUsers);
+  return hasCycle ? leaver.managerId : successor.id;
 }
 
 function resolveNewAssigneeId(step, process, successor, activeUsers) {
@@ -58,18 +58,10 @@ export function transferOpenSteps(process, { leaver, successor }, activeUsers, {
     if (!isStepOpen(step) || step.assigneeId !== leaver.id) return step;
 
     const assigneeId = resolveNewAssigneeId(step, process, successor, activeUsers);
-    const reassignment = {
-      fromUserId: leaver.id,
-      toUserId: assigneeId,
-      byUserId: userId,
-      comment: null,
-      at: now,
-    };
     return {
       ...step,
-      assigneeId,
+      ...getReassignmentFields(step, { toUserId: assigneeId, byUserId: userId, at: now }),
       assigneeUserId: step.assigneeUserId && assigneeId,
-      reassignments: [...step.reassignments, reassignment],
     };
   });
   return { ...process, steps };

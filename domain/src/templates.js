@@ -5,6 +5,7 @@ import { checkMinAmount } from './thresholds.js';
 import {
   checkRequiredName,
   checkText,
+  checkUniqueIds,
   collectErrors,
   prefixErrors,
   trimToNull,
@@ -79,7 +80,7 @@ export function validateTemplateStep(step, index) {
 function checkSteps(steps) {
   if (steps.length === 0) return 'step_required';
   if (steps.length > MAX_TEMPLATE_STEP_COUNT) return 'too_many_steps';
-  return new Set(steps.map(step => step.id)).size < steps.length ? 'duplicate_id' : null;
+  return checkUniqueIds(steps);
 }
 
 export function validateTemplate(template) {

@@ -49,6 +49,15 @@ export function checkRequiredText(text) {
   return checkRequired(text) ?? checkText(text);
 }
 
+export function checkUniqueIds(rows) {
+  return new Set(rows.map(row => row.id)).size < rows.length ? 'duplicate_id' : null;
+}
+
+/** Whether `text` is an existing `YYYY-MM-DD`. `Date` turns 30 February into a day in March. */
+export function isCalendarDate(text) {
+  return /^\d{4}-\d{2}-\d{2}$/.test(text) && Boolean(new Date(text).toJSON()?.startsWith(text));
+}
+
 export function checkAmount(amount) {
   return isBlank(amount) || isAmount(amount) ? null : 'invalid_amount';
 }

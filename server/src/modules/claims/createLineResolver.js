@@ -1,5 +1,5 @@
 import { LINE_FIELDS } from '@parafa/domain/claimLines';
-import { keepsStoredRate, listRatesInForce } from '@parafa/domain/mileageRates';
+import { isStoredRateKept, listRatesInForce } from '@parafa/domain/mileageRates';
 import { pickFields } from '@parafa/domain/records';
 import { collectErrors } from '@parafa/domain/validation';
 import { randomUUID } from 'node:crypto';
@@ -21,7 +21,7 @@ export function createLineResolver(context, { currency, lines: savedLines = [] }
 
   function findRatePerKm(line) {
     const savedLine = savedLinesById.get(line.id);
-    if (keepsStoredRate(line, savedLine)) return savedLine.ratePerKm;
+    if (isStoredRateKept(line, savedLine)) return savedLine.ratePerKm;
     const rates = listRatesInForce(listAllMileageRates(database, orgId), { ...line, currency });
     return rates.find(rate => rate.id === line.mileageRateId)?.ratePerKm;
   }
