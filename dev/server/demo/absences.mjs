@@ -1,7 +1,4 @@
 import { setAbsence } from '../../../server/src/modules/absences/service.js';
-import { requireServerPackage } from '../requireServerPackage.mjs';
-
-const { format } = requireServerPackage('date-fns');
 
 /** The absent person, their substitute, and the first and last day as days from today. */
 const ABSENCE_ROWS = [
@@ -10,13 +7,11 @@ const ABSENCE_ROWS = [
 ];
 
 export function planAbsences({ timeline, users }) {
-  const getDate = dayOffset => format(timeline.getDate(-dayOffset), 'yyyy-MM-dd');
-
   for (const [by, substitute, firstDay, lastDay] of ABSENCE_ROWS) {
     const input = {
       substituteId: users[substitute].id,
-      startDate: getDate(firstDay),
-      endDate: getDate(lastDay),
+      startDate: timeline.formatDay(-firstDay),
+      endDate: timeline.formatDay(-lastDay),
     };
     const runAction = context => setAbsence(context, context.userId, input);
     timeline.addAction({ daysAgo: 1, time: '15:30', by, runAction });

@@ -6,9 +6,6 @@ import { uploadFile } from './support/uploadFile.mjs';
 import { createClaim, runClaimCommand } from '../../../server/src/modules/claims/service.js';
 import { listAllExpenseCategories } from '../../../server/src/modules/expenseCategories/repository.js';
 import { listAllMileageRates } from '../../../server/src/modules/mileageRates/repository.js';
-import { requireServerPackage } from '../requireServerPackage.mjs';
-
-const { format } = requireServerPackage('date-fns');
 
 const VEHICLE = 'Car over 900 cm³';
 
@@ -36,12 +33,12 @@ async function prepareLine(context, dataDirectory, { category, seller, vat = 0, 
 export function planClaims({ timeline, dataDirectory, getId }) {
   for (const { key, title, by, daysAgo, lines, commands } of CLAIMS) {
     const id = getId('expense_claim', key);
-    const date = format(timeline.getDate(daysAgo), 'yyyy-MM-dd');
+    const date = timeline.formatDay(daysAgo);
     timeline.addAction({
       daysAgo,
       time: '17:20',
       by,
-      prepare: context =>
+      prepareInput: context =>
         Promise.all(lines.map(line => prepareLine(context, dataDirectory, { ...line, date }))),
       runAction: (context, preparedLines) =>
         createClaim(context, { id, title, lines: preparedLines }),

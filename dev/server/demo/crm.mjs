@@ -7,9 +7,6 @@ import {
   createOpportunity,
   updateOpportunity,
 } from '../../../server/src/modules/opportunities/service.js';
-import { requireServerPackage } from '../requireServerPackage.mjs';
-
-const { format } = requireServerPackage('date-fns');
 
 const CONTACT_DAYS_AGO = 115;
 
@@ -35,8 +32,7 @@ function planOpportunities({ timeline, getId }) {
   for (const [key, row] of Object.entries(OPPORTUNITY_ROWS)) {
     const [company, title, value, currency, by, daysUntilClose, daysAgoByStage] = row;
     const id = getId('opportunity', key);
-    const expectedClose =
-      daysUntilClose === null ? null : format(timeline.getDate(-daysUntilClose), 'yyyy-MM-dd');
+    const expectedClose = daysUntilClose === null ? null : timeline.formatDay(-daysUntilClose);
     const input = {
       id,
       companyId: getId('company', company),

@@ -36,20 +36,19 @@ const ARCHIVE_AFTER_DAYS = 30;
 const MAX_UNPAID_AGE_DAYS = 25;
 
 function buildInput({ timeline, users, getId }, row, index) {
-  const formatDay = daysAgo => format(timeline.getDate(daysAgo), 'yyyy-MM-dd');
   const date = timeline.getDate(row.daysAgo);
   return {
     id: getId('document', row.key),
     type: row.type,
     title: row.isMonthly ? `${row.title}, ${format(subMonths(date, 1), 'MMMM')}` : row.title,
     description: row.description,
-    docDate: formatDay(row.daysAgo),
+    docDate: timeline.formatDay(row.daysAgo),
     counterpartyId: row.company && getId('company', row.company),
     addresseeId: users[row.addressee]?.id,
     ...(row.amountGross && { amountGross: row.amountGross, currency: row.currency ?? 'PLN' }),
     ...(row.type === 'invoice' && {
       externalNumber: `FV ${12 + index * 3}/${format(date, 'MM/yy')}`,
-      dueDate: formatDay(row.daysAgo - PAYMENT_TERM_DAYS),
+      dueDate: timeline.formatDay(row.daysAgo - PAYMENT_TERM_DAYS),
     }),
   };
 }
@@ -67,7 +66,7 @@ function planAttachments(demo, row, input, time) {
       daysAgo: row.daysAgo,
       time,
       by: row.owner,
-      prepare: async context => uploadFile(context, dataDirectory, await createFile()),
+      prepareInput: async context => uploadFile(context, dataDirectory, await createFile()),
       runAction: (context, fileKey) =>
         addVersion(context, { id: randomUUID(), documentId: input.id, attachmentId, fileKey }),
     });

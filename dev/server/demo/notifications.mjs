@@ -17,7 +17,13 @@ function markInboxRead(context) {
 /** The other planners raise the notifications. Everyone last read theirs two days ago. */
 export function planNotifications({ timeline, users }) {
   for (const time of ['08:00', '17:00']) {
-    timeline.addAction({ daysAgo: 1, time, by: 'admin', prepare: runDueWork, runAction: () => {} });
+    timeline.addAction({
+      daysAgo: 1,
+      time,
+      by: 'admin',
+      prepareInput: runDueWork,
+      runAction: () => {},
+    });
   }
   for (const by of Object.keys(users)) {
     timeline.addAction({ daysAgo: 2, time: '08:00', by, runAction: markInboxRead });

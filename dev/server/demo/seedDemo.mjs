@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { planAbsences } from './absences.mjs';
+import { planCalendar } from './calendar.mjs';
 import { planClaims } from './claims.mjs';
 import { planComments } from './comments.mjs';
 import { planCompanies } from './companies.mjs';
 import { planCrm } from './crm.mjs';
 import { planDevices } from './devices.mjs';
 import { planDocuments } from './documents.mjs';
+import { planNotifications } from './notifications.mjs';
 import { PEOPLE } from './people.mjs';
 import { planProducts } from './products.mjs';
 import { createTimeline } from './support/createTimeline.mjs';
@@ -15,8 +17,6 @@ import { planTemplates } from './templates.mjs';
 import { planWorkflow } from './workflow.mjs';
 import { hashTestPassword, seedOrganisation } from '../seedOrganisation.mjs';
 import { DEMO_WORKSPACE, EMPTY_WORKSPACE, LOGIN_PEOPLE } from '../testLogins.mjs';
-import { planCalendar } from './calendar.mjs';
-import { planNotifications } from './notifications.mjs';
 
 /** Each module adds its dated actions to `demo.timeline`. */
 const PLANNERS = [

@@ -8,6 +8,7 @@ import { BackupError } from './BackupError.js';
 import { copyDurably } from './copyDurably.js';
 import { writeManifest } from './manifest.js';
 import { DATABASE_NAME } from '../db/openDatabaseInDirectory.js';
+import { IS_FILE_USED_SQL } from '../modules/files/repository.js';
 import {
   FILES_DIRECTORY_NAME,
   flushDirectory,
@@ -32,9 +33,7 @@ function verifyAndListFiles(databasePath) {
     assertIntegrity(copy);
     return copy
       .prepare(
-        `SELECT storage_name AS storageName, sha256,
-           EXISTS (SELECT 1 FROM file_uses WHERE file_key = files.file_key) AS isUsed
-         FROM files`,
+        `SELECT storage_name AS storageName, sha256, ${IS_FILE_USED_SQL} AS isUsed FROM files`,
       )
       .all();
   } finally {

@@ -1,16 +1,15 @@
 import { subDays } from 'date-fns/subDays';
 
 import { runInBatches } from './runInBatches.js';
+import { IS_FILE_USED_SQL } from '../modules/files/repository.js';
 import { removeFromStorage } from '../modules/files/storage.js';
 
 /** A phone can upload a file, go offline for months, and only then send the change that uses it. */
 const UNUSED_FILE_RETENTION_DAYS = 366;
 
-const IS_USED = 'EXISTS (SELECT 1 FROM file_uses WHERE file_uses.file_key = files.file_key)';
-
 const UPDATE_STATEMENTS = [
-  `UPDATE files SET unused_since = NULL WHERE unused_since IS NOT NULL AND ${IS_USED} LIMIT @limit`,
-  `UPDATE files SET unused_since = @now WHERE unused_since IS NULL AND NOT ${IS_USED} LIMIT @limit`,
+  `UPDATE files SET unused_since = NULL WHERE unused_since IS NOT NULL AND ${IS_FILE_USED_SQL} LIMIT @limit`,
+  `UPDATE files SET unused_since = @now WHERE unused_since IS NULL AND NOT ${IS_FILE_USED_SQL} LIMIT @limit`,
 ];
 
 export async function deleteUnusedFiles({ database, config, now, signal }) {
@@ -25,7 +24,7 @@ export async function deleteUnusedFiles({ database, config, now, signal }) {
   await runInBatches(signal, async limit => {
     // The row goes first, so that no record can attach a file whose content is gone.
     const storageNames = database.getValues(
-      `DELETE FROM files WHERE unused_since < @cutoff AND NOT ${IS_USED}
+      `DELETE FROM files WHERE unused_since < @cutoff AND NOT ${IS_FILE_USED_SQL}
        RETURNING storage_name LIMIT @limit`,
       { cutoff, limit },
     );

@@ -3,6 +3,7 @@ import { getLastChangeSequence } from '../db/changeLog.js';
 import { listWorkOfAbsentUsers } from '../modules/absences/repository.js';
 import { refreshAbsences, rerouteWork } from '../modules/absences/service.js';
 import { raiseReminders, REMINDER_QUERIES } from '../modules/notifications/reminders.js';
+import { listOrganisationIds } from '../modules/organisations/repository.js';
 import { createSystemContext } from '../records/createContext.js';
 
 async function processOrganisation(context, signal) {
@@ -29,7 +30,7 @@ async function processOrganisation(context, signal) {
  * with `now` and keeps no progress of its own, so one run catches up after any downtime.
  */
 export async function processDueWork({ database, now, publishChange, signal }) {
-  for (const orgId of database.getValues('SELECT id FROM organisations')) {
+  for (const orgId of listOrganisationIds(database)) {
     const lastSequence = getLastChangeSequence(database, orgId);
     await processOrganisation(createSystemContext({ database, orgId, now }), signal);
     if (getLastChangeSequence(database, orgId) !== lastSequence) publishChange(orgId);

@@ -2,9 +2,9 @@ import { createContext } from '../../../../server/src/records/createContext.js';
 import { requireServerPackage } from '../../requireServerPackage.mjs';
 
 const { TZDate } = requireServerPackage('@date-fns/tz');
-const { set, subDays } = requireServerPackage('date-fns');
+const { format, set, subDays } = requireServerPackage('date-fns');
 
-export const DEMO_TIME_ZONE = 'Europe/Warsaw';
+const DEMO_TIME_ZONE = 'Europe/Warsaw';
 
 /**
  * Collects the dated actions of every seed file and runs them in chronological order, so that
@@ -20,6 +20,11 @@ export function createTimeline({ database, now, users }) {
     return set(subDays(localNow, daysAgo), { hours, minutes, seconds: 0, milliseconds: 0 });
   }
 
+  /** The local `YYYY-MM-DD`, `daysAgo` days before today. */
+  function formatDay(daysAgo) {
+    return format(getDate(daysAgo), 'yyyy-MM-dd');
+  }
+
   /**
    * Actions with the same time run in the order that they were added.
    *
@@ -27,27 +32,27 @@ export function createTimeline({ database, now, users }) {
    * @param {number} action.daysAgo At least 1, so that no action lies in the future.
    * @param {string} [action.time]
    * @param {string} action.by The key of the person who acts.
-   * @param {(context) => Promise<unknown>} [action.prepare] Asynchronous work, such as an upload.
-   * @param {(context, prepared) => void} action.runAction Runs in a transaction.
+   * @param {(context) => Promise<unknown>} [action.prepareInput] Asynchronous work, such as an upload.
+   * @param {(context, input) => void} action.runAction Runs in a transaction.
    */
-  function addAction({ daysAgo, time, by, prepare, runAction }) {
+  function addAction({ daysAgo, time, by, prepareInput, runAction }) {
     if (!(daysAgo >= 1)) throw new RangeError(`daysAgo=${daysAgo} is not in the past`);
     actions.push({
       timestamp: getDate(daysAgo, time).getTime(),
       user: users[by],
-      prepare,
+      prepareInput,
       runAction,
     });
   }
 
   async function runActions() {
     const sortedActions = actions.toSorted((left, right) => left.timestamp - right.timestamp);
-    for (const { timestamp, user, prepare, runAction } of sortedActions) {
+    for (const { timestamp, user, prepareInput, runAction } of sortedActions) {
       const context = createContext({ database, user, now: new Date(timestamp) });
-      const prepared = await prepare?.(context);
-      database.runTransaction(() => runAction(context, prepared));
+      const input = await prepareInput?.(context);
+      database.runTransaction(() => runAction(context, input));
     }
   }
 
-  return { getDate, addAction, runActions };
+  return { getDate, formatDay, addAction, runActions };
 }

@@ -1,7 +1,7 @@
 import { normalizeWorkspace } from '@parafa/domain/organisations';
 import { normalizeEmail } from '@parafa/domain/users';
 
-import { hashToken } from './tokens.js';
+import { hashToken } from './randomTokens.js';
 
 const SELECT_ACTIVE_ACCOUNT = `
   SELECT users.id, users.org_id AS orgId, role, email, password_hash AS passwordHash, workspace,

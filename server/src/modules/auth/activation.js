@@ -1,6 +1,6 @@
 import { findAccountByActivationToken } from './accounts.js';
 import { hashPassword, setPasswordHash } from './passwords.js';
-import { generateToken } from './tokens.js';
+import { generateToken } from './randomTokens.js';
 import { createContext } from '../../records/createContext.js';
 import { logWrite } from '../../records/logWrite.js';
 

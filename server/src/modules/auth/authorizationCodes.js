@@ -1,6 +1,7 @@
 import { findAccount } from './accounts.js';
 import { verifyPassword } from './passwords.js';
-import { generateToken, hashToken, revokeSession, startSession } from './tokens.js';
+import { generateToken, hashToken } from './randomTokens.js';
+import { revokeSession, startSession } from './tokens.js';
 
 export const CLIENT_ID = 'parafa-mobile';
 const CODE_LIFETIME_SECONDS = 60;

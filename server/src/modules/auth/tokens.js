@@ -1,19 +1,9 @@
-import { addSeconds } from 'date-fns/addSeconds';
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
+
+import { generateToken, hashToken } from './randomTokens.js';
 
 const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
 const REFRESH_TOKEN_LIFETIME_SECONDS = 90 * 24 * 60 * 60;
-
-export function hashToken(token) {
-  return createHash('sha256').update(token).digest('base64url');
-}
-
-/** The client gets `token`. The database stores only `tokenHash` and `expiresAt`. */
-export function generateToken(now, lifetimeSeconds) {
-  const token = randomBytes(32).toString('base64url');
-  const expiresAt = addSeconds(now, lifetimeSeconds).toISOString();
-  return { token, tokenHash: hashToken(token), expiresAt };
-}
 
 function issueTokenPair(database, { sessionId, predecessorHash }, now) {
   const access = generateToken(now, ACCESS_TOKEN_LIFETIME_SECONDS);

@@ -1,3 +1,7 @@
+/** The condition that a record uses the row of `files`. */
+export const IS_FILE_USED_SQL =
+  'EXISTS (SELECT 1 FROM file_uses WHERE file_uses.file_key = files.file_key)';
+
 export function findFile(database, fileKey) {
   return database.getRow(
     `SELECT file_key AS fileKey, storage_name AS storageName, file_name AS fileName,

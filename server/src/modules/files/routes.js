@@ -8,11 +8,7 @@ import { sendStream } from '../../http/sendStream.js';
 
 async function sendAttachment(response, file, storagePath) {
   const handle = await open(storagePath);
-  response.attachment(file.fileName).set({
-    'Cache-Control': 'private, no-store',
-    'Content-Length': file.sizeBytes,
-    'X-Content-Type-Options': 'nosniff',
-  });
+  response.attachment(file.fileName).set('Content-Length', file.sizeBytes);
   // `response.set` would add a charset, and the file's encoding is unknown.
   response.setHeader('Content-Type', file.mimeType);
   await sendStream(response, handle.createReadStream());

@@ -11,6 +11,10 @@ export function findOrganisationByWorkspace(database, workspace) {
   return database.getRow(`${SELECT_ORGANISATION} WHERE workspace = @workspace`, { workspace });
 }
 
+export function listOrganisationIds(database) {
+  return database.getValues('SELECT id FROM organisations');
+}
+
 export function insertOrganisation(database, organisation) {
   database.execute(
     `INSERT INTO organisations (id, workspace, name, currency, language, time_zone, created_at)

@@ -1,7 +1,8 @@
 import { MIN_PASSWORD_LENGTH } from '@parafa/domain/limits';
 import { Router } from 'express';
 
-import { readPageParameter, sendNotice, sendPage } from './sendPage.js';
+import { readPageParameter } from './pageParameters.js';
+import { sendNotice, sendPage } from './sendPage.js';
 import { findAccountByActivationToken } from '../accounts.js';
 import { activateAccount } from '../activation.js';
 import { checkNewPassword } from '../passwords.js';

@@ -1,8 +1,8 @@
 import { normalizeWorkspace } from '@parafa/domain/organisations';
 import { Router } from 'express';
 
-import { readPageParameter, sendNotice, sendPage } from './sendPage.js';
-import { readCredentials } from './signInLimiters.js';
+import { readCredentials, readPageParameter } from './pageParameters.js';
+import { sendNotice, sendPage } from './sendPage.js';
 import { CLIENT_ID, issueAuthorizationCode } from '../authorizationCodes.js';
 
 const PARAMETER_NAMES = [

@@ -2,15 +2,10 @@ import { LANGUAGES } from '@parafa/domain/organisations';
 import { Eta } from 'eta';
 import { fileURLToPath } from 'node:url';
 
+import { readPageParameter } from './pageParameters.js';
 import { PAGE_TEXTS } from './pageTexts.js';
-import { readParameter } from '../readParameter.js';
 
 const eta = new Eta({ views: fileURLToPath(new URL('views', import.meta.url)), cache: true });
-
-/** A form submission carries the parameters of the page's URL as hidden fields. */
-export function readPageParameter(request, name) {
-  return readParameter(request.body, name) || readParameter(request.query, name);
-}
 
 function selectLanguage(request) {
   const requestedLanguages = readPageParameter(request, 'ui_locales')

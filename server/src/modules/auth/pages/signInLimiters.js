@@ -2,10 +2,9 @@ import { normalizeWorkspace } from '@parafa/domain/organisations';
 import { normalizeEmail } from '@parafa/domain/users';
 import { rateLimit } from 'express-rate-limit';
 
-import { readPageParameter } from './sendPage.js';
+import { readCredentials } from './pageParameters.js';
 import { setRetryAfter } from '../../../http/createUserRateLimiter.js';
-import { readParameter } from '../readParameter.js';
-import { hashToken } from '../tokens.js';
+import { hashToken } from '../randomTokens.js';
 
 export const MAX_FAILURES_PER_ACCOUNT = 10;
 /** High enough for a whole office behind one address. */
@@ -15,14 +14,6 @@ export const FAILURE_WINDOW_MS = 15 * 60 * 1000;
 /** Hashed, so that a long input does not occupy memory for the whole window. */
 function getAccountKey({ workspace, email }) {
   return hashToken(`${normalizeWorkspace(workspace)} ${normalizeEmail(email)}`);
-}
-
-export function readCredentials(request) {
-  return {
-    workspace: readPageParameter(request, 'workspace'),
-    email: readParameter(request.body, 'email'),
-    password: readParameter(request.body, 'password'),
-  };
 }
 
 /** Counts failed sign-ins. Past a limit, it sets `request.isRateLimited` for the route to respond. */
