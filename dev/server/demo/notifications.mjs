@@ -1,4 +1,5 @@
 import { processDueWork } from '../../../server/src/jobs/processDueWork.js';
+import { parsePage } from '../../../server/src/db/pages.js';
 import {
   listNotifications,
   markAllRead,
@@ -10,7 +11,7 @@ function runDueWork({ database, now }) {
 }
 
 function markInboxRead(context) {
-  const [newest] = listNotifications(context.database, context.user, { limit: 1 }).items;
+  const [newest] = parsePage(listNotifications(context.database, context.user, { limit: 1 })).items;
   if (newest) markAllRead(context, newest.id);
 }
 

@@ -16,6 +16,15 @@ function compileStatement(connection, sql) {
   return { statement, toRow };
 }
 
+/** The driver would store an unpaired surrogate as invalid UTF-8, which no response may contain. */
+function toBindings(parameters) {
+  const bindings = { ...parameters };
+  for (const name in bindings) {
+    if (typeof bindings[name] === 'string') bindings[name] = bindings[name].toWellFormed();
+  }
+  return bindings;
+}
+
 /**
  * Opens the database. Every query goes through a prepared statement that is cached by its SQL, so
  * values belong in `parameters`, never in the SQL text.
@@ -37,15 +46,30 @@ export function openDatabase(filePath) {
     return statements.get(sql);
   }
 
-  function getRow(sql, parameters = {}) {
+  function getRow(sql, parameters) {
     const { statement, toRow } = prepareStatement(sql);
-    const values = statement.raw().get(parameters);
+    const values = statement.raw().get(toBindings(parameters));
     return values && toRow(values);
   }
 
-  function getRows(sql, parameters = {}) {
+  function getRows(sql, parameters) {
     const { statement, toRow } = prepareStatement(sql);
-    return statement.raw().all(parameters).map(toRow);
+    return statement.raw().all(toBindings(parameters)).map(toRow);
+  }
+
+  /** The first column of the first row, or undefined. */
+  function getValue(sql, parameters) {
+    return prepareStatement(sql).statement.pluck().get(toBindings(parameters));
+  }
+
+  function getValues(sql, parameters) {
+    return prepareStatement(sql).statement.pluck().all(toBindings(parameters));
+  }
+
+  /** Like `getValue`, for a column of JSON. */
+  function getJson(sql, parameters) {
+    const json = getValue(sql, parameters);
+    return json && JSON.parse(json);
   }
 
   const transaction = connection.transaction(operation => operation());
@@ -54,10 +78,10 @@ export function openDatabase(filePath) {
     connection,
     getRow,
     getRows,
-    /** The first column of the first row, or undefined. */
-    getValue: (sql, parameters = {}) => prepareStatement(sql).statement.pluck().get(parameters),
-    getValues: (sql, parameters = {}) => prepareStatement(sql).statement.pluck().all(parameters),
-    execute: (sql, parameters = {}) => prepareStatement(sql).statement.run(parameters),
+    getValue,
+    getValues,
+    getJson,
+    execute: (sql, parameters) => prepareStatement(sql).statement.run(toBindings(parameters)),
     /** Inside another transaction it becomes a savepoint. */
     runTransaction: operation => transaction.immediate(operation),
     /** Takes the read lock once for many statements, instead of once for each. */

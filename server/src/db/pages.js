@@ -6,12 +6,15 @@ import { getAccessPredicate, isRestricted } from '../access/accessPredicate.js';
 /**
  * @typedef {object} ListDefinition
  * @property {string} entity
- * @property {string} selectSql `SELECT … FROM <table>`, with any joins and no WHERE clause.
- * @property {(row: object) => object} toRecord
+ * @property {string} recordSql The record's JSON, as an expression on the entity's table.
  * @property {Record<string, { sql: string, isSelective?: boolean }>} filters The SQL condition for
  *   each query parameter, which it reads as `@name` (an array as JSON). `isSelective` marks one
  *   whose index narrows the table more than the user's access does.
  */
+
+/** @typedef {Buffer} PageJson `{ items, nextCursor }` in UTF-8. `parsePage` reads it. */
+
+export const EMPTY_PAGE_JSON = Buffer.from(JSON.stringify({ items: [], nextCursor: null }));
 
 /** With a bare parameter as its limit, SQLite compiles a statement again on every run. */
 const LIMIT_SQL = 'LIMIT +@rowCount';
@@ -58,25 +61,47 @@ function getNewestFirstSql(entity, user, filter, hasSearch) {
   return `SELECT sequence FROM ${table} WHERE sequence < @beforeSequence AND ${conditions}`;
 }
 
-function loadRecords(database, definition, sequences, orderSql) {
-  const table = ENTITY_TABLES[definition.entity];
-  const rows = database.getRows(
-    `${definition.selectSql} WHERE ${table}.sequence IN (SELECT value FROM json_each(@sequences))
-     ORDER BY ${orderSql}`,
-    { sequences: JSON.stringify(sequences) },
+/**
+ * @param {{ table: string, recordSql: string, orderSql?: string }} source
+ * @param {{ sequences: number[], nextCursor: string | null }} page
+ * @returns {PageJson}
+ */
+export function serializePage(database, user, source, { sequences, nextCursor }) {
+  const { table, recordSql, orderSql = `${table}.sequence DESC` } = source;
+  return database.getValue(
+    `SELECT CAST(json_object(
+       'items', json_group_array(${recordSql} ORDER BY ${orderSql}), 'nextCursor', @nextCursor) AS BLOB)
+     FROM ${table} WHERE ${table}.sequence IN (SELECT value FROM json_each(@sequences))`,
+    { ...user.accessParameters, sequences: JSON.stringify(sequences), nextCursor },
   );
-  return rows.map(definition.toRecord);
+}
+
+/** @param {PageJson} pageJson */
+export function parsePage(pageJson) {
+  return JSON.parse(pageJson.toString());
+}
+
+export function decodeSequenceCursor(cursor) {
+  return cursor ? decodeCursor(cursor, ['number'])[0] : Number.MAX_SAFE_INTEGER;
+}
+
+/** @param {number[]} sequences Newest first, and one more than `limit` if there is a next page. */
+export function toSequencePage(sequences, limit) {
+  return {
+    sequences: sequences.slice(0, limit),
+    nextCursor: sequences.length > limit ? encodeCursor([sequences[limit - 1]]) : null,
+  };
 }
 
 /**
  * One page of the records that `user` may read. `query` holds `limit`, `cursor`, `q` and filters.
  *
  * @param {ListDefinition} definition
+ * @returns {PageJson}
  */
 export function listNewestFirst(database, user, definition, query) {
-  const { entity } = definition;
+  const { entity, recordSql } = definition;
   const { limit, cursor, q } = query;
-  const [beforeSequence] = cursor ? decodeCursor(cursor, ['number']) : [Number.MAX_SAFE_INTEGER];
   const filter = getFilterClause(definition, query);
 
   const sequences = database.getValues(
@@ -86,19 +111,12 @@ export function listNewestFirst(database, user, definition, query) {
       ...user.accessParameters,
       match: q && toMatchExpression(q),
       // FTS5 seeks to a rowid bound only if it is an integer, and a JavaScript number binds as a real.
-      beforeSequence: BigInt(beforeSequence),
+      beforeSequence: BigInt(decodeSequenceCursor(cursor)),
       rowCount: limit + 1,
     },
   );
-  return {
-    items: loadRecords(
-      database,
-      definition,
-      sequences.slice(0, limit),
-      `${ENTITY_TABLES[entity]}.sequence DESC`,
-    ),
-    nextCursor: sequences.length > limit ? encodeCursor([sequences[limit - 1]]) : null,
-  };
+  const source = { table: ENTITY_TABLES[entity], recordSql };
+  return serializePage(database, user, source, toSequencePage(sequences, limit));
 }
 
 /**
@@ -128,12 +146,12 @@ export function listBySortKey(database, user, { sortKeySql, ...definition }, que
       rowCount: limit + 1,
     },
   );
-  const sequences = keys.slice(0, limit).map(key => key.sequence);
   const lastKey = keys[limit - 1];
-  return {
-    items: loadRecords(database, definition, sequences, `${sortKeySql}, ${table}.sequence`),
+  const source = { table, recordSql: definition.recordSql, orderSql: `${sortKeySql}, sequence` };
+  return serializePage(database, user, source, {
+    sequences: keys.slice(0, limit).map(key => key.sequence),
     nextCursor: keys.length > limit ? encodeCursor([lastKey.sortKey, lastKey.sequence]) : null,
-  };
+  });
 }
 
 export function listAlphabetically(database, user, definition, query) {

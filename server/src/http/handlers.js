@@ -4,10 +4,10 @@ import { assertPermitted } from './errors.js';
 import { respondToWrite } from './respondToWrite.js';
 import { getReadableRecord } from '../records/readableRecords.js';
 
-/** @param {(database, user, query) => { items: object[], nextCursor: string | null }} listRecords */
+/** @param {(database, user, query) => import('../db/pages.js').PageJson} listRecords */
 export function handleList(listRecords) {
   return ({ context, query }, response) => {
-    response.json(listRecords(context.database, context.user, query));
+    response.type('json').send(listRecords(context.database, context.user, query));
   };
 }
 

@@ -63,7 +63,7 @@ const QUERIES_BY_PATH = {
 
 /** The plan lines of every statement that the server executes during `sendRequests`. */
 async function collectPlanLines(t, { database }, sendRequests) {
-  const spies = ['getRow', 'getRows', 'getValue', 'getValues'].map(name =>
+  const spies = ['getRow', 'getRows', 'getValue', 'getValues', 'getJson'].map(name =>
     t.mock.method(database, name),
   );
   await sendRequests();

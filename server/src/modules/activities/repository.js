@@ -2,15 +2,13 @@ import { moveToEndOfChangeLog } from '../../db/changeLog.js';
 import { listNewestFirst } from '../../db/pages.js';
 import { removeFromSearchIndex, updateSearchIndex } from '../../db/searchIndex.js';
 
-const SELECT_ACTIVITY = `
-  SELECT id, org_id AS orgId, company_id AS companyId, contact_id AS contactId, type, body, at,
-    user_id AS userId, created_at AS createdAt, updated_at AS updatedAt
-  FROM activities`;
+const ACTIVITY_JSON = `json_object(
+  'id', id, 'orgId', org_id, 'companyId', company_id, 'contactId', contact_id, 'type', type,
+  'body', body, 'at', at, 'userId', user_id, 'createdAt', created_at, 'updatedAt', updated_at)`;
 
 const ACTIVITY_LIST = {
   entity: 'activity',
-  selectSql: SELECT_ACTIVITY,
-  toRecord: row => row,
+  recordSql: ACTIVITY_JSON,
   filters: {
     companyId: { sql: 'activities.company_id = @companyId' },
     contactId: { sql: 'activities.contact_id = @contactId' },
@@ -18,7 +16,7 @@ const ACTIVITY_LIST = {
 };
 
 export function findActivity(database, id) {
-  return database.getRow(`${SELECT_ACTIVITY} WHERE id = @id`, { id });
+  return database.getJson(`SELECT ${ACTIVITY_JSON} FROM activities WHERE id = @id`, { id });
 }
 
 export function listActivities(database, user, query) {

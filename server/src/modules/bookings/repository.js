@@ -5,11 +5,10 @@ import { listNewestFirst } from '../../db/pages.js';
 import { updateSearchIndex } from '../../db/searchIndex.js';
 import { hasRange, normalizeRange } from '../../records/periodInput.js';
 
-const SELECT_BOOKING = `
-  SELECT id, org_id AS orgId, resource_id AS resourceId, user_id AS userId, start_at AS start,
-    end_at AS "end", purpose, status, event_id AS eventId, created_at AS createdAt,
-    updated_at AS updatedAt
-  FROM bookings`;
+const BOOKING_JSON = `json_object(
+  'id', id, 'orgId', org_id, 'resourceId', resource_id, 'userId', user_id, 'start', start_at,
+  'end', end_at, 'purpose', purpose, 'status', status, 'eventId', event_id, 'createdAt', created_at,
+  'updatedAt', updated_at)`;
 
 /** The limit on a booking's duration bounds the index range. The extra day covers a clock change. */
 const RANGE_CONDITION = `bookings.sequence IN (
@@ -19,8 +18,7 @@ const RANGE_CONDITION = `bookings.sequence IN (
 
 const BOOKING_LIST = {
   entity: 'booking',
-  selectSql: SELECT_BOOKING,
-  toRecord: row => row,
+  recordSql: BOOKING_JSON,
   filters: {
     resourceId: { sql: 'bookings.resource_id = @resourceId' },
     bookedBy: { sql: 'bookings.user_id = @bookedBy' },
@@ -31,12 +29,12 @@ const BOOKING_LIST = {
 };
 
 export function findBooking(database, id) {
-  return database.getRow(`${SELECT_BOOKING} WHERE id = @id`, { id });
+  return database.getJson(`SELECT ${BOOKING_JSON} FROM bookings WHERE id = @id`, { id });
 }
 
 export function findActiveBookingOfEvent(database, eventId) {
-  const sql = `${SELECT_BOOKING} WHERE event_id = @eventId AND status = 'active'`;
-  return database.getRow(sql, { eventId });
+  const sql = `SELECT ${BOOKING_JSON} FROM bookings WHERE event_id = @eventId AND status = 'active'`;
+  return database.getJson(sql, { eventId });
 }
 
 /**
@@ -44,8 +42,8 @@ export function findActiveBookingOfEvent(database, eventId) {
  * after its start does. That is one index seek, however long the history.
  */
 export function findOverlappingBooking(database, booking) {
-  const nextBooking = database.getRow(
-    `${SELECT_BOOKING}
+  const nextBooking = database.getJson(
+    `SELECT ${BOOKING_JSON} FROM bookings
      WHERE resource_id = @resourceId AND status = 'active' AND end_at > @start AND id <> @id
      ORDER BY end_at LIMIT 1`,
     booking,

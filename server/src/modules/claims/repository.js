@@ -1,55 +1,36 @@
 import { getClaimSearchValues } from '@parafa/domain/claims';
-import { fromMinorUnits, toMinorUnits } from '@parafa/domain/money';
+import { toMinorUnits } from '@parafa/domain/money';
 
 import { DUPLICATE_REASON_SQL } from './duplicates.js';
+import { toAmountSql, toBooleanSql } from '../../db/jsonColumns.js';
 import { listNewestFirst } from '../../db/pages.js';
 import { removeFromSearchIndex, updateSearchIndex } from '../../db/searchIndex.js';
 
 const LINE_JSON = `json_object(
   'id', line.id, 'claimId', claim_id, 'kind', kind, 'date', date, 'categoryId', category_id,
-  'description', description, 'amountGross', amount_gross, 'currency', line.currency,
-  'exchangeRate', exchange_rate, 'vatAmount', vat_amount, 'paymentMethod', payment_method,
+  'description', description, 'amountGross', ${toAmountSql('amount_gross')},
+  'currency', line.currency, 'exchangeRate', exchange_rate,
+  'vatAmount', ${toAmountSql('vat_amount')}, 'paymentMethod', payment_method,
   'receiptKey', receipt_key,
-  'receipt', json((SELECT json_object('fileKey', file_key, 'fileName', file_name, 'mimeType', mime_type,
-    'sizeBytes', size_bytes, 'sha256', sha256) FROM files WHERE file_key = receipt_key)),
+  'receipt', (SELECT json_object('fileKey', file_key, 'fileName', file_name, 'mimeType', mime_type,
+    'sizeBytes', size_bytes, 'sha256', sha256) FROM files WHERE file_key = receipt_key),
   'route', route, 'distanceKm', distance_km, 'mileageRateId', mileage_rate_id,
-  'ratePerKm', rate_per_km, 'convertedAmount', converted_amount,
+  'ratePerKm', rate_per_km, 'convertedAmount', ${toAmountSql('converted_amount')},
   'duplicateReason', ${DUPLICATE_REASON_SQL})`;
 
-const SELECT_CLAIM = `
-  SELECT id, org_id AS orgId, user_id AS userId, title, status, currency, total_gross AS totalGross,
-    reimbursable_amount AS reimbursableAmount, submitted_at AS submittedAt, approver_id AS approverId,
-    absent_user_id AS absentUserId,
-    reject_reason AS rejectReason, is_in_process AS isInProcess, paid_at AS paidAt, history,
-    created_at AS createdAt, updated_at AS updatedAt,
-    (SELECT json_group_array(${LINE_JSON} ORDER BY line_order) FROM expense_lines AS line
-     WHERE claim_id = expense_claims.id) AS lines
-  FROM expense_claims`;
-
-function toLine(row) {
-  return {
-    ...row,
-    amountGross: fromMinorUnits(row.amountGross),
-    vatAmount: fromMinorUnits(row.vatAmount),
-    convertedAmount: fromMinorUnits(row.convertedAmount),
-  };
-}
-
-function toClaim(row) {
-  return {
-    ...row,
-    totalGross: fromMinorUnits(row.totalGross),
-    reimbursableAmount: fromMinorUnits(row.reimbursableAmount),
-    isInProcess: Boolean(row.isInProcess),
-    history: JSON.parse(row.history),
-    lines: JSON.parse(row.lines).map(toLine),
-  };
-}
+const CLAIM_JSON = `json_object(
+  'id', id, 'orgId', org_id, 'userId', user_id, 'title', title, 'status', status,
+  'currency', currency, 'totalGross', ${toAmountSql('total_gross')},
+  'reimbursableAmount', ${toAmountSql('reimbursable_amount')}, 'submittedAt', submitted_at,
+  'approverId', approver_id, 'absentUserId', absent_user_id, 'rejectReason', reject_reason,
+  'isInProcess', ${toBooleanSql('is_in_process')}, 'paidAt', paid_at, 'history', json(history),
+  'createdAt', created_at, 'updatedAt', updated_at,
+  'lines', (SELECT json_group_array(${LINE_JSON} ORDER BY line_order) FROM expense_lines AS line
+   WHERE claim_id = expense_claims.id))`;
 
 const CLAIM_LIST = {
   entity: 'expense_claim',
-  selectSql: SELECT_CLAIM,
-  toRecord: toClaim,
+  recordSql: CLAIM_JSON,
   filters: {
     status: { sql: 'expense_claims.status IN (SELECT value FROM json_each(@status))' },
     // `@userId` is the reader in the access predicate.
@@ -59,8 +40,7 @@ const CLAIM_LIST = {
 };
 
 export function findClaim(database, id) {
-  const row = database.getRow(`${SELECT_CLAIM} WHERE id = @id`, { id });
-  return row && toClaim(row);
+  return database.getJson(`SELECT ${CLAIM_JSON} FROM expense_claims WHERE id = @id`, { id });
 }
 
 export function listClaims(database, user, query) {

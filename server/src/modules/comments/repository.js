@@ -1,18 +1,13 @@
 import { listNewestFirst } from '../../db/pages.js';
 
-const SELECT_COMMENT = `
-  SELECT id, org_id AS orgId, target_type AS targetType, target_id AS targetId, author_id AS authorId,
-    body, mentioned_user_ids AS mentionedUserIds, created_at AS createdAt, updated_at AS updatedAt
-  FROM comments`;
-
-function toComment(row) {
-  return { ...row, mentionedUserIds: JSON.parse(row.mentionedUserIds) };
-}
+const COMMENT_JSON = `json_object(
+  'id', id, 'orgId', org_id, 'targetType', target_type, 'targetId', target_id,
+  'authorId', author_id, 'body', body, 'mentionedUserIds', json(mentioned_user_ids),
+  'createdAt', created_at, 'updatedAt', updated_at)`;
 
 const COMMENT_LIST = {
   entity: 'comment',
-  selectSql: SELECT_COMMENT,
-  toRecord: toComment,
+  recordSql: COMMENT_JSON,
   filters: {
     targetType: { sql: 'comments.target_type = @targetType' },
     targetId: { sql: 'comments.target_id = @targetId', isSelective: true },
@@ -20,8 +15,7 @@ const COMMENT_LIST = {
 };
 
 export function findComment(database, id) {
-  const row = database.getRow(`${SELECT_COMMENT} WHERE id = @id`, { id });
-  return row && toComment(row);
+  return database.getJson(`SELECT ${COMMENT_JSON} FROM comments WHERE id = @id`, { id });
 }
 
 export function listComments(database, user, query) {

@@ -1,22 +1,18 @@
 import { getCompanySearchValues } from '@parafa/domain/companies';
 import { createSortKey } from '@parafa/domain/search';
 
+import { toBooleanSql } from '../../db/jsonColumns.js';
 import { listAlphabetically, listNewestFirst } from '../../db/pages.js';
 import { removeFromSearchIndex, updateSearchIndex } from '../../db/searchIndex.js';
 
-const SELECT_COMPANY = `
-  SELECT id, org_id AS orgId, name, tax_id AS taxId, phone, address, owner_id AS ownerId, active,
-    created_at AS createdAt, updated_at AS updatedAt
-  FROM companies`;
-
-function toCompany(row) {
-  return { ...row, active: Boolean(row.active) };
-}
+const COMPANY_JSON = `json_object(
+  'id', id, 'orgId', org_id, 'name', name, 'taxId', tax_id, 'phone', phone, 'address', address,
+  'ownerId', owner_id, 'active', ${toBooleanSql('active')}, 'createdAt', created_at,
+  'updatedAt', updated_at)`;
 
 const COMPANY_LIST = {
   entity: 'company',
-  selectSql: SELECT_COMPANY,
-  toRecord: toCompany,
+  recordSql: COMPANY_JSON,
   filters: {
     active: { sql: 'companies.active = @active' },
     taxId: { sql: 'companies.tax_id = @taxId' },
@@ -24,8 +20,7 @@ const COMPANY_LIST = {
 };
 
 export function findCompany(database, id) {
-  const row = database.getRow(`${SELECT_COMPANY} WHERE id = @id`, { id });
-  return row && toCompany(row);
+  return database.getJson(`SELECT ${COMPANY_JSON} FROM companies WHERE id = @id`, { id });
 }
 
 export function listCompanies(database, user, query) {

@@ -4,21 +4,19 @@ import { createSortKey } from '@parafa/domain/search';
 import { listAlphabetically, listNewestFirst } from '../../db/pages.js';
 import { removeFromSearchIndex, updateSearchIndex } from '../../db/searchIndex.js';
 
-const SELECT_CONTACT = `
-  SELECT id, org_id AS orgId, company_id AS companyId,
-    (SELECT name FROM companies WHERE companies.id = company_id) AS companyName,
-    name, role, phone, email, created_at AS createdAt, updated_at AS updatedAt
-  FROM contacts`;
+const CONTACT_JSON = `json_object(
+  'id', id, 'orgId', org_id, 'companyId', company_id,
+  'companyName', (SELECT name FROM companies WHERE companies.id = company_id), 'name', name,
+  'role', role, 'phone', phone, 'email', email, 'createdAt', created_at, 'updatedAt', updated_at)`;
 
 const CONTACT_LIST = {
   entity: 'contact',
-  selectSql: SELECT_CONTACT,
-  toRecord: row => row,
+  recordSql: CONTACT_JSON,
   filters: { companyId: { sql: 'contacts.company_id = @companyId' } },
 };
 
 export function findContact(database, id) {
-  return database.getRow(`${SELECT_CONTACT} WHERE id = @id`, { id });
+  return database.getJson(`SELECT ${CONTACT_JSON} FROM contacts WHERE id = @id`, { id });
 }
 
 export function listContacts(database, user, query) {

@@ -1,40 +1,31 @@
 import { getDocumentSearchValues } from '@parafa/domain/documents';
 import { PAYABLE_STATUSES } from '@parafa/domain/invoicePayments';
-import { fromMinorUnits, toMinorUnits } from '@parafa/domain/money';
+import { toMinorUnits } from '@parafa/domain/money';
 
 import { getAccessPredicate } from '../../access/accessPredicate.js';
+import { toAmountSql, toBooleanSql } from '../../db/jsonColumns.js';
 import { listBySortKey, listNewestFirst } from '../../db/pages.js';
 import { removeFromSearchIndex, updateSearchIndex } from '../../db/searchIndex.js';
 import { DUPLICATE_OF_REGISTER_NO_SQL, updateInvoiceKey } from '../invoices/repository.js';
 
-const SELECT_DOCUMENT = `
-  SELECT id, org_id AS orgId, register_no AS registerNo, title, type, status,
-    previous_status AS previousStatus, counterparty_id AS counterpartyId,
-    (SELECT name FROM companies WHERE companies.id = counterparty_id) AS counterpartyName,
-    ${DUPLICATE_OF_REGISTER_NO_SQL} AS duplicateOfRegisterNo,
-    addressee_id AS addresseeId, doc_date AS docDate, description, external_number AS externalNumber,
-    amount_gross AS amountGross, currency, due_date AS dueDate, owner_id AS ownerId,
-    is_shared_with_company AS isSharedWithCompany, shared_with_user_ids AS sharedWithUserIds,
-    paid_at AS paidAt, paid_by AS paidBy, registered_by AS registeredBy,
-    registered_at AS registeredAt, created_at AS createdAt, updated_at AS updatedAt,
-    (SELECT json_group_array(json_object(
-        'id', version.id, 'documentId', document_id, 'attachmentId', attachment_id,
-        'versionNo', version_no, 'fileKey', file_key, 'fileName', file_name, 'mimeType', mime_type,
-        'sizeBytes', size_bytes, 'createdBy', created_by, 'createdAt', version.created_at
-      ) ORDER BY version.sequence)
-     FROM document_versions AS version JOIN files USING (file_key)
-     WHERE document_id = documents.id) AS versions
-  FROM documents`;
-
-function toDocument(row) {
-  return {
-    ...row,
-    amountGross: row.amountGross === null ? null : fromMinorUnits(row.amountGross),
-    isSharedWithCompany: Boolean(row.isSharedWithCompany),
-    sharedWithUserIds: JSON.parse(row.sharedWithUserIds),
-    versions: JSON.parse(row.versions),
-  };
-}
+const DOCUMENT_JSON = `json_object(
+  'id', id, 'orgId', org_id, 'registerNo', register_no, 'title', title, 'type', type,
+  'status', status, 'previousStatus', previous_status, 'counterpartyId', counterparty_id,
+  'counterpartyName', (SELECT name FROM companies WHERE companies.id = counterparty_id),
+  'duplicateOfRegisterNo', ${DUPLICATE_OF_REGISTER_NO_SQL}, 'addresseeId', addressee_id,
+  'docDate', doc_date, 'description', description, 'externalNumber', external_number,
+  'amountGross', ${toAmountSql('amount_gross')}, 'currency', currency, 'dueDate', due_date,
+  'ownerId', owner_id, 'isSharedWithCompany', ${toBooleanSql('is_shared_with_company')},
+  'sharedWithUserIds', json(shared_with_user_ids), 'paidAt', paid_at, 'paidBy', paid_by,
+  'registeredAt', registered_at, 'registeredBy', registered_by, 'createdAt', created_at,
+  'updatedAt', updated_at,
+  'versions', (SELECT json_group_array(json_object(
+      'id', version.id, 'documentId', document_id, 'attachmentId', attachment_id,
+      'versionNo', version_no, 'fileKey', file_key, 'fileName', file_name, 'mimeType', mime_type,
+      'sizeBytes', size_bytes, 'createdBy', created_by, 'createdAt', version.created_at
+    ) ORDER BY version.sequence)
+   FROM document_versions AS version JOIN files USING (file_key)
+   WHERE document_id = documents.id))`;
 
 function toRow(document) {
   return {
@@ -50,8 +41,7 @@ const UNPAID_INVOICE_SQL = `documents.type = 'invoice' AND documents.paid_at IS 
 
 export const DOCUMENT_LIST = {
   entity: 'document',
-  selectSql: SELECT_DOCUMENT,
-  toRecord: toDocument,
+  recordSql: DOCUMENT_JSON,
   filters: {
     type: { sql: 'documents.type IN (SELECT value FROM json_each(@type))' },
     status: { sql: 'documents.status IN (SELECT value FROM json_each(@status))' },
@@ -65,8 +55,7 @@ export const DOCUMENT_LIST = {
 const DUE_DATE_LIST = { ...DOCUMENT_LIST, sortKeySql: "ifnull(documents.due_date, '9999-12-31')" };
 
 export function findDocument(database, id) {
-  const row = database.getRow(`${SELECT_DOCUMENT} WHERE id = @id`, { id });
-  return row && toDocument(row);
+  return database.getJson(`SELECT ${DOCUMENT_JSON} FROM documents WHERE id = @id`, { id });
 }
 
 export function listDocuments(database, user, query) {

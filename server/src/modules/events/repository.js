@@ -4,19 +4,14 @@ import { listNewestFirst } from '../../db/pages.js';
 import { removeFromSearchIndex, updateSearchIndex } from '../../db/searchIndex.js';
 import { hasRange, normalizeRange } from '../../records/periodInput.js';
 
-const SELECT_EVENT = `
-  SELECT id, org_id AS orgId, title, start_at AS start, end_at AS "end", attendee_ids AS attendeeIds,
-    resource_id AS resourceId, owner_id AS ownerId, created_at AS createdAt, updated_at AS updatedAt
-  FROM events`;
-
-function toEvent(row) {
-  return { ...row, attendeeIds: JSON.parse(row.attendeeIds) };
-}
+const EVENT_JSON = `json_object(
+  'id', id, 'orgId', org_id, 'title', title, 'start', start_at, 'end', end_at,
+  'attendeeIds', json(attendee_ids), 'resourceId', resource_id, 'ownerId', owner_id,
+  'createdAt', created_at, 'updatedAt', updated_at)`;
 
 const EVENT_LIST = {
   entity: 'event',
-  selectSql: SELECT_EVENT,
-  toRecord: toEvent,
+  recordSql: EVENT_JSON,
   filters: {
     from: {
       sql: `events.sequence IN (
@@ -43,8 +38,7 @@ const PARTICIPANT_EVENT_LIST = {
 };
 
 export function findEvent(database, id) {
-  const row = database.getRow(`${SELECT_EVENT} WHERE id = @id`, { id });
-  return row && toEvent(row);
+  return database.getJson(`SELECT ${EVENT_JSON} FROM events WHERE id = @id`, { id });
 }
 
 export function listEvents(database, user, query) {

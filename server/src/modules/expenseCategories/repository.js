@@ -1,24 +1,19 @@
+import { toBooleanSql } from '../../db/jsonColumns.js';
 import { listNewestFirst } from '../../db/pages.js';
 import { removeFromSearchIndex, updateSearchIndex } from '../../db/searchIndex.js';
 
-const SELECT_CATEGORY = `
-  SELECT id, org_id AS orgId, name, active, created_at AS createdAt, updated_at AS updatedAt
-  FROM expense_categories`;
-
-function toCategory(row) {
-  return { ...row, active: Boolean(row.active) };
-}
+const CATEGORY_JSON = `json_object(
+  'id', id, 'orgId', org_id, 'name', name, 'active', ${toBooleanSql('active')},
+  'createdAt', created_at, 'updatedAt', updated_at)`;
 
 const CATEGORY_LIST = {
   entity: 'expense_category',
-  selectSql: SELECT_CATEGORY,
-  toRecord: toCategory,
+  recordSql: CATEGORY_JSON,
   filters: { active: { sql: 'expense_categories.active = @active' } },
 };
 
 export function findExpenseCategory(database, id) {
-  const row = database.getRow(`${SELECT_CATEGORY} WHERE id = @id`, { id });
-  return row && toCategory(row);
+  return database.getJson(`SELECT ${CATEGORY_JSON} FROM expense_categories WHERE id = @id`, { id });
 }
 
 export function listExpenseCategories(database, user, query) {
@@ -26,7 +21,10 @@ export function listExpenseCategories(database, user, query) {
 }
 
 export function listAllExpenseCategories(database, orgId) {
-  return database.getRows(`${SELECT_CATEGORY} WHERE org_id = @orgId`, { orgId }).map(toCategory);
+  return database.getJson(
+    `SELECT json_group_array(${CATEGORY_JSON}) FROM expense_categories WHERE org_id = @orgId`,
+    { orgId },
+  );
 }
 
 export function saveExpenseCategory(database, category) {

@@ -3,6 +3,7 @@ import { fromMinorUnits } from '@parafa/domain/money';
 import { setImmediate } from 'node:timers/promises';
 
 import { getAccessPredicate } from '../../access/accessPredicate.js';
+import { parsePage } from '../../db/pages.js';
 import { findCompany, listCompanies } from '../companies/repository.js';
 import { listContacts } from '../contacts/repository.js';
 import { listProducts } from '../products/repository.js';
@@ -66,7 +67,7 @@ async function* readIncludedRows({ database, user }, sql, parameters) {
 async function* readList({ database, user }, listRecords) {
   let cursor;
   do {
-    const page = listRecords(database, user, { limit: BATCH_SIZE, cursor });
+    const page = parsePage(listRecords(database, user, { limit: BATCH_SIZE, cursor }));
     yield* page.items;
     cursor = page.nextCursor;
     await setImmediate();

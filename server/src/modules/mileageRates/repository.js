@@ -1,19 +1,15 @@
+import { toBooleanSql } from '../../db/jsonColumns.js';
 import { listNewestFirst } from '../../db/pages.js';
 
-const SELECT_RATE = `
-  SELECT id, org_id AS orgId, vehicle, rate_per_km AS ratePerKm, currency, valid_from AS validFrom,
-    active, created_at AS createdAt, updated_at AS updatedAt
-  FROM mileage_rates`;
+const RATE_JSON = `json_object(
+  'id', id, 'orgId', org_id, 'vehicle', vehicle, 'ratePerKm', rate_per_km, 'currency', currency,
+  'validFrom', valid_from, 'active', ${toBooleanSql('active')}, 'createdAt', created_at,
+  'updatedAt', updated_at)`;
 
-function toRate(row) {
-  return { ...row, active: Boolean(row.active) };
-}
-
-const RATE_LIST = { entity: 'mileage_rate', selectSql: SELECT_RATE, toRecord: toRate, filters: {} };
+const RATE_LIST = { entity: 'mileage_rate', recordSql: RATE_JSON, filters: {} };
 
 export function findMileageRate(database, id) {
-  const row = database.getRow(`${SELECT_RATE} WHERE id = @id`, { id });
-  return row && toRate(row);
+  return database.getJson(`SELECT ${RATE_JSON} FROM mileage_rates WHERE id = @id`, { id });
 }
 
 export function listMileageRates(database, user, query) {
@@ -21,7 +17,10 @@ export function listMileageRates(database, user, query) {
 }
 
 export function listAllMileageRates(database, orgId) {
-  return database.getRows(`${SELECT_RATE} WHERE org_id = @orgId`, { orgId }).map(toRate);
+  return database.getJson(
+    `SELECT json_group_array(${RATE_JSON}) FROM mileage_rates WHERE org_id = @orgId`,
+    { orgId },
+  );
 }
 
 export function saveMileageRate(database, rate) {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { moveToEndOfChangeLog } from '../../db/changeLog.js';
 import { ENTITY_TABLES } from '../../db/entityTables.js';
+import { toBooleanSql } from '../../db/jsonColumns.js';
 import { listNewestFirst } from '../../db/pages.js';
 
 export const TARGET_TYPES = ['document', 'event', 'expense_claim', 'process', 'task'];
@@ -12,27 +13,21 @@ const TITLE_CASES = TARGET_TYPES.map(
     `WHEN '${type}' THEN (SELECT title FROM ${ENTITY_TABLES[type]} WHERE sequence = target_sequence)`,
 );
 
-const SELECT_NOTIFICATION = `
-  SELECT id, org_id AS orgId, sequence, kind, actor_id AS actorId, target_type AS targetType,
-    target_id AS targetId, CASE target_type ${TITLE_CASES.join(' ')} END AS targetTitle,
-    read_at AS readAt, is_read_watermark AS isReadWatermark, created_at AS createdAt,
-    updated_at AS updatedAt
-  FROM notifications`;
-
-function toNotification(row) {
-  return { ...row, isReadWatermark: Boolean(row.isReadWatermark) };
-}
+const NOTIFICATION_JSON = `json_object(
+  'id', id, 'orgId', org_id, 'sequence', sequence, 'kind', kind, 'actorId', actor_id,
+  'targetType', target_type, 'targetId', target_id,
+  'targetTitle', CASE target_type ${TITLE_CASES.join(' ')} END, 'readAt', read_at,
+  'isReadWatermark', ${toBooleanSql('is_read_watermark')}, 'createdAt', created_at,
+  'updatedAt', updated_at)`;
 
 const NOTIFICATION_LIST = {
   entity: 'notification',
-  selectSql: SELECT_NOTIFICATION,
-  toRecord: toNotification,
+  recordSql: NOTIFICATION_JSON,
   filters: { isUnread: { sql: '(notifications.read_at IS NULL) = @isUnread' } },
 };
 
 export function findNotification(database, id) {
-  const row = database.getRow(`${SELECT_NOTIFICATION} WHERE id = @id`, { id });
-  return row && toNotification(row);
+  return database.getJson(`SELECT ${NOTIFICATION_JSON} FROM notifications WHERE id = @id`, { id });
 }
 
 export function listNotifications(database, user, query) {

@@ -1,25 +1,21 @@
-import { fromMinorUnits, toMinorUnits } from '@parafa/domain/money';
+import { toMinorUnits } from '@parafa/domain/money';
 import { getOpportunitySearchValues } from '@parafa/domain/opportunities';
 
+import { toAmountSql } from '../../db/jsonColumns.js';
 import { listNewestFirst } from '../../db/pages.js';
 import { removeFromSearchIndex, updateSearchIndex } from '../../db/searchIndex.js';
 
-const SELECT_OPPORTUNITY = `
-  SELECT id, org_id AS orgId, company_id AS companyId,
-    (SELECT name FROM companies WHERE companies.id = company_id) AS companyName,
-    title, value, currency, stage, expected_close AS expectedClose, owner_id AS ownerId,
-    approval_status AS approvalStatus, previous_approval_status AS previousApprovalStatus,
-    stage_changes AS stageChanges, created_at AS createdAt, updated_at AS updatedAt
-  FROM opportunities`;
-
-function toOpportunity(row) {
-  return { ...row, value: fromMinorUnits(row.value), stageChanges: JSON.parse(row.stageChanges) };
-}
+const OPPORTUNITY_JSON = `json_object(
+  'id', id, 'orgId', org_id, 'companyId', company_id,
+  'companyName', (SELECT name FROM companies WHERE companies.id = company_id), 'title', title,
+  'value', ${toAmountSql('value')}, 'currency', currency, 'stage', stage,
+  'expectedClose', expected_close, 'ownerId', owner_id, 'approvalStatus', approval_status,
+  'previousApprovalStatus', previous_approval_status, 'stageChanges', json(stage_changes),
+  'createdAt', created_at, 'updatedAt', updated_at)`;
 
 const OPPORTUNITY_LIST = {
   entity: 'opportunity',
-  selectSql: SELECT_OPPORTUNITY,
-  toRecord: toOpportunity,
+  recordSql: OPPORTUNITY_JSON,
   filters: {
     companyId: { sql: 'opportunities.company_id = @companyId' },
     stage: { sql: 'opportunities.stage = @stage' },
@@ -28,8 +24,7 @@ const OPPORTUNITY_LIST = {
 };
 
 export function findOpportunity(database, id) {
-  const row = database.getRow(`${SELECT_OPPORTUNITY} WHERE id = @id`, { id });
-  return row && toOpportunity(row);
+  return database.getJson(`SELECT ${OPPORTUNITY_JSON} FROM opportunities WHERE id = @id`, { id });
 }
 
 export function listOpportunities(database, user, query) {

@@ -1,14 +1,25 @@
-const SELECT_ORGANISATION = `
-  SELECT id, workspace, name, currency, language, time_zone AS timeZone,
-    created_at AS createdAt, updated_at AS updatedAt
-  FROM organisations`;
+import { listNewestFirst } from '../../db/pages.js';
+
+const ORGANISATION_JSON = `json_object(
+  'id', id, 'workspace', workspace, 'name', name, 'currency', currency, 'language', language,
+  'timeZone', time_zone, 'createdAt', created_at, 'updatedAt', updated_at)`;
+
+const ORGANISATION_LIST = { entity: 'organisation', recordSql: ORGANISATION_JSON, filters: {} };
 
 export function findOrganisation(database, id) {
-  return database.getRow(`${SELECT_ORGANISATION} WHERE id = @id`, { id });
+  return database.getJson(`SELECT ${ORGANISATION_JSON} FROM organisations WHERE id = @id`, { id });
 }
 
 export function findOrganisationByWorkspace(database, workspace) {
-  return database.getRow(`${SELECT_ORGANISATION} WHERE workspace = @workspace`, { workspace });
+  return database.getJson(
+    `SELECT ${ORGANISATION_JSON} FROM organisations WHERE workspace = @workspace`,
+    { workspace },
+  );
+}
+
+/** A user reads only their own. */
+export function listOrganisations(database, user, query) {
+  return listNewestFirst(database, user, ORGANISATION_LIST, query);
 }
 
 export function listOrganisationIds(database) {

@@ -1,24 +1,20 @@
-import { fromMinorUnits, toMinorUnits } from '@parafa/domain/money';
+import { toMinorUnits } from '@parafa/domain/money';
 import { getGrossPrice, getProductSearchValues, toCodeKey } from '@parafa/domain/products';
 import { createSortKey } from '@parafa/domain/search';
 
+import { toAmountSql, toBooleanSql } from '../../db/jsonColumns.js';
 import { listAlphabetically, listNewestFirst } from '../../db/pages.js';
 import { removeFromSearchIndex, updateSearchIndex } from '../../db/searchIndex.js';
 
-const SELECT_PRODUCT = `
-  SELECT id, org_id AS orgId, code, name, kind, unit, net_price AS netPrice, vat_rate AS vatRate,
-    active, created_at AS createdAt, updated_at AS updatedAt
-  FROM products`;
-
-function toProduct(row) {
-  const price = { netPrice: fromMinorUnits(row.netPrice), vatRate: fromMinorUnits(row.vatRate) };
-  return { ...row, ...price, grossPrice: getGrossPrice(price), active: Boolean(row.active) };
-}
+const PRODUCT_JSON = `json_object(
+  'id', id, 'orgId', org_id, 'code', code, 'name', name, 'kind', kind, 'unit', unit,
+  'netPrice', ${toAmountSql('net_price')}, 'vatRate', ${toAmountSql('vat_rate')},
+  'grossPrice', gross_price, 'active', ${toBooleanSql('active')},
+  'createdAt', created_at, 'updatedAt', updated_at)`;
 
 const PRODUCT_LIST = {
   entity: 'product',
-  selectSql: SELECT_PRODUCT,
-  toRecord: toProduct,
+  recordSql: PRODUCT_JSON,
   filters: {
     active: { sql: 'products.active = @active' },
     kind: { sql: 'products.kind = @kind' },
@@ -26,8 +22,7 @@ const PRODUCT_LIST = {
 };
 
 export function findProduct(database, id) {
-  const row = database.getRow(`${SELECT_PRODUCT} WHERE id = @id`, { id });
-  return row && toProduct(row);
+  return database.getJson(`SELECT ${PRODUCT_JSON} FROM products WHERE id = @id`, { id });
 }
 
 export function findProductIdByCode(database, { orgId, code }) {
@@ -51,18 +46,19 @@ export function listRecentProducts(database, user, query) {
 export function saveProduct(database, product) {
   database.execute(
     `INSERT INTO products (id, org_id, code, code_key, name, sort_key, kind, unit, net_price, vat_rate,
-       active, created_at)
+       gross_price, active, created_at)
      VALUES (@id, @orgId, @code, @codeKey, @name, @sortKey, @kind, @unit, @netPrice, @vatRate,
-       @active, @createdAt)
+       @grossPrice, @active, @createdAt)
      ON CONFLICT (id) DO UPDATE SET code = @code, code_key = @codeKey, name = @name,
        sort_key = @sortKey, kind = @kind, unit = @unit, net_price = @netPrice, vat_rate = @vatRate,
-       active = @active`,
+       gross_price = @grossPrice, active = @active`,
     {
       ...product,
       codeKey: toCodeKey(product.code),
       sortKey: createSortKey(product.name),
       netPrice: toMinorUnits(product.netPrice),
       vatRate: toMinorUnits(product.vatRate),
+      grossPrice: getGrossPrice(product),
       active: Number(product.active),
     },
   );

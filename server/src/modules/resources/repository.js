@@ -1,21 +1,16 @@
 import { getResourceSearchValues } from '@parafa/domain/resources';
 
+import { toBooleanSql } from '../../db/jsonColumns.js';
 import { listNewestFirst } from '../../db/pages.js';
 import { removeFromSearchIndex, updateSearchIndex } from '../../db/searchIndex.js';
 
-const SELECT_RESOURCE = `
-  SELECT id, org_id AS orgId, name, kind, capacity, active, created_at AS createdAt,
-    updated_at AS updatedAt
-  FROM resources`;
-
-function toResource(row) {
-  return { ...row, active: Boolean(row.active) };
-}
+const RESOURCE_JSON = `json_object(
+  'id', id, 'orgId', org_id, 'name', name, 'kind', kind, 'capacity', capacity,
+  'active', ${toBooleanSql('active')}, 'createdAt', created_at, 'updatedAt', updated_at)`;
 
 const RESOURCE_LIST = {
   entity: 'resource',
-  selectSql: SELECT_RESOURCE,
-  toRecord: toResource,
+  recordSql: RESOURCE_JSON,
   filters: {
     kind: { sql: 'resources.kind = @kind' },
     active: { sql: 'resources.active = @active' },
@@ -23,8 +18,7 @@ const RESOURCE_LIST = {
 };
 
 export function findResource(database, id) {
-  const row = database.getRow(`${SELECT_RESOURCE} WHERE id = @id`, { id });
-  return row && toResource(row);
+  return database.getJson(`SELECT ${RESOURCE_JSON} FROM resources WHERE id = @id`, { id });
 }
 
 export function listResources(database, user, query) {

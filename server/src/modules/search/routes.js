@@ -5,5 +5,5 @@ import { searchRecords } from './service.js';
 export const searchRoutes = Router();
 
 searchRoutes.get('/search', ({ context, query }, response) => {
-  response.json(searchRecords(context, query));
+  response.type('json').send(searchRecords(context, query));
 });

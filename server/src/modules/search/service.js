@@ -1,5 +1,6 @@
 import { toSearchText } from '@parafa/domain/search';
 
+import { EMPTY_PAGE_JSON } from '../../db/pages.js';
 import { listClaims } from '../claims/repository.js';
 import { listCompanies } from '../companies/repository.js';
 import { listContacts } from '../contacts/repository.js';
@@ -18,15 +19,13 @@ const LIST_FUNCTIONS = {
   task: listTasks,
 };
 
-const EMPTY_PAGE = { items: [], nextCursor: null };
-
-/** By entity, the first page of its own list for `q`. A blank `q` matches nothing. */
+/** JSON that holds, by entity, the first page of its own list for `q`. A blank `q` matches nothing. */
 export function searchRecords({ database, user }, { q = '', limit }) {
   const searchText = toSearchText(q);
-  return Object.fromEntries(
-    Object.entries(LIST_FUNCTIONS).map(([entity, listRecords]) => [
-      entity,
-      searchText === '' ? EMPTY_PAGE : listRecords(database, user, { q: searchText, limit }),
-    ]),
-  );
+  const members = Object.entries(LIST_FUNCTIONS).map(([entity, listRecords]) => {
+    const pageJson =
+      searchText === '' ? EMPTY_PAGE_JSON : listRecords(database, user, { q: searchText, limit });
+    return `"${entity}":${pageJson}`;
+  });
+  return `{${members.join()}}`;
 }

@@ -1,6 +1,7 @@
 import { SNAPSHOT_SOURCES } from './snapshotSources.js';
 import { getLastChangeSequence, getSyncEpoch, listChanges } from '../../db/changeLog.js';
 import { encodeCursor, parseCursor } from '../../db/cursors.js';
+import { parsePage } from '../../db/pages.js';
 import { findReadableRecord } from '../../records/readableRecords.js';
 import { isOtherUsersNotification } from '../notifications/repository.js';
 
@@ -57,12 +58,13 @@ function readSnapshotSource(context, position, limit) {
   const source = SNAPSHOT_SOURCES[position.sourceIndex];
   const remainingCount = (source.maxRecordCount ?? Infinity) - position.sourceRecordCount;
   const batchSize = source.listRelated ? Math.min(limit, RELATED_SOURCE_BATCH_SIZE) : limit;
-  const { items, nextCursor } = source.listRecords(context.database, context.user, {
+  const pageJson = source.listRecords(context.database, context.user, {
     ...source.getFilter?.(context),
     cursor: position.sourceCursor,
     limit: Math.max(1, Math.min(batchSize, remainingCount)),
   });
 
+  const { items, nextCursor } = parsePage(pageJson);
   const changes = items.flatMap(record => [
     { entity: source.entity, id: record.id, record },
     ...(source.listRelated?.(context, record) ?? []),

@@ -3,6 +3,7 @@ import { getSnapshotLimit } from '@parafa/domain/limits';
 import { getRecentWorkStart } from '@parafa/domain/teamActivity';
 import { hasFinanceAccess } from '@parafa/domain/users';
 
+import { EMPTY_PAGE_JSON, parsePage } from '../../db/pages.js';
 import { findReadableRecord } from '../../records/readableRecords.js';
 import { listActivities } from '../activities/repository.js';
 import { listBookings } from '../bookings/repository.js';
@@ -16,7 +17,7 @@ import { listExpenseCategories } from '../expenseCategories/repository.js';
 import { listMileageRates } from '../mileageRates/repository.js';
 import { listNotifications } from '../notifications/repository.js';
 import { listOpportunities } from '../opportunities/repository.js';
-import { findOrganisation } from '../organisations/repository.js';
+import { listOrganisations } from '../organisations/repository.js';
 import { listRecentProducts } from '../products/repository.js';
 import { listResources } from '../resources/repository.js';
 import { listTasks } from '../tasks/repository.js';
@@ -28,7 +29,7 @@ import { listProcesses } from '../workflow/repository.js';
 /**
  * @typedef {object} SnapshotSource
  * @property {string} entity
- * @property {(database, user, query) => { items: object[], nextCursor: string | null }} listRecords
+ * @property {(database, user, query) => import('../../db/pages.js').PageJson} listRecords
  * @property {(context) => object} [getFilter]
  * @property {number} [maxRecordCount] Unlimited when absent.
  * @property {(context, record) => object[]} [listRelated] Further changes to send with a record.
@@ -37,10 +38,6 @@ import { listProcesses } from '../workflow/repository.js';
 /** With the recent documents, it stays under the size at which a phone rebuilds its cache. */
 const MAX_UNPAID_INVOICE_COUNT = 1000;
 
-function listOrganisation(database, user) {
-  return { items: [findOrganisation(database, user.orgId)], nextCursor: null };
-}
-
 /** The app can show nothing before it has the user, so they do not wait for their page of users. */
 function listCurrentUser(context) {
   const id = context.userId;
@@ -48,7 +45,8 @@ function listCurrentUser(context) {
 }
 
 function listTargetComments({ database, user }, target) {
-  const { items } = listComments(database, user, { ...target, limit: getSnapshotLimit('comment') });
+  const query = { ...target, limit: getSnapshotLimit('comment') };
+  const { items } = parsePage(listComments(database, user, query));
   return items.map(record => ({ entity: 'comment', id: record.id, record }));
 }
 
@@ -65,16 +63,14 @@ function listTargetWithComments(context, { targetType, targetId }) {
 
 /** An assignee works on a task offline with its comments and its related record. */
 function listTaskDependencies(context, { id, relatedType, relatedId }) {
-  const query = { targetType: 'task', targetId: id, limit: getSnapshotLimit('comment') };
-  const comments = listComments(context.database, context.user, query).items;
   return [
-    ...comments.map(record => ({ entity: 'comment', id: record.id, record })),
+    ...listTargetComments(context, { targetType: 'task', targetId: id }),
     ...listTargetWithComments(context, { targetType: relatedType, targetId: relatedId }),
   ];
 }
 
 function listUnpaidInvoices(database, user, query) {
-  if (!hasFinanceAccess(user)) return { items: [], nextCursor: null };
+  if (!hasFinanceAccess(user)) return EMPTY_PAGE_JSON;
   return listDocuments(database, user, { ...query, isUnpaidInvoice: true });
 }
 
@@ -92,7 +88,7 @@ function defineRecentSource(entity, listRecords) {
  * @type {SnapshotSource[]}
  */
 export const SNAPSHOT_SOURCES = [
-  { entity: 'organisation', listRecords: listOrganisation, listRelated: listCurrentUser },
+  { entity: 'organisation', listRecords: listOrganisations, listRelated: listCurrentUser },
   { entity: 'user', listRecords: listUsers },
   { entity: 'resource', listRecords: listResources },
   { entity: 'template', listRecords: listTemplates },

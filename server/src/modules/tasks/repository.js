@@ -3,17 +3,15 @@ import { getTaskSearchValues } from '@parafa/domain/tasks';
 import { listNewestFirst } from '../../db/pages.js';
 import { removeFromSearchIndex, updateSearchIndex } from '../../db/searchIndex.js';
 
-const SELECT_TASK = `
-  SELECT id, org_id AS orgId, title, description, assignee_id AS assigneeId, creator_id AS creatorId,
-    due_at AS dueAt, priority, status, related_type AS relatedType, related_id AS relatedId,
-    completed_at AS completedAt, completed_by AS completedBy, created_at AS createdAt,
-    updated_at AS updatedAt
-  FROM tasks`;
+const TASK_JSON = `json_object(
+  'id', id, 'orgId', org_id, 'title', title, 'description', description, 'assigneeId', assignee_id,
+  'creatorId', creator_id, 'dueAt', due_at, 'priority', priority, 'status', status,
+  'relatedType', related_type, 'relatedId', related_id, 'completedAt', completed_at,
+  'completedBy', completed_by, 'createdAt', created_at, 'updatedAt', updated_at)`;
 
 export const TASK_LIST = {
   entity: 'task',
-  selectSql: SELECT_TASK,
-  toRecord: row => row,
+  recordSql: TASK_JSON,
   filters: {
     status: { sql: 'tasks.status = @status' },
     assigneeId: { sql: 'tasks.assignee_id = @assigneeId', isSelective: true },
@@ -24,7 +22,7 @@ export const TASK_LIST = {
 };
 
 export function findTask(database, id) {
-  return database.getRow(`${SELECT_TASK} WHERE id = @id`, { id });
+  return database.getJson(`SELECT ${TASK_JSON} FROM tasks WHERE id = @id`, { id });
 }
 
 export function listTasks(database, user, query) {

@@ -8,7 +8,8 @@ import { assertPermitted } from '../../http/errors.js';
 function handleTeamList(listRecords) {
   return ({ context: { database, user, now }, query }, response) => {
     assertPermitted(canApprove(user), 'read team activity without the approver or admin role');
-    response.json(listRecords(database, user, { ...query, since: getRecentWorkStart(now) }));
+    const since = getRecentWorkStart(now);
+    response.type('json').send(listRecords(database, user, { ...query, since }));
   };
 }
 

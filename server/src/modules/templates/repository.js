@@ -1,43 +1,30 @@
-import { fromMinorUnits, toMinorUnits } from '@parafa/domain/money';
+import { toMinorUnits } from '@parafa/domain/money';
 import { getTemplateSearchValues } from '@parafa/domain/templates';
 
+import { toAmountSql, toBooleanSql } from '../../db/jsonColumns.js';
 import { listNewestFirst } from '../../db/pages.js';
 import { removeFromSearchIndex, updateSearchIndex } from '../../db/searchIndex.js';
 
-const SELECT_TEMPLATE = `
-  SELECT id, org_id AS orgId, name, category, active, target_types AS targetTypes,
-    document_types AS documentTypes, created_at AS createdAt, updated_at AS updatedAt,
-    (SELECT json_group_array(json_object(
-        'id', step.id, 'templateId', template_id, 'order', step_order, 'name', step.name, 'kind', kind,
-        'instructions', instructions, 'assigneeRole', assignee_role,
-        'assigneeUserId', assignee_user_id, 'dueDays', due_days, 'minAmount', min_amount
-      ) ORDER BY step_order)
-     FROM template_steps AS step WHERE template_id = templates.id) AS steps
-  FROM templates`;
-
-function toTemplate(row) {
-  return {
-    ...row,
-    active: Boolean(row.active),
-    targetTypes: JSON.parse(row.targetTypes),
-    documentTypes: JSON.parse(row.documentTypes),
-    steps: JSON.parse(row.steps).map(step => ({
-      ...step,
-      minAmount: step.minAmount && fromMinorUnits(step.minAmount),
-    })),
-  };
-}
+const TEMPLATE_JSON = `json_object(
+  'id', id, 'orgId', org_id, 'name', name, 'category', category,
+  'active', ${toBooleanSql('active')}, 'targetTypes', json(target_types),
+  'documentTypes', json(document_types), 'createdAt', created_at, 'updatedAt', updated_at,
+  'steps', (SELECT json_group_array(json_object(
+      'id', step.id, 'templateId', template_id, 'order', step_order, 'name', step.name, 'kind', kind,
+      'instructions', instructions, 'assigneeRole', assignee_role,
+      'assigneeUserId', assignee_user_id, 'dueDays', due_days,
+      'minAmount', ${toAmountSql('min_amount')}
+    ) ORDER BY step_order)
+   FROM template_steps AS step WHERE template_id = templates.id))`;
 
 const TEMPLATE_LIST = {
   entity: 'template',
-  selectSql: SELECT_TEMPLATE,
-  toRecord: toTemplate,
+  recordSql: TEMPLATE_JSON,
   filters: {},
 };
 
 export function findTemplate(database, id) {
-  const row = database.getRow(`${SELECT_TEMPLATE} WHERE id = @id`, { id });
-  return row && toTemplate(row);
+  return database.getJson(`SELECT ${TEMPLATE_JSON} FROM templates WHERE id = @id`, { id });
 }
 
 export function listTemplates(database, user, query) {

@@ -1,62 +1,46 @@
-import { getUserSearchValues, isAdmin } from '@parafa/domain/users';
+import { getUserSearchValues } from '@parafa/domain/users';
 import { randomUUID } from 'node:crypto';
 
+import { toBooleanSql } from '../../db/jsonColumns.js';
 import { listNewestFirst } from '../../db/pages.js';
 import { updateSearchIndex } from '../../db/searchIndex.js';
 
-const SELECT_USER = `
-  SELECT id, org_id AS orgId, auth_subject AS authSubject, email, display_name AS displayName, role,
-    manager_id AS managerId, can_manage_finance AS canManageFinance, active, absence,
-    password_hash IS NOT NULL AS isActivated, created_at AS createdAt, updated_at AS updatedAt
-  FROM users`;
+const USER_JSON = `json_object(
+  'id', id, 'orgId', org_id, 'authSubject', auth_subject, 'email', email,
+  'displayName', display_name, 'role', role, 'managerId', manager_id,
+  'canManageFinance', ${toBooleanSql('can_manage_finance')}, 'active', ${toBooleanSql('active')},
+  'absence', json(absence), 'isActivated', ${toBooleanSql('password_hash IS NOT NULL')},
+  'createdAt', created_at, 'updatedAt', updated_at)`;
 
-function parseAbsence(row) {
-  return { ...row, absence: JSON.parse(row.absence) };
-}
+/** Account details are for the user and for admins. It takes the reader's `accessParameters`. */
+const VISIBLE_USER_JSON = `iif(id = @userId OR @adminsId IS NOT NULL, ${USER_JSON},
+  json_remove(${USER_JSON}, '$.authSubject', '$.email', '$.isActivated'))`;
 
-function toUser(row) {
-  return {
-    ...parseAbsence(row),
-    canManageFinance: Boolean(row.canManageFinance),
-    active: Boolean(row.active),
-    isActivated: Boolean(row.isActivated),
-  };
-}
-
-/** Account details are for the user and for admins. */
-function hideAccountDetails(user, reader) {
-  if (isAdmin(reader) || reader.id === user.id) return user;
-  const { authSubject, email, isActivated, ...profile } = user;
-  return profile;
-}
+const USER_LIST = { entity: 'user', recordSql: VISIBLE_USER_JSON, filters: {} };
 
 export function findUser(database, id) {
-  const row = database.getRow(`${SELECT_USER} WHERE id = @id`, { id });
-  return row && toUser(row);
+  return database.getJson(`SELECT ${USER_JSON} FROM users WHERE id = @id`, { id });
 }
 
 export function findUserFor(database, id, reader) {
-  return hideAccountDetails(findUser(database, id), reader);
+  const sql = `SELECT ${VISIBLE_USER_JSON} FROM users WHERE id = @id`;
+  return database.getJson(sql, { ...reader.accessParameters, id });
 }
 
 export function listUsers(database, reader, query) {
-  const toRecord = row => hideAccountDetails(toUser(row), reader);
-  return listNewestFirst(
-    database,
-    reader,
-    { entity: 'user', selectSql: SELECT_USER, toRecord, filters: {} },
-    query,
-  );
+  return listNewestFirst(database, reader, USER_LIST, query);
 }
 
 /** In the order that they were created, as `@parafa/domain/assignees` expects. */
 export function listActiveUsers(database, orgId) {
-  const rows = database.getRows(
-    `SELECT id, role, manager_id AS managerId, can_manage_finance AS canManageFinance, absence
-     FROM users WHERE org_id = @orgId AND active ORDER BY sequence`,
+  return database.getJson(
+    `SELECT json_group_array(json_object(
+       'id', id, 'role', role, 'managerId', manager_id,
+       'canManageFinance', ${toBooleanSql('can_manage_finance')}, 'absence', json(absence)
+     ) ORDER BY sequence)
+     FROM users WHERE org_id = @orgId AND active`,
     { orgId },
   );
-  return rows.map(parseAbsence);
 }
 
 export function findUserIdByEmail(database, { orgId, email }) {

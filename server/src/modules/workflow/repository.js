@@ -1,44 +1,37 @@
-import { fromMinorUnits, toMinorUnits } from '@parafa/domain/money';
+import { toMinorUnits } from '@parafa/domain/money';
 import { getProcessSearchValues } from '@parafa/domain/processes';
 
-import { decodeCursor, encodeCursor } from '../../db/cursors.js';
-import { listNewestFirst } from '../../db/pages.js';
+import { toAmountSql, toBooleanSql } from '../../db/jsonColumns.js';
+import {
+  decodeSequenceCursor,
+  listNewestFirst,
+  serializePage,
+  toSequencePage,
+} from '../../db/pages.js';
 import { updateSearchIndex } from '../../db/searchIndex.js';
 
 const STEP_JSON = `json_object(
   'id', steps.id, 'instanceId', process_id, 'order', step_order, 'name', steps.name, 'kind', kind,
   'instructions', instructions, 'assigneeRole', assignee_role, 'assigneeUserId', assignee_user_id,
-  'minAmount', min_amount, 'isBelowThreshold', is_below_threshold,
+  'minAmount', ${toAmountSql('min_amount')},
+  'isBelowThreshold', ${toBooleanSql('is_below_threshold')},
   'dueDays', due_days, 'assigneeId', assignee_id, 'status', steps.status, 'activatedAt', activated_at,
   'dueAt', due_at, 'finishedAt', steps.finished_at, 'finishedBy', finished_by, 'comment', comment,
   'absentUserId', absent_user_id, 'reassignments', json(reassignments))`;
 
-const SELECT_PROCESS = `
-  SELECT id, org_id AS orgId, template_id AS templateId, name, title, description,
-    target_type AS targetType, target_id AS targetId, status, current_step AS currentStep,
-    started_by AS startedBy, owner_id AS ownerId, requester_id AS requesterId, started_at AS startedAt,
-    finished_at AS finishedAt, cancelled_by AS cancelledBy, cancel_reason AS cancelReason,
-    updated_at AS updatedAt,
-    (SELECT json_group_array(${STEP_JSON} ORDER BY step_order) FROM steps
-     WHERE process_id = processes.id) AS steps
-  FROM processes`;
-
-function toStep(row) {
-  return {
-    ...row,
-    minAmount: row.minAmount && fromMinorUnits(row.minAmount),
-    isBelowThreshold: Boolean(row.isBelowThreshold),
-  };
-}
-
-function toProcess(row) {
-  return { ...row, steps: JSON.parse(row.steps).map(toStep) };
-}
+const PROCESS_JSON = `json_object(
+  'id', id, 'orgId', org_id, 'templateId', template_id, 'name', name, 'title', title,
+  'description', description, 'targetType', target_type, 'targetId', target_id, 'status', status,
+  'currentStep', current_step, 'startedBy', started_by, 'ownerId', owner_id,
+  'requesterId', requester_id,
+  'startedAt', started_at, 'finishedAt', finished_at, 'cancelledBy', cancelled_by,
+  'cancelReason', cancel_reason, 'updatedAt', updated_at,
+  'steps', (SELECT json_group_array(${STEP_JSON} ORDER BY step_order) FROM steps
+   WHERE process_id = processes.id))`;
 
 export const PROCESS_LIST = {
   entity: 'process',
-  selectSql: SELECT_PROCESS,
-  toRecord: toProcess,
+  recordSql: PROCESS_JSON,
   filters: {
     status: { sql: 'processes.status IN (SELECT value FROM json_each(@status))' },
     targetType: { sql: 'processes.target_type = @targetType' },
@@ -54,16 +47,15 @@ export const PROCESS_LIST = {
 };
 
 export function findProcess(database, id) {
-  const row = database.getRow(`${SELECT_PROCESS} WHERE id = @id`, { id });
-  return row && toProcess(row);
+  return database.getJson(`SELECT ${PROCESS_JSON} FROM processes WHERE id = @id`, { id });
 }
 
 export function findRunningProcess(database, { targetType, targetId }) {
-  const row = database.getRow(
-    `${SELECT_PROCESS} WHERE target_id = @targetId AND target_type = @targetType AND status = 'running'`,
+  return database.getJson(
+    `SELECT ${PROCESS_JSON} FROM processes
+     WHERE target_id = @targetId AND target_type = @targetType AND status = 'running'`,
     { targetType, targetId },
   );
-  return row && toProcess(row);
 }
 
 export function listProcesses(database, user, query) {
@@ -76,17 +68,14 @@ export function findProcessIdOfStep(database, id) {
 
 /** The user's own steps with one status, newest first. An assignee may always read their process. */
 export function listOwnSteps(database, user, { status, cursor, limit }) {
-  const [beforeSequence] = cursor ? decodeCursor(cursor, ['number']) : [Number.MAX_SAFE_INTEGER];
-  const rows = database.getRows(
-    `SELECT sequence, ${STEP_JSON} AS step FROM steps
+  const sequences = database.getValues(
+    `SELECT sequence FROM steps
      WHERE assignee_id = @userId AND status = @status AND sequence < @beforeSequence
-     ORDER BY sequence DESC LIMIT @rowCount`,
-    { userId: user.id, status, beforeSequence, rowCount: limit + 1 },
+     ORDER BY sequence DESC LIMIT +@rowCount`,
+    { userId: user.id, status, beforeSequence: decodeSequenceCursor(cursor), rowCount: limit + 1 },
   );
-  return {
-    items: rows.slice(0, limit).map(row => toStep(JSON.parse(row.step))),
-    nextCursor: rows.length > limit ? encodeCursor([rows[limit - 1].sequence]) : null,
-  };
+  const source = { table: 'steps', recordSql: STEP_JSON };
+  return serializePage(database, user, source, toSequencePage(sequences, limit));
 }
 
 function saveStep(database, step) {
