@@ -83,6 +83,20 @@ test('rejects a save that cannot be written, and shows nothing of it', async () 
   expect(device.getRecord('company', change.entityId)).toBeUndefined();
 });
 
+test('discards a cache of a later format', async () => {
+  const { employee } = await server.createTeam();
+  const company = await createCompany(employee);
+  const device = await startDevice(employee);
+  device.goOffline();
+  await device.close();
+  const [headerKey] = await listKeys(device, 'cache-header:');
+  await device.platform.storage.setItem(headerKey, '{"formatVersion":99}');
+
+  await device.restart();
+
+  expect(device.getRecord('company', company.id)).toBeUndefined();
+});
+
 test('leaves a queue of a later format untouched', async () => {
   const { device } = await queueTwoCompanies();
   const [queueKey] = await listKeys(device, 'queue:');

@@ -40,6 +40,11 @@ export async function readManifest(directory) {
   } catch (error) {
     throw new BackupError(`${manifestPath} cannot be read (${error.code ?? error.message})`);
   }
+  if (manifest?.formatVersion > FORMAT_VERSION) {
+    throw new BackupError(
+      `the backup is from a later release: it has formatVersion=${manifest.formatVersion}, and this one reads ${FORMAT_VERSION}`,
+    );
+  }
   if (!isValidManifest(manifest)) {
     throw new BackupError(`${manifestPath} is not a manifest of formatVersion=${FORMAT_VERSION}`);
   }

@@ -81,6 +81,12 @@ const pathOutsideBackup = JSON.stringify({
 for (const [description, name, damageFile, expectedMessage] of [
   ['a changed file', 'parafa.sqlite', filePath => appendFileSync(filePath, 'x'), /has sha256=/],
   ['a missing file', 'parafa.sqlite', rmSync, /parafa\.sqlite cannot be read/],
+  [
+    'a later format version',
+    'manifest.json',
+    filePath => writeFileSync(filePath, '{"formatVersion":2}'),
+    /later release: it has formatVersion=2/,
+  ],
   ['no manifest', 'manifest.json', rmSync, /manifest\.json cannot be read/],
   [
     'a path outside it',
