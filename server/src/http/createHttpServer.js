@@ -4,6 +4,15 @@ import https from 'node:https';
 /** With Node's 5 s, a device would repeat the TLS handshake for most of its pulls. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
+/** Node's defaults also offer CBC and RSA key exchange with TLS 1.2. */
+const TLS_CIPHERS = [
+  'TLS_AES_256_GCM_SHA384',
+  'TLS_CHACHA20_POLY1305_SHA256',
+  'TLS_AES_128_GCM_SHA256',
+  'ECDHE+AESGCM',
+  'ECDHE+CHACHA20',
+].join(':');
+
 /**
  * Express replaces the prototype of each request and response with `app.request` and
  * `app.response`, after which V8 optimises no access to them. Constructing them with those
@@ -20,5 +29,7 @@ export function createHttpServer(app, tls) {
     ServerResponse: Response,
     keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
   };
-  return tls ? https.createServer({ ...tls, ...options }, app) : http.createServer(options, app);
+  return tls
+    ? https.createServer({ ...tls, ciphers: TLS_CIPHERS, ...options }, app)
+    : http.createServer(options, app);
 }

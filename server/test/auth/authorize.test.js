@@ -81,6 +81,24 @@ test('escapes the typed e-mail', async t => {
   assert.ok(response.text.includes('value="&quot;&gt;&lt;b&gt;"'));
 });
 
+for (const name of ['workspace', 'state']) {
+  test(`escapes the ${name} parameter`, async t => {
+    const server = await startServerWithAccount(t);
+
+    const response = await getSignInPage(server, { [name]: '"><b>' }).expect(200);
+
+    assert.doesNotMatch(response.text, /<b>/);
+  });
+}
+
+test('encodes the state in the redirect', async t => {
+  const server = await startServerWithAccount(t);
+
+  const response = await postSignInForm(server, { state: 'a&code=b#c' });
+
+  assert.equal(getRedirectParameter(response, 'state'), 'a&code=b#c');
+});
+
 test('rejects an inactive user', async t => {
   const server = await startServerWithAccount(t);
   server.database.execute('UPDATE users SET active = 0');
@@ -180,6 +198,14 @@ test('serves the font itself', async t => {
   );
 
   assert.equal(response.status, 200);
+});
+
+test('serves no file from outside its assets', async t => {
+  const server = await startServerWithAccount(t);
+
+  const response = await supertest(server.url).get('/auth/assets/..%2FpageTexts.js');
+
+  assert.doesNotMatch(response.text, /PAGE_TEXTS/);
 });
 
 test('shows an error page for an oversized form', async t => {

@@ -22,7 +22,7 @@ function getChangeCount(database) {
   return database.getValue('SELECT total_changes()');
 }
 
-/** Asserts what holds for every request: it reveals no secret, and if refused, it changes nothing. */
+/** Asserts what holds for every request: it reveals no secret, and a GET or a refusal changes nothing. */
 function sendCheckedRequest(fixture, { operation, actorName, foreignId }, request) {
   const { server, own, initialRows } = fixture;
   const { database } = server;
@@ -36,6 +36,7 @@ function sendCheckedRequest(fixture, { operation, actorName, foreignId }, reques
     assert.deepEqual(leaks, [], `${leaks} leaked: ${label}`);
 
     const hasWritten = getChangeCount(database) > initialChangeCount;
+    assert.ok(!hasWritten || operation.method !== 'GET', `a GET wrote: ${label}`);
     if (hasWritten && response.status >= 400) {
       assert.deepEqual(dumpRows(database), initialRows, label);
     } else if (hasWritten && foreignId) {

@@ -4,6 +4,7 @@ import { writeFileSync } from 'node:fs';
 import http from 'node:http';
 import path from 'node:path';
 import { test } from 'node:test';
+import tls from 'node:tls';
 import selfsigned from 'selfsigned';
 import supertest from 'supertest';
 
@@ -40,6 +41,36 @@ test('serves HTTPS with its own certificate', async t => {
   const response = await supertest(server.url).get('/health').ca(cert);
 
   assert.deepEqual(response.body, { status: 'ok' });
+});
+
+test('TLS', async t => {
+  const { cert, env } = await createCertificateFiles(t);
+  const { hostname, port } = new URL((await startServerProcess(t, env)).url);
+
+  async function negotiateProtocol(options) {
+    const socket = tls.connect({ host: hostname, port, ca: cert, ...options });
+    try {
+      await once(socket, 'secureConnect');
+      return socket.getProtocol();
+    } finally {
+      socket.destroy();
+    }
+  }
+
+  for (const maxVersion of ['TLSv1.3', 'TLSv1.2']) {
+    await t.test(`accepts ${maxVersion}`, async () => {
+      assert.equal(await negotiateProtocol({ maxVersion }), maxVersion);
+    });
+  }
+
+  for (const [description, ciphers] of [
+    ['CBC', 'ECDHE-RSA-AES128-SHA256'],
+    ['RSA key exchange', 'AES128-GCM-SHA256'],
+  ]) {
+    await t.test(`refuses ${description}`, () =>
+      assert.rejects(negotiateProtocol({ maxVersion: 'TLSv1.2', ciphers }), /handshake failure/),
+    );
+  }
 });
 
 test('exits with one line that names an invalid setting', () => {

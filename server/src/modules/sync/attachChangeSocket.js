@@ -1,3 +1,4 @@
+import helmet from 'helmet';
 import { setTimeout as delay } from 'node:timers/promises';
 import { Server } from 'socket.io';
 
@@ -46,6 +47,9 @@ export function attachChangeSocket(httpServer, { database, clock, changeEvents }
     serveClient: false,
     maxHttpBufferSize: 4096,
   });
+
+  // socket.io answers its own path before Express sees the request.
+  io.engine.use(helmet());
 
   io.use((socket, next) => {
     const { accessToken } = socket.handshake.auth;
