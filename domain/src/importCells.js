@@ -81,7 +81,7 @@ function readDecimalText(text) {
   return /\d[.,]\d{3,}$/.test(text) ? { code: 'too_many_decimals' } : { value: text };
 }
 
-/** The currencies that a heading or a number format names, by symbol or by code. */
+/** The currencies that a label or a number format names, by symbol or by code. */
 function listNamedCurrencies(label) {
   // In `[$€-415]`, only `€` is shown.
   const text = label.replace(/\[\$([^\]-]*)[^\]]*\]/g, ' $1 ');
@@ -92,11 +92,18 @@ function listNamedCurrencies(label) {
   return [...symbolMatches, ...codeMatches.filter(code => CURRENCY_CODES.has(code))];
 }
 
+/** An unknown name counts as another currency. */
+function isCurrencyName(text, currency) {
+  const codes = listNamedCurrencies(text.toUpperCase().replace(/^ZL/, 'ZŁ'));
+  return codes.includes(currency) && codes.every(code => code === currency);
+}
+
 /** Text in another currency keeps its symbol, and so fails validation. */
-function readAmount({ text, number, format = '' }, { currency, heading = '' }) {
-  if (listNamedCurrencies(`${heading} ${format}`).some(code => code !== currency)) {
-    return { code: 'foreign_currency' };
-  }
+function readAmount({ text, number, format = '' }, { currency, label = '', currencyText = '' }) {
+  const isForeign =
+    listNamedCurrencies(`${label} ${format}`).some(code => code !== currency) ||
+    (currencyText !== '' && !isCurrencyName(currencyText, currency));
+  if (isForeign) return { code: 'foreign_currency' };
   if (number !== undefined) return readNumber(number);
   const symbols = `(${currency}|${CURRENCY_SYMBOLS[currency] ?? currency})`;
   return readDecimalText(text.replace(new RegExp(`^${symbols}|${symbols}$`, 'i'), '').trim());
@@ -139,7 +146,11 @@ const READERS_BY_TYPE = {
  * Gives the value as a form would send it, or the reason why the cell cannot be read with certainty.
  *
  * @param {Cell} cell Trimmed and not empty.
- * @param {{ column: import('./spreadsheetColumns.js').SpreadsheetColumn, currency: string, heading?: string }} options
+ * @param {object} options
+ * @param {import('./spreadsheetColumns.js').SpreadsheetColumn} options.column
+ * @param {string} options.currency The one that an amount is stored in.
+ * @param {string} [options.label] The column's heading, and any note on the currency above it.
+ * @param {string} [options.currencyText] The row's cell in the file's currency column.
  * @returns {{ value?: unknown, code?: string }}
  */
 export function readCell(cell, options) {

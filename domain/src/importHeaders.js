@@ -4,6 +4,18 @@ import { SPREADSHEET_COLUMNS } from './spreadsheetColumns.js';
 /** The header is among this many first rows that are not empty. */
 export const HEADER_SEARCH_ROW_COUNT = 20;
 
+const CURRENCY_HEADINGS = [
+  'Waluta sprzedaży',
+  'Waluta ceny',
+  'Waluta',
+  'Kod waluty',
+  'Symbol waluty',
+  'Price currency',
+  'Currency',
+  'Currency code',
+];
+const CURRENCY_NOTE_PATTERN = /\b(walu(ta|cie)|currency|ceny( netto)? w|prices in)\b.*/i;
+
 /**
  * @typedef {{ row: number, cells: import('./importCells.js').Cell[] }} SheetRow `row` starts at 1.
  * @typedef {Record<string, number | null>} ColumnMapping Each field's column index, from 0.
@@ -14,42 +26,73 @@ function toHeadingKey(heading) {
   return foldText(heading.replace(/\([^()]*\)|\[[^[\]]*\]/g, '')).replace(/ |(pln|zl)$/g, '');
 }
 
+/** The index of the first of `names` that is a heading, or null. */
+function findColumn(headingKeys, names) {
+  const indexes = names.map(name => headingKeys.indexOf(toHeadingKey(name)));
+  return indexes.find(index => index >= 0) ?? null;
+}
+
 /** @returns {ColumnMapping} */
 export function matchColumns(kind, headings) {
   const headingKeys = headings.map(toHeadingKey);
   return Object.fromEntries(
-    SPREADSHEET_COLUMNS[kind].map(({ field, headings: { pl, en }, aliases }) => {
-      const indexes = [pl, en, field, ...aliases].map(name =>
-        headingKeys.indexOf(toHeadingKey(name)),
-      );
-      return [field, indexes.find(index => index >= 0) ?? null];
-    }),
+    SPREADSHEET_COLUMNS[kind].map(({ field, headings: { pl, en }, aliases }) => [
+      field,
+      findColumn(headingKeys, [pl, en, field, ...aliases]),
+    ]),
   );
 }
 
-function countDistinctTexts({ cells }) {
-  return new Set(cells.map(cell => cell.text).filter(Boolean)).size;
+/** The index of the column that names each row's currency, or null. */
+export function findCurrencyColumn(headings) {
+  return findColumn(headings.map(toHeadingKey), CURRENCY_HEADINGS);
+}
+
+/** What the rows above the header say of the currency, as in `Waluta: EUR`. */
+export function getCurrencyNote(titleRows) {
+  return titleRows.map(row => CURRENCY_NOTE_PATTERN.exec(listTexts(row).join(' '))?.[0]).join(' ');
+}
+
+function listTexts({ cells }) {
+  return cells.map(cell => cell.text);
+}
+
+function listRequiredColumns(kind) {
+  return SPREADSHEET_COLUMNS[kind].filter(column => column.isRequired);
+}
+
+function countDistinctTexts(row) {
+  return new Set(listTexts(row).filter(Boolean)).size;
+}
+
+/** Unlike an alias such as `Firma`, a heading that an export writes is seldom a title or a value. */
+function hasExportHeadings(kind, row) {
+  const headingKeys = listTexts(row).map(toHeadingKey);
+  return listRequiredColumns(kind).every(
+    ({ headings }) => findColumn(headingKeys, Object.values(headings)) !== null,
+  );
 }
 
 /** A title can hold a known heading too, but it has one text where a header has several. */
 function scoreHeader(kind, row) {
-  const texts = row.cells.map(cell => cell.text);
-  const matchCount = Object.values(matchColumns(kind, texts)).filter(
-    index => index !== null,
-  ).length;
+  const indexes = Object.values(matchColumns(kind, listTexts(row)));
+  const matchCount = indexes.filter(index => index !== null).length;
   const hasSeveralTexts = countDistinctTexts(row) > 1;
-  return 2 * matchCount + Number(hasSeveralTexts);
+  return 4 * matchCount + 2 * Number(hasSeveralTexts) + Number(hasExportHeadings(kind, row));
 }
 
-/** A title is narrower than its table, and a data row can hold more heading words than the header. */
+/**
+ * A data row can hold more heading words than its header. `bestRow` is not one when it is wider than
+ * `row`, has the export's headings, or has headings where `row` requires values.
+ */
 function isEarlierHeader(kind, row, bestRow) {
-  const columnMapping = matchColumns(
-    kind,
-    row.cells.map(cell => cell.text),
-  );
+  const columnMapping = matchColumns(kind, listTexts(row));
+  const bestIndexes = Object.values(matchColumns(kind, listTexts(bestRow)));
   return (
     listMissingFields(kind, columnMapping).length === 0 &&
-    countDistinctTexts(row) >= countDistinctTexts(bestRow)
+    countDistinctTexts(row) >= countDistinctTexts(bestRow) &&
+    !hasExportHeadings(kind, bestRow) &&
+    !listRequiredColumns(kind).every(({ field }) => bestIndexes.includes(columnMapping[field]))
   );
 }
 
@@ -78,9 +121,7 @@ export function findHeader(kind, sheets) {
 /** @param {ColumnMapping} columnMapping */
 export function listMissingFields(kind, columnMapping) {
   const isMissing = field => columnMapping[field] === null;
-  const requiredFields = SPREADSHEET_COLUMNS[kind]
-    .filter(column => column.isRequired)
-    .map(column => column.field);
+  const requiredFields = listRequiredColumns(kind).map(column => column.field);
   const isCompanyNameRequired = kind === 'contacts' && isMissing('companyTaxId');
   return [...requiredFields, ...(isCompanyNameRequired ? ['companyName'] : [])].filter(isMissing);
 }

@@ -30,6 +30,11 @@ const CSV_FORMS = {
   'stray spaces': ' Nazwa  firmy ; NIP\u00A0\n Tartak Żywiec ; "5260250274"',
   'a title above the header':
     'Firma\nStan na 1 stycznia, 2027\nNazwa;NIP\nTartak Żywiec;5260250274',
+  'a title as wide as the table': 'Firma;Nowak Meble\nNazwa;NIP\nTartak Żywiec;5260250274',
+  'a wide title above another heading for the name':
+    'Firma;Nowak Meble\nKontrahent;NIP\nTartak Żywiec;5260250274',
+  'a wide title above a row number column':
+    'Firma;Nowak Meble;2027\nLp.;Nazwa;NIP\n1;Tartak Żywiec;5260250274',
   'empty rows': '\n;\nNazwa;NIP\n\n;\nTartak Żywiec;5260250274\n;\n\n',
   'a quoted line break': 'Nazwa;NIP\n"Tartak\r\nŻywiec";5260250274',
   'a tax ID kept as text by a formula': 'Nazwa;NIP\nTartak Żywiec;="5260250274"',
@@ -209,4 +214,48 @@ test('takes a narrower row with a heading word above the header as a title', asy
     file.rows.map(({ row }) => row),
     [3],
   );
+});
+
+test('prefers the heading that an export writes to a title with as many heading words', async t => {
+  const { layout } = await readContent(t, 'Firma;Nowak Meble\nNazwa;Miasto\nAlfa;Kalisz');
+
+  assert.equal(layout.headerRow, 2);
+});
+
+const PRICE_HEADER = 'Kod;Nazwa;J.m.;Cena netto;VAT';
+const PRICE_LINE = 'A;Deska;szt.;10;23';
+const FOREIGN_PRICE_ERRORS = [{ field: 'netPrice', code: 'foreign_currency' }];
+
+for (const currencyText of ['EUR', 'chf', '€', 'korony']) {
+  test(`reports a price beside ${currencyText} in the currency column`, async t => {
+    const content = `${PRICE_HEADER};Waluta\n${PRICE_LINE};${currencyText}`;
+
+    const { rows } = await readContent(t, content, 'products');
+
+    assert.deepEqual(rows[0].errors, FOREIGN_PRICE_ERRORS);
+  });
+}
+
+for (const currencyText of ['PLN', 'pln', 'zł', 'zl', 'złoty', '']) {
+  test(`reads a price beside "${currencyText}" in the currency column`, async t => {
+    const content = `${PRICE_HEADER};Currency\n${PRICE_LINE};${currencyText}`;
+
+    const { rows } = await readContent(t, content, 'products');
+
+    assert.equal(rows[0].input.netPrice, '10.00');
+  });
+}
+
+for (const title of ['Waluta:;EUR', 'Cennik 2027, ceny w euro']) {
+  test(`reports a price below the title ${title}`, async t => {
+    const { rows } = await readContent(t, `${title}\n${PRICE_HEADER}\n${PRICE_LINE}`, 'products');
+
+    assert.deepEqual(rows[0].errors, FOREIGN_PRICE_ERRORS);
+  });
+}
+
+test("does not take a company's name in the title for a currency", async t => {
+  const content = `Euro-Meble TOP\n${PRICE_HEADER}\n${PRICE_LINE}`;
+
+  assert.deepEqual((await readContent(t, content, 'products')).rows[0].errors, []);
 });

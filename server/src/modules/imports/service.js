@@ -21,7 +21,7 @@ function checkDuplicate(context, record, { importer, acceptedRecords }) {
 /**
  * Returns why the row is skipped, or no errors.
  *
- * @param {import('./parser/readImportFile.js').ImportRow} importRow
+ * @param {import('./parser/createRowConverter.js').ImportRow} importRow
  */
 function importRecord(context, importRow, { importer, acceptedRecords, isDryRun }) {
   const unreadFields = importRow.errors.map(error => error.field);

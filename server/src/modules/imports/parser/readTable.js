@@ -42,6 +42,7 @@ export async function readTable(bytes, options) {
     sheetName: sheet.name,
     ignoredSheetNames: sheets.filter(other => other !== sheet).map(other => other.name),
     isDelimited: sheet.isDelimited,
+    titleRows: sheet.rows.slice(0, headerIndex),
     header: sheet.rows[headerIndex],
     rows,
   };

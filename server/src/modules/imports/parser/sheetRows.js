@@ -1,5 +1,9 @@
 import { HEADER_SEARCH_ROW_COUNT } from '@parafa/domain/importHeaders';
-import { MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT } from '@parafa/domain/limits';
+import {
+  MAX_IMPORT_COLUMN_COUNT,
+  MAX_IMPORT_ROW_COUNT,
+  MAX_NAME_LENGTH,
+} from '@parafa/domain/limits';
 
 import { ImportFileError } from './ImportFileError.js';
 
@@ -16,6 +20,10 @@ export function normalizeCellText(text) {
     .replace(/[\u00A0\u202F]/g, ' ')
     .normalize('NFC')
     .trim();
+}
+
+export function truncateText(text) {
+  return text.slice(0, MAX_NAME_LENGTH).toWellFormed();
 }
 
 export function assertColumnCount(row, columnCount) {
