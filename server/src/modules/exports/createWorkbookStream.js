@@ -10,12 +10,7 @@ function toDate(text) {
   return text < MIN_EXCEL_DATE ? text : new Date(text);
 }
 
-/** XLSX reads `_x0041_` as an escaped character, and XML forbids U+FFFE and U+FFFF. */
-function escapeText(text) {
-  return text.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_').replace(/[\uFFFE\uFFFF]/g, '');
-}
-
-const TEXT_FORMAT = { width: 32, style: { numFmt: '@' }, toValue: escapeText };
+const TEXT_FORMAT = { width: 32, style: { numFmt: '@' }, toValue: String };
 const SHORT_TEXT_FORMAT = { ...TEXT_FORMAT, width: 16 };
 const DATE_FORMAT = { width: 12, style: { numFmt: 'yyyy-mm-dd' }, toValue: toDate };
 
@@ -62,13 +57,8 @@ function appendRow(worksheet, columns, texts) {
 
 async function writeWorkbook(output, sheets, locale) {
   // ExcelJS is slow to load, and most server starts never need it.
-  const { default: ExcelJS } = await import('exceljs');
-  const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({
-    stream: output,
-    useStyles: true,
-    useSharedStrings: true,
-    creator: 'Parafa',
-  });
+  const { WorkbookWriter } = await import('./WorkbookWriter.js');
+  const workbook = new WorkbookWriter(output);
   const readCell = createCellReader(locale);
 
   for (const sheet of sheets) {
