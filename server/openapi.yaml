@@ -98,10 +98,14 @@ paths:
 
   /reports/pipeline: { $ref: 'openapi/reports.yaml#/paths/pipeline' }
   /reports/pipeline/opportunities: { $ref: 'openapi/reports.yaml#/paths/pipelineOpportunities' }
+  /reports/pipeline/opportunities/summary:
+    { $ref: 'openapi/reports.yaml#/paths/pipelineOpportunitiesSummary' }
   /reports/spending: { $ref: 'openapi/reports.yaml#/paths/spending' }
   /reports/spending/lines: { $ref: 'openapi/reports.yaml#/paths/spendingLines' }
+  /reports/spending/lines/summary: { $ref: 'openapi/reports.yaml#/paths/spendingLinesSummary' }
   /reports/workflow: { $ref: 'openapi/reports.yaml#/paths/workflow' }
   /reports/workflow/steps: { $ref: 'openapi/reports.yaml#/paths/workflowSteps' }
+  /reports/workflow/steps/summary: { $ref: 'openapi/reports.yaml#/paths/workflowStepsSummary' }
 
   /resources: { $ref: 'openapi/resources.yaml#/paths/resources' }
   /resources/{id}: { $ref: 'openapi/resources.yaml#/paths/resource' }

@@ -21,13 +21,12 @@ paths:
     get:
       operationId: listSpendingLines
       summary: List the claim lines behind a spending figure (approvers, admins)
-      description: The `summary` covers all pages, and is null after the first.
       tags: [Reports]
       parameters:
         - { $ref: '#/parameters/Preset' }
         - { $ref: '#/parameters/From' }
         - { $ref: '#/parameters/To' }
-        - { name: categoryId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
+        - { $ref: '#/parameters/CategoryId' }
         - { $ref: 'common.yaml#/parameters/Limit' }
         - { $ref: 'common.yaml#/parameters/Cursor' }
       responses:
@@ -36,6 +35,24 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/schemas/SpendingLinePage' }
+        default: { $ref: 'common.yaml#/responses/Problem' }
+
+  spendingLinesSummary:
+    get:
+      operationId: summarizeSpendingLines
+      summary: Count and sum the claim lines that the list gives (approvers, admins)
+      tags: [Reports]
+      parameters:
+        - { $ref: '#/parameters/Preset' }
+        - { $ref: '#/parameters/From' }
+        - { $ref: '#/parameters/To' }
+        - { $ref: '#/parameters/CategoryId' }
+      responses:
+        '200':
+          description: The figure that all pages add up to
+          content:
+            application/json:
+              schema: { $ref: '#/schemas/AmountSummary' }
         default: { $ref: 'common.yaml#/responses/Problem' }
 
   pipeline:
@@ -60,22 +77,13 @@ paths:
     get:
       operationId: listPipelineOpportunities
       summary: List the opportunities behind a pipeline figure (approvers, admins)
-      description: The `summary` covers all pages, and is null after the first.
       tags: [Reports]
       parameters:
         - { $ref: '#/parameters/Preset' }
         - { $ref: '#/parameters/From' }
         - { $ref: '#/parameters/To' }
-        - {
-            name: currency,
-            in: query,
-            required: true,
-            schema: { type: string, pattern: '^[A-Z]{3}$' },
-          }
-        - name: stage
-          in: query
-          schema:
-            { type: array, items: { type: string, enum: [lead, qualified, proposal, won, lost] } }
+        - { $ref: '#/parameters/Currency' }
+        - { $ref: '#/parameters/Stage' }
         - { $ref: 'common.yaml#/parameters/Limit' }
         - { $ref: 'common.yaml#/parameters/Cursor' }
       responses:
@@ -84,6 +92,25 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/schemas/PipelineOpportunityPage' }
+        default: { $ref: 'common.yaml#/responses/Problem' }
+
+  pipelineOpportunitiesSummary:
+    get:
+      operationId: summarizePipelineOpportunities
+      summary: Count and sum the opportunities that the list gives (approvers, admins)
+      tags: [Reports]
+      parameters:
+        - { $ref: '#/parameters/Preset' }
+        - { $ref: '#/parameters/From' }
+        - { $ref: '#/parameters/To' }
+        - { $ref: '#/parameters/Currency' }
+        - { $ref: '#/parameters/Stage' }
+      responses:
+        '200':
+          description: The figure that all pages add up to
+          content:
+            application/json:
+              schema: { $ref: '#/schemas/AmountSummary' }
         default: { $ref: 'common.yaml#/responses/Problem' }
 
   workflow:
@@ -108,25 +135,14 @@ paths:
     get:
       operationId: listWorkflowSteps
       summary: List the steps behind a workflow figure (approvers, admins)
-      description: The `summary` covers all pages, and is null after the first.
       tags: [Reports]
       parameters:
         - { $ref: '#/parameters/Preset' }
         - { $ref: '#/parameters/From' }
         - { $ref: '#/parameters/To' }
-        - {
-            name: state,
-            in: query,
-            required: true,
-            schema: { type: string, enum: [finished, overdue] },
-          }
-        - { name: templateId, in: query, schema: { $ref: 'common.yaml#/schemas/Id' } }
-        - {
-            name: stepName,
-            in: query,
-            allowReserved: true,
-            schema: { type: string, maxLength: 200 },
-          }
+        - { $ref: '#/parameters/State' }
+        - { $ref: '#/parameters/TemplateId' }
+        - { $ref: '#/parameters/StepName' }
         - { $ref: 'common.yaml#/parameters/Limit' }
         - { $ref: 'common.yaml#/parameters/Cursor' }
       responses:
@@ -135,6 +151,26 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/schemas/WorkflowStepPage' }
+        default: { $ref: 'common.yaml#/responses/Problem' }
+
+  workflowStepsSummary:
+    get:
+      operationId: summarizeWorkflowSteps
+      summary: Count and average the steps that the list gives (approvers, admins)
+      tags: [Reports]
+      parameters:
+        - { $ref: '#/parameters/Preset' }
+        - { $ref: '#/parameters/From' }
+        - { $ref: '#/parameters/To' }
+        - { $ref: '#/parameters/State' }
+        - { $ref: '#/parameters/TemplateId' }
+        - { $ref: '#/parameters/StepName' }
+      responses:
+        '200':
+          description: The figure that all pages add up to
+          content:
+            application/json:
+              schema: { $ref: '#/schemas/DurationSummary' }
         default: { $ref: 'common.yaml#/responses/Problem' }
 
 parameters:
@@ -156,6 +192,33 @@ parameters:
     in: query
     description: The last day. A period touches at most 36 calendar months.
     schema: { $ref: 'common.yaml#/schemas/Date' }
+  CategoryId:
+    name: categoryId
+    in: query
+    schema: { $ref: 'common.yaml#/schemas/Id' }
+  Currency:
+    name: currency
+    in: query
+    required: true
+    schema: { type: string, pattern: '^[A-Z]{3}$' }
+  Stage:
+    name: stage
+    in: query
+    schema: { type: array, items: { type: string, enum: [lead, qualified, proposal, won, lost] } }
+  State:
+    name: state
+    in: query
+    required: true
+    schema: { type: string, enum: [finished, overdue] }
+  TemplateId:
+    name: templateId
+    in: query
+    schema: { $ref: 'common.yaml#/schemas/Id' }
+  StepName:
+    name: stepName
+    in: query
+    allowReserved: true
+    schema: { type: string, maxLength: 200 }
 
 schemas:
   ReportPeriod:
@@ -180,6 +243,26 @@ schemas:
     additionalProperties: false
     required: [count, averageSeconds]
     properties:
+      count: { type: integer }
+      averageSeconds: { type: [integer, 'null'] }
+
+  AmountSummary:
+    type: object
+    additionalProperties: false
+    required: [period, currency, count, amount]
+    properties:
+      period: { $ref: '#/schemas/ReportPeriod' }
+      currency: { type: string }
+      count: { type: integer }
+      amount: { $ref: 'common.yaml#/schemas/Decimal' }
+
+  DurationSummary:
+    type: object
+    additionalProperties: false
+    required: [period, state, count, averageSeconds]
+    properties:
+      period: { $ref: '#/schemas/ReportPeriod' }
+      state: { type: string, enum: [finished, overdue] }
       count: { type: integer }
       averageSeconds: { type: [integer, 'null'] }
 
@@ -235,13 +318,12 @@ schemas:
   SpendingLinePage:
     type: object
     additionalProperties: false
-    required: [period, currency, items, nextCursor, summary]
+    required: [period, currency, items, nextCursor]
     properties:
       period: { $ref: '#/schemas/ReportPeriod' }
       currency: { type: string }
       items: { type: array, items: { $ref: '#/schemas/SpendingLine' } }
       nextCursor: { $ref: 'common.yaml#/schemas/NullableString' }
-      summary: { anyOf: [{ $ref: '#/schemas/AmountFigure' }, { type: 'null' }] }
 
   PipelineStage:
     type: object
@@ -285,13 +367,12 @@ schemas:
   PipelineOpportunityPage:
     type: object
     additionalProperties: false
-    required: [period, currency, items, nextCursor, summary]
+    required: [period, currency, items, nextCursor]
     properties:
       period: { $ref: '#/schemas/ReportPeriod' }
       currency: { type: string }
       items: { type: array, items: { $ref: '#/schemas/PipelineOpportunity' } }
       nextCursor: { $ref: 'common.yaml#/schemas/NullableString' }
-      summary: { anyOf: [{ $ref: '#/schemas/AmountFigure' }, { type: 'null' }] }
 
   WorkflowStepFigures:
     type: object
@@ -340,10 +421,9 @@ schemas:
   WorkflowStepPage:
     type: object
     additionalProperties: false
-    required: [period, state, items, nextCursor, summary]
+    required: [period, state, items, nextCursor]
     properties:
       period: { $ref: '#/schemas/ReportPeriod' }
       state: { type: string, enum: [finished, overdue] }
       items: { type: array, items: { $ref: '#/schemas/WorkflowStepRow' } }
       nextCursor: { $ref: 'common.yaml#/schemas/NullableString' }
-      summary: { anyOf: [{ $ref: '#/schemas/DurationFigure' }, { type: 'null' }] }

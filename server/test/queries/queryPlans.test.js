@@ -163,11 +163,11 @@ for (const [path, query, indexName] of [
   ['/activities', { contactId: ID }, 'activities_by_contact'],
   ['/invoices/duplicate', { counterpartyId: ID, externalNumber: '1' }, 'documents_by_invoice_key'],
   ['/invoices/unpaid-counts', { today: '2027-01-10' }, 'documents_by_unpaid_invoice'],
-  ['/reports/spending', {}, 'expense_lines_by_date'],
-  ['/reports/spending/lines', { categoryId: ID }, 'expense_lines_by_date'],
-  ['/reports/pipeline', {}, 'opportunities_by_closed_at'],
-  ['/reports/pipeline/opportunities', { currency: 'PLN' }, 'opportunities_by_closed_at'],
-  ['/reports/workflow', {}, 'steps_by_finished_at'],
+  ['/reports/spending', {}, 'approved_lines_by_category'],
+  ['/reports/spending/lines', { categoryId: ID }, 'approved_lines_by_category'],
+  ['/reports/pipeline', {}, 'reported_opportunities_by_stage'],
+  ['/reports/pipeline/opportunities', { currency: 'PLN' }, 'reported_opportunities_by_stage'],
+  ['/reports/workflow', {}, 'finished_steps_by_date'],
   ['/reports/workflow/steps', { state: 'overdue' }, 'active_steps_by_due_at'],
   ['/workflow/instances', { targetId: ID }, 'processes_by_target'],
   ['/workflow/instances', { ownerId: ID, status: 'running' }, 'processes_by_owner'],
@@ -181,5 +181,22 @@ for (const [path, query, indexName] of [
     const details = planLines.map(line => line.detail).join('\n');
     assert.match(details, new RegExp(indexName));
     assert.doesNotMatch(details, /_by_org \(org_id=\?( AND rowid<\?)?\)/);
+  });
+}
+
+for (const [path, query, indexName] of [
+  ['/reports/spending/lines', {}, 'approved_lines_by_user'],
+  ['/reports/pipeline/opportunities', { currency: 'PLN' }, 'reported_opportunities_by_owner'],
+  ['/reports/workflow/steps', { state: 'finished' }, 'finished_steps_by_assignee'],
+  ['/reports/workflow/steps', { state: 'finished' }, 'finished_steps_by_requester'],
+]) {
+  test(`reads an approver's ${path} from their direct reports, through ${indexName}`, async t => {
+    const { server, approver } = await createTeam(t);
+
+    const planLines = await collectPlanLines(t, server, () =>
+      approver.get(path, query).expect(200),
+    );
+
+    assert.match(planLines.map(line => line.detail).join('\n'), new RegExp(indexName));
   });
 }

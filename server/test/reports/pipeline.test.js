@@ -4,7 +4,7 @@ import { test } from 'node:test';
 
 import { addTeam, createTeam } from '../support/createTeam.js';
 import { createOpportunity } from '../support/crm.js';
-import { getReport, listReportRows, sumAmounts } from '../support/reports.js';
+import { getReport, listReportRows, pickAmountFigure, sumAmounts } from '../support/reports.js';
 
 const JANUARY = { from: '2027-01-01', to: '2027-01-31' };
 
@@ -72,6 +72,19 @@ test('lists opportunities that add up to each figure', async t => {
       assert.deepEqual(sumAmounts(rows.map(row => row.amount)), figure);
     }
   }
+});
+
+test('summarises the opportunities of one currency in open and closed stages', async t => {
+  const { approver, employee } = await createTeam(t);
+  const inputs = await createPipeline(employee);
+  const query = { currency: 'PLN', stage: ['lead', 'won'] };
+
+  const summary = await getReport(approver, 'pipeline/opportunities/summary', query);
+
+  const matches = inputs.filter(
+    ({ currency, stage }) => currency === 'PLN' && query.stage.includes(stage),
+  );
+  assert.deepEqual(pickAmountFigure(summary), sumAmounts(matches.map(input => input.value)));
 });
 
 test("dates a win by its stage change, in the organisation's time zone", async t => {

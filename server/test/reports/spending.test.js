@@ -76,13 +76,46 @@ test('lists lines that add up to each figure', async t => {
   }
 });
 
-test('summarises all pages on the first', async t => {
+test('summarises the lines of one category', async t => {
+  const team = await createClaimTeam(t);
+  const lines = await createSpending(team);
+  const categoryId = team.category.id;
+
+  const summary = await getReport(team.approver, 'spending/lines/summary', {
+    ...PERIOD,
+    categoryId,
+  });
+
+  assert.deepEqual(
+    pickAmountFigure(summary),
+    sumLines(lines, line => line.categoryId === categoryId),
+  );
+});
+
+test("lists the organisation's lines across categories, the latest first", async t => {
   const team = await createClaimTeam(t);
   const lines = await createSpending(team);
 
-  const { summary } = await getReport(team.approver, 'spending/lines', { ...PERIOD, limit: 1 });
+  const rows = await listReportRows(team.admin, 'spending/lines', PERIOD);
 
-  assert.deepEqual(summary, sumAmounts(lines.map(line => line.amountGross)));
+  assert.deepEqual(
+    rows.map(row => row.date),
+    lines
+      .map(line => line.date)
+      .sort()
+      .reverse(),
+  );
+});
+
+test("lists no line of another organisation's category", async t => {
+  const { server, category, approveClaim } = await createClaimTeam(t);
+  await approveClaim();
+
+  const rows = await listReportRows(addTeam(server).admin, 'spending/lines', {
+    categoryId: category.id,
+  });
+
+  assert.deepEqual(rows, []);
 });
 
 test('counts a foreign line at its converted amount', async t => {

@@ -6,7 +6,9 @@ import { getReport, listReportRows } from '../support/reports.js';
 import { TEST_START_TIME } from '../support/startTestServer.js';
 import {
   ADMIN_APPROVAL,
+  buildTaskStep,
   createTemplate,
+  MANAGER_APPROVAL,
   runStepCommand,
   startProcess,
 } from '../support/workflow.js';
@@ -97,6 +99,38 @@ test('lists steps that add up to each figure', async t => {
       assert.deepEqual(toFigure(rows.map(row => row.seconds / HOUR_SECONDS)), figures[state]);
     }
   }
+});
+
+test('summarises the steps of one state', async t => {
+  const team = await createTeam(t);
+  await createProcesses(team);
+
+  const { count, averageSeconds } = await getReport(team.approver, 'workflow/steps/summary', {
+    state: 'finished',
+  });
+
+  assert.deepEqual({ count, averageSeconds }, toFigure(DECISION_HOURS));
+});
+
+test('adds up the steps that finished on both sides of a local month boundary', async t => {
+  const { server, admin, approver, employee } = await createTeam(t);
+  const template = await createTemplate(admin);
+  for (const time of ['2027-01-31T22:59:59.999Z', '2027-01-31T23:00:00.000Z']) {
+    server.clock.setNow(time);
+    await runStepCommand(approver, await startProcess(employee, { template }), 'approve');
+  }
+
+  assert.equal((await getReport(admin, 'workflow')).templates[0].steps[0].finished.count, 2);
+});
+
+test('counts a step once when a direct report both requested and holds it', async t => {
+  const { admin, approver, employee } = await createTeam(t);
+  const template = await createTemplate(admin, {
+    steps: [buildTaskStep(employee), MANAGER_APPROVAL],
+  });
+  await runStepCommand(employee, await startProcess(employee, { template }), 'complete');
+
+  assert.equal((await getReport(approver, 'workflow')).finished.count, 1);
 });
 
 test("reveals nothing of a direct report's process that the approver may not read", async t => {

@@ -19,11 +19,10 @@ export function toDurationFigure({ count, total }) {
 }
 
 /** Turns a page from `listSourceRows`, whose rows have an `amount`, from minor units into decimals. */
-export function toAmountPage({ items, nextCursor, summary }, currency) {
+export function toAmountPage({ items, nextCursor }, currency) {
   return {
     currency,
     items: items.map(item => ({ ...item, amount: fromMinorUnits(item.amount) })),
     nextCursor,
-    summary: summary && toAmountFigure(summary),
   };
 }

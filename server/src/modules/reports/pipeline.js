@@ -3,31 +3,36 @@ import { getWinRate } from '@parafa/domain/reports';
 
 import { sumGroups, toAmountFigure, toAmountPage } from './figures.js';
 import { groupBy } from './groupBy.js';
-import { listSourceRows } from './listSourceRows.js';
-import { getTeamCondition } from './scope.js';
-import { getAccessPredicate } from '../../access/accessPredicate.js';
+import { getRowsSql, listSourceRows, sumSourceRows } from './rowSources.js';
+import { DIRECT_REPORT_IDS_SQL } from '../team/repository.js';
 
-/** Those closed in the period, and those that are open now and existed by its end. */
-const FROM_OPPORTUNITIES = `
-  FROM (
-    SELECT sequence AS matched_sequence, closed_at AS dated_at FROM opportunities
-    WHERE org_id = @orgId AND closed_at >= @start AND closed_at < @end AND ${getTeamCondition('owner_id')}
-    UNION ALL
-    SELECT sequence, created_at FROM opportunities
-    WHERE org_id = @orgId AND is_open = 1 AND created_at < @end AND ${getTeamCondition('owner_id')}
-  ) CROSS JOIN opportunities ON opportunities.sequence = matched_sequence
-  WHERE ${getAccessPredicate('opportunity')}`;
+const OPPORTUNITY_COLUMNS_SQL = `id, title, owner_id AS ownerId, stage, value AS amount,
+  (SELECT name FROM companies WHERE companies.id = company_id) AS companyName`;
 
-/** @type {import('./listSourceRows.js').RowSource} */
-const OPPORTUNITY_SOURCE = {
-  fromSql: `${FROM_OPPORTUNITIES} AND currency = @currency
-    AND stage IN (SELECT stages.value FROM json_each(@stages) AS stages)`,
-  columnsSql: `id, title, (SELECT name FROM companies WHERE companies.id = company_id) AS companyName,
-    owner_id AS ownerId, stage, opportunities.value AS amount`,
-  dateSql: 'dated_at',
-  sequenceSql: 'sequence',
-  valueSql: 'opportunities.value',
-};
+/** Those that are open now and existed by the period's end, and those closed in the period. */
+const PERIOD_CONDITIONS = [
+  'stage IN (SELECT value FROM json_each(@openStages)) AND reported_at <= @last',
+  'stage IN (SELECT value FROM json_each(@closedStages)) AND reported_at BETWEEN @first AND @last',
+];
+
+/** @returns {import('./rowSources.js').RowSource} */
+function getOpportunitySource({ isAdmin, parameters }, { currency = null, stage = STAGES } = {}) {
+  const scopeSql = isAdmin ? 'org_id = @orgId' : `owner_id IN ${DIRECT_REPORT_IDS_SQL}`;
+  return {
+    table: 'opportunities',
+    conditions: PERIOD_CONDITIONS.map(
+      sql => `${scopeSql} AND ${sql} AND (@currency IS NULL OR currency = @currency)`,
+    ),
+    dateSql: 'reported_at',
+    valueSql: 'value',
+    parameters: {
+      ...parameters,
+      currency,
+      openStages: JSON.stringify(stage.filter(isOpenStage)),
+      closedStages: JSON.stringify(stage.filter(name => !isOpenStage(name))),
+    },
+  };
+}
 
 function summarizeCurrency(currency, groups) {
   const sumStage = stage => sumGroups(groups.filter(group => group.stage === stage));
@@ -39,19 +44,25 @@ function summarizeCurrency(currency, groups) {
   };
 }
 
-export function getPipelineReport(database, { currency, parameters }) {
+export function getPipelineReport(database, scope) {
+  const source = getOpportunitySource(scope);
   const groups = database.getRows(
-    `SELECT currency, stage, count(*) AS count, sum(opportunities.value) AS total ${FROM_OPPORTUNITIES}
-     GROUP BY currency, stage ORDER BY currency != @currency, currency`,
-    { ...parameters, currency },
+    `SELECT currency, stage, count(*) AS count, sum(value) AS total
+     FROM ${getRowsSql(source, ['currency', 'stage'])}
+     GROUP BY currency, stage ORDER BY currency != @baseCurrency, currency`,
+    { ...source.parameters, baseCurrency: scope.currency },
   );
   const groupsByCurrency = groupBy(groups, group => group.currency);
   return { currencies: [...groupsByCurrency].map(entry => summarizeCurrency(...entry)) };
 }
 
-export function listPipelineOpportunities(database, { parameters }, query) {
-  const { currency, stage = STAGES } = query;
-  const filters = { currency, stages: JSON.stringify(stage) };
-  const page = listSourceRows(database, OPPORTUNITY_SOURCE, { ...parameters, ...filters }, query);
-  return toAmountPage(page, currency);
+export function listPipelineOpportunities(database, scope, query) {
+  const source = getOpportunitySource(scope, query);
+  const page = listSourceRows(database, source, OPPORTUNITY_COLUMNS_SQL, query);
+  return toAmountPage(page, query.currency);
+}
+
+export function summarizePipelineOpportunities(database, scope, query) {
+  const group = sumSourceRows(database, getOpportunitySource(scope, query));
+  return { currency: query.currency, ...toAmountFigure(group) };
 }

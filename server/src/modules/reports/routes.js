@@ -1,14 +1,18 @@
 import { Router } from 'express';
 
-import { getPipelineReport, listPipelineOpportunities } from './pipeline.js';
+import {
+  getPipelineReport,
+  listPipelineOpportunities,
+  summarizePipelineOpportunities,
+} from './pipeline.js';
 import { resolveScope } from './scope.js';
-import { getSpendingReport, listSpendingLines } from './spending.js';
-import { getWorkflowReport, listWorkflowSteps } from './workflow.js';
+import { getSpendingReport, listSpendingLines, summarizeSpendingLines } from './spending.js';
+import { getWorkflowReport, listWorkflowSteps, summarizeWorkflowSteps } from './workflow.js';
 
 function handleReport(readReport) {
-  return ({ context, query }, response) => {
+  return async ({ context, query }, response) => {
     const scope = resolveScope(context, query);
-    response.json({ period: scope.period, ...readReport(context.database, scope, query) });
+    response.json({ period: scope.period, ...(await readReport(context.database, scope, query)) });
   };
 }
 
@@ -16,7 +20,13 @@ export const reportRoutes = Router();
 
 reportRoutes.get('/reports/spending', handleReport(getSpendingReport));
 reportRoutes.get('/reports/spending/lines', handleReport(listSpendingLines));
+reportRoutes.get('/reports/spending/lines/summary', handleReport(summarizeSpendingLines));
 reportRoutes.get('/reports/pipeline', handleReport(getPipelineReport));
 reportRoutes.get('/reports/pipeline/opportunities', handleReport(listPipelineOpportunities));
+reportRoutes.get(
+  '/reports/pipeline/opportunities/summary',
+  handleReport(summarizePipelineOpportunities),
+);
 reportRoutes.get('/reports/workflow', handleReport(getWorkflowReport));
 reportRoutes.get('/reports/workflow/steps', handleReport(listWorkflowSteps));
+reportRoutes.get('/reports/workflow/steps/summary', handleReport(summarizeWorkflowSteps));

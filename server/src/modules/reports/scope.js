@@ -1,6 +1,7 @@
 import {
   DEFAULT_REPORT_PRESET,
   getPresetPeriod,
+  splitIntoMonths,
   validateReportPeriod,
 } from '@parafa/domain/reports';
 import { canApprove, isAdmin } from '@parafa/domain/users';
@@ -8,27 +9,28 @@ import { canApprove, isAdmin } from '@parafa/domain/users';
 import { assertPermitted, assertValid } from '../../http/errors.js';
 import { getLocalBounds, getLocalDate } from '../organisations/localTime.js';
 import { findOrganisation } from '../organisations/repository.js';
-import { DIRECT_REPORT_IDS_SQL } from '../team/repository.js';
 
 /**
- * Whose records a report covers, and when.
+ * Whose records a report covers, and when. An admin's covers the organisation, and needs no access
+ * predicate, because admins read every record but drafts. An approver's covers their direct reports.
  *
  * @typedef {object} ReportScope
  * @property {import('@parafa/domain/reports').ReportPeriod} period
  * @property {string} currency The organisation's.
- * @property {object} parameters Those of the access predicates, the dates `@from` and `@to`, the
- *   timestamps `@start` (included) and `@end` (excluded), `@now` and `@isAdmin`.
+ * @property {boolean} isAdmin
+ * @property {object} parameters Those of the access predicates, `@now`, and the period's `@first`
+ *   and `@last` timestamps.
  */
-
-/** The SQL condition that the user id in `column` is one whose records the reader's reports cover. */
-export function getTeamCondition(column) {
-  return `(@isAdmin OR ${column} IN ${DIRECT_REPORT_IDS_SQL})`;
-}
 
 function resolvePeriod(context, { preset = DEFAULT_REPORT_PRESET, from, to }) {
   if (!from && !to) return getPresetPeriod(preset, getLocalDate(context));
   assertValid(validateReportPeriod({ from, to }));
   return { from, to };
+}
+
+function getTimestampRange(context, period) {
+  const { start, end } = getLocalBounds(context, period);
+  return { first: start, last: new Date(Date.parse(end) - 1).toISOString() };
 }
 
 /** @returns {ReportScope} */
@@ -39,12 +41,17 @@ export function resolveScope(context, query) {
   return {
     period,
     currency: findOrganisation(database, orgId).currency,
-    parameters: {
-      ...user.accessParameters,
-      ...period,
-      ...getLocalBounds(context, period),
-      now,
-      isAdmin: Number(isAdmin(user)),
-    },
+    isAdmin: isAdmin(user),
+    parameters: { ...user.accessParameters, now, ...getTimestampRange(context, period) },
   };
+}
+
+/** @returns {ReportScope[]} */
+export function splitScopeIntoMonths(database, scope) {
+  const context = { database, orgId: scope.parameters.orgId };
+  return splitIntoMonths(scope.period).map(period => ({
+    ...scope,
+    period,
+    parameters: { ...scope.parameters, ...getTimestampRange(context, period) },
+  }));
 }

@@ -2,28 +2,30 @@ import { splitIntoMonths } from '@parafa/domain/reports';
 
 import { sumGroups, toAmountFigure, toAmountPage } from './figures.js';
 import { groupBy } from './groupBy.js';
-import { listSourceRows } from './listSourceRows.js';
-import { getTeamCondition } from './scope.js';
-import { getAccessPredicate } from '../../access/accessPredicate.js';
+import { getRowsSql, listSourceRows, sumSourceRows } from './rowSources.js';
+import { DIRECT_REPORT_IDS_SQL } from '../team/repository.js';
 
 const CATEGORY_NAME_SQL = '(SELECT name FROM expense_categories WHERE id = category_id)';
+const LINE_COLUMNS_SQL = `id, claim_id AS claimId, user_id AS userId, date,
+  (SELECT title FROM expense_claims WHERE id = claim_id) AS claimTitle, ${CATEGORY_NAME_SQL} AS categoryName,
+  coalesce(nullif(description, ''), route) AS description, converted_amount AS amount`;
 
-const FROM_LINES = `
-  FROM expense_lines AS line CROSS JOIN expense_claims ON expense_claims.id = claim_id
-  WHERE line.org_id = @orgId AND line.date BETWEEN @from AND @to
-    AND ${getTeamCondition('line.user_id')}
-    AND expense_claims.status IN ('approved', 'paid') AND ${getAccessPredicate('expense_claim')}`;
+const ORGANISATION_CONDITION = `category_id IN (
+  SELECT id FROM expense_categories WHERE org_id = @orgId AND id = coalesce(@categoryId, id))`;
+/** A manager reads every approved claim of a direct report, so it needs no access predicate. */
+const TEAM_CONDITION = `user_id IN ${DIRECT_REPORT_IDS_SQL} AND (@categoryId IS NULL OR category_id = @categoryId)`;
 
-/** @type {import('./listSourceRows.js').RowSource} */
-const LINE_SOURCE = {
-  fromSql: `${FROM_LINES} AND (@categoryId IS NULL OR category_id = @categoryId)`,
-  columnsSql: `line.id, claim_id AS claimId, title AS claimTitle, line.user_id AS userId, line.date,
-    ${CATEGORY_NAME_SQL} AS categoryName, coalesce(nullif(description, ''), route) AS description,
-    converted_amount AS amount`,
-  dateSql: 'line.date',
-  sequenceSql: 'line.rowid',
-  valueSql: 'converted_amount',
-};
+/** @returns {import('./rowSources.js').RowSource} */
+function getLineSource({ period, isAdmin, parameters }, { categoryId = null } = {}) {
+  const scopeSql = isAdmin ? ORGANISATION_CONDITION : TEAM_CONDITION;
+  return {
+    table: 'expense_lines',
+    conditions: [`is_approved AND date BETWEEN @first AND @last AND ${scopeSql}`],
+    dateSql: 'date',
+    valueSql: 'converted_amount',
+    parameters: { ...parameters, first: period.from, last: period.to, categoryId },
+  };
+}
 
 function summarizeGroups(groups, period) {
   const groupsByMonth = groupBy(groups, group => group.month);
@@ -36,12 +38,17 @@ function summarizeGroups(groups, period) {
   };
 }
 
-export function getSpendingReport(database, { period, currency, parameters }) {
+export function getSpendingReport(database, scope) {
+  const { period, currency } = scope;
+  const source = getLineSource(scope);
+  // Days are in index order, so summing them first leaves few rows to sort by month.
   const groups = database.getRows(
     `SELECT category_id AS categoryId, ${CATEGORY_NAME_SQL} AS categoryName,
-       substr(line.date, 1, 7) AS month, count(*) AS count, sum(converted_amount) AS total
-     ${FROM_LINES} GROUP BY category_id, month`,
-    parameters,
+       substr(date, 1, 7) AS month, sum(count) AS count, sum(total) AS total
+     FROM (SELECT category_id, date, count(*) AS count, sum(value) AS total
+       FROM ${getRowsSql(source, ['category_id', 'date'])} GROUP BY category_id, date)
+     GROUP BY category_id, month`,
+    source.parameters,
   );
   const categories = [...groupBy(groups, group => group.categoryId).values()]
     .sort((first, second) => sumGroups(second).total - sumGroups(first).total)
@@ -53,8 +60,12 @@ export function getSpendingReport(database, { period, currency, parameters }) {
   return { currency, ...summarizeGroups(groups, period), categories };
 }
 
-export function listSpendingLines(database, { currency, parameters }, query) {
-  const { categoryId = null } = query;
-  const page = listSourceRows(database, LINE_SOURCE, { ...parameters, categoryId }, query);
-  return toAmountPage(page, currency);
+export function listSpendingLines(database, scope, query) {
+  const page = listSourceRows(database, getLineSource(scope, query), LINE_COLUMNS_SQL, query);
+  return toAmountPage(page, scope.currency);
+}
+
+export function summarizeSpendingLines(database, scope, query) {
+  const group = sumSourceRows(database, getLineSource(scope, query));
+  return { currency: scope.currency, ...toAmountFigure(group) };
 }

@@ -1,49 +1,57 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { sumGroups, toDurationFigure } from './figures.js';
 import { groupBy } from './groupBy.js';
-import { listSourceRows } from './listSourceRows.js';
-import { getTeamCondition } from './scope.js';
+import { getRowsSql, listSourceRows, sumSourceRows } from './rowSources.js';
+import { splitScopeIntoMonths } from './scope.js';
 import { getAccessPredicate } from '../../access/accessPredicate.js';
+import { DIRECT_REPORT_IDS_SQL } from '../team/repository.js';
+
+const FILTER_CONDITION = `(@stepName IS NULL OR name = @stepName)
+  AND (@templateId IS NULL OR template_id = @templateId)`;
+const READABLE_CONDITION = `(SELECT ${getAccessPredicate('process')} FROM processes WHERE id = process_id)`;
+
+/** The steps that a direct report holds, and the other steps of the processes that one requested. */
+const TEAM_CONDITIONS = [
+  `assignee_id IN ${DIRECT_REPORT_IDS_SQL}`,
+  `requester_id IN ${DIRECT_REPORT_IDS_SQL} AND (assignee_id IN ${DIRECT_REPORT_IDS_SQL}) IS NOT TRUE`,
+].map(sql => `${sql} AND ${READABLE_CONDITION}`);
 
 /** For each state: which steps have it, their date, and the seconds that they took or are late by. */
 const STEP_STATES = {
   finished: {
-    conditionSql: 'steps.finished_at >= @start AND steps.finished_at < @end',
-    dateSql: 'steps.finished_at',
-    valueSql: 'unixepoch(steps.finished_at) - unixepoch(activated_at)',
+    conditionSql: 'finished_at BETWEEN @first AND @last',
+    dateSql: 'finished_at',
+    valueSql: 'duration_seconds',
   },
   overdue: {
-    conditionSql: "steps.status = 'active' AND due_at < min(@now, @end)",
+    conditionSql: "org_id = @orgId AND status = 'active' AND due_at <= @last AND due_at < @now",
     dateSql: 'due_at',
     valueSql: 'unixepoch(@now) - unixepoch(due_at)',
   },
 };
 
-/** @returns {import('./listSourceRows.js').RowSource} */
-function getStepSource(state) {
+/** @returns {import('./rowSources.js').RowSource} */
+function getStepSource({ isAdmin, parameters }, { state, templateId = null, stepName = null }) {
   const { conditionSql, dateSql, valueSql } = STEP_STATES[state];
+  const scopeConditions = isAdmin ? ['org_id = @orgId'] : TEAM_CONDITIONS;
   return {
-    fromSql: `FROM steps CROSS JOIN processes ON processes.id = process_id
-      WHERE steps.org_id = @orgId AND ${conditionSql}
-        AND (@stepName IS NULL OR steps.name = @stepName)
-        AND (@templateId IS NULL OR template_id = @templateId)
-        AND (${getTeamCondition('assignee_id')} OR ${getTeamCondition('requester_id')})
-        AND ${getAccessPredicate('process')}`,
-    columnsSql: `steps.id, process_id AS processId, title AS processTitle, steps.name,
-      assignee_id AS assigneeId, ${dateSql} AS at, ${valueSql} AS seconds`,
+    table: 'steps',
+    conditions: scopeConditions.map(sql => `${conditionSql} AND ${FILTER_CONDITION} AND ${sql}`),
     dateSql,
-    sequenceSql: 'steps.sequence',
     valueSql,
+    parameters: { ...parameters, templateId, stepName },
   };
 }
 
 /** Steps are grouped by name, which survives a reordering of the template. */
-function listStepGroups(database, state, parameters) {
-  const { fromSql, valueSql } = getStepSource(state);
+function listStepGroups(database, scope, state) {
+  const source = getStepSource(scope, { state });
   const groups = database.getRows(
     `SELECT template_id AS templateId, (SELECT name FROM templates WHERE id = template_id) AS templateName,
-       steps.name AS stepName, min(step_order) AS stepOrder, count(*) AS count, sum(${valueSql}) AS total
-     ${fromSql} GROUP BY template_id, steps.name`,
-    { ...parameters, stepName: null, templateId: null },
+       name AS stepName, min(step_order) AS stepOrder, count(*) AS count, sum(value) AS total
+     FROM ${getRowsSql(source, ['template_id', 'name', 'step_order'])} GROUP BY template_id, name`,
+    source.parameters,
   );
   return groups.map(group => ({ ...group, state }));
 }
@@ -57,7 +65,10 @@ function summarizeGroups(groups) {
 }
 
 function summarizeTemplate(groups) {
-  const orderedGroups = groups.toSorted((first, second) => first.stepOrder - second.stepOrder);
+  const orderedGroups = groups.toSorted(
+    (first, second) =>
+      first.stepOrder - second.stepOrder || first.stepName.localeCompare(second.stepName),
+  );
   const groupsByName = groupBy(orderedGroups, group => group.stepName);
   return {
     id: groups[0].templateId,
@@ -71,13 +82,28 @@ function summarizeTemplate(groups) {
 }
 
 function compareTemplates(first, second) {
-  return second.overdue.count - first.overdue.count || second.finished.count - first.finished.count;
+  return (
+    second.overdue.count - first.overdue.count ||
+    second.finished.count - first.finished.count ||
+    first.id.localeCompare(second.id)
+  );
 }
 
-export function getWorkflowReport(database, { parameters }) {
-  const groups = Object.keys(STEP_STATES).flatMap(state =>
-    listStepGroups(database, state, parameters),
-  );
+/** Other requests run between months. A finished step never changes, so none is counted twice. */
+async function listFinishedGroups(database, scope) {
+  const groups = [];
+  for (const monthScope of splitScopeIntoMonths(database, scope)) {
+    await setImmediate();
+    groups.push(...listStepGroups(database, monthScope, 'finished'));
+  }
+  return groups;
+}
+
+export async function getWorkflowReport(database, scope) {
+  const groups = [
+    ...(await listFinishedGroups(database, scope)),
+    ...listStepGroups(database, scope, 'overdue'),
+  ];
   const groupsByTemplate = groupBy(groups, group => group.templateId);
   return {
     ...summarizeGroups(groups),
@@ -85,9 +111,15 @@ export function getWorkflowReport(database, { parameters }) {
   };
 }
 
-export function listWorkflowSteps(database, { parameters }, query) {
-  const { state, templateId = null, stepName = null } = query;
-  const filters = { templateId, stepName };
-  const page = listSourceRows(database, getStepSource(state), { ...parameters, ...filters }, query);
-  return { ...page, state, summary: page.summary && toDurationFigure(page.summary) };
+export function listWorkflowSteps(database, scope, query) {
+  const source = getStepSource(scope, query);
+  const columnsSql = `id, process_id AS processId, name, assignee_id AS assigneeId,
+    (SELECT title FROM processes WHERE id = process_id) AS processTitle,
+    ${source.dateSql} AS at, ${source.valueSql} AS seconds`;
+  return { state: query.state, ...listSourceRows(database, source, columnsSql, query) };
+}
+
+export function summarizeWorkflowSteps(database, scope, query) {
+  const group = sumSourceRows(database, getStepSource(scope, query));
+  return { state: query.state, ...toDurationFigure(group) };
 }

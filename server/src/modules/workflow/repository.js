@@ -82,10 +82,10 @@ function saveStep(database, step) {
   database.execute(
     `INSERT INTO steps (id, org_id, process_id, step_order, name, kind, instructions, assignee_role,
        assignee_user_id, due_days, assignee_id, status, activated_at, due_at, finished_at, finished_by,
-       min_amount, is_below_threshold, comment, absent_user_id, reassignments)
+       min_amount, is_below_threshold, comment, absent_user_id, reassignments, template_id, requester_id)
      VALUES (@id, @orgId, @instanceId, @order, @name, @kind, @instructions, @assigneeRole,
        @assigneeUserId, @dueDays, @assigneeId, @status, @activatedAt, @dueAt, @finishedAt, @finishedBy,
-       @minAmount, @isBelowThreshold, @comment, @absentUserId, @reassignments)
+       @minAmount, @isBelowThreshold, @comment, @absentUserId, @reassignments, @templateId, @requesterId)
      ON CONFLICT (id) DO UPDATE SET assignee_user_id = @assigneeUserId, assignee_id = @assigneeId,
        status = @status, activated_at = @activatedAt, due_at = @dueAt, finished_at = @finishedAt,
        finished_by = @finishedBy, comment = @comment, absent_user_id = @absentUserId,
@@ -114,7 +114,8 @@ export function saveProcess(database, process) {
        finished_at = @finishedAt, cancelled_by = @cancelledBy, cancel_reason = @cancelReason`,
     process,
   );
-  for (const step of process.steps) saveStep(database, { ...step, orgId: process.orgId });
+  const { orgId, templateId, requesterId } = process;
+  for (const step of process.steps) saveStep(database, { ...step, orgId, templateId, requesterId });
 }
 
 export function indexProcess(database, process) {

@@ -43,6 +43,11 @@ export const OVERVIEW_ROWS = [
     query: () => ({ currency: 'PLN' }),
     statuses: APPROVERS_ONLY,
   },
+  {
+    operationId: 'summarizePipelineOpportunities',
+    query: () => ({ currency: 'PLN' }),
+    statuses: APPROVERS_ONLY,
+  },
   { operationId: 'getSpendingReport', statuses: APPROVERS_ONLY },
   {
     operationId: 'listSpendingLines',
@@ -50,9 +55,19 @@ export const OVERVIEW_ROWS = [
     query: ({ category }) => ({ categoryId: category.id }),
     statuses: APPROVERS_ONLY,
   },
+  {
+    operationId: 'summarizeSpendingLines',
+    query: ({ category }) => ({ categoryId: category.id }),
+    statuses: APPROVERS_ONLY,
+  },
   { operationId: 'getWorkflowReport', statuses: APPROVERS_ONLY },
   {
     operationId: 'listWorkflowSteps',
+    query: ({ template }) => ({ state: 'finished', templateId: template.id }),
+    statuses: APPROVERS_ONLY,
+  },
+  {
+    operationId: 'summarizeWorkflowSteps',
     query: ({ template }) => ({ state: 'finished', templateId: template.id }),
     statuses: APPROVERS_ONLY,
   },
