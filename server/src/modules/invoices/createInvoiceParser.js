@@ -2,15 +2,18 @@ import { Piscina } from 'piscina';
 
 import { ProblemError } from '../../http/errors.js';
 
-const WORKER_IDLE_TIMEOUT_MS = 60_000;
+const WORKER_IDLE_TIMEOUT_MS = 10_000;
 
-/** Parses in worker threads, which start on demand, so that a large invoice delays no other request. */
+/**
+ * Parses in a worker thread, which starts on demand, so that a large invoice delays no other kind of
+ * request. A second thread would add a heap of its own.
+ */
 export function createInvoiceParser() {
   const pool = new Piscina({
     filename: new URL('./readInvoiceFile.js', import.meta.url).href,
     name: 'readInvoiceFile',
     minThreads: 0,
-    maxThreads: 2,
+    maxThreads: 1,
     idleTimeout: WORKER_IDLE_TIMEOUT_MS,
   });
 

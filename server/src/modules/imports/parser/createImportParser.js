@@ -2,18 +2,20 @@ import { Piscina } from 'piscina';
 
 import { ImportFileError } from './ImportFileError.js';
 
-const WORKER_IDLE_TIMEOUT_MS = 10_000;
 /** Stops a workbook that passes the size checks and is still huge in memory. */
 const WORKER_HEAP_LIMIT_MB = 1024;
 
-/** Parses in worker threads, which start on demand, so that a large file delays no other request. */
+/**
+ * Parses in a worker thread, so that a large file delays no other kind of request. The thread ends
+ * with its last file, which frees its heap before the rows are imported.
+ */
 export function createImportParser() {
   const pool = new Piscina({
     filename: new URL('./readImportFile.js', import.meta.url).href,
     name: 'readImportFile',
     minThreads: 0,
-    maxThreads: 2,
-    idleTimeout: WORKER_IDLE_TIMEOUT_MS,
+    maxThreads: 1,
+    idleTimeout: 0,
     resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_LIMIT_MB },
   });
 
