@@ -10,6 +10,7 @@ import { ListSkeleton } from '../../../components/states/ListSkeleton';
 import { useServerPages } from '../../../entities/records/useServerPages';
 import { ReportStatus } from '../components/ReportStatus';
 import { RowsSummary } from '../components/RowsSummary';
+import { fetchRowsPage } from '../fetchRowsPage';
 import { REPORT_KINDS } from '../reportKinds';
 
 /** The records behind one figure of a report. */
@@ -17,7 +18,11 @@ export function ReportRowsScreen({ route }) {
   const { t } = useTranslation();
   const { reportKey, title, query } = route.params;
   const { rowsPath, appearance } = REPORT_KINDS[reportKey];
-  const request = useServerPages(rowsPath, { params: query, isEnabled: useIsFocused() });
+  const request = useServerPages(rowsPath, {
+    params: query,
+    isEnabled: useIsFocused(),
+    fetchPage: fetchRowsPage,
+  });
   const { pages } = request;
   const [firstPage] = pages;
   const hasRows = firstPage?.items.length > 0;
