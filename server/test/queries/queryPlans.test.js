@@ -163,8 +163,6 @@ for (const [path, query, indexName] of [
   ['/activities', { contactId: ID }, 'activities_by_contact'],
   ['/invoices/duplicate', { counterpartyId: ID, externalNumber: '1' }, 'documents_by_invoice_key'],
   ['/invoices/unpaid-counts', { today: '2027-01-10' }, 'documents_by_unpaid_invoice'],
-  ['/reports/spending', {}, 'approved_lines_by_category'],
-  ['/reports/spending/lines', { categoryId: ID }, 'approved_lines_by_category'],
   ['/reports/pipeline', {}, 'reported_opportunities_by_stage'],
   ['/reports/pipeline/opportunities', { currency: 'PLN' }, 'reported_opportunities_by_stage'],
   ['/reports/workflow', {}, 'finished_steps_by_date'],
@@ -184,17 +182,24 @@ for (const [path, query, indexName] of [
   });
 }
 
-for (const [path, query, indexName] of [
-  ['/reports/spending/lines', {}, 'approved_lines_by_user'],
-  ['/reports/pipeline/opportunities', { currency: 'PLN' }, 'reported_opportunities_by_owner'],
-  ['/reports/workflow/steps', { state: 'finished' }, 'finished_steps_by_assignee'],
-  ['/reports/workflow/steps', { state: 'finished' }, 'finished_steps_by_requester'],
+for (const [role, path, query, indexName] of [
+  ['admin', '/reports/spending', {}, 'approved_lines_by_category'],
+  ['admin', '/reports/spending/lines', { categoryId: ID }, 'approved_lines_by_category'],
+  ['approver', '/reports/spending/lines', {}, 'approved_lines_by_user'],
+  [
+    'approver',
+    '/reports/pipeline/opportunities',
+    { currency: 'PLN' },
+    'reported_opportunities_by_owner',
+  ],
+  ['approver', '/reports/workflow/steps', { state: 'finished' }, 'finished_steps_by_assignee'],
+  ['approver', '/reports/workflow/steps', { state: 'finished' }, 'finished_steps_by_requester'],
 ]) {
-  test(`reads an approver's ${path} from their direct reports, through ${indexName}`, async t => {
-    const { server, approver } = await createTeam(t);
+  test(`reads ${path} for an ${role} through ${indexName}`, async t => {
+    const team = await createTeam(t);
 
-    const planLines = await collectPlanLines(t, server, () =>
-      approver.get(path, query).expect(200),
+    const planLines = await collectPlanLines(t, team.server, () =>
+      team[role].get(path, query).expect(200),
     );
 
     assert.match(planLines.map(line => line.detail).join('\n'), new RegExp(indexName));
