@@ -11,6 +11,10 @@ export function normalizeTaxId(taxId) {
   return isBlank(taxId) ? null : taxId.replace(/[\s‐-―-]/g, '').replace(/^PL/i, '');
 }
 
+export function isTaxId(text) {
+  return /^\d{10}$/.test(text);
+}
+
 export function hasValidTaxIdChecksum(taxId) {
   const weightedSum = TAX_ID_WEIGHTS.reduce((sum, weight, index) => sum + weight * taxId[index], 0);
   return weightedSum % 11 === Number(taxId[9]);
@@ -35,7 +39,7 @@ export function buildCompany(input, { userId, now }) {
 export function validateCompany(company, parsePhoneNumber) {
   return collectErrors({
     name: checkRequiredName(company.name),
-    taxId: company.taxId !== null && !/^\d{10}$/.test(company.taxId) && 'invalid_tax_id',
+    taxId: company.taxId !== null && !isTaxId(company.taxId) && 'invalid_tax_id',
     phone: checkPhone(company.phone, parsePhoneNumber),
     address: checkName(company.address),
   });

@@ -6,7 +6,8 @@ import { useSelector } from 'react-redux';
 
 import { applyRunningProcess } from './applyRunningProcess';
 import { describeRegisterNumber } from './describeRegisterNumber';
-import { DOCUMENT_STATUS_TONES, DOCUMENT_TYPE_APPEARANCE } from './documentAppearance';
+import { DOCUMENT_TYPE_APPEARANCE } from './documentAppearance';
+import { DocumentStatusBadge } from './DocumentStatusBadge';
 import { Badge } from '../../components/Badge';
 import { IconTile } from '../../components/IconTile';
 import { joinParts } from '../../components/joinParts';
@@ -14,22 +15,22 @@ import { ListRow } from '../../components/list/ListRow';
 import { PendingBadge } from '../../components/PendingBadge';
 import { useFormatters } from '../../i18n/useFormatters';
 import { PaidBadge } from '../invoices/PaidBadge';
-import { selectRunningProcessByTargetId } from '../processes/processSelectors';
+import {
+  selectPendingTargetIds,
+  selectRunningProcessByTargetId,
+} from '../processes/processSelectors';
+import { ProcessStatusBadge } from '../processes/ProcessStatusBadge';
+
+/** "Paid" implies these, so a row shows it alone. */
+const STATUSES_IMPLIED_BY_PAYMENT = ['registered', 'approved'];
 
 function ProgressBadge({ document, process }) {
-  const { t } = useTranslation();
+  const hasPendingProcess = useSelector(state => selectPendingTargetIds(state).has(document.id));
 
-  if (document.isPending || process?.isPending) return <PendingBadge />;
-  if (process) {
-    const progress = { stepNumber: process.currentStep, stepCount: process.steps.length };
-    return <Badge label={t('documents.progress', progress)} tone="info" />;
-  }
-  return (
-    <Badge
-      label={t(`documents.status.${document.status}`)}
-      tone={DOCUMENT_STATUS_TONES[document.status]}
-    />
-  );
+  if (document.isPending || hasPendingProcess) return <PendingBadge />;
+  if (process) return <ProcessStatusBadge process={process} />;
+  if (document.paidAt && STATUSES_IMPLIED_BY_PAYMENT.includes(document.status)) return null;
+  return <DocumentStatusBadge document={document} />;
 }
 
 /** Opens the document's detail, unless `onPress` is given. `detail` replaces its register number. */

@@ -5,12 +5,3 @@ export const DOCUMENT_TYPE_APPEARANCE = {
   contract: { icon: 'ribbon-outline', tone: 'warning' },
   invoice: { icon: 'receipt-outline', tone: 'accent' },
 };
-
-export const DOCUMENT_STATUS_TONES = {
-  draft: 'neutral',
-  registered: 'neutral',
-  in_workflow: 'info',
-  approved: 'success',
-  rejected: 'danger',
-  archived: 'neutral',
-};

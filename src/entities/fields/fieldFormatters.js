@@ -1,12 +1,17 @@
+import { describeSteps } from '../templates/describeSteps';
+
 /**
  * @typedef {object} FormatContext
  * @property {import('i18next').TFunction} t
  * @property {ReturnType<typeof import('../../i18n/createFormatters').createFormatters>} formatters
+ * @property {string} [baseCurrency] The organisation's, for a total that the server computed.
  * @property {(entity: string, id: string) => object | undefined} findRecord
  */
 
 const formatText = text => text;
 const formatAmount = (amount, { formatters }) => formatters.formatAmount(amount);
+const formatBaseMoney = (amount, { formatters, baseCurrency }) =>
+  formatters.formatMoney(amount, baseCurrency);
 const formatFactor = (factor, { formatters }) => formatters.formatFactor(factor);
 const formatDate = (date, { formatters }) => formatters.formatDate(date);
 const formatDateTime = (timestamp, { formatters }) => formatters.formatDateTime(timestamp);
@@ -101,7 +106,7 @@ export const FIELD_FORMATTERS = {
     paymentMethod: createEnumFormatter('expenses.paymentMethod'),
     route: formatText,
     distanceKm: formatFactor,
-    totalGross: formatAmount,
+    totalGross: formatBaseMoney,
     status: createEnumFormatter('expenses.status'),
     approverId: formatUser,
     absentUserId: formatUser,
@@ -151,7 +156,7 @@ export const FIELD_FORMATTERS = {
     name: formatText,
     category: createEnumFormatter('templates.category'),
     active: formatBoolean,
-    steps: steps => steps.map(step => step.name).join(' → '),
+    steps: describeSteps,
   },
   user: { substituteId: formatUser, startDate: formatDate, endDate: formatDate },
 };

@@ -8,12 +8,14 @@ import { joinParts } from '../../components/joinParts';
 import { TimelineItem } from '../../components/Timeline';
 import { useFormatters } from '../../i18n/useFormatters';
 import { selectRecord } from '../../sync/overlay';
+import { useOrganisation } from '../users/useCurrentUser';
 import { useUserNames } from '../users/useUserNames';
 
 export function HistoryEntry({ entry }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const getUserName = useUserNames();
+  const { currency: baseCurrency } = useOrganisation();
   const store = useStore();
   const findRecord = (entity, id) => selectRecord(store.getState(), entity, id);
   const time = formatters.formatRelativeDateTime(entry.occurredAt);
@@ -25,7 +27,9 @@ export function HistoryEntry({ entry }) {
       subtitle={joinParts([describeActor(t, getUserName, entry), time])}
       note={entry.comment && t('workflow.history.quote', { text: entry.comment })}
     >
-      <FieldChanges changes={describeFieldChanges(entry, { t, formatters, findRecord })} />
+      <FieldChanges
+        changes={describeFieldChanges(entry, { t, formatters, findRecord, baseCurrency })}
+      />
     </TimelineItem>
   );
 }

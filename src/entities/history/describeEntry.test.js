@@ -1,4 +1,5 @@
 import { describeAction, describeActor, describeFieldChanges } from './describeEntry';
+import { createFormatters } from '../../i18n/createFormatters';
 import { createI18n } from '../../i18n/createI18n';
 
 const { t } = createI18n('en');
@@ -35,4 +36,13 @@ test('translates enum values', () => {
 
 test('omits a field that has no formatter', () => {
   expect(describeChange({ field: 'unknownId', oldValue: null, newValue: 'id-1' })).toEqual([]);
+});
+
+test("shows a claim's total with its currency", () => {
+  const changes = [{ field: 'totalGross', oldValue: null, newValue: '100.50' }];
+  const context = { t, formatters: createFormatters({ language: 'en', t }), baseCurrency: 'PLN' };
+
+  const [{ newText }] = describeFieldChanges({ entity: 'expense_claim', changes }, context);
+
+  expect(newText).toMatch(/^PLN\s100\.50$/);
 });

@@ -12,6 +12,7 @@ import { showToast } from '../../components/toast/showToast';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useConfirmDuplicate } from '../invoices/useConfirmDuplicate';
 import { useFormSave } from '../saves/useFormSave';
+import { getDefaultTemplateId } from '../templates/getDefaultTemplateId';
 import { useApplicableTemplates } from '../templates/useApplicableTemplates';
 import { useOrganisation } from '../users/useCurrentUser';
 
@@ -21,7 +22,7 @@ export function StartProcessSheet({ isOpen, onClose, targetType, target, request
   const { crypto } = usePlatform();
   const { currency: baseCurrency } = useOrganisation();
   const templates = useApplicableTemplates(targetType, target.type);
-  const form = useForm({ values: { templateId: templates.length === 1 ? templates[0].id : null } });
+  const form = useForm({ values: { templateId: getDefaultTemplateId(templates) } });
   const formSave = useFormSave(form);
   const { confirmDuplicate, isChecking } = useConfirmDuplicate();
   const isSaving = isChecking || formSave.isSaving;

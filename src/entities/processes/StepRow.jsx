@@ -21,9 +21,9 @@ export function StepRow({ process, now }) {
       process={process}
       now={now}
       appearance={appearance}
-      title={step.name}
+      title={addSubstitution(step.name, step.absentUserId)}
       subtitle={joinParts([process.title, amountText])}
-      detail={addSubstitution(requesterName, step.absentUserId)}
+      detail={requesterName}
       badge={
         <Text variant="small" color="muted">
           {formatRelativeDateTime(step.dueAt, { isSentenceStart: true })}

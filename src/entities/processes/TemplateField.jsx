@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '../../components/form/SelectField';
+import { describeSteps } from '../templates/describeSteps';
 import { useApplicableTemplates } from '../templates/useApplicableTemplates';
 
 function toOption(template) {
-  const subtitle = template.steps.map(step => step.name).join(' → ');
+  const subtitle = describeSteps(template.steps);
   return { value: template.id, label: template.name, subtitle };
 }
 

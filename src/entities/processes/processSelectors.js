@@ -4,9 +4,12 @@ import { compareByDueTime } from './processList';
 import { isAwaitingApproval, isAwaitingUser } from './processState';
 import { selectRecords } from '../../sync/overlay';
 
-const selectRunningProcesses = createSelector(
-  [state => selectRecords(state, 'process')],
-  processes => processes.filter(process => process.status === 'running'),
+function selectProcesses(state) {
+  return selectRecords(state, 'process');
+}
+
+const selectRunningProcesses = createSelector([selectProcesses], processes =>
+  processes.filter(process => process.status === 'running'),
 );
 
 export const selectRunningProcessByTargetId = createSelector(
@@ -15,6 +18,13 @@ export const selectRunningProcessByTargetId = createSelector(
     new Map(
       processes.filter(process => process.targetId).map(process => [process.targetId, process]),
     ),
+);
+
+/** The targets whose status a queued start, decision or cancellation will change. */
+export const selectPendingTargetIds = createSelector(
+  [selectProcesses],
+  processes =>
+    new Set(processes.filter(process => process.isPending).map(({ targetId }) => targetId)),
 );
 
 /** The processes whose active step is the signed-in user's, the earliest due first. */

@@ -1,13 +1,8 @@
 import { isTemplateApplicable } from '@parafa/domain/templates';
 import { useCallback } from 'react';
 
-import { createNameComparator } from '../records/recordKeys';
+import { TEMPLATE_LIST } from './templateList';
 import { useRecordList } from '../records/useRecordList';
-
-export const TEMPLATE_LIST = {
-  entity: 'template',
-  compare: createNameComparator(template => template.name),
-};
 
 export function useApplicableTemplates(targetType, documentType) {
   const filter = useCallback(

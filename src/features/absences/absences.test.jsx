@@ -83,5 +83,5 @@ test('says in the substitute’s inbox whose step it is', async () => {
 
   await openTab('Workflow');
 
-  expect(await screen.findByText('Piotr Lis · for Marta Zielińska')).toBeTruthy();
+  expect(await screen.findByText('Approve the cost · for Marta Zielińska')).toBeTruthy();
 });

@@ -49,13 +49,13 @@ function describeQuantity({ quantity, unit, unitPrice }, { formatNumber, formatA
   return [count, price].filter(Boolean).join(' × ');
 }
 
-function buildLineRows(lines, text) {
-  const { t, formatAmount } = text;
+function buildLineRows(lines, context) {
+  const { t, formatAmount } = context;
   return lines.map(line => {
     const amount = line.amountNet ?? line.amountGross;
     const amountKey = line.amountNet ? 'invoices.view.lineNet' : 'invoices.view.lineGross';
     const captions = [
-      describeQuantity(line, text),
+      describeQuantity(line, context),
       line.vatRate && describeVatRate(t, line.vatRate),
     ];
     return {
@@ -105,19 +105,19 @@ function buildPaymentRows({ paymentMethod, bankAccounts }, { t }) {
  * The sections of a `GroupedList`.
  *
  * @param {import('../../api/schema').Invoice} invoice
- * @param {object} text `t` and the formatters.
+ * @param {object} context `t` and the formatters.
  */
-export function buildInvoiceSections(invoice, text) {
+export function buildInvoiceSections(invoice, context) {
   const rowsBySection = {
-    parties: buildPartyRows(invoice, text),
-    lines: buildLineRows(invoice.lines, text),
-    orderLines: buildLineRows(invoice.orderLines, text),
-    totals: buildTotalRows(invoice, text),
-    payment: buildPaymentRows(invoice, text),
+    parties: buildPartyRows(invoice, context),
+    lines: buildLineRows(invoice.lines, context),
+    orderLines: buildLineRows(invoice.orderLines, context),
+    totals: buildTotalRows(invoice, context),
+    payment: buildPaymentRows(invoice, context),
   };
   return Object.entries(rowsBySection).map(([key, rows]) => ({
     key,
-    title: text.t(`invoices.section.${key}`),
+    title: context.t(`invoices.section.${key}`),
     items: rows.map((row, index) => ({ ...row, id: index })),
   }));
 }

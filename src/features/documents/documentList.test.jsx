@@ -24,7 +24,7 @@ function getListProps() {
   return screen.UNSAFE_getByType(FlashList).props;
 }
 
-async function searchFor(text) {
+async function enterSearchQuery(text) {
   fireEvent.changeText(await screen.findByPlaceholderText('Title, number or company'), text);
 }
 
@@ -44,7 +44,7 @@ test('search ignores Polish diacritics', async () => {
   await openDocuments(employee);
   await screen.findByText('Oak boards');
 
-  await searchFor('lodz');
+  await enterSearchQuery('lodz');
 
   await waitFor(() => expect(screen.queryByText('Oak boards')).not.toBeOnTheScreen());
   expect(screen.getByText('Lease in Łódź')).toBeOnTheScreen();
@@ -85,7 +85,7 @@ test('the awaitingMe route param replaces the search with the documents at my st
   await createRegisteredDocument(employee, { title: 'Courier services' });
   await startProcess(employee, { template: await createTemplate(admin), document });
   const app = await openDocuments(approver);
-  await searchFor('courier');
+  await enterSearchQuery('courier');
 
   app.navigateTo('Tabs', { screen: 'Documents', params: { filter: 'awaitingMe' } });
 

@@ -1,13 +1,12 @@
 import { canApprove, hasFinanceAccess, isAdmin } from '@parafa/domain/users';
 
-import { selectExpensesSubtitle } from './selectExpensesSubtitle';
-import { selectProductsSubtitle } from './selectProductsSubtitle';
-import { getDayPeriod, toDay } from '../../components/calendar/days';
-import { joinParts } from '../../components/joinParts';
-import { isInCalendar } from '../../entities/events/eventList';
-import { selectMyOpenTasks } from '../../entities/tasks/taskSelectors';
-import { selectRecords } from '../../sync/overlay';
-import { selectAttentionCount } from '../../sync/queueSelectors';
+import {
+  selectCalendarSubtitle,
+  selectExpensesSubtitle,
+  selectFinanceSubtitle,
+  selectProductsSubtitle,
+  selectSettingsSubtitle,
+} from './menuSubtitles';
 
 /**
  * A row of the menu. Its texts are `more.menu.<key>.title` and `more.menu.<key>.subtitle`.
@@ -20,24 +19,6 @@ import { selectAttentionCount } from '../../sync/queueSelectors';
  * @property {(user: object) => boolean} [isAllowed] Without it, every user sees the row.
  * @property {(state: object, t: Function, now: string) => string | null} [selectSubtitle] A live subtitle, which replaces the fixed one.
  */
-
-function selectCalendarSubtitle(state, t, now) {
-  const today = getDayPeriod(toDay(now));
-  const events = selectRecords(state, 'event').filter(event =>
-    isInCalendar(event, state.userId, today),
-  );
-  const tasks = selectMyOpenTasks(state);
-  const parts = [
-    events.length > 0 && t('calendar.todayCount', { count: events.length }),
-    tasks.length > 0 && t('calendar.openTaskCount', { count: tasks.length }),
-  ];
-  return joinParts(parts) || null;
-}
-
-function selectSettingsSubtitle(state, t) {
-  const count = selectAttentionCount(state);
-  return count > 0 ? t('more.attentionCount', { count }) : null;
-}
 
 /** Each group is one card. @type {MenuItem[][]} */
 export const MENU_GROUPS = [
@@ -86,6 +67,7 @@ export const MENU_GROUPS = [
       icon: 'calculator-outline',
       tone: 'success',
       isAllowed: hasFinanceAccess,
+      selectSubtitle: selectFinanceSubtitle,
     },
   ],
   [

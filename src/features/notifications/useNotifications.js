@@ -31,7 +31,7 @@ export function useNotifications({ isUnreadOnly }) {
         title: t('notifications.earlier'),
         items: items.filter(item => !isToday(item)),
       },
-    ].filter(section => section.items.length > 0);
+    ];
   }, [records, unread, isUnreadOnly, now, t]);
 
   return { list, sections, unreadCount: unread.size };

@@ -43,8 +43,8 @@ export function toStep({ assignee, assigneeUserId, dueDays, minAmount, index, ..
   };
 }
 
-/** Returns `steps` with `step` at `index`, in place of any earlier version of it. */
-export function placeStep(steps, step, index) {
+/** Returns `steps` with `step` at `index`, replacing any earlier version of it. */
+export function insertStep(steps, step, index) {
   const otherSteps = steps.filter(({ id }) => id !== step.id);
   return [...otherSteps.slice(0, index), step, ...otherSteps.slice(index)];
 }

@@ -14,7 +14,7 @@ export function InvoiceHeader({ invoice }) {
   const columns = [
     { label: t('documents.detail.issued'), date: invoice.docDate },
     { label: t('invoices.view.saleDate'), date: invoice.saleDate },
-    { label: t('documents.field.dueDate'), date: invoice.dueDate },
+    { label: t('documents.detail.payBy'), date: invoice.dueDate },
   ]
     .filter(column => column.date)
     .map(({ label, date }) => ({ label, value: formatDate(date) }));

@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 
+import { useAsyncResult } from '../../../entities/attachments/useAsyncResult';
 import { useIsOnline } from '../../../entities/records/useIsOnline';
 import { useSync } from '../../../session/SessionContext';
 
@@ -22,23 +23,9 @@ async function loadFile(sync, file, isOnline) {
 export function useLocalFile(file) {
   const sync = useSync();
   const isOnline = useIsOnline();
-  const [attempt, setAttempt] = useState(0);
-  const [result, setResult] = useState(null);
+  const [retryCount, setRetryCount] = useState(0);
+  const load = useCallback(() => loadFile(sync, file, isOnline), [sync, file, isOnline]);
+  const result = useAsyncResult(`${file.fileKey}/${retryCount}`, load);
 
-  useEffect(() => {
-    let isCurrent = true;
-    loadFile(sync, file, isOnline).then(
-      loaded => isCurrent && setResult({ ...loaded, fileKey: file.fileKey, attempt }),
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [sync, file, isOnline, attempt]);
-
-  const isLoaded = result?.fileKey === file.fileKey && result.attempt === attempt;
-  return {
-    status: isLoaded ? result.status : 'loading',
-    uri: isLoaded ? result.uri : undefined,
-    retry: () => setAttempt(attempt + 1),
-  };
+  return { status: 'loading', ...result, retry: () => setRetryCount(retryCount + 1) };
 }

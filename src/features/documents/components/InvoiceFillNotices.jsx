@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { NewSellerOffer } from './NewSellerOffer';
+import { NewCounterpartyOffer } from './NewCounterpartyOffer';
 import { Notice } from '../../../components/Notice';
 import { useIsOnline } from '../../../entities/records/useIsOnline';
 
@@ -10,7 +10,7 @@ const FIELD_LABELS = { counterpartyId: 'counterparty' };
 export function InvoiceFillNotices({ invoiceFill }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { fill, applyConflictingValues, selectCreatedSeller } = invoiceFill;
+  const { fill, applyConflictingValues, selectCreatedCounterparty } = invoiceFill;
 
   if (!fill) return null;
   if (fill.isReading) {
@@ -45,10 +45,10 @@ export function InvoiceFillNotices({ invoiceFill }) {
           action={{ label: t('invoices.fill.replace'), onPress: applyConflictingValues }}
         />
       )}
-      <NewSellerOffer
-        invoice={fill.invoice}
-        isSellerKnown={fill.isSellerKnown}
-        onCreated={selectCreatedSeller}
+      <NewCounterpartyOffer
+        counterparty={fill.counterparty}
+        isCounterpartyKnown={fill.isCounterpartyKnown}
+        onCreated={selectCreatedCounterparty}
       />
     </>
   );

@@ -1,41 +1,34 @@
-import { useTranslation } from 'react-i18next';
-
 import { useConfirmApprovalLoss } from './useConfirmApprovalLoss';
-import { showToast } from '../../../components/toast/showToast';
 import { useConfirmDuplicate } from '../../../entities/invoices/useConfirmDuplicate';
 import { useCommand } from '../../../entities/saves/useCommand';
-import { useConfirmedDeletion } from '../../../entities/saves/useConfirmedDeletion';
+import { useDeleteRecord } from '../../../entities/saves/useDeleteRecord';
 import { useSave } from '../../../entities/saves/useSave';
 import { useTapThrottle } from '../../../entities/saves/useTapThrottle';
 import { usePlatform } from '../../../platform/PlatformContext';
-import { buildCommand, buildDelete } from '../../../sync/changes';
+import { buildCommand } from '../../../sync/changes';
 import { buildAddVersion } from '../buildAddVersion';
 
 /** The writes to a document that need no form. */
 export function useDocumentCommands(document) {
-  const { t } = useTranslation();
   const { crypto } = usePlatform();
-  const deleteAfterConfirmation = useConfirmedDeletion();
+  const deleteRecord = useDeleteRecord('document');
   const confirmApprovalLoss = useConfirmApprovalLoss();
   const { confirmDuplicate } = useConfirmDuplicate();
   const save = useSave();
+  const runCommand = useCommand('documents.command');
   const runPaymentCommand = useCommand('finance.command');
   const throttleTap = useTapThrottle();
   const label = document.title;
 
-  async function sendCommand(action, successMessage) {
-    const isSaved = await save({ label, changes: [buildCommand('document', document, action)] });
-    if (isSaved && successMessage) showToast({ message: successMessage });
-  }
+  const buildRequest = action => ({ label, changes: [buildCommand('document', document, action)] });
 
+  // A payment's button gives way to another one, which a double tap would press.
   function changePayment(action) {
-    throttleTap(() =>
-      runPaymentCommand({ label, changes: [buildCommand('document', document, action)] }),
-    );
+    throttleTap(() => runPaymentCommand(buildRequest(action)));
   }
 
   async function registerDraft() {
-    if (await confirmDuplicate(document)) await sendCommand('register');
+    if (await confirmDuplicate(document)) await save(buildRequest('register'));
   }
 
   async function addFiles(uploads, attachmentId) {
@@ -46,24 +39,13 @@ export function useDocumentCommands(document) {
     await save({ label, changes, uploads });
   }
 
-  async function deleteDraft() {
-    const isDeleted = await deleteAfterConfirmation(
-      {
-        title: t('documents.delete.title'),
-        message: t('documents.delete.message', { title: document.title }),
-      },
-      { label, changes: [buildDelete('document', document)] },
-    );
-    if (isDeleted) showToast({ message: t('documents.toast.deleted') });
-  }
-
   return {
     registerDraft,
-    archiveDocument: () => sendCommand('archive', t('documents.toast.archived')),
-    restoreDocument: () => sendCommand('unarchive', t('documents.toast.restored')),
+    archiveDocument: () => runCommand(buildRequest('archive')),
+    restoreDocument: () => runCommand(buildRequest('unarchive')),
     markPaid: () => changePayment('mark-paid'),
     markUnpaid: () => changePayment('mark-unpaid'),
     addFiles,
-    deleteDraft,
+    deleteDraft: () => deleteRecord(document, 'documents.delete', label),
   };
 }

@@ -1,3 +1,4 @@
+import { getInvoiceCounterparty } from '@parafa/domain/invoiceCounterparty';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -5,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { isXml } from '../../../entities/attachments/fileTypes';
 import { findCompanyByTaxId } from '../../../entities/companies/findCompanyByTaxId';
 import { loadInvoice } from '../../../entities/invoices/loadInvoice';
+import { useOrganisation } from '../../../entities/users/useCurrentUser';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { useSession } from '../../../session/SessionContext';
@@ -22,7 +24,7 @@ function includesFile(files, { fileKey }) {
 
 /**
  * Fills the document form from a picked XML invoice. `fill` describes the last such file while it
- * is attached: it is being read, has a `problem`, or has an `invoice`.
+ * is attached: it is being read, has a `problem`, or has filled the form.
  *
  * @param {object} presetValues The form's defaults, which an invoice may replace without asking.
  */
@@ -30,6 +32,7 @@ export function useInvoiceFill(form, presetValues) {
   const { t } = useTranslation();
   const { files } = usePlatform();
   const session = useSession();
+  const organisation = useOrganisation();
   const { formatAmountInput } = useFormatters();
   const attachments = useWatch({ control: form.control, name: 'attachments' });
   const [lastFill, setLastFill] = useState(null);
@@ -43,7 +46,10 @@ export function useInvoiceFill(form, presetValues) {
     setLastFill({ file, isReading: true });
 
     const { invoice, problem } = await loadInvoice(files, file);
-    const company = invoice && (await findCompanyByTaxId(session, invoice.sellerTaxId));
+    const counterparty = invoice && getInvoiceCounterparty(invoice, organisation.name);
+    const company = counterparty?.taxId
+      ? await findCompanyByTaxId(session, counterparty.taxId)
+      : undefined;
     const values = form.getValues();
     if (!includesFile(values.attachments, file)) return;
     if (problem) return setLastFill({ file, problem });
@@ -51,7 +57,7 @@ export function useInvoiceFill(form, presetValues) {
     const invoiceValues = toInvoiceValues(invoice, { company, t, formatAmountInput });
     const plan = planInvoiceFill({ values, invoiceValues, replaceableValues });
     setFormValues(form, plan.filledValues);
-    setLastFill({ ...plan, file, invoice, isSellerKnown: company !== undefined });
+    setLastFill({ ...plan, file, counterparty, isCounterpartyKnown: company !== undefined });
   }
 
   function applyConflictingValues() {
@@ -59,14 +65,14 @@ export function useInvoiceFill(form, presetValues) {
     setLastFill({ ...fill, conflictingValues: {} });
   }
 
-  function selectCreatedSeller(counterpartyId) {
+  function selectCreatedCounterparty(counterpartyId) {
     setFormValues(form, { counterpartyId });
     setLastFill({
       ...fill,
-      isSellerKnown: true,
+      isCounterpartyKnown: true,
       filledValues: { ...fill.filledValues, counterpartyId },
     });
   }
 
-  return { fill, fillFromFiles, applyConflictingValues, selectCreatedSeller };
+  return { fill, fillFromFiles, applyConflictingValues, selectCreatedCounterparty };
 }

@@ -1,20 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { getHours } from 'date-fns/getHours';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Avatar } from '../../../components/Avatar';
 import { IconButton } from '../../../components/IconButton';
 import { joinParts } from '../../../components/joinParts';
 import { TabHeader } from '../../../components/layout/TabHeader';
+import { useIsNarrowScreen } from '../../../components/layout/useIsNarrowScreen';
 import { Text } from '../../../components/Text';
 import { NotificationBell } from '../../../entities/notifications/NotificationBell';
 import { useNow } from '../../../entities/records/useNow';
 import { useCurrentUser, useOrganisation } from '../../../entities/users/useCurrentUser';
 import { useFormatters } from '../../../i18n/useFormatters';
-
-/** On a narrower phone the greeting needs the avatar's width. */
-const MIN_WIDTH_FOR_AVATAR = 360;
 
 function getGreetingKey(now) {
   const hour = getHours(now);
@@ -29,7 +27,7 @@ export function HomeHeader() {
   const { displayName } = useCurrentUser();
   const organisation = useOrganisation();
   const now = useNow();
-  const { width } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
   const [firstName] = displayName.split(' ');
 
   return (
@@ -45,7 +43,7 @@ export function HomeHeader() {
         </>
       }
     >
-      {width >= MIN_WIDTH_FOR_AVATAR && <Avatar name={displayName} />}
+      {!isNarrowScreen && <Avatar name={displayName} />}
       <View className="flex-1">
         <Text variant="heading" role="heading" numberOfLines={2}>
           {t(`home.greeting.${getGreetingKey(now)}`, { name: firstName })}

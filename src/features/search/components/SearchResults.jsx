@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NothingFound } from './NothingFound';
+import { NoSearchResults } from './NoSearchResults';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { RowGroup } from '../../../components/list/RowGroup';
@@ -55,7 +55,7 @@ export function SearchResults({ search: { groups, searchText, isLoading, hasFail
       {groups.map(group => (
         <ResultGroup key={group.entity} group={group} searchText={searchText} now={now} />
       ))}
-      {groups.length === 0 && (isLoading ? <ListSkeleton rowCount={3} /> : <NothingFound />)}
+      {groups.length === 0 && (isLoading ? <ListSkeleton rowCount={3} /> : <NoSearchResults />)}
     </ScrollContent>
   );
 }

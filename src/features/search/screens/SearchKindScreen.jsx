@@ -7,7 +7,7 @@ import { ListPlaceholder } from '../../../entities/records/ListPlaceholder';
 import { useNow } from '../../../entities/records/useNow';
 import { useRecordList } from '../../../entities/records/useRecordList';
 import { OfflineNotice } from '../../../entities/saves/OfflineNotice';
-import { NothingFound } from '../components/NothingFound';
+import { NoSearchResults } from '../components/NoSearchResults';
 import { SearchHeader } from '../components/SearchHeader';
 import { SEARCH_KINDS } from '../searchKinds';
 import { SEARCH_LISTS } from '../searchLists';
@@ -35,7 +35,9 @@ export function SearchKindScreen({ route: { params } }) {
         renderItem={renderItem}
         footer={<OfflineNotice message={t('search.offline')} />}
         empty={
-          <ListPlaceholder list={list}>{!list.isLoadingMore && <NothingFound />}</ListPlaceholder>
+          <ListPlaceholder list={list}>
+            {!list.isLoadingMore && <NoSearchResults />}
+          </ListPlaceholder>
         }
         onEndReached={list.loadMore}
         isLoadingMore={list.isLoadingMore}

@@ -9,19 +9,21 @@ import { Text } from '../../../components/Text';
 import { StepKindBadge } from '../../../entities/processes/StepKindBadge';
 import { useThresholdLabels } from '../../../entities/processes/useThresholdLabels';
 import { SHADOWS } from '../../../theme/shadows';
-import { useAssigneeLabel } from '../hooks/useAssigneeLabel';
+import { useAssigneeName } from '../hooks/useAssigneeName';
 
 const INDEX_OFFSETS = { moveUp: -1, moveDown: 1 };
 
 export function StepCard({ step, index, stepCount, error, isDragged, onDrag, onMove, onPress }) {
   const { t } = useTranslation();
-  const getAssigneeLabel = useAssigneeLabel();
+  const name = useAssigneeName(step);
+  const assigneeLabel =
+    step.assigneeRole === 'approver' ? t('templates.step.managerOrElse', { name }) : name;
   const threshold = useThresholdLabels().describeThreshold(step);
   // Shown at once, because a drag or a removal can make this step the first.
   const thresholdErrorCode = checkMinAmount(step.minAmount, index);
   const moveActions = [index > 0 && 'moveUp', index < stepCount - 1 && 'moveDown']
     .filter(Boolean)
-    .map(name => ({ name, label: t(`templates.step.${name}`) }));
+    .map(action => ({ name: action, label: t(`templates.step.${action}`) }));
 
   return (
     <View className="px-4 pb-2.5">
@@ -53,10 +55,7 @@ export function StepCard({ step, index, stepCount, error, isDragged, onDrag, onM
                 <StepKindBadge kind={step.kind} />
               </View>
               <Text variant="small" color="muted">
-                {joinParts([
-                  getAssigneeLabel(step),
-                  t('workflow.start.dueDays', { count: step.dueDays }),
-                ])}
+                {joinParts([assigneeLabel, t('workflow.start.dueDays', { count: step.dueDays })])}
               </Text>
               {threshold && (
                 <Text variant="smallStrong" color="warning">

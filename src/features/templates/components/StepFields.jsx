@@ -8,15 +8,15 @@ import { ChoiceField } from '../../../components/form/ChoiceField';
 import { SelectField } from '../../../components/form/SelectField';
 import { TextField } from '../../../components/form/TextField';
 import { UserField } from '../../../entities/users/UserField';
-import { useAssigneeLabel } from '../hooks/useAssigneeLabel';
+import { useAssigneeName } from '../hooks/useAssigneeName';
 import { NAMED_USER, toStep } from '../stepValues';
 
 const ASSIGNEES = ['approver', 'admin', 'employee', NAMED_USER];
 
 export function StepFields({ control, stepCount }) {
   const { t } = useTranslation();
-  const getAssigneeLabel = useAssigneeLabel();
   const step = toStep(useWatch({ control }));
+  const assigneeName = useAssigneeName(step);
   const kindOptions = STEP_KINDS.map(value => ({ value, label: t(`workflow.kind.${value}`) }));
   const assigneeOptions = ASSIGNEES.map(value => ({
     value,
@@ -42,7 +42,10 @@ export function StepFields({ control, stepCount }) {
         control={control}
         name="assignee"
         label={t('templates.step.assignee')}
-        hint={step.assigneeRole && t('templates.step.goesTo', { name: getAssigneeLabel(step) })}
+        hint={
+          step.assigneeRole &&
+          t(`templates.assignee.${step.assigneeRole}.result`, { name: assigneeName })
+        }
         options={assigneeOptions}
       />
       {!step.assigneeRole && (

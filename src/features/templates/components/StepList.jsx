@@ -11,7 +11,7 @@ import { Field } from '../../../components/form/Field';
 import { SectionHeading } from '../../../components/layout/SectionHeading';
 import { useSheetSnapshot } from '../../../components/sheet/useSheetSnapshot';
 import { usePlatform } from '../../../platform/PlatformContext';
-import { buildNewStep, placeStep } from '../stepValues';
+import { buildNewStep, insertStep } from '../stepValues';
 
 /** Without it, the list's pan gesture blocks scrolling on Android and the swipe back on iOS. */
 const DRAG_ACTIVATION_DISTANCE = 12;
@@ -37,7 +37,7 @@ export function StepList({ control, header, footer }) {
           error={Object.values(fieldState.error?.[index] ?? {})[0]}
           isDragged={isActive}
           onDrag={drag}
-          onMove={newIndex => setSteps(placeStep(steps, step, newIndex))}
+          onMove={newIndex => setSteps(insertStep(steps, step, newIndex))}
           onPress={() => openSheet({ step, index, stepCount: steps.length, isNew: false })}
         />
       </ScaleDecorator>
@@ -86,7 +86,7 @@ export function StepList({ control, header, footer }) {
         <StepSheet
           {...snapshot}
           {...sheetProps}
-          onSave={(step, index) => setSteps(placeStep(steps, step, index))}
+          onSave={(step, index) => setSteps(insertStep(steps, step, index))}
           onRemove={() => setSteps(steps.filter(({ id }) => id !== snapshot.step.id))}
         />
       )}

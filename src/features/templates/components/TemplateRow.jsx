@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/list/ListRow';
 import { PendingBadge } from '../../../components/PendingBadge';
+import { describeSteps } from '../../../entities/templates/describeSteps';
 import { CATEGORY_APPEARANCE } from '../categoryAppearance';
 
 export function TemplateRow({ template }) {
@@ -13,7 +14,7 @@ export function TemplateRow({ template }) {
     <ListRow
       leading={<IconTile icon={icon} tone={template.active ? tone : 'neutral'} />}
       title={template.name}
-      subtitle={template.steps.map(step => step.name).join(' → ')}
+      subtitle={describeSteps(template.steps)}
       badge={template.isPending && <PendingBadge />}
       hasChevron
       onPress={() => navigation.navigate('TemplateForm', { id: template.id })}

@@ -8,7 +8,7 @@ import { GroupedList } from '../../../components/list/GroupedList';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { ListPlaceholder } from '../../../entities/records/ListPlaceholder';
 import { useRecordList } from '../../../entities/records/useRecordList';
-import { TEMPLATE_LIST } from '../../../entities/templates/useApplicableTemplates';
+import { TEMPLATE_LIST } from '../../../entities/templates/templateList';
 import { TemplateRow } from '../components/TemplateRow';
 
 function renderTemplate({ item }) {

@@ -13,6 +13,7 @@ import { TemplateField } from '../../../entities/processes/TemplateField';
 import { RecordFormLoader } from '../../../entities/saves/RecordFormLoader';
 import { SaveActions } from '../../../entities/saves/SaveActions';
 import { useRecordForm } from '../../../entities/saves/useRecordForm';
+import { getDefaultTemplateId } from '../../../entities/templates/getDefaultTemplateId';
 import { useApplicableTemplates } from '../../../entities/templates/useApplicableTemplates';
 
 const TARGET_TYPE = 'none';
@@ -50,7 +51,7 @@ function ProcessForm({ subject }) {
   const navigation = useNavigation();
   const templates = useApplicableTemplates(TARGET_TYPE);
   const { form, submitForm, isSaving, errorMessage } = useRecordForm(subject, {
-    templateId: templates.length === 1 ? templates[0].id : null,
+    templateId: getDefaultTemplateId(templates),
     title: '',
     description: '',
   });

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { EmptyState } from '../../../components/states/EmptyState';
 
 /** The wrapper keeps it at the top, above the keyboard. */
-export function NothingFound() {
+export function NoSearchResults() {
   const { t } = useTranslation();
   return (
     <View>

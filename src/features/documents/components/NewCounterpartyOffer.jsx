@@ -5,26 +5,25 @@ import { Notice } from '../../../components/Notice';
 import { NewCompanySheet } from '../../../entities/companies/NewCompanySheet';
 import { usePlatform } from '../../../platform/PlatformContext';
 
-/** Stays mounted once the seller is known, so that its sheet can finish closing. */
-export function NewSellerOffer({ invoice, isSellerKnown, onCreated }) {
+/** Stays mounted once the counterparty is known, so that its sheet can finish closing. */
+export function NewCounterpartyOffer({ counterparty, isCounterpartyKnown, onCreated }) {
   const { t } = useTranslation();
   const { crypto } = usePlatform();
   const [isOpen, setIsOpen] = useState(false);
-  const [draft] = useState(() => ({
-    id: crypto.generateId(),
-    name: invoice.sellerName,
-    taxId: invoice.sellerTaxId,
-    address: invoice.sellerAddress,
-  }));
+  const [draft] = useState(() => ({ ...counterparty, id: crypto.generateId() }));
 
   return (
     <>
-      {!isSellerKnown && (
+      {!isCounterpartyKnown && draft.name !== null && (
         <Notice
           icon="business-outline"
           title={draft.name}
-          message={t('invoices.fill.unknownSeller', { taxId: draft.taxId })}
-          action={{ label: t('invoices.fill.addSeller'), onPress: () => setIsOpen(true) }}
+          message={
+            draft.taxId
+              ? t('invoices.fill.unknownTaxId', { taxId: draft.taxId })
+              : t('invoices.fill.noTaxId')
+          }
+          action={{ label: t('invoices.fill.addCompany'), onPress: () => setIsOpen(true) }}
         />
       )}
       <NewCompanySheet

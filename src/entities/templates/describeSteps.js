@@ -1,0 +1,3 @@
+export function describeSteps(steps) {
+  return steps.map(step => step.name).join(' → ');
+}

@@ -1,0 +1,6 @@
+import { createNameComparator } from '../records/recordKeys';
+
+export const TEMPLATE_LIST = {
+  entity: 'template',
+  compare: createNameComparator(template => template.name),
+};

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { abbreviateName } from './abbreviateName';
+import { HeroCard } from '../../../../components/HeroCard';
+import { getConfirmedStep } from '../../../../entities/processes/processState';
+import { useTargetSummary } from '../../../../entities/processes/targets/useTargetSummary';
+import { useDueLabel } from '../../../../entities/processes/useDueLabel';
+import { useUserNames } from '../../../../entities/users/useUserNames';
+
+export function StepHero({ process }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const getUserName = useUserNames();
+  const { amountText } = useTargetSummary(process);
+  const step = getConfirmedStep(process);
+  const dueLabel = useDueLabel(step);
+  const requesterName = getUserName(process.requesterId, { isSelfYou: true });
+  const columns = [
+    { label: t('home.hero.amount'), value: amountText },
+    { label: t('home.hero.from'), value: abbreviateName(requesterName) },
+    { label: t('home.hero.due'), value: dueLabel },
+  ];
+
+  return (
+    <HeroCard
+      overline={t('home.hero.overline')}
+      title={`${step.name}: ${process.title}`}
+      columns={columns.filter(column => column.value)}
+      onPress={() => navigation.navigate('ProcessDetail', { id: process.id })}
+    />
+  );
+}
