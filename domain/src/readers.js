@@ -13,6 +13,10 @@ import { isAdmin } from './users.js';
  * @property {string} [reason] Why a user or a manager reads the record.
  */
 
+const EVERYONE = { group: 'everyone' };
+const ADMINS = { group: 'admins' };
+const FINANCE = { group: 'finance' };
+
 const GROUP_PREDICATES = {
   everyone: () => true,
   admins: isAdmin,
@@ -22,10 +26,6 @@ const GROUP_PREDICATES = {
 /** Skips empty `userIds`, so that a rule can list an optional user. */
 function listUsers(reason, userIds) {
   return userIds.filter(Boolean).map(userId => ({ reason, userId }));
-}
-
-function listGroups(groups) {
-  return groups.filter(Boolean).map(group => ({ group }));
 }
 
 /** @param {string[]} participantIds Everyone who has held a step of a process on the claim. */
@@ -38,8 +38,9 @@ export function listClaimReaders(claim, participantIds) {
     { reason: 'manager', managedUserId: claim.userId },
     ...listUsers('approver', [claim.approverId]),
     ...listUsers('participant', participantIds),
-    ...listGroups(['admins', FINANCE_CLAIM_STATUSES.includes(claim.status) && 'finance']),
-  ];
+    ADMINS,
+    FINANCE_CLAIM_STATUSES.includes(claim.status) && FINANCE,
+  ].filter(Boolean);
 }
 
 /** @param {string[]} participantIds Everyone who has held a step of a process on the document. */
@@ -53,19 +54,17 @@ export function listDocumentReaders(document, participantIds) {
     { reason: 'manager', managedUserId: document.addresseeId ?? document.ownerId },
     ...listUsers('participant', participantIds),
     ...listUsers('shared', document.sharedWithUserIds),
-    ...listGroups([
-      'admins',
-      isNumberedInvoice(document) && 'finance',
-      document.isSharedWithCompany && 'everyone',
-    ]),
-  ];
+    ADMINS,
+    isNumberedInvoice(document) && FINANCE,
+    document.isSharedWithCompany && EVERYONE,
+  ].filter(Boolean);
 }
 
 export function listEventReaders(event) {
   return [
     ...listUsers('owner', [event.ownerId]),
     ...listUsers('attendee', event.attendeeIds),
-    ...listGroups(['admins']),
+    ADMINS,
   ];
 }
 
@@ -78,7 +77,7 @@ export function listProcessReaders(process, participantIds, targetReaders) {
     ...listUsers('starter', [process.startedBy]),
     ...listUsers('owner', [process.ownerId]),
     ...listUsers('participant', participantIds),
-    ...listGroups(['admins']),
+    ADMINS,
     ...targetReaders,
   ];
 }
@@ -88,12 +87,12 @@ export function listTaskReaders(task) {
     ...listUsers('creator', [task.creatorId]),
     ...listUsers('assignee', [task.assigneeId]),
     { reason: 'manager', managedUserId: task.assigneeId },
-    ...listGroups(['admins']),
+    ADMINS,
   ];
 }
 
 /** The readers of a record whose entity has no rule of its own. */
-export const UNRESTRICTED_READERS = listGroups(['everyone']);
+export const UNRESTRICTED_READERS = [EVERYONE];
 
 /** The one user whom `reader` names. Empty for a group, and for the manager of a user with none. */
 export function getReaderUserId(reader, usersById) {
