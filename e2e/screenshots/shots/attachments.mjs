@@ -1,6 +1,19 @@
 const addAttachment = { tap: 'attachments.add' };
 const takePhoto = { tap: 'attachments.sources.camera.title' };
 
+const remoteFile = {
+  endRoute: 'FileViewer',
+  route: 'DocumentDetail',
+  record: ['document', 'stocktaking'],
+  steps: [{ tapText: 'Stocktaking schedule.pdf' }],
+};
+const invoice = {
+  endRoute: 'FileViewer',
+  route: 'DocumentDetail',
+  record: ['document', 'lacquer'],
+  steps: [{ tapText: 'FV 18-01-27.xml' }],
+};
+
 export const shots = {
   sources: { route: 'DocumentForm', steps: [addAttachment] },
   camera: { route: 'DocumentForm', steps: [addAttachment, takePhoto] },
@@ -20,4 +33,13 @@ export const shots = {
     record: ['document', 'leaseAnnex'],
     steps: [{ tapText: 'Showroom lease annex.pdf' }],
   },
+  'camera-review': {
+    route: 'DocumentForm',
+    steps: [addAttachment, takePhoto, { tap: 'attachments.camera.shutter' }],
+  },
+  invoice,
+  'invoice-end': { ...invoice, steps: [...invoice.steps, { isScrolledToEnd: true }] },
+  'viewer-loading': { ...remoteFile, network: 'stalled' },
+  'viewer-error': { ...remoteFile, network: 'failing' },
+  'viewer-offline': { ...remoteFile, network: 'offline' },
 };

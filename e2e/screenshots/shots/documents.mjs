@@ -1,4 +1,13 @@
+import { buildInvoiceXml } from '../../../server/test/support/invoiceXml.js';
+
 const invoice = { route: 'DocumentDetail', record: ['document', 'oakBoards'] };
+
+const SALES_INVOICE = { sellerName: 'Nowak Meble Sp. z o.o.', buyerName: 'Pensjonat Pod Lipami' };
+
+function attachXml(text) {
+  const file = { name: 'FV 12-01-27.xml', mimeType: 'text/xml', buffer: Buffer.from(text) };
+  return [{ tap: 'attachments.add' }, { tap: 'attachments.sources.file.title', file }];
+}
 
 export const shots = {
   list: { route: 'Documents' },
@@ -17,7 +26,7 @@ export const shots = {
   reassign: { ...invoice, steps: [{ tap: 'workflow.reassign.action' }] },
   comments: {
     ...invoice,
-    steps: [{ tap: 'documents.detail.comments' }],
+    steps: [{ tap: 'documents.detail.comments' }, { isScrolledToEnd: true }],
   },
   details: { ...invoice, steps: [{ isScrolledToEnd: true }] },
   versions: { ...invoice, steps: [{ tap: 'documents.versions.open' }] },
@@ -61,4 +70,24 @@ export const shots = {
       { tap: 'documents.form.register' },
     ],
   },
+  archived: { route: 'DocumentDetail', record: ['document', 'invitation'], user: 'admin' },
+  overdue: { route: 'DocumentDetail', record: ['document', 'boxes'], user: 'accountant' },
+  'awaiting-empty': { route: 'Documents', params: { filter: 'awaitingMe' }, user: 'accountant' },
+  'comment-mention': {
+    ...invoice,
+    steps: [
+      { tap: 'documents.detail.comments' },
+      { tap: 'comments.add' },
+      { fill: 'comments.body', text: '@Mic' },
+      { tapText: 'Michał Dąbrowski' },
+    ],
+  },
+  'form-invoice': {
+    route: 'DocumentForm',
+    steps: [
+      { fill: 'documents.field.title', text: 'Oak boards' },
+      ...attachXml(buildInvoiceXml(SALES_INVOICE)),
+    ],
+  },
+  'form-invoice-error': { route: 'DocumentForm', steps: attachXml('<Faktura><Fa>') },
 };

@@ -1,9 +1,17 @@
+const document = {
+  route: 'History',
+  record: ['document', 'oakBoards'],
+  params: { entity: 'document' },
+};
+
 export const shots = {
-  document: { route: 'History', record: ['document', 'oakBoards'], params: { entity: 'document' } },
-  offline: {
+  document,
+  claim: {
     route: 'History',
-    record: ['document', 'oakBoards'],
-    params: { entity: 'document' },
-    network: 'offline',
+    record: ['expense_claim', 'hotelVisit'],
+    params: { entity: 'expense_claim' },
   },
+  loading: { ...document, network: 'stalled' },
+  error: { ...document, network: 'failing' },
+  offline: { ...document, network: 'offline' },
 };

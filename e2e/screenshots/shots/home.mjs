@@ -4,4 +4,5 @@ export const shots = {
   employee: { route: 'Home', user: 'employee' },
   empty: { route: 'Home', user: 'admin', isEmpty: true },
   offline: { route: 'Home', network: 'offline' },
+  accountant: { route: 'Home', user: 'accountant' },
 };

@@ -1,4 +1,6 @@
 export const shots = {
   approver: { route: 'More' },
   admin: { route: 'More', user: 'admin' },
+  accountant: { route: 'More', user: 'accountant' },
+  offline: { route: 'More', network: 'offline' },
 };

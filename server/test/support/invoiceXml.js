@@ -15,6 +15,7 @@ const PAYMENT_XML = `<Platnosc>
 export function buildInvoiceXml({
   version = 3,
   sellerName = 'Tartak Żywiec',
+  buyerName = 'Nowak Meble',
   number = 'FV 12/01/27',
   date = '2027-01-08',
   total = '1230',
@@ -33,7 +34,7 @@ export function buildInvoiceXml({
     <Adres><AdresL1>ul. Leśna 14</AdresL1><AdresL2>34-300 Żywiec</AdresL2></Adres>
   </Podmiot1>
   <Podmiot2>
-    <DaneIdentyfikacyjne><NIP>5260250274</NIP><Nazwa>Nowak Meble</Nazwa></DaneIdentyfikacyjne>
+    <DaneIdentyfikacyjne><NIP>5260250274</NIP><Nazwa>${buyerName}</Nazwa></DaneIdentyfikacyjne>
   </Podmiot2>
   <Fa>
     <KodWaluty>EUR</KodWaluty><P_1>${date}</P_1><P_2>${number}</P_2>
