@@ -109,5 +109,5 @@ test('says that a mentioned user who cannot open a task will not be notified', a
 
   await typeMention('@', colleague.displayName);
 
-  expect(await screen.findByText(/won’t be notified/)).toBeTruthy();
+  expect(await screen.findByText(/won’t be notified/)).toBeOnTheScreen();
 });

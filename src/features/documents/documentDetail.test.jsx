@@ -53,12 +53,22 @@ test('a draft is deleted after confirmation', async () => {
   await waitForServerDocuments(employee, []);
 });
 
-test('an archived document can be restored', async () => {
+test('a registered document can be archived', async () => {
   const { employee } = await server.createTeam();
   await openMenu(employee, await createRegisteredDocument(employee));
 
   await pressControl(/Archive/);
+
   await waitForServerDocuments(employee, [{ status: 'archived' }]);
+});
+
+test('an archived document can be restored', async () => {
+  const { employee } = await server.createTeam();
+  const document = await createRegisteredDocument(employee);
+  await employee.api.post(`/documents/${document.id}/archive`);
+  const app = await renderSignedInApp(server, employee);
+  app.navigateTo('DocumentDetail', { id: document.id });
+
   await pressControl('Restore');
 
   await waitForServerDocuments(employee, [{ status: 'registered' }]);

@@ -137,16 +137,26 @@ test('the chosen workflow starts on registration', async () => {
   );
 });
 
-test('a 422 shows under its field, and the next attempt saves one document with its file', async () => {
+test('a 422 shows under its field', async () => {
+  const { employee } = await server.createTeam();
+  await fillInvoiceForm(employee);
+  await server.addFault(TITLE_REJECTION);
+
+  await pressControl('Save and register');
+
+  expect(await screen.findByText('Use up to 200 characters.')).toBeOnTheScreen();
+});
+
+test('the attempt after a 422 saves one document with its file', async () => {
   const { employee } = await server.createTeam();
   const app = await fillInvoiceForm(employee);
   await attachPdfInForm(app.platform);
   await server.addFault(TITLE_REJECTION);
+  await pressControl('Save and register');
+  await screen.findByText('Use up to 200 characters.');
 
   await pressControl('Save and register');
-  expect(await screen.findByText('Use up to 200 characters.')).toBeOnTheScreen();
 
-  await pressControl('Save and register');
   await findHeading('INV/2027/1');
   expect(await listDocuments(employee)).toMatchObject([{ versions: [{ versionNo: 1 }] }]);
 });

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { buildInvoiceXml } from '../../../server/test/support/invoiceXml';
 import { fillField, openTab, pressControl } from '../../../test/app/interactions';
 import { renderSignedInApp } from '../../../test/app/renderApp';
 import { createCompany } from '../../../test/server/fixtures/companies';
@@ -95,6 +96,17 @@ test('adds an unknown seller as the counterparty on request', async () => {
     taxId: '5537993084',
     address: 'ul. Leśna 14, 34-300 Żywiec',
   });
+});
+
+test("takes the buyer of the organisation's own invoice as the counterparty", async () => {
+  const { employee } = await server.createTeam();
+  const organisation = await employee.api.get('/organisation');
+  await createCompany(employee, { name: 'Hotel Bałtyk', taxId: '5260250274' });
+  const bytes = buildInvoiceXml({ sellerName: `${organisation.name} Sp. z o.o.` });
+
+  await pickFile(await openNewForm(employee), { ...INVOICE_FILE, bytes });
+
+  expect(await screen.findByText('Hotel Bałtyk')).toBeOnTheScreen();
 });
 
 test('replaces a typed title only on request', async () => {

@@ -75,6 +75,26 @@ test('completes a task with a comment', async () => {
   });
 });
 
+test('confirms an approval with a haptic signal', async () => {
+  const { app } = await openStepAs('approver');
+
+  await pressControl('Approve');
+
+  await screen.findByText('Step approved');
+  expect(app.platform.haptics.signalSuccess).toHaveBeenCalledTimes(1);
+});
+
+test('marks the linked document as pending after an offline rejection', async () => {
+  const { app } = await openStepAs('approver');
+  await app.setOnline(false);
+
+  await pressControl('Reject');
+  await fillField('Comment', 'The amount is wrong.');
+  await pressSheetButton('Reject');
+
+  expect(await screen.findByRole('button', { name: /INV\/2027\/1.*Pending/ })).toBeOnTheScreen();
+});
+
 test('sends an offline approval after reconnecting', async () => {
   const fixture = await openStepAs('approver');
   await fixture.app.setOnline(false);
