@@ -103,6 +103,7 @@ schemas:
       - claim_returned
       - claim_paid
       - task_assigned
+      - task_completed
       - task_due_soon
       - task_overdue
       - document_addressed

@@ -8,7 +8,7 @@ import { addTeam, createTeam } from '../support/createTeam.js';
 import { createDraft, createRegisteredDocument, postSharing } from '../support/documents.js';
 import { listKinds, listNotifications } from '../support/notifications.js';
 import { createComment, patchRecord, postComment } from '../support/records.js';
-import { createTask } from '../support/tasks.js';
+import { completeTask, createTask } from '../support/tasks.js';
 import {
   buildTaskStep,
   MANAGER_APPROVAL,
@@ -157,4 +157,37 @@ test('rejects a mention of a user from another organisation', async t => {
   const response = await postComment(employee, document, { mentionedUserIds });
 
   assertFieldError(response, 'mentionedUserIds', 'not_found');
+});
+
+test('notifies the creator of a task that its assignee completes', async t => {
+  const { approver, employee } = await createTeam(t);
+
+  await completeTask(employee, await createTask(approver, { assigneeId: employee.id }));
+
+  assert.deepEqual(await listKinds(approver), ['task_completed']);
+});
+
+test("marks a request read when an admin decides the step in the assignee's place", async t => {
+  const { admin, approver, employee } = await createTeam(t);
+  const { process } = await startDocumentProcess({ admin, starter: employee });
+
+  await runStepCommand(admin, process, 'approve');
+
+  assert.deepEqual(await listKinds(approver, { isUnread: false }), ['approval_assigned']);
+});
+
+test("marks a request read when an admin decides the claim in the approver's place", async t => {
+  const team = await createClaimTeam(t);
+
+  await runClaimCommand(team.admin, await team.submitClaim(), 'approve');
+
+  assert.deepEqual(await listKinds(team.approver, { isUnread: false }), ['claim_assigned']);
+});
+
+test("marks an assignment read when the task's creator completes it", async t => {
+  const { approver, employee } = await createTeam(t);
+
+  await completeTask(approver, await createTask(approver, { assigneeId: employee.id }));
+
+  assert.deepEqual(await listKinds(employee, { isUnread: false }), ['task_assigned']);
 });

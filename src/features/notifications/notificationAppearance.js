@@ -20,6 +20,7 @@ export const NOTIFICATION_APPEARANCE = {
   claim_returned: { icon: 'arrow-undo-outline', tone: 'danger' },
   claim_paid: { icon: 'cash-outline', tone: 'success' },
   task_assigned: { icon: 'checkbox-outline', tone: 'info' },
+  task_completed: ACCEPTED,
   task_due_soon: DUE_SOON,
   task_overdue: OVERDUE,
   document_addressed: { icon: 'mail-outline', tone: 'info' },

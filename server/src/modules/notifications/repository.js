@@ -133,3 +133,15 @@ export function markTargetRead(context, targetId) {
     targetId,
   });
 }
+
+/** Marks the target's requests and reminders read, except those of whoever must act on it now. */
+export function markObsoleteRequestsRead(context, { targetId, responsibleUserId }) {
+  publishNotifications(
+    context,
+    `UPDATE notifications SET read_at = @now, updated_at = @now
+     WHERE target_id = @targetId AND recipient_id IS NOT @responsibleUserId AND read_at IS NULL
+       AND (kind GLOB '*_assigned' OR kind GLOB '*_due_soon' OR kind GLOB '*_overdue')
+     RETURNING id`,
+    { targetId, responsibleUserId, now: context.now },
+  );
+}

@@ -1,5 +1,5 @@
 import { notifyUsers } from '../notifyUsers.js';
-import { deleteNotifications } from '../repository.js';
+import { deleteNotifications, markObsoleteRequestsRead } from '../repository.js';
 
 const RESULT_KINDS = { approved: 'claim_approved', rejected: 'claim_rejected', paid: 'claim_paid' };
 
@@ -16,6 +16,8 @@ export function notifyOfClaim(context, { id, action, fields }) {
   );
   const target = { targetType: 'expense_claim', targetId: id };
   const occurrence = { ...target, occurrenceKey: `${status}/${historyLength}` };
+  const responsibleUserId = status === 'submitted' ? approverId : null;
+  markObsoleteRequestsRead(context, { targetId: id, responsibleUserId });
 
   if (status === 'draft') {
     // Otherwise the withdrawn request would show again beside that of the next submission.

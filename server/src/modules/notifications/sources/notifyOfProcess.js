@@ -2,6 +2,7 @@ import { getActiveStep, getProcessVerdict } from '@parafa/domain/processes';
 
 import { findProcess } from '../../workflow/repository.js';
 import { notifyUsers } from '../notifyUsers.js';
+import { markObsoleteRequestsRead } from '../repository.js';
 
 function notifyAssignee(context, process, target) {
   const step = getActiveStep(process);
@@ -30,6 +31,8 @@ function notifyOwner(context, process, target) {
 export function notifyOfProcess(context, { id }) {
   const process = findProcess(context.database, id);
   const target = { targetType: 'process', targetId: id };
+  const responsibleUserId = getActiveStep(process)?.assigneeId ?? null;
+  markObsoleteRequestsRead(context, { targetId: id, responsibleUserId });
   if (process.status === 'running') notifyAssignee(context, process, target);
   else notifyOwner(context, process, target);
 }
