@@ -1,5 +1,7 @@
 import Sqlite from 'better-sqlite3';
 
+import { createGroupCommitter } from './createGroupCommitter.js';
+
 /** `toRow` names a row's values. The driver's own row objects take twice as long as its arrays. */
 function compileStatement(connection, sql) {
   const statement = connection.prepare(sql);
@@ -84,6 +86,7 @@ export function openDatabase(filePath) {
     execute: (sql, parameters) => prepareStatement(sql).statement.run(toBindings(parameters)),
     /** Inside another transaction it becomes a savepoint. */
     runTransaction: operation => transaction.immediate(operation),
+    commitInGroup: createGroupCommitter(operation => transaction.immediate(operation)),
     /** Takes the read lock once for many statements, instead of once for each. */
     runReadTransaction: operation => transaction.deferred(operation),
     close: () => connection.close(),

@@ -21,7 +21,7 @@ export function handleRead(entity) {
 export function handleCreate(entity, createRecord) {
   return (request, response) => {
     const { body } = request;
-    respondToWrite(request, response, { entity, id: body.id, status: 201 }, context =>
+    return respondToWrite(request, response, { entity, id: body.id, status: 201 }, context =>
       createRecord(context, body),
     );
   };
@@ -35,7 +35,7 @@ export function handleCreate(entity, createRecord) {
 export function handleUpdate(entity, updateRecord) {
   return (request, response) => {
     const { id } = request.params;
-    respondToWrite(request, response, { entity, id }, context =>
+    return respondToWrite(request, response, { entity, id }, context =>
       updateRecord(context, id, request.body ?? {}),
     );
   };
@@ -49,7 +49,7 @@ export function handleUpdate(entity, updateRecord) {
 export function handleDelete(entity, deleteRecord) {
   return (request, response) => {
     const { id } = request.params;
-    respondToWrite(request, response, { entity, id }, context =>
+    return respondToWrite(request, response, { entity, id }, context =>
       deleteRecord(context, id, request.query),
     );
   };

@@ -36,16 +36,18 @@ function runOnce(request, operation) {
 }
 
 /**
- * Runs `operation` in one transaction, at most once for each `Idempotency-Key`. Responds with the
+ * Runs `operation` atomically, at most once for each `Idempotency-Key`. Responds with the
  * record as it is now, or with null (204 for a DELETE) when it is gone or no longer readable.
  *
  * @param {{ entity: string, id: string, status?: number }} result The record to respond with.
  * @param {(context: import('../records/createContext.js').Context) => void} operation Synchronous.
  */
-export function respondToWrite(request, response, { entity, id, status = 200 }, operation) {
+export async function respondToWrite(request, response, { entity, id, status = 200 }, operation) {
   const { context } = request;
-  const problem = context.database.runTransaction(() => runOnce(request, operation));
-  const record = findReadableRecord(context, entity, id) ?? null;
+  const { problem, record } = await context.database.commitInGroup(() => ({
+    problem: runOnce(request, operation),
+    record: findReadableRecord(context, entity, id) ?? null,
+  }));
 
   if (problem) {
     sendProblem(response, problem.status === 409 ? { ...problem, record } : problem);

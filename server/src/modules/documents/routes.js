@@ -48,7 +48,7 @@ documentRoutes.get('/versions/:id', ({ context, params }, response) => {
 
 documentRoutes.post('/versions', (request, response) => {
   const { body } = request;
-  respondToWrite(
+  return respondToWrite(
     request,
     response,
     { entity: 'document', id: body.documentId, status: 201 },

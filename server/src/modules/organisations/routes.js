@@ -14,7 +14,7 @@ organisationRoutes.get('/organisation', (request, response) => {
 
 organisationRoutes.patch('/organisation', (request, response) => {
   const result = { entity: 'organisation', id: request.context.orgId };
-  respondToWrite(
+  return respondToWrite(
     request,
     response,
     result,

@@ -17,7 +17,7 @@ function handleStepCommand(runCommand) {
   return (request, response) => {
     const stepId = request.params.id;
     const id = findProcessIdOfStep(request.context.database, stepId);
-    respondToWrite(request, response, { entity: 'process', id }, context =>
+    return respondToWrite(request, response, { entity: 'process', id }, context =>
       runCommand(context, stepId, request.body ?? {}),
     );
   };
