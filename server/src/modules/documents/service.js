@@ -4,6 +4,7 @@ import {
   DOCUMENT_FIELDS,
   editDocument,
   formatRegisterNumber,
+  getDocumentSearchValues,
   markRegistered,
   restoreStatus,
   setSharing,
@@ -12,8 +13,14 @@ import {
 } from '@parafa/domain/documents';
 import { getChangedFields, hasFields } from '@parafa/domain/records';
 import { collectErrors } from '@parafa/domain/validation';
+import { isDeepStrictEqual } from 'node:util';
 
-import { deleteDocumentRow, incrementRegisterCounter, saveDocument } from './repository.js';
+import {
+  deleteDocumentRow,
+  incrementRegisterCounter,
+  reindexDocument,
+  saveDocument,
+} from './repository.js';
 import { assertPermitted, assertValid } from '../../http/errors.js';
 import { logDeletion, logWrite } from '../../records/logWrite.js';
 import { checkReference, getReadableRecord } from '../../records/readableRecords.js';
@@ -33,9 +40,18 @@ const AUDITED_FIELDS = [
   'paidAt',
 ];
 
+/** `counterpartyName` is not current until the document is read again, so the id stands for it. */
+function hasNewSearchValues(previous, document) {
+  return (
+    previous.counterpartyId !== document.counterpartyId ||
+    !isDeepStrictEqual(getDocumentSearchValues(previous), getDocumentSearchValues(document))
+  );
+}
+
 /** Saves `document` and logs the fields in which it differs from `previous`. */
 export function commitDocument(context, { action, previous, document, details }) {
   saveDocument(context.database, { ...document, orgId: context.orgId });
+  if (hasNewSearchValues(previous, document)) reindexDocument(context.database, document.id);
   const fields = { ...getChangedFields(previous, document, AUDITED_FIELDS), ...details };
   logWrite(context, { entity: 'document', id: document.id, action, fields });
 }

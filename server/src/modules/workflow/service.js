@@ -62,17 +62,16 @@ export function commitProcess(context, { action, process, fields }) {
 }
 
 /** Gives a newly active step its assignee, by today's roles and managers, and its due time. */
-function assignActiveStep(context, process) {
+function assignActiveStep(context, process, activeUsers) {
   const step = getActiveStep(process);
   if (!step) return process;
   return patchStep(process, step.id, {
-    assigneeId: resolveAssigneeId(step, process, listActiveUsers(context.database, context.orgId)),
+    assigneeId: resolveAssigneeId(step, process, activeUsers),
     dueAt: addLocalDays(context, step.dueDays),
   });
 }
 
-function createSteps(context, process) {
-  const activeUsers = listActiveUsers(context.database, context.orgId);
+function createSteps(process, activeUsers) {
   return process.steps.map(step => ({
     ...step,
     id: randomUUID(),
@@ -102,8 +101,9 @@ export function startProcess(context, input) {
     ...buildProcess({ ...input, title: target.title, comparableAmount }, template, context),
     requesterId: target.requesterId,
   };
-  const assigned = { ...unassigned, steps: createSteps(context, unassigned) };
-  const process = assignActiveStep(context, advanceProcess(assigned, context.now));
+  const activeUsers = listActiveUsers(context.database, context.orgId);
+  const assigned = { ...unassigned, steps: createSteps(unassigned, activeUsers) };
+  const process = assignActiveStep(context, advanceProcess(assigned, context.now), activeUsers);
   commitProcess(context, { action: 'create', process, fields: { name: process.name } });
   indexProcess(context.database, process);
 }
@@ -140,7 +140,12 @@ export function decideStep(context, stepId, input) {
   const regularAssigneeId = step.absentUserId ?? step.assigneeId;
   const onBehalfOfId = regularAssigneeId === context.userId ? undefined : regularAssigneeId;
   const fields = { stepName: step.name, comment: input.comment, onBehalfOfId };
-  commitProcess(context, { action: decision, process: assignActiveStep(context, decided), fields });
+  const activeUsers = listActiveUsers(context.database, context.orgId);
+  commitProcess(context, {
+    action: decision,
+    process: assignActiveStep(context, decided, activeUsers),
+    fields,
+  });
 }
 
 export function reassignStep(context, stepId, input) {
