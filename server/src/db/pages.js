@@ -7,13 +7,17 @@ import { getAccessPredicate, isRestricted } from '../access/accessPredicate.js';
  * @typedef {object} ListDefinition
  * @property {string} entity
  * @property {string} recordSql The record's JSON, as an expression on the entity's table.
- * @property {Record<string, { sql: string, isSelective?: boolean }>} filters The SQL condition for
- *   each query parameter, which it reads as `@name` (an array as JSON). `isSelective` marks one
- *   whose index narrows the table more than the user's access does.
+ * @property {Record<string, Filter>} filters By query parameter.
+ *
+ * @typedef {object} Filter
+ * @property {string} [sql] A condition that reads the parameter as `@name`.
+ * @property {string} [anyOfColumn] For an array: the column that must equal one of its values.
+ * @property {boolean} [isSelective] Its index narrows the table more than the user's access does.
  */
 
 /** @typedef {Buffer} PageJson `{ items, nextCursor }` in UTF-8. `parsePage` reads it. */
 
+export const SORT_KEY_CURSOR_TYPES = ['string', 'number'];
 export const EMPTY_PAGE_JSON = Buffer.from(JSON.stringify({ items: [], nextCursor: null }));
 
 /** With a bare parameter as its limit, SQLite compiles a statement again on every run. */
@@ -24,10 +28,20 @@ function toSqlValue(value) {
   return typeof value === 'boolean' ? Number(value) : value;
 }
 
+/** SQLite reads an index in paging order only for a single value. */
+function getFilterSql({ sql, anyOfColumn }, name, value) {
+  if (sql) return sql;
+  return value.length === 1
+    ? `${anyOfColumn} = @${name} ->> 0`
+    : `${anyOfColumn} IN (SELECT value FROM json_each(@${name}))`;
+}
+
 function getFilterClause(definition, query) {
   const names = Object.keys(definition.filters).filter(name => query[name] !== undefined);
   return {
-    sql: names.map(name => ` AND ${definition.filters[name].sql}`).join(''),
+    sql: names
+      .map(name => ` AND ${getFilterSql(definition.filters[name], name, query[name])}`)
+      .join(''),
     parameters: Object.fromEntries(names.map(name => [name, toSqlValue(query[name])])),
     isSelective: names.some(name => definition.filters[name].isSelective),
   };
@@ -129,7 +143,7 @@ export function listBySortKey(database, user, { sortKeySql, ...definition }, que
 
   const table = ENTITY_TABLES[definition.entity];
   const [afterSortKey, afterSequence] = cursor
-    ? decodeCursor(cursor, ['string', 'number'])
+    ? decodeCursor(cursor, SORT_KEY_CURSOR_TYPES)
     : ['', 0];
   const filter = getFilterClause(definition, query);
 

@@ -136,9 +136,10 @@ for (const role of ['employee', 'admin']) {
 
 for (const [path, query, indexName] of [
   ['/bookings', WEEK, 'bookings_by_start'],
-  ['/bookings', { resourceId: ID, ...WEEK }, 'bookings_by_start'],
+  ['/bookings', { resourceId: ID, ...WEEK }, 'bookings_by_resource_and_start'],
   ['/events', WEEK, 'events_by_end'],
   ['/events', { participantId: ID, ...WEEK }, 'event_participants'],
+  ['/documents', { status: 'rejected' }, 'documents_by_status'],
   ['/documents', { ownerId: ID, status: 'draft' }, 'documents_by_owner'],
   ['/documents', { counterpartyId: ID }, 'documents_by_counterparty'],
   ['/documents', { isUnpaidInvoice: true }, 'documents_by_unpaid_invoice'],

@@ -59,6 +59,17 @@ test('marks only the first page as a reset', async t => {
   assert.deepEqual([firstPage.isReset, secondPage.isReset], [true, false]);
 });
 
+test('continues a snapshot whose page ends between unpaid invoices', async t => {
+  const { admin, employee } = await createTeam(t);
+  await createRegisteredDocument(employee);
+  await createRegisteredDocument(employee);
+
+  assert.deepEqual(
+    (await pullChanges(admin, { limit: 1 })).changes,
+    (await pullChanges(admin)).changes,
+  );
+});
+
 test('sends the same records for any page size', async t => {
   const { admin, approver, employee } = await createTeam(t);
   await startDocumentProcess({ admin, starter: employee });

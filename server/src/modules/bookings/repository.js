@@ -11,10 +11,12 @@ const BOOKING_JSON = `json_object(
   'updatedAt', updated_at)`;
 
 /** The limit on a booking's duration bounds the index range. The extra day covers a clock change. */
-const RANGE_CONDITION = `bookings.sequence IN (
-  SELECT sequence FROM bookings
-  WHERE org_id = @orgId AND end_at > @from AND start_at < @to
-    AND start_at > strftime('%Y-%m-%dT%H:%M:%fZ', @from, '-${MAX_BOOKING_DAY_COUNT + 1} days'))`;
+function getRangeSql(scopeSql) {
+  return `bookings.sequence IN (
+    SELECT sequence FROM bookings
+    WHERE ${scopeSql} AND end_at > @from AND start_at < @to
+      AND start_at > strftime('%Y-%m-%dT%H:%M:%fZ', @from, '-${MAX_BOOKING_DAY_COUNT + 1} days'))`;
+}
 
 const BOOKING_LIST = {
   entity: 'booking',
@@ -23,9 +25,15 @@ const BOOKING_LIST = {
     resourceId: { sql: 'bookings.resource_id = @resourceId' },
     bookedBy: { sql: 'bookings.user_id = @bookedBy' },
     status: { sql: 'bookings.status = @status' },
-    from: { sql: RANGE_CONDITION },
+    from: { sql: getRangeSql('org_id = @orgId') },
     to: { sql: 'bookings.start_at < @to' },
   },
+};
+
+/** One resource's calendar, read through its own index entries. */
+const RESOURCE_BOOKING_LIST = {
+  ...BOOKING_LIST,
+  filters: { ...BOOKING_LIST.filters, from: { sql: getRangeSql('resource_id = @resourceId') } },
 };
 
 export function findBooking(database, id) {
@@ -52,10 +60,11 @@ export function findOverlappingBooking(database, booking) {
 }
 
 export function listBookings(database, user, query) {
+  const definition = query.resourceId === undefined ? BOOKING_LIST : RESOURCE_BOOKING_LIST;
   return listNewestFirst(
     database,
     user,
-    BOOKING_LIST,
+    definition,
     hasRange(query) ? normalizeRange(query) : query,
   );
 }

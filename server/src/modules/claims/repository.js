@@ -32,7 +32,7 @@ const CLAIM_LIST = {
   entity: 'expense_claim',
   recordSql: CLAIM_JSON,
   filters: {
-    status: { sql: 'expense_claims.status IN (SELECT value FROM json_each(@status))' },
+    status: { anyOfColumn: 'expense_claims.status' },
     // `@userId` is the reader in the access predicate.
     claimantId: { sql: 'expense_claims.user_id = @claimantId', isSelective: true },
     approverId: { sql: 'expense_claims.approver_id = @approverId', isSelective: true },

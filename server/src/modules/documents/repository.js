@@ -43,8 +43,8 @@ export const DOCUMENT_LIST = {
   entity: 'document',
   recordSql: DOCUMENT_JSON,
   filters: {
-    type: { sql: 'documents.type IN (SELECT value FROM json_each(@type))' },
-    status: { sql: 'documents.status IN (SELECT value FROM json_each(@status))' },
+    type: { anyOfColumn: 'documents.type' },
+    status: { anyOfColumn: 'documents.status' },
     ownerId: { sql: 'documents.owner_id = @ownerId', isSelective: true },
     counterpartyId: { sql: 'documents.counterparty_id = @counterpartyId', isSelective: true },
     isUnpaidInvoice: { sql: UNPAID_INVOICE_SQL, isSelective: true },
@@ -103,7 +103,6 @@ export function saveDocument(database, document) {
     toRow(document),
   );
   updateInvoiceKey(database, document);
-  reindexDocument(database, document.id);
 }
 
 export function deleteDocumentRow(database, id) {

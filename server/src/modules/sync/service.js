@@ -40,8 +40,10 @@ function decodePosition(context, cursor) {
 
   const [scope, sequence, sourceIndex, sourceCursor, sourceRecordCount] = values;
   const hasValidSource = sourceIndex === SNAPSHOT_COMPLETE || sourceIndex in SNAPSHOT_SOURCES;
-  const hasValidSourceCursor = sourceCursor === '' || parseCursor(sourceCursor, ['number']);
-  if (scope !== getCursorScope(context) || !hasValidSource || !hasValidSourceCursor) return null;
+  if (scope !== getCursorScope(context) || !hasValidSource) return null;
+
+  const sourceCursorTypes = SNAPSHOT_SOURCES[sourceIndex]?.cursorTypes ?? ['number'];
+  if (sourceCursor !== '' && !parseCursor(sourceCursor, sourceCursorTypes)) return null;
   return { sequence, sourceIndex, sourceCursor, sourceRecordCount };
 }
 

@@ -3,7 +3,7 @@ import { getSnapshotLimit } from '@parafa/domain/limits';
 import { getRecentWorkStart } from '@parafa/domain/teamActivity';
 import { hasFinanceAccess } from '@parafa/domain/users';
 
-import { EMPTY_PAGE_JSON, parsePage } from '../../db/pages.js';
+import { EMPTY_PAGE_JSON, parsePage, SORT_KEY_CURSOR_TYPES } from '../../db/pages.js';
 import { findReadableRecord } from '../../records/readableRecords.js';
 import { listActivities } from '../activities/repository.js';
 import { listBookings } from '../bookings/repository.js';
@@ -31,6 +31,7 @@ import { listProcesses } from '../workflow/repository.js';
  * @property {string} entity
  * @property {(database, user, query) => import('../../db/pages.js').PageJson} listRecords
  * @property {(context) => object} [getFilter]
+ * @property {string[]} [cursorTypes] For a list that is not newest first.
  * @property {number} [maxRecordCount] Unlimited when absent.
  * @property {(context, record) => object[]} [listRelated] Further changes to send with a record.
  */
@@ -125,7 +126,12 @@ export const SNAPSHOT_SOURCES = [
     listRecords: listDocuments,
     getFilter: ({ userId }) => ({ ownerId: userId, status: ['draft'] }),
   },
-  { entity: 'document', listRecords: listUnpaidInvoices, maxRecordCount: MAX_UNPAID_INVOICE_COUNT },
+  {
+    entity: 'document',
+    listRecords: listUnpaidInvoices,
+    cursorTypes: SORT_KEY_CURSOR_TYPES,
+    maxRecordCount: MAX_UNPAID_INVOICE_COUNT,
+  },
   {
     entity: 'event',
     listRecords: listEvents,

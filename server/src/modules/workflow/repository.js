@@ -33,7 +33,7 @@ export const PROCESS_LIST = {
   entity: 'process',
   recordSql: PROCESS_JSON,
   filters: {
-    status: { sql: 'processes.status IN (SELECT value FROM json_each(@status))' },
+    status: { anyOfColumn: 'processes.status' },
     targetType: { sql: 'processes.target_type = @targetType' },
     targetId: { sql: 'processes.target_id = @targetId', isSelective: true },
     ownerId: { sql: 'processes.owner_id = @ownerId', isSelective: true },
