@@ -1,5 +1,6 @@
 import { assertCurrentRoute, listRouteNames, openRoute, waitForNavigator } from './navigation.mjs';
 import { runStep } from './runStep.mjs';
+import { setFontScale } from './setFontScale.mjs';
 import { trackActivity, waitUntilSettled } from './waitUntilSettled.mjs';
 import { PEOPLE } from '../../dev/server/demo/people.mjs';
 import { DEMO_WORKSPACE, EMPTY_WORKSPACE, TEST_PASSWORD } from '../../dev/server/testLogins.mjs';
@@ -73,10 +74,11 @@ export async function openShotPhone(preview, firstShot, language) {
     if (shot.endRoute) await assertCurrentRoute(page, shot.endRoute);
   }
 
-  async function setVariant({ colorScheme, width, height, insets }) {
+  async function setVariant({ colorScheme, width, height, insets, fontScale }) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width, height });
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await setFontScale(page, fontScale);
   }
 
   return {

@@ -11,6 +11,7 @@ import { readTranslations } from '../support/signIn.mjs';
  * @property {object} [file] With `tap`: the file to give to the picker that it opens.
  * @property {boolean} [isScrolledToEnd]
  * @property {boolean} [isCameraDenied]
+ * @property {boolean} [isIdGeneratorFailing] A form for a new record then throws while it renders.
  */
 
 async function translateKey(language, key) {
@@ -39,9 +40,17 @@ function scrollToEnd() {
   }
 }
 
+function failIdGeneratorUntilRestart() {
+  crypto.randomUUID = () => {
+    throw new Error('randomUUID failed because isIdGeneratorFailing=true');
+  };
+  window.addEventListener('restartapp', () => delete crypto.randomUUID, { once: true });
+}
+
 /** @param {Step} step */
 export async function runStep({ page, language }, step) {
   if (step.isScrolledToEnd) return page.evaluate(scrollToEnd);
+  if (step.isIdGeneratorFailing) return page.evaluate(failIdGeneratorUntilRestart);
   if (step.isCameraDenied) {
     return page.evaluate(() => history.replaceState(history.state, '', '?camera=denied'));
   }

@@ -3,7 +3,7 @@ import { Pressable, ScrollView, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** `role` is `button`, or `checkbox` or `radio` for a chip whose selection is a value. */
+/** `role` is `checkbox` or `radio` for a chip that holds a value. On a `button`, `isSelected` is only emphasis. */
 export function Chip({
   label,
   onPress,
@@ -15,13 +15,11 @@ export function Chip({
 }) {
   const color = isSelected ? 'accent' : 'text';
   const fillClass = isSelected ? 'border-accent bg-accent-soft' : 'border-border bg-surface';
-  const selectionProps =
-    role === 'button' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected };
   return (
     <Pressable
       role={role}
       aria-label={label}
-      {...selectionProps}
+      aria-checked={role === 'button' ? undefined : isSelected}
       disabled={isDisabled}
       onPress={onPress}
       className={`max-w-full py-[5px] active:opacity-60 ${isDisabled ? 'opacity-40' : ''}`}

@@ -15,9 +15,9 @@ function DayButton({ day, isSelected, isToday, isMarked, onPress }) {
   const markClass = isSelected ? 'bg-button-label' : 'bg-accent';
   return (
     <Pressable
-      role="button"
+      role="radio"
       aria-label={`${formatWeekday(day, { isLong: true })}, ${formatDate(day)}`}
-      aria-selected={isSelected}
+      aria-checked={isSelected}
       onPress={onPress}
       className={`flex-1 items-center rounded-card pb-1 pt-2 active:opacity-60 ${isSelected ? 'bg-button' : 'bg-transparent'}`}
     >
@@ -78,7 +78,7 @@ export function WeekStrip({
           onPress={() => onChange(shiftDay(day, DAYS_PER_WEEK))}
         />
       </View>
-      <View className="flex-row" style={{ marginLeft: inset }}>
+      <View role="radiogroup" className="flex-row" style={{ marginLeft: inset }}>
         {days.map(weekDay => (
           <DayButton
             key={weekDay}

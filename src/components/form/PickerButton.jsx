@@ -26,7 +26,8 @@ export function PickerButton({
       <Pressable
         role="button"
         aria-label={label}
-        aria-valuetext={text}
+        // The phones announce the value of a button, for which ARIA has no attribute.
+        accessibilityValue={{ text }}
         disabled={isDisabled}
         onPress={onPress}
         className={`min-h-[46px] flex-1 flex-row items-center gap-2.5 py-2 pl-3.5 active:opacity-60 ${canClear ? '' : 'pr-3'}`}

@@ -11,6 +11,15 @@ import { ListRow } from '../list/ListRow';
 import { SearchField } from '../SearchField';
 import { Text } from '../Text';
 
+function SelectionMark() {
+  const { t } = useTranslation();
+  return (
+    <View role="img" aria-label={t('common.selected')}>
+      <Icon name="checkmark-circle" size={22} color="accent" />
+    </View>
+  );
+}
+
 /**
  * `getRow(item)` returns `ListRow` props. `createAction` and `clearAction` are `{ label, onPress }`.
  * They and `onSelect` run after the sheet has closed.
@@ -37,8 +46,7 @@ export function SearchSheet({
 
   const renderItem = ({ item }) => (
     <ListRow
-      aria-selected={item.id === selectedId}
-      trailing={item.id === selectedId && <Icon name="checkmark-circle" size={22} color="accent" />}
+      trailing={item.id === selectedId && <SelectionMark />}
       {...getRow(item)}
       onPress={() => closeThenRun(() => onSelect(item))}
     />

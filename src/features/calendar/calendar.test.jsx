@@ -83,7 +83,7 @@ test('shows a task due and an event of several days above the day', async () => 
   });
   await openCalendar(employee, 'day');
 
-  await pressControl('Thursday, 14 Jan 2027');
+  await pressControl('Thursday, 14 Jan 2027', 'radio');
 
   expect(await screen.findByLabelText('Task: Send sample')).toBeOnTheScreen();
   expect(screen.getByLabelText('Trade fair')).toBeOnTheScreen();

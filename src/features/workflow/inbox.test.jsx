@@ -111,7 +111,7 @@ test('lists other people’s running processes for an admin under Whole company'
   await openTab('Workflow');
   await openTab('Team');
 
-  await pressControl('Whole company');
+  await pressControl('Whole company', 'checkbox');
 
   expect(await screen.findByText('INV/2027/1 · Approve the cost')).toBeOnTheScreen();
 });

@@ -29,11 +29,13 @@ export function CompanyList({ search }) {
   const header = (hasCompanies || !isActive) && (
     <ChipRow isWrapping>
       <Chip
+        role="radio"
         label={t('crm.company.active')}
         isSelected={isActive}
         onPress={() => setIsActive(true)}
       />
       <Chip
+        role="radio"
         label={t('crm.company.archived')}
         isSelected={!isActive}
         onPress={() => setIsActive(false)}

@@ -15,6 +15,7 @@ export function StageChips({ pipeline, value, onChange }) {
   return (
     <ChipRow>
       <Chip
+        role="radio"
         label={t('crm.pipeline.open')}
         isSelected={value === null}
         onPress={() => onChange(null)}
@@ -22,6 +23,7 @@ export function StageChips({ pipeline, value, onChange }) {
       {STAGES.map(stage => (
         <Chip
           key={stage}
+          role="radio"
           label={getLabel(stage)}
           isSelected={value === stage}
           onPress={() => onChange(stage)}

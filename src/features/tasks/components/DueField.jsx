@@ -58,6 +58,7 @@ export function DueField({ control }) {
           {shortcuts.map(({ label, day }) => (
             <Chip
               key={label}
+              role="radio"
               label={label}
               isSelected={date !== null && isSameDay(date, day)}
               onPress={() => setDate(day)}

@@ -42,6 +42,7 @@ export function InboxSwitch({ viewName, onChange }) {
       {INBOX_VIEWS[viewName].segment === 'team' && isAdmin(user) && (
         <ChipRow isWrapping>
           <Chip
+            role="checkbox"
             label={t('workflow.inbox.wholeCompany')}
             isSelected={viewName === 'company'}
             onPress={() => onChange(viewName === 'company' ? 'team' : 'company')}
