@@ -4,7 +4,6 @@ import { ErrorBoundary } from 'react-error-boundary';
 
 import { createLinkBuffer } from './createLinkBuffer';
 import { SessionSwitch } from './SessionSwitch';
-import { ConfirmProvider } from '../components/sheet/ConfirmProvider';
 import { ToastHost } from '../components/toast/ToastHost';
 import { CrashScreen } from '../features/auth/screens/CrashScreen';
 import { usePlatform } from '../platform/PlatformContext';
@@ -32,9 +31,7 @@ export function AppShell({ navigationRef }) {
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       {/* The session is outside the boundary, so its queue keeps syncing after a render error. */}
       <ErrorBoundary FallbackComponent={CrashScreen}>
-        <ConfirmProvider>
-          <SessionSwitch navigationRef={navigationRef} linkBuffer={linkBuffer} />
-        </ConfirmProvider>
+        <SessionSwitch navigationRef={navigationRef} linkBuffer={linkBuffer} />
       </ErrorBoundary>
       <ToastHost />
     </SessionManagerContext>

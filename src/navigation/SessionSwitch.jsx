@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Provider, useSelector } from 'react-redux';
 
 import { RootNavigator } from './RootNavigator';
+import { UnsavedInputContext } from '../components/form/UnsavedInputContext';
+import { ConfirmProvider } from '../components/sheet/ConfirmProvider';
 import { selectCacheStatus } from '../entities/records/useRecordList';
 import { selectCurrentUser, selectOrganisation } from '../entities/users/useCurrentUser';
 import { SignInScreen } from '../features/auth/screens/SignInScreen';
@@ -47,7 +49,11 @@ export function SessionSwitch(navigatorProps) {
   return (
     <SessionContext value={session}>
       <Provider store={session.store}>
-        <SignedInRoot {...navigatorProps} />
+        <UnsavedInputContext value={sessionManager.deferExpiry}>
+          <ConfirmProvider>
+            <SignedInRoot {...navigatorProps} />
+          </ConfirmProvider>
+        </UnsavedInputContext>
       </Provider>
     </SessionContext>
   );

@@ -1,7 +1,7 @@
 import { authorizeUser, resumeAuthorization } from './authorizeUser';
 import { loadCredentials, removeCredentials, saveCredentials } from './credentials';
 import { openSession } from './openSession';
-import { updateSyncStatus } from '../store/syncStatusSlice';
+import { selectIsExpired } from '../store/syncStatusSlice';
 
 /**
  * @typedef {{ status: 'loading' }
@@ -15,7 +15,6 @@ export function createSessionManager(platform) {
   const listeners = new Set();
   let state = { status: 'loading' };
   let deferralCount = 0;
-  let expiredSession = null;
 
   function setState(nextState) {
     state = nextState;
@@ -37,13 +36,13 @@ export function createSessionManager(platform) {
 
   /** While the expiry is deferred the session works as it does offline, so a form can still save. */
   function handleExpiry() {
-    if (deferralCount === 0) {
-      endSession({ isExpired: true });
-      return;
-    }
-    expiredSession = state.session;
-    expiredSession.close();
-    expiredSession.store.dispatch(updateSyncStatus({ isOnline: false, isExpired: true }));
+    if (deferralCount === 0) endSession({ isExpired: true });
+    else state.session?.sync.setExpired(true);
+  }
+
+  function endExpiredSession() {
+    const isExpired = state.session && selectIsExpired(state.session.store.getState());
+    if (isExpired && deferralCount === 0) endSession({ isExpired: true });
   }
 
   /** Keeps the screens open after an expiry, until the returned function is called. */
@@ -51,7 +50,8 @@ export function createSessionManager(platform) {
     deferralCount += 1;
     return () => {
       deferralCount -= 1;
-      if (deferralCount === 0 && state.session === expiredSession) endSession({ isExpired: true });
+      // A sheet can pass its input to its form, whose deferral starts later in the same commit.
+      queueMicrotask(endExpiredSession);
     };
   }
 
@@ -85,6 +85,12 @@ export function createSessionManager(platform) {
     await startSession(credentials);
   }
 
+  /** Signs in again while an expiry is deferred. Rejects when that fails, or signs in another user. */
+  async function renewSession({ language }) {
+    const { workspace, baseUrl, renew } = state.session;
+    await renew(await authorizeUser(platform, { workspace, baseUrl, language }));
+  }
+
   return {
     /** @returns {SessionState} */
     getState: () => state,
@@ -94,6 +100,7 @@ export function createSessionManager(platform) {
     },
     restoreSession,
     signIn,
+    renewSession,
     deferExpiry,
     signOut: () => endSession({ isExpired: false }),
     /** Stops the session and leaves it signed in, as closing the app does. */

@@ -41,19 +41,37 @@ export async function openSession(platform, credentials, onSessionExpired) {
     signal,
   });
 
+  /** Continues an expired session with the credentials of a new sign-in, which must be the same user's. */
+  async function renew(newCredentials) {
+    if (newCredentials.userId !== userId) {
+      await revokeRefreshToken(newCredentials.tokens);
+      throw new Error(`the sign-in has userId=${newCredentials.userId}, expected ${userId}`);
+    }
+    await saveTokens(newCredentials.tokens);
+    sync.setExpired(false);
+  }
+
   async function close() {
     controller.abort();
     await sync.stop();
   }
 
   /** Offline, the server's copy of the tokens is left to expire. */
-  function revokeSession() {
-    return Promise.allSettled([
-      revokeTokens(createHttpClient(platform, baseUrl), tokens.refreshToken),
-    ]);
+  function revokeRefreshToken({ refreshToken }) {
+    return Promise.allSettled([revokeTokens(createHttpClient(platform, baseUrl), refreshToken)]);
   }
 
-  return { baseUrl, workspace, userId, store, api, sync, close, revokeSession };
+  return {
+    baseUrl,
+    workspace,
+    userId,
+    store,
+    api,
+    sync,
+    renew,
+    close,
+    revokeSession: () => revokeRefreshToken(tokens),
+  };
 }
 
 /** @typedef {Awaited<ReturnType<typeof openSession>>} Session */

@@ -4,7 +4,7 @@ const syncStatusSlice = createSlice({
   name: 'syncStatus',
   initialState: {
     isOnline: true,
-    /** The session has expired, and stays open only for a form with unsaved input. */
+    /** The session has expired, and stays open only for unsaved input. It counts as offline. */
     isExpired: false,
     isSyncing: false,
     hasPullFailed: false,
@@ -19,3 +19,5 @@ const syncStatusSlice = createSlice({
 
 export const { updateSyncStatus } = syncStatusSlice.actions;
 export const syncStatusReducer = syncStatusSlice.reducer;
+
+export const selectIsExpired = state => state.syncStatus.isExpired;

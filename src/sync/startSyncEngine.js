@@ -36,12 +36,20 @@ export async function startSyncEngine({
   });
   const socket = createChangeSocket({ baseUrl, getAccessToken, onChange: loop.requestSync });
 
-  const unsubscribeFromForeground = platform.appState.subscribeToForeground(loop.syncNow);
-  const unsubscribeFromNetwork = platform.network.subscribe(isOnline => {
-    store.dispatch(updateSyncStatus({ isOnline }));
+  const connection = { hasNetwork: true, isExpired: false };
+
+  function updateConnection(changes) {
+    const { hasNetwork, isExpired } = Object.assign(connection, changes);
+    const isOnline = hasNetwork && !isExpired;
+    store.dispatch(updateSyncStatus({ isOnline, isExpired }));
     if (isOnline) loop.syncNow();
     else socket.disconnect();
-  });
+  }
+
+  const unsubscribeFromForeground = platform.appState.subscribeToForeground(loop.syncNow);
+  const unsubscribeFromNetwork = platform.network.subscribe(hasNetwork =>
+    updateConnection({ hasNetwork }),
+  );
 
   /** Call it after aborting `signal`. It resolves once nothing more will be written. */
   async function stop() {
@@ -66,6 +74,7 @@ export async function startSyncEngine({
     downloadExport: files.downloadExport,
     syncNow: loop.syncNow,
     subscribeToImportProgress: socket.subscribeToImportProgress,
+    setExpired: isExpired => updateConnection({ isExpired }),
     stop,
     removeCachedData,
   };

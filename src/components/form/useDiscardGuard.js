@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
+import { useRegisterUnsavedInput } from './UnsavedInputContext';
 import { useConfirmDiscard } from '../sheet/useConfirmDiscard';
 
 /**
@@ -11,6 +12,7 @@ export function useDiscardGuard(hasUnsavedInput, { isSaving = false } = {}) {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const isLeaveAllowedRef = useRef(false);
+  useRegisterUnsavedInput(hasUnsavedInput);
 
   usePreventRemove(hasUnsavedInput || isSaving, async ({ data }) => {
     const canLeave = isLeaveAllowedRef.current || (!isSaving && (await confirmDiscard()));

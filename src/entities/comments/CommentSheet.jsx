@@ -33,6 +33,7 @@ export function CommentSheet({ isOpen, onClose, target, comment }) {
   const form = useForm({ defaultValues: toFormValues() });
   const { submitForm, discardRejectedSave, isSaving, errorMessage } = useFormSave(form);
   const handleClose = useGuardedClose({
+    isOpen,
     hasInput: form.formState.isDirty,
     isSaving,
     onClose: discardInput,

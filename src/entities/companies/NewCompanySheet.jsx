@@ -16,6 +16,7 @@ export function NewCompanySheet({ isOpen, onClose, draft, onCreated }) {
   const form = useForm({ defaultValues: toCompanyValues(draft) });
   const companySave = useFormSave(form);
   const cancelCreation = useGuardedClose({
+    isOpen,
     hasInput: form.formState.isDirty,
     isSaving: companySave.isSaving,
     onClose: discardInput,

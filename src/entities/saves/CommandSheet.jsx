@@ -28,7 +28,12 @@ export function CommandSheet({
   const [errorMessage, setErrorMessage] = useState(null);
   const runCommand = useCommand(textPrefix, setErrorMessage);
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  const requestClose = useGuardedClose({ hasInput: isDirty, isSaving: isSubmitting, onClose });
+  const requestClose = useGuardedClose({
+    isOpen: sheetProps.isOpen,
+    hasInput: isDirty,
+    isSaving: isSubmitting,
+    onClose,
+  });
 
   async function submitCommand(values) {
     const request = prepareSave(values);

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { describeProblem } from './describeFailure';
 import { applyProblemToForm } from './fieldErrors';
+import { useSessionRenewal } from './useSessionRenewal';
 import { findProblem, findRejection, isServerDiskFull } from '../../api/problems';
 import { useSession } from '../../session/SessionContext';
+import { selectIsExpired } from '../../store/syncStatusSlice';
 import { useIsOnline } from '../records/useIsOnline';
 
 /** @typedef {(api: import('axios').AxiosInstance) => Promise<object>} OnlineRequest */
@@ -22,7 +24,8 @@ function toProblem(error) {
  */
 export function useOnlineRequest(form) {
   const { t } = useTranslation();
-  const { api, sync } = useSession();
+  const { api, store, sync } = useSession();
+  const offerRenewal = useSessionRenewal();
   const isOnline = useIsOnline();
   const [isSending, setIsSending] = useState(false);
   const [problem, setProblem] = useState(null);
@@ -33,15 +36,29 @@ export function useOnlineRequest(form) {
     return null;
   }
 
+  const isExpired = () => selectIsExpired(store.getState());
+
+  /** The server applies nothing with expired tokens, so the request is repeated after a sign-in. */
+  async function sendWithRenewal(request) {
+    try {
+      return await request(api);
+    } catch (error) {
+      if (!isExpired()) return showProblem(toProblem(error));
+      return (await offerRenewal())
+        ? sendWithRenewal(request)
+        : showProblem({ code: 'sign_in_required' });
+    }
+  }
+
   /** @param {OnlineRequest} request */
   async function sendRequest(request) {
     if (isSendingRef.current) return null;
-    if (!isOnline) return showProblem({ code: 'connection_required' });
+    if (!isOnline && !isExpired()) return showProblem({ code: 'connection_required' });
 
     isSendingRef.current = true;
     setIsSending(true);
     setProblem(null);
-    const result = await request(api).catch(error => showProblem(toProblem(error)));
+    const result = await sendWithRenewal(request);
     // Even a request whose response was lost may have changed records.
     sync.syncNow();
     isSendingRef.current = false;

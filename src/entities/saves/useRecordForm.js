@@ -7,7 +7,7 @@ import { useSelector, useStore } from 'react-redux';
 
 import { useFormSave } from './useFormSave';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
-import { useSessionManager } from '../../session/SessionContext';
+import { selectIsExpired } from '../../store/syncStatusSlice';
 import { selectRecord } from '../../sync/overlay';
 
 /** On an existing record only the user's own edits come back, so that others' changes stand. */
@@ -29,14 +29,11 @@ export function useRecordForm(subject, recordValues) {
   const navigation = useNavigation();
   const route = useRoute();
   const store = useStore();
+  const isExpired = useSelector(selectIsExpired);
   const form = useForm({ defaultValues: getInitialValues(recordValues, subject) });
   const formSave = useFormSave(form, subject.failedSave);
   const { isDirty } = form.formState;
   const { allowLeave } = useDiscardGuard(isDirty, { isSaving: formSave.isSaving });
-
-  const { deferExpiry } = useSessionManager();
-  const isExpired = useSelector(state => state.syncStatus.isExpired);
-  useEffect(() => (isDirty ? deferExpiry() : undefined), [isDirty, deferExpiry]);
 
   const discardRejectedSave = useEffectEvent(formSave.discardRejectedSave);
   useEffect(() => () => discardRejectedSave(), []);

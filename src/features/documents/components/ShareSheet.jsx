@@ -25,7 +25,12 @@ export function ShareSheet({ isOpen, onClose, document, processes }) {
   const sharing = { isSharedWithCompany, sharedWithUserIds };
   const form = useForm({ values: sharing, resetOptions: { keepDirtyValues: true } });
   const { submitForm, discardRejectedSave, isSaving, errorMessage } = useFormSave(form);
-  const requestClose = useGuardedClose({ hasInput: form.formState.isDirty, isSaving, onClose });
+  const requestClose = useGuardedClose({
+    isOpen,
+    hasInput: form.formState.isDirty,
+    isSaving,
+    onClose,
+  });
 
   async function saveSharing() {
     const status = await submitForm(values => ({

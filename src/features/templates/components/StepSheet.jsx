@@ -23,6 +23,7 @@ export function StepSheet({ step, index, stepCount, isNew, onSave, onRemove, ...
   const formatters = useFormatters();
   const form = useForm({ defaultValues: toStepValues(step, index, formatters) });
   const cancelEditing = useGuardedClose({
+    isOpen: sheetProps.isOpen,
     hasInput: form.formState.isDirty,
     onClose: sheetProps.onClose,
   });
