@@ -7,17 +7,21 @@ function removeDiacritics(text) {
   return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
 }
 
+/** Matching the words is about twice as fast as replacing what separates them. */
+function listFoldedWords(text) {
+  // "ł" has no Unicode decomposition.
+  const plainText = removeDiacritics(text.toLowerCase()).replace(/ł/g, 'l');
+  return plainText.match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
 /** Lower-case words without diacritics or punctuation: `Łódź, FV/12` becomes `lodz fv 12`. */
 export function foldText(text) {
-  return removeDiacritics(text.toLowerCase())
-    .replace(/ł/g, 'l') // "ł" has no Unicode decomposition.
-    .replace(/[^\p{L}\p{N}]+/gu, ' ')
-    .trim();
+  return listFoldedWords(text).join(' ');
 }
 
 /** The text that the server indexes and the phone scans. Every word follows a space. */
 export function createSearchKey(values) {
-  return ` ${foldText(values.filter(Boolean).join(' '))}`;
+  return ['', ...listFoldedWords(values.filter(Boolean).join(' '))].join(' ');
 }
 
 /** The part of typed text that is searched for. */

@@ -1,4 +1,5 @@
 import { createSearchMatcher } from '@parafa/domain/search';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { compareStrings } from './recordKeys';
 
@@ -35,8 +36,12 @@ export function pickFirstRecords(records, compare, count) {
   return firstRecords;
 }
 
+/** Each keystroke searches the same list, so its keys are looked up once. */
+const listSearchKeys = weakMapMemoize((records, getSearchKey) => records.map(getSearchKey));
+
 export function searchRecords(records, { searchText, getSearchKey }) {
   if (searchText === '') return records;
   const isMatch = createSearchMatcher(searchText);
-  return records.filter(record => isMatch(getSearchKey(record)));
+  const searchKeys = listSearchKeys(records, getSearchKey);
+  return records.filter((_record, index) => isMatch(searchKeys[index]));
 }
