@@ -13,6 +13,7 @@ export async function uploadFile(
   let stallTimer = setTimeout(abortUpload, REQUEST_TIMEOUT_MS);
   let hasEnded = false;
   signal.addEventListener('abort', abortUpload);
+  if (signal.aborted) abortUpload();
 
   function handleProgress({ progress = 0 }) {
     // axios throttles progress events, and can deliver the last one after the response.

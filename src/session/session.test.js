@@ -58,22 +58,28 @@ test('keeps the queue when the session expires, and sends it after the next sign
   expect(device.getConfirmedRecord('company', companyId)).toBeDefined();
 });
 
-test("neither shows nor sends a user's queue to the next user", async () => {
-  const { device, colleague, companyId } = await queueCompanyOffline();
-  await device.signOut();
-  device.platform.network.setOnline(true);
+async function switchUserWithQueuedCompany() {
+  const setup = await queueCompanyOffline();
+  await setup.device.signOut();
+  setup.device.platform.network.setOnline(true);
+  await setup.device.signIn(setup.colleague);
+  return setup;
+}
 
-  await device.signIn(colleague);
+test("does not show a user's queue to the next user", async () => {
+  const { device, companyId } = await switchUserWithQueuedCompany();
 
   expect(device.getRecord('company', companyId)).toBeUndefined();
+});
+
+test("does not send a user's queue as the next user", async () => {
+  const { colleague } = await switchUserWithQueuedCompany();
+
   expect((await colleague.api.get('/companies')).items).toEqual([]);
 });
 
 test("sends a user's queue when they return after another user", async () => {
-  const { device, employee, colleague, companyId } = await queueCompanyOffline();
-  await device.signOut();
-  device.platform.network.setOnline(true);
-  await device.signIn(colleague);
+  const { device, employee, companyId } = await switchUserWithQueuedCompany();
   await device.signOut();
 
   await device.signIn(employee);

@@ -60,17 +60,26 @@ test('does not conflict with its own earlier changes', async () => {
   expect((await employee.api.get(`/companies/${company.id}`)).name).toBe('Second');
 });
 
-test("replaces the record with the server's on a conflict, and keeps the input", async () => {
+async function pushConflictingRename() {
   const { device, colleague, record: company } = await startOfflineDevice(createCompany);
   await device.save(buildUpdate('company', company, { name: 'Mine' }));
   await colleague.api.patch(`/companies/${company.id}`, {
     name: 'Theirs',
     baseUpdatedAt: company.updatedAt,
   });
-
   await device.goOnline();
+  return { device, colleague, company };
+}
+
+test("replaces the record with the server's on a conflict", async () => {
+  const { device, company } = await pushConflictingRename();
 
   expect(device.getRecord('company', company.id).name).toBe('Theirs');
+});
+
+test('keeps the input of a conflicting change', async () => {
+  const { device, colleague } = await pushConflictingRename();
+
   expect(device.listFailedSaves()).toMatchObject([
     {
       problem: { code: 'conflict', changedBy: colleague.id },

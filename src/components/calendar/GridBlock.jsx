@@ -1,4 +1,4 @@
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { MAX_GRID_FONT_SCALE } from './gridMetrics';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -31,13 +31,14 @@ const DRAFT_CLASSES = {
   success: 'border border-dashed border-success',
 };
 
-function countLines(height, lineHeight) {
-  return Math.max(1, Math.floor((height - VERTICAL_PADDING) / lineHeight));
+function useLineCount(height, lineHeight) {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_GRID_FONT_SCALE);
+  return Math.max(1, Math.floor((height - VERTICAL_PADDING) / (lineHeight * fontScale)));
 }
 
 /** One word a line, because a column this narrow would break most words in the middle. */
 function CompactContent({ item, height, color }) {
-  const lineCount = countLines(height, COMPACT_LINE_HEIGHT);
+  const lineCount = useLineCount(height, COMPACT_LINE_HEIGHT);
   const lines = lineCount === 1 ? [item.title] : item.title.split(/\s+/, lineCount);
   return lines.map((line, index) => (
     <Text
@@ -71,7 +72,7 @@ function InitialContent({ item, color }) {
 
 function FullContent({ item, height, color }) {
   const { formatPeriod } = useFormatters();
-  const lineCount = countLines(height, LINE_HEIGHT);
+  const lineCount = useLineCount(height, LINE_HEIGHT);
   const titleLineCount = Math.ceil(lineCount / 2);
   const textProps = { color, maxFontSizeMultiplier: MAX_GRID_FONT_SCALE };
   return (

@@ -7,10 +7,10 @@ import { Text } from '../Text';
 const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 /** The value is the text as typed. Read it with `parseAmountInput`. */
-export function AmountField({ currency, allowsNegative = false, ...fieldProps }) {
+export function AmountField({ currency, canBeNegative = false, ...fieldProps }) {
   return (
     <TextField
-      keyboardType={allowsNegative ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
+      keyboardType={canBeNegative ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
       autoCorrect={false}
       trailing={
         Boolean(currency) && (

@@ -12,7 +12,6 @@ export function Input({
   hasError = false,
   isDisabled = false,
   multiline = false,
-  onFocus,
   onBlur,
   ...inputProps
 }) {
@@ -33,10 +32,7 @@ export function Input({
         multiline={multiline}
         textAlignVertical={multiline ? 'top' : 'center'}
         editable={!isDisabled}
-        onFocus={event => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
+        onFocus={() => setIsFocused(true)}
         onBlur={event => {
           setIsFocused(false);
           onBlur?.(event);

@@ -5,11 +5,11 @@ import { DateField } from './DateField';
 import { DateTimeField } from './DateTimeField';
 import { SelectField } from './SelectField';
 import { TextField } from './TextField';
+import { pressControl } from '../../../test/app/interactions';
 import { renderComponent } from '../../../test/renderComponent';
 import { Button } from '../Button';
 import { Text } from '../Text';
 
-const pressButton = name => fireEvent.press(screen.getByRole('button', { name }));
 const getValue = () => screen.getByTestId('value').props.children;
 
 function TestForm({ component: Component, initialValue = null, errors, ...props }) {
@@ -45,46 +45,46 @@ test('a field with an error shows an alert', async () => {
   expect(await screen.findByRole('alert')).toBeOnTheScreen();
 });
 
-test('a select field stores the chosen option', () => {
+test('a select field stores the chosen option', async () => {
   renderComponent(
     <TestForm component={SelectField} options={[{ value: 'soon', label: 'Soon' }]} />,
   );
 
-  pressButton('Due');
+  await pressControl('Due');
   fireEvent.press(screen.getByRole('radio', { name: 'Soon' }));
 
   expect(getValue()).toBe('soon');
 });
 
-test('a date field stores the local calendar date', () => {
+test('a date field stores the local calendar date', async () => {
   renderComponent(
     <TestForm component={DateField} />,
     createPickerPlatform(new Date(2027, 2, 1, 23, 30)),
   );
 
-  pressButton('Due');
-  pressButton('Pick');
+  await pressControl('Due');
+  await pressControl('Pick');
 
   expect(getValue()).toBe('2027-03-01');
 });
 
-test('clearing a date field stores null', () => {
+test('clearing a date field stores null', async () => {
   renderComponent(<TestForm component={DateField} initialValue="2027-03-01" isClearable />);
 
-  pressButton('Clear: Due');
+  await pressControl('Clear: Due');
 
   expect(getValue()).toBeNull();
 });
 
-test('a date and time field keeps its time when the date changes', () => {
+test('a date and time field keeps its time when the date changes', async () => {
   const initialValue = new Date(2027, 0, 12, 10, 30).toISOString();
   renderComponent(
     <TestForm component={DateTimeField} initialValue={initialValue} />,
     createPickerPlatform(new Date(2027, 2, 1)),
   );
 
-  pressButton('Due: Date');
-  pressButton('Pick');
+  await pressControl('Due: Date');
+  await pressControl('Pick');
 
   expect(getValue()).toBe(new Date(2027, 2, 1, 10, 30).toISOString());
 });

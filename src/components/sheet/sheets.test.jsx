@@ -5,11 +5,10 @@ import { ActionSheet } from './ActionSheet';
 import { useConfirm } from './ConfirmProvider';
 import { SearchSheet } from './SearchSheet';
 import { Sheet } from './Sheet';
+import { pressControl } from '../../../test/app/interactions';
 import { renderComponent } from '../../../test/renderComponent';
 import { Button } from '../Button';
 import { FilterChip } from '../FilterChip';
-
-const pressButton = name => fireEvent.press(screen.getByRole('button', { name }));
 
 function OpenSheet({ component: Component, ...props }) {
   const [isOpen, setIsOpen] = useState(true);
@@ -22,24 +21,24 @@ function AskButton({ onAnswer }) {
   return <Button label="Ask" onPress={askQuestion} />;
 }
 
-test('an action runs only after its sheet has closed', () => {
+test('an action runs only after its sheet has closed', async () => {
   const actions = [{ icon: 'camera', title: 'Photo', onPress: jest.fn() }];
   const renderSheet = isOpen => (
     <ActionSheet isOpen={isOpen} onClose={() => {}} actions={actions} />
   );
   renderComponent(renderSheet(true));
 
-  pressButton('Photo');
+  await pressControl('Photo');
   expect(actions[0].onPress).not.toHaveBeenCalled();
 
   screen.rerender(renderSheet(false));
   expect(actions[0].onPress).toHaveBeenCalledTimes(1);
 });
 
-test('a tap outside closes a sheet', () => {
+test('a tap outside closes a sheet', async () => {
   renderComponent(<OpenSheet component={Sheet} title="Details" />);
 
-  pressButton('Close');
+  await pressControl('Close');
 
   expect(screen.queryByText('Details')).not.toBeOnTheScreen();
 });
@@ -62,7 +61,21 @@ test('a search sheet reports the chosen item', async () => {
   expect(onSelect).toHaveBeenCalledWith(item);
 });
 
-test('a filter chip adds a checked option to its value', () => {
+test('a search sheet names its selected item as selected', async () => {
+  renderComponent(
+    <OpenSheet
+      component={SearchSheet}
+      query=""
+      items={[{ id: 'a', name: 'Hotel Bałtyk' }]}
+      getRow={({ name }) => ({ title: name })}
+      selectedId="a"
+    />,
+  );
+
+  expect(await screen.findByLabelText('Selected')).toBeOnTheScreen();
+});
+
+test('a filter chip adds a checked option to its value', async () => {
   const options = [
     { value: 'draft', label: 'Draft' },
     { value: 'approved', label: 'Approved' },
@@ -72,7 +85,7 @@ test('a filter chip adds a checked option to its value', () => {
     <FilterChip label="Status" options={options} value={['draft']} onChange={onChange} />,
   );
 
-  pressButton('Status · 1');
+  await pressControl('Status · 1');
   fireEvent.press(screen.getByRole('checkbox', { name: 'Approved' }));
 
   expect(onChange).toHaveBeenCalledWith(['draft', 'approved']);
@@ -86,8 +99,8 @@ test.each([
   const onAnswer = jest.fn();
   renderComponent(<AskButton onAnswer={onAnswer} />);
 
-  pressButton('Ask');
-  pressButton(label);
+  await pressControl('Ask');
+  await pressControl(label);
 
   await waitFor(() => expect(onAnswer).toHaveBeenCalledWith(expected));
 });
@@ -100,8 +113,8 @@ test('a confirmation works over an open sheet', async () => {
     </OpenSheet>,
   );
 
-  pressButton('Ask');
-  pressButton('Yes');
+  await pressControl('Ask');
+  await pressControl('Yes');
 
   await waitFor(() => expect(onAnswer).toHaveBeenCalledWith(true));
 });
@@ -110,9 +123,9 @@ test('a double tap is confirmed once', async () => {
   const onAnswer = jest.fn();
   renderComponent(<AskButton onAnswer={onAnswer} />);
 
-  pressButton('Ask');
-  pressButton('Ask');
-  pressButton('Yes');
+  await pressControl('Ask');
+  await pressControl('Ask');
+  await pressControl('Yes');
 
   await waitFor(() => expect(onAnswer.mock.calls).toEqual([[false], [true]]));
 });

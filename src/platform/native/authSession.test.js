@@ -6,17 +6,22 @@ jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 
 const AUTHORIZE_URL = 'https://parafa.example/auth/authorize';
 
-test('returns the redirect URL of an ephemeral session', async () => {
+test('returns the redirect URL', async () => {
   const url = 'app.parafa.mobile:/auth/callback?code=abc';
   openAuthSessionAsync.mockResolvedValue({ type: 'success', url });
 
   expect(await authSession.open(AUTHORIZE_URL)).toBe(url);
-  expect(openAuthSessionAsync).toHaveBeenCalledWith(
+});
+
+test('opens an ephemeral session for the redirect URI', async () => {
+  openAuthSessionAsync.mockResolvedValue({ type: 'cancel' });
+
+  await authSession.open(AUTHORIZE_URL);
+
+  expect(openAuthSessionAsync).toHaveBeenLastCalledWith(
     AUTHORIZE_URL,
     'app.parafa.mobile:/auth/callback',
-    {
-      preferEphemeralSession: true,
-    },
+    { preferEphemeralSession: true },
   );
 });
 

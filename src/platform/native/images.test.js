@@ -49,11 +49,18 @@ test.each([
 });
 
 test('saves a JPEG at quality 0.7', async () => {
-  const { image, outputUri } = mockManipulator({ width: 4000, height: 3000 });
+  const { image } = mockManipulator({ width: 4000, height: 3000 });
+
+  await images.downscale(PHOTO);
+
+  expect(image.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.7 });
+});
+
+test('returns the saved file under the original name with a JPEG extension', async () => {
+  const { outputUri } = mockManipulator({ width: 4000, height: 3000 });
 
   const file = await images.downscale(PHOTO);
 
-  expect(image.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.7 });
   expect(file).toEqual({
     uri: outputUri,
     fileName: 'Paragon.jpg',

@@ -24,8 +24,15 @@ test('returns picked documents under their original names', async () => {
   const files = await pickers.pickFiles({ isMultiple: true, mimeTypes: [mimeType] });
 
   expect(files).toEqual([{ uri, fileName: 'Zażółć.pdf', mimeType, sizeBytes: 5 }]);
+});
+
+test('asks for copies of documents of the given types', async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: true });
+
+  await pickers.pickFiles({ isMultiple: true, mimeTypes: ['application/pdf'] });
+
   expect(getDocumentAsync).toHaveBeenLastCalledWith({
-    type: [mimeType],
+    type: ['application/pdf'],
     multiple: true,
     copyToCacheDirectory: true,
   });
@@ -42,6 +49,13 @@ test('names a photo after its copy when the library gives no name', async () => 
   const files = await pickers.pickPhotos({ isMultiple: false });
 
   expect(files).toEqual([{ uri, fileName: 'copy.jpg', mimeType, sizeBytes: 5 }]);
+});
+
+test('asks the library for images only', async () => {
+  launchImageLibraryAsync.mockResolvedValue({ canceled: true });
+
+  await pickers.pickPhotos({ isMultiple: false });
+
   expect(launchImageLibraryAsync).toHaveBeenLastCalledWith({
     mediaTypes: ['images'],
     allowsMultipleSelection: false,

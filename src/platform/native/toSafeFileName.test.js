@@ -12,3 +12,7 @@ test.each([
 test('shortens a long name and keeps its extension', () => {
   expect(toSafeFileName(`${'ż'.repeat(196)}.pdf`)).toBe(`${'ż'.repeat(80)}.pdf`);
 });
+
+test('does not split an emoji when it shortens a name', () => {
+  expect(toSafeFileName(`${'a'.repeat(79)}📎.pdf`)).toBe(`${'a'.repeat(79)}.pdf`);
+});

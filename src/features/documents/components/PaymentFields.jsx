@@ -15,7 +15,7 @@ export function PaymentFields({ control }) {
         name="amountGross"
         label={t('documents.field.amountGross')}
         currencyLabel={t('documents.field.currency')}
-        allowsNegative
+        canBeNegative
       />
       <DateField
         control={control}

@@ -4,7 +4,7 @@ import { createHttpClient } from './createHttpClient';
 import { uploadFile } from './uploadFile';
 
 /** An upload that never ends by itself. */
-function startUpload() {
+function startUpload(signal = new AbortController().signal) {
   let request;
   const adapter = config =>
     new Promise((_resolve, reject) => {
@@ -15,7 +15,7 @@ function startUpload() {
   const options = {
     path: '/files',
     createBody: () => 'body',
-    signal: new AbortController().signal,
+    signal,
     onProgress: () => {},
   };
   uploadFile(api, options).catch(() => {});
@@ -52,4 +52,14 @@ test('lets a slow upload continue while it makes progress', async () => {
   await jest.advanceTimersByTimeAsync(14_000);
 
   expect(getRequest().signal.aborted).toBe(false);
+});
+
+test('sends no upload after its session has ended', async () => {
+  const controller = new AbortController();
+  controller.abort();
+
+  const getRequest = startUpload(controller.signal);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(getRequest()).toBeUndefined();
 });
