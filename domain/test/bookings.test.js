@@ -21,16 +21,16 @@ function buildSlot(startHour, endHour, fields) {
 
 const hourSpans = fc.tuple(fc.nat(48), fc.integer({ min: 1, max: 6 }));
 
-test('finds no conflict in a cancelled, adjacent or other resource’s booking', () => {
-  const bookings = [
-    buildSlot(10, 11, { status: 'cancelled' }),
-    buildSlot(10, 11, { resourceId: 'car' }),
-    buildSlot(9, 10),
-    buildSlot(11, 12),
-  ];
-
-  assert.equal(findConflictingBooking(bookings, buildSlot(10, 11)), undefined);
-});
+for (const [description, booking] of [
+  ['a cancelled booking', buildSlot(10, 11, { status: 'cancelled' })],
+  ['another resource’s booking', buildSlot(10, 11, { resourceId: 'car' })],
+  ['a booking that ends at the start', buildSlot(9, 10)],
+  ['a booking that starts at the end', buildSlot(11, 12)],
+]) {
+  test(`finds no conflict with ${description}`, () => {
+    assert.equal(findConflictingBooking([booking], buildSlot(10, 11)), undefined);
+  });
+}
 
 test('names the earliest of several conflicts', () => {
   const bookings = [buildSlot(12, 13), buildSlot(10, 11)];

@@ -90,11 +90,16 @@ test('converts exactly where the product exceeds 2^53', () => {
   );
 });
 
-test('needs a receipt for 23.54 EUR at 4.25, and none for 23.53 EUR', () => {
-  const { lines } = createClaim([buildEuroFields('23.54'), buildEuroFields('23.53')]);
+for (const [amountGross, isExpected] of [
+  ['23.53', false],
+  ['23.54', true],
+]) {
+  test(`needs ${isExpected ? 'a' : 'no'} receipt for ${amountGross} EUR at 4.25`, () => {
+    const [line] = createClaim([buildEuroFields(amountGross)]).lines;
 
-  assert.deepEqual(lines.map(isReceiptMissing), [true, false]);
-});
+    assert.equal(isReceiptMissing(line), isExpected);
+  });
+}
 
 test('rounds mileage half up', () => {
   assert.equal(createClaim([{ ...MILEAGE_FIELDS, distanceKm: '12.5' }]).totalGross, '14.38');

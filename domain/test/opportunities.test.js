@@ -2,8 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { buildOpportunity, editOpportunity, sumByCurrency } from '../src/opportunities.js';
-
-const ACTOR = { userId: 'user-1', now: '2027-01-08T09:00:00.000Z' };
+import { ACTOR } from './support/fixtures.js';
 
 function buildLead() {
   return buildOpportunity(
@@ -24,9 +23,8 @@ test('keeps the approval when the same value is written another way', () => {
   assert.equal(editOpportunity(approved, { value: '10' }, ACTOR).approvalStatus, 'approved');
 });
 
-test('sums each currency apart, the main currency first', () => {
+test('sums each currency apart', () => {
   const opportunities = [
-    { value: '5.00', currency: 'USD' },
     { value: '0.10', currency: 'PLN' },
     { value: '7.00', currency: 'EUR' },
     { value: '0.20', currency: 'PLN' },
@@ -35,6 +33,13 @@ test('sums each currency apart, the main currency first', () => {
   assert.deepEqual(sumByCurrency(opportunities, 'PLN'), [
     { currency: 'PLN', amount: '0.30' },
     { currency: 'EUR', amount: '7.00' },
-    { currency: 'USD', amount: '5.00' },
   ]);
+});
+
+test('orders the totals by code after the main currency', () => {
+  const opportunities = ['USD', 'PLN', 'EUR'].map(currency => ({ value: '1.00', currency }));
+
+  const currencies = sumByCurrency(opportunities, 'PLN').map(total => total.currency);
+
+  assert.deepEqual(currencies, ['PLN', 'EUR', 'USD']);
 });

@@ -22,20 +22,28 @@ function listHourSpans(items, date) {
   return layOutDay(items, buildDay(date)).map(({ from, to }) => [from / 60, to / 60]);
 }
 
-test('puts overlapping events side by side and gives a later one the full width', () => {
-  const items = [
-    ['10:00', '11:00'],
-    ['10:30', '12:00'],
-    ['11:00', '11:30'],
-    ['12:00', '13:00'],
-  ].map(([start, end]) => buildPeriod(`2027-01-12T${start}`, `2027-01-12T${end}`));
-
-  const blocks = layOutDay(items, buildDay('2027-01-12'));
-
-  assert.deepEqual(
-    blocks.map(block => `${block.laneIndex}/${block.laneCount}`),
-    ['0/2', '1/2', '0/2', '0/1'],
+/** Each block as `laneIndex/laneCount`. */
+function listLanes(timeSpans) {
+  const items = timeSpans.map(([start, end]) =>
+    buildPeriod(`2027-01-12T${start}`, `2027-01-12T${end}`),
   );
+  return layOutDay(items, buildDay('2027-01-12')).map(
+    block => `${block.laneIndex}/${block.laneCount}`,
+  );
+}
+
+const OVERLAPPING_SPANS = [
+  ['10:00', '11:00'],
+  ['10:30', '12:00'],
+  ['11:00', '11:30'],
+];
+
+test('puts overlapping events side by side', () => {
+  assert.deepEqual(listLanes(OVERLAPPING_SPANS), ['0/2', '1/2', '0/2']);
+});
+
+test('gives an event after overlapping ones the full width', () => {
+  assert.equal(listLanes([...OVERLAPPING_SPANS, ['12:00', '13:00']]).at(-1), '0/1');
 });
 
 test('never draws one block over another', () => {
@@ -99,20 +107,34 @@ test('counts the 23-hour spring day as a whole day', () => {
   assert.equal(isDayLong(buildDay('2027-03-28')), true);
 });
 
-test('clips bars to the days shown and stacks those that share a day', () => {
-  const items = [
+function layOutThreeDays(items) {
+  return layOutBars(items, ['2027-01-11', '2027-01-12', '2027-01-13'].map(buildDay));
+}
+
+test('clips bars to the days shown', () => {
+  const bars = layOutThreeDays([
     buildPeriod('2027-01-01T08:00', '2027-01-12T09:00'),
     buildPeriod('2027-01-12T12:00', '2027-02-01T09:00'),
     buildPeriod('2027-02-01T12:00', '2027-02-03T09:00'),
-  ];
-
-  const bars = layOutBars(items, ['2027-01-11', '2027-01-12', '2027-01-13'].map(buildDay));
+  ]);
 
   assert.deepEqual(
-    bars.map(({ from, to, laneIndex }) => [from, to, laneIndex]),
+    bars.map(({ from, to }) => [from, to]),
     [
-      [0, 2, 0],
-      [1, 3, 1],
+      [0, 2],
+      [1, 3],
     ],
+  );
+});
+
+test('stacks bars that share a day', () => {
+  const bars = layOutThreeDays([
+    buildPeriod('2027-01-11T08:00', '2027-01-12T09:00'),
+    buildPeriod('2027-01-12T12:00', '2027-01-13T15:00'),
+  ]);
+
+  assert.deepEqual(
+    bars.map(bar => bar.laneIndex),
+    [0, 1],
   );
 });

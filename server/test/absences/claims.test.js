@@ -4,7 +4,8 @@ import { test } from 'node:test';
 import { AFTER_ABSENCE, createAbsenceFixture, setAbsence } from '../support/absences.js';
 import { addUser } from '../support/createTeam.js';
 import { listKinds, runDueWorkAt } from '../support/notifications.js';
-import { getRecord, patchRecord } from '../support/records.js';
+import { getRecord } from '../support/records.js';
+import { updateUser } from '../support/users.js';
 import {
   buildTaskStep,
   createTemplate,
@@ -16,12 +17,10 @@ test('does not return a claim to an approver who became an employee while absent
   const { server, orgId, admin, deputy, submitClaim } = await createAbsenceFixture(t);
   const manager = addUser(server, { orgId, role: 'approver' });
   const claimant = addUser(server, { orgId, role: 'employee', managerId: manager.id });
-  const patchUser = async (user, fields) =>
-    patchRecord(admin, '/users', await getRecord(admin, '/users', user), fields).expect(200);
   const claim = await submitClaim(claimant);
   await setAbsence(manager, deputy);
-  await patchUser(claimant, { managerId: null });
-  await patchUser(manager, { role: 'employee' });
+  await updateUser(admin, claimant, { managerId: null });
+  await updateUser(admin, manager, { role: 'employee' });
 
   await runDueWorkAt(server, AFTER_ABSENCE);
 
@@ -32,8 +31,7 @@ test('does not return an admin’s own claim to them once there is another admin
   const { server, admin, approver, deputy, submitClaim } = await createAbsenceFixture(t);
   const claim = await submitClaim(admin);
   await setAbsence(admin, deputy);
-  const promotedUser = await getRecord(admin, '/users', approver);
-  await patchRecord(admin, '/users', promotedUser, { role: 'admin' }).expect(200);
+  await updateUser(admin, approver, { role: 'admin' });
 
   await runDueWorkAt(server, AFTER_ABSENCE);
 

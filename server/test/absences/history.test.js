@@ -18,17 +18,18 @@ test('names both users in the history of a document whose step went to the subst
   );
 });
 
-test('reports the return of a step and of a claim as the end of the substitution', async t => {
-  const { server, admin, approver, deputy, startApproval, submitClaim } =
-    await createAbsenceFixture(t);
-  await setAbsence(approver, deputy);
-  const { targetId } = await startApproval();
-  const claim = await submitClaim();
+for (const [entity, createWork] of [
+  ['document', async ({ startApproval }) => (await startApproval()).targetId],
+  ['expense_claim', async ({ submitClaim }) => (await submitClaim()).id],
+]) {
+  test(`reports the end of a substitution in the history of the ${entity}`, async t => {
+    const fixture = await createAbsenceFixture(t);
+    await setAbsence(fixture.approver, fixture.deputy);
+    const id = await createWork(fixture);
 
-  await runDueWorkAt(server, AFTER_ABSENCE);
+    await runDueWorkAt(fixture.server, AFTER_ABSENCE);
 
-  for (const path of [`/history/document/${targetId}`, `/history/expense_claim/${claim.id}`]) {
-    const [latestEntry] = (await admin.get(path).expect(200)).body.items;
+    const [latestEntry] = (await fixture.admin.get(`/history/${entity}/${id}`)).body.items;
     assert.equal(latestEntry.action, 'end-substitution');
-  }
-});
+  });
+}

@@ -62,13 +62,20 @@ for (const [field, value, code] of [
   ['newPassword', 'x'.repeat(129), 'password_too_long'],
   ['newPassword', '1q2w3e4r5t6y', 'password_too_common'],
 ]) {
-  test(`rejects ${field} with ${code}, and keeps the session`, async t => {
-    const { server, tokens, postPassword } = await startSignedIn(t);
+  test(`rejects ${field} with ${code}`, async t => {
+    const { postPassword } = await startSignedIn(t);
 
     assertFieldError(await postPassword({ [field]: value }), field, code);
-    assert.equal((await getCurrentUser(server, tokens)).status, 200);
   });
 }
+
+test('keeps the session after a rejected change', async t => {
+  const { server, tokens, postPassword } = await startSignedIn(t);
+
+  await postPassword({ currentPassword: 'not the password' }).expect(422);
+
+  assert.equal((await getCurrentUser(server, tokens)).status, 200);
+});
 
 test('blocks the right password after too many wrong ones', async t => {
   const { postPassword } = await startSignedIn(t);

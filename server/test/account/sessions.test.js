@@ -32,9 +32,8 @@ async function startWithTwoDevices(t) {
   return { server, tablet, phone: await signInDevice(server, 'Pixel 8') };
 }
 
-test("lists only the user's own devices, the current one first", async t => {
-  const { server, phone } = await startWithTwoDevices(t);
-  await addTeam(server).admin.get('/users/me').expect(200);
+test('lists the current device first', async t => {
+  const { phone } = await startWithTwoDevices(t);
 
   const sessions = await phone.listSessions();
 
@@ -45,6 +44,14 @@ test("lists only the user's own devices, the current one first", async t => {
       ['iPad Air', false],
     ],
   );
+});
+
+test("lists no other user's device", async t => {
+  const { server, phone } = await startWithTwoDevices(t);
+
+  await addTeam(server).admin.get('/users/me').expect(200);
+
+  assert.equal((await phone.listSessions()).length, 2);
 });
 
 test('reports the last token refresh as the last use', async t => {

@@ -68,7 +68,7 @@ test('tells the user what to type in the app', async t => {
   assert.match(response.text.replace(/<.+?>/g, ''), /nowak-meble@parafa\.example\.com/);
 });
 
-test('opening the link does not use it up', async t => {
+test('keeps a link valid after it is opened', async t => {
   const server = await startServerWithAccount(t);
   const token = issueToken(server);
   await supertest(server.url).get('/auth/activate').query({ token }).expect(200);

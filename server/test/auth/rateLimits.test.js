@@ -10,14 +10,16 @@ import { failSignIns } from '../support/failSignIns.js';
 import { EMAIL, postSignInForm, startServerWithAccount } from '../support/signIn.js';
 import { startTestServer } from '../support/startTestServer.js';
 
-test('blocks an account after repeated failures, in any letter case', async t => {
-  const server = await startServerWithAccount(t);
-  await failSignIns(server, MAX_FAILURES_PER_ACCOUNT);
+for (const email of [EMAIL, EMAIL.toUpperCase()]) {
+  test(`blocks email=${email} after the account's repeated failures`, async t => {
+    const server = await startServerWithAccount(t);
+    await failSignIns(server, MAX_FAILURES_PER_ACCOUNT);
 
-  const response = await postSignInForm(server, { email: EMAIL.toUpperCase() });
+    const response = await postSignInForm(server, { email });
 
-  assert.equal(response.status, 429);
-});
+    assert.equal(response.status, 429);
+  });
+}
 
 test('does not block a colleague of a blocked account', async t => {
   const server = await startServerWithAccount(t);
@@ -46,7 +48,7 @@ test('blocks an address after repeated failures', async t => {
   assert.equal(response.status, 429);
 });
 
-test('tells addresses apart behind a trusted proxy', async t => {
+test('distinguishes addresses behind a trusted proxy', async t => {
   const server = await startServerWithAccount(t, { trustProxy: ['loopback'] });
   await failSignIns(server, MAX_FAILURES_PER_ADDRESS, { email: 'other@example.com' });
 

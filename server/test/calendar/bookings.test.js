@@ -19,16 +19,24 @@ for (const [startTime, endTime] of [
   ['10:15', '10:45'],
   ['09:00', '12:00'],
 ]) {
-  test(`rejects ${startTime}–${endTime} against 10:00–11:00 and names the conflict`, async t => {
+  test(`rejects ${startTime}–${endTime} against 10:00–11:00`, async t => {
     const { employee, colleague, room } = await createTeamWithRoom(t);
-    const { id, resourceId, userId, start, end } = await createBooking(colleague, room);
+    await createBooking(colleague, room);
 
     const response = await postBooking(employee, room, buildPeriod(startTime, endTime));
 
     assertProblem(response, 422, 'booking_overlap');
-    assert.deepEqual(response.body.conflictingBooking, { id, resourceId, userId, start, end });
   });
 }
+
+test('names the conflicting booking', async t => {
+  const { employee, colleague, room } = await createTeamWithRoom(t);
+  const { id, resourceId, userId, start, end } = await createBooking(colleague, room);
+
+  const response = await postBooking(employee, room);
+
+  assert.deepEqual(response.body.conflictingBooking, { id, resourceId, userId, start, end });
+});
 
 test('accepts back-to-back bookings', async t => {
   const { employee, room } = await createTeamWithRoom(t);

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { createBooking as createBookingRecord } from '../../src/modules/bookings/service.js';
-import { createContext } from '../../src/records/createContext.js';
 import { assertFieldError, assertProblem } from '../support/assertions.js';
 import {
   buildPeriod,
@@ -15,6 +14,7 @@ import {
   postEvent,
 } from '../support/calendar.js';
 import { createTeam } from '../support/createTeam.js';
+import { createUserContext } from '../support/createUserContext.js';
 import { getRecord, listReaderNames, listValues, patchRecord } from '../support/records.js';
 import { omitNotifications, pullChanges, pullChangesAfter } from '../support/sync.js';
 
@@ -97,17 +97,31 @@ for (const hasParticipant of [true, false]) {
   });
 }
 
-test("shows others only who booked and when for an event's booking", async t => {
+test("shows others who booked and when for an event's booking", async t => {
+  const { employee, colleague, room } = await createTeamWithRoom(t);
+  await createEvent(employee, { resourceId: room.id });
+
+  const [{ userId, start, end }] = await listBookings(colleague);
+
+  assert.deepEqual(
+    { userId, start, end },
+    { userId: employee.id, ...buildPeriod('10:00', '11:00') },
+  );
+});
+
+test("does not reveal an event's title through its booking", async t => {
   const { employee, colleague, room } = await createTeamWithRoom(t);
   await createEvent(employee, { title: 'Dismissal', resourceId: room.id });
 
-  const bookings = await listBookings(colleague);
+  const responses = [await listBookings(colleague), await pullChanges(colleague)];
 
-  assert.deepEqual(
-    bookings.map(({ userId, start, end }) => ({ userId, start, end })),
-    [{ userId: employee.id, ...buildPeriod('10:00', '11:00') }],
-  );
-  assert.doesNotMatch(JSON.stringify([bookings, await pullChanges(colleague)]), /Dismissal/);
+  assert.doesNotMatch(JSON.stringify(responses), /Dismissal/);
+});
+
+test("does not find an event's booking by the event's title", async t => {
+  const { employee, colleague, room } = await createTeamWithRoom(t);
+  await createEvent(employee, { title: 'Dismissal', resourceId: room.id });
+
   assert.deepEqual(await listBookings(colleague, { q: 'dismissal' }), []);
 });
 
@@ -185,11 +199,7 @@ test('renames an event whose resource has been archived', async t => {
 test('puts an upcoming booking in the snapshot, however many were made since', async t => {
   const { server, employee, colleague, room } = await createTeamWithRoom(t);
   const { id } = await createBooking(colleague, room);
-  const context = createContext({
-    database: server.database,
-    user: colleague,
-    now: server.clock.now(),
-  });
+  const context = createUserContext(server, colleague);
   for (let hourIndex = 0; hourIndex < 500; hourIndex += 1) {
     const [start, end] = [0, 30].map(minute =>
       new Date(Date.UTC(2026, 0, 1, hourIndex, minute)).toISOString(),

@@ -11,10 +11,15 @@ import {
 import { addTeam, createTeam } from '../support/createTeam.js';
 import { listValues, patchRecord } from '../support/records.js';
 
-test("shows a resource to the organisation's users only", async t => {
-  const { server, employee, room } = await createTeamWithRoom(t);
+test('lets an employee find a resource by its name', async t => {
+  const { employee, room } = await createTeamWithRoom(t);
 
   assert.deepEqual(await listValues(employee, '/resources', 'id', { q: 'room' }), [room.id]);
+});
+
+test('hides a resource from another organisation', async t => {
+  const { server, room } = await createTeamWithRoom(t);
+
   assertProblem(await addTeam(server).admin.get(`/resources/${room.id}`), 404, 'not_found');
 });
 

@@ -6,6 +6,8 @@ import { uploadFile } from '../support/files.js';
 import { createComment, getRecord, listReaderNames, listValues } from '../support/records.js';
 import { omitNotifications, pullChanges, pullChangesAfter } from '../support/sync.js';
 
+const SUBMITTED_CLAIM_READERS = ['admin', 'approver', 'employee'];
+
 function listReaders({ admin, approver, employee, colleague }, path) {
   return listReaderNames({ admin, approver, employee, colleague }, path);
 }
@@ -21,15 +23,30 @@ test('shows a draft to its claimant alone', async t => {
   assert.deepEqual(await listReaders(team, `/expenses/${claim.id}`), ['employee']);
 });
 
-test('shows a submitted claim, its receipt and its comments to the claimant, the manager and admins', async t => {
+test('shows a submitted claim to the claimant, the manager and admins', async t => {
+  const team = await createClaimTeam(t);
+
+  const claim = await team.submitClaim();
+
+  assert.deepEqual(await listReaders(team, `/expenses/${claim.id}`), SUBMITTED_CLAIM_READERS);
+});
+
+test("shows a receipt to its claim's readers", async t => {
   const team = await createClaimTeam(t);
   const { fileKey } = await uploadFile(team.employee);
-  const claim = await team.submitClaim(team.employee, [team.buildLine({ receiptKey: fileKey })]);
+
+  await team.submitClaim(team.employee, [team.buildLine({ receiptKey: fileKey })]);
+
+  assert.deepEqual(await listReaders(team, `/files/${fileKey}`), SUBMITTED_CLAIM_READERS);
+});
+
+test("shows a comment to its claim's readers", async t => {
+  const team = await createClaimTeam(t);
+  const claim = await team.submitClaim();
+
   const comment = await createComment(team.approver, claim, { targetType: 'expense_claim' });
 
-  for (const path of [`/expenses/${claim.id}`, `/files/${fileKey}`, `/comments/${comment.id}`]) {
-    assert.deepEqual(await listReaders(team, path), ['admin', 'approver', 'employee']);
-  }
+  assert.deepEqual(await listReaders(team, `/comments/${comment.id}`), SUBMITTED_CLAIM_READERS);
 });
 
 test("removes a withdrawn claim from the approver's devices", async t => {
@@ -57,16 +74,21 @@ test('puts a waiting claim and its comments before recent claims in a snapshot',
   assert.deepEqual([changes[claimIndex].id, changes[claimIndex + 1].id], [claim.id, comment.id]);
 });
 
-test('filters claims by claimant, approver and status', async t => {
-  const { admin, approver, colleague, submitClaim, approveClaim } = await createClaimTeam(t);
-  const approvedClaim = await approveClaim();
-  const submittedClaim = await submitClaim(colleague);
-  const listIds = query => listValues(admin, '/expenses', 'id', query);
+for (const [filterName, field] of [
+  ['claimantId', 'userId'],
+  ['approverId', 'approverId'],
+  ['status', 'status'],
+]) {
+  test(`filters claims by ${filterName}`, async t => {
+    const { admin, colleague, submitClaim, approveClaim } = await createClaimTeam(t);
+    const claim = await approveClaim();
+    await submitClaim(colleague);
 
-  assert.deepEqual(await listIds({ claimantId: colleague.id }), [submittedClaim.id]);
-  assert.deepEqual(await listIds({ approverId: approver.id }), [approvedClaim.id]);
-  assert.deepEqual(await listIds({ status: 'approved' }), [approvedClaim.id]);
-});
+    const ids = await listValues(admin, '/expenses', 'id', { [filterName]: claim[field] });
+
+    assert.deepEqual(ids, [claim.id]);
+  });
+}
 
 test("finds a claim by a line's description", async t => {
   const { employee, buildLine } = await createClaimTeam(t);

@@ -6,15 +6,7 @@ import { assertFieldError } from '../support/assertions.js';
 import { createClaim, createClaimTeam } from '../support/claims.js';
 import { addUser } from '../support/createTeam.js';
 import { getRecord } from '../support/records.js';
-
-function deactivateUser(admin, leaver, successor) {
-  return admin.post(`/users/${leaver.id}/deactivate`, { successorId: successor.id }).expect(200);
-}
-
-async function updateUser(admin, user, fields) {
-  const { updatedAt } = await getRecord(admin, '/users', user);
-  await admin.patch(`/users/${user.id}`, { baseUpdatedAt: updatedAt, ...fields }).expect(200);
-}
+import { deactivateUser, updateUser } from '../support/users.js';
 
 test("locks the organisation's currency after the first claim", async t => {
   const { admin, employee } = await createClaimTeam(t);

@@ -13,19 +13,22 @@ import {
 import { uploadFile } from '../support/files.js';
 import { patchRecord } from '../support/records.js';
 
-test("computes the totals and ignores the client's", async t => {
+test('leaves a company card line out of the reimbursable amount only', async t => {
   const { employee, buildLine } = await createClaimTeam(t);
-  const lines = [
-    buildLine({ convertedAmount: '1.00' }),
-    buildLine({ amountGross: '60.5', paymentMethod: 'company_card' }),
-  ];
+  const lines = [buildLine(), buildLine({ amountGross: '60.5', paymentMethod: 'company_card' })];
 
-  const claim = await createClaim(employee, lines, {
-    totalGross: '1.00',
-    reimbursableAmount: '999.00',
-  });
+  const claim = await createClaim(employee, lines);
 
   assert.deepEqual([claim.totalGross, claim.reimbursableAmount], ['100.50', '40.00']);
+});
+
+test("ignores the client's computed amounts", async t => {
+  const { employee, buildLine } = await createClaimTeam(t);
+  const totals = { totalGross: '1.00', reimbursableAmount: '999.00' };
+
+  const claim = await createClaim(employee, [buildLine({ convertedAmount: '1.00' })], totals);
+
+  assert.deepEqual([claim.totalGross, claim.reimbursableAmount], ['40.00', '40.00']);
 });
 
 test('rounds each foreign line before adding it', async t => {

@@ -8,6 +8,7 @@ import {
   ADMIN_APPROVAL,
   buildTaskStep,
   createTemplate,
+  postCancellation,
   postProcess,
   runStepCommand,
 } from '../support/workflow.js';
@@ -20,10 +21,6 @@ async function postClaimProcess({ admin }, starter, claim, steps = [ADMIN_APPROV
 async function startClaimProcess(team, steps) {
   const claim = await team.submitClaim();
   return { claim, process: (await postClaimProcess(team, team.approver, claim, steps)).body };
-}
-
-function cancelProcess(client, process) {
-  return client.post(`/workflow/instances/${process.id}/cancel`, { reason: 'Mistake' }).expect(200);
 }
 
 test('makes the claimant the requester', async t => {
@@ -95,7 +92,7 @@ test('gives the decision back to the approver when the process is cancelled', as
   const team = await createClaimTeam(t);
   const { claim, process } = await startClaimProcess(team);
 
-  await cancelProcess(team.approver, process);
+  await postCancellation(team.approver, process).expect(200);
 
   assert.equal((await runClaimCommand(team.approver, claim, 'approve')).status, 'approved');
 });
@@ -103,7 +100,7 @@ test('gives the decision back to the approver when the process is cancelled', as
 test('keeps the process of a deleted claim open to comments', async t => {
   const team = await createClaimTeam(t);
   const { claim, process } = await startClaimProcess(team);
-  await cancelProcess(team.approver, process);
+  await postCancellation(team.approver, process).expect(200);
   await runClaimCommand(team.employee, claim, 'withdraw');
   await team.employee.delete(`/expenses/${claim.id}`).expect(204);
 

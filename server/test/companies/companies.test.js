@@ -37,7 +37,7 @@ for (const [field, input, code] of [
   });
 }
 
-test('accepts and lists two companies with one tax ID', async t => {
+test('lists every company that has a tax ID', async t => {
   const { employee } = await createTeam(t);
   await createCompany(employee, { name: 'A', taxId: '5260250274' });
   await createCompany(employee, { name: 'B', taxId: '5260250274' });
@@ -85,16 +85,22 @@ test('lets any colleague edit a company', async t => {
   assert.equal((await getRecord(employee, '/companies', company)).name, 'Żubr');
 });
 
-test('hides a company from another organisation', async t => {
+for (const query of [{}, { q: 'tartak' }]) {
+  test(`lists no company of another organisation for ${JSON.stringify(query)}`, async t => {
+    const { server, employee } = await createTeam(t);
+    await createCompany(employee);
+
+    assert.deepEqual(await listValues(addTeam(server).admin, '/companies', 'id', query), []);
+  });
+}
+
+test("refuses an edit of another organisation's company", async t => {
   const { server, employee } = await createTeam(t);
   const company = await createCompany(employee);
-  const { admin } = addTeam(server);
 
-  assertProblem(
-    await patchRecord(admin, '/companies', company, { name: 'Żubr' }),
-    404,
-    'not_found',
-  );
-  assert.deepEqual(await listValues(admin, '/companies', 'id'), []);
-  assert.deepEqual(await listValues(admin, '/companies', 'id', { q: 'tartak' }), []);
+  const response = await patchRecord(addTeam(server).admin, '/companies', company, {
+    name: 'Żubr',
+  });
+
+  assertProblem(response, 404, 'not_found');
 });

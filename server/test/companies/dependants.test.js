@@ -47,7 +47,7 @@ for (const [entity, path, createRecord] of [
   ['contact', '/contacts', createContact],
   ['opportunity', '/opportunities', createOpportunity],
 ]) {
-  test(`finds and syncs the ${entity} of a renamed company by the new name`, async t => {
+  test(`syncs the ${entity} of a renamed company`, async t => {
     const { employee } = await createTeam(t);
     const company = await createCompany(employee);
     const { id } = await createRecord(employee, { companyId: company.id });
@@ -57,6 +57,15 @@ for (const [entity, path, createRecord] of [
     );
 
     assert.equal(changes.find(change => change.id === id).record.companyName, 'Łódź Meble');
+  });
+
+  test(`finds the ${entity} of a renamed company by the new name`, async t => {
+    const { employee } = await createTeam(t);
+    const company = await createCompany(employee);
+    const { id } = await createRecord(employee, { companyId: company.id });
+
+    await patchRecord(employee, '/companies', company, { name: 'Łódź Meble' }).expect(200);
+
     assert.deepEqual(await listValues(employee, path, 'id', { q: 'lodz' }), [id]);
   });
 }

@@ -92,30 +92,30 @@ test('refuses to share a draft', async t => {
   assertProblem(await postSharing(employee, await createDraft(employee)), 409, 'document_is_draft');
 });
 
+const CHANGE_SENDERS = {
+  editing: (client, document) => patchRecord(client, '/documents', document, { title: 'Pine' }),
+  sharing: postSharing,
+  archiving: (client, document) => client.post(`/documents/${document.id}/archive`),
+};
+
 for (const [description, memberName, status] of [
   ['the addressee', 'employee', 200],
   ['an admin', 'admin', 200],
   ["the addressee's manager", 'approver', 403],
   ["another organisation's admin", 'foreignAdmin', 404],
 ]) {
-  test(`responds ${status} to an edit, sharing and archiving by ${description}`, async t => {
-    const readers = await createReaders(t);
-    const document = await createRegisteredDocument(readers.colleague, {
-      addresseeId: readers.employee.id,
+  for (const [changeName, sendChange] of Object.entries(CHANGE_SENDERS)) {
+    test(`responds ${status} to ${changeName} by ${description}`, async t => {
+      const readers = await createReaders(t);
+      const document = await createRegisteredDocument(readers.colleague, {
+        addresseeId: readers.employee.id,
+      });
+
+      const response = await sendChange(readers[memberName], document);
+
+      assert.equal(response.status, status);
     });
-    const client = readers[memberName];
-
-    const responses = [
-      await patchRecord(client, '/documents', document, { title: 'Pine' }),
-      await postSharing(client, document),
-      await client.post(`/documents/${document.id}/archive`),
-    ];
-
-    assert.deepEqual(
-      responses.map(response => response.status),
-      [status, status, status],
-    );
-  });
+  }
 }
 
 test("does not let an admin delete someone's draft", async t => {

@@ -17,7 +17,7 @@ for (const role of ['employee', 'admin']) {
     ]);
   });
 
-  test(`filters an ${role}'s documents by type and status`, async t => {
+  test(`combines the type and status filters for an ${role}`, async t => {
     const client = (await createTeam(t))[role];
     await createDraft(client, { title: 'A' });
     await createRegisteredDocument(client, { title: 'B', type: 'internal' });

@@ -1,20 +1,15 @@
 import { SPREADSHEET_COLUMNS } from '@parafa/domain/spreadsheetColumns';
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { addTeam, createTeam } from '../support/createTeam.js';
 import { createContact } from '../support/crm.js';
 import { downloadExport } from '../support/exports.js';
 import { importFile, listValues } from '../support/imports.js';
+import { createProduct } from '../support/products.js';
 import { createCompany } from '../support/records.js';
 
 const KINDS = ['companies', 'contacts', 'products'];
-
-async function createProduct(admin, fields) {
-  const product = { id: randomUUID(), kind: 'product', unit: 'szt.', ...fields };
-  await admin.post('/products', product).expect(201);
-}
 
 async function createRecords(admin) {
   const sawmill = await createCompany(admin, {

@@ -4,9 +4,9 @@ import { test } from 'node:test';
 
 import { createCompany as addCompany } from '../../src/modules/companies/service.js';
 import { createDocument, registerDocument } from '../../src/modules/documents/service.js';
-import { createContext } from '../../src/records/createContext.js';
 import { assertFieldError } from '../support/assertions.js';
 import { addTeam, createTeam } from '../support/createTeam.js';
+import { createUserContext } from '../support/createUserContext.js';
 import { createContact } from '../support/crm.js';
 import { createDraft, createRegisteredDocument } from '../support/documents.js';
 import { downloadExport, JANUARY, readCsvRows, readXlsxRows } from '../support/exports.js';
@@ -14,10 +14,6 @@ import { createCompany } from '../support/records.js';
 
 const FORMULA = '=HYPERLINK("https://example.com";"Open")';
 const MULTI_BATCH_ROW_COUNT = 450;
-
-function createServiceContext({ server, admin }) {
-  return createContext({ database: server.database, user: admin, now: server.clock.now() });
-}
 
 async function listTitles(client, period = JANUARY) {
   return (await readXlsxRows(client, 'documents', period)).map(row => row.Title);
@@ -115,7 +111,7 @@ test('leaves out drafts and documents that the user may not read', async t => {
 
 test('writes each document once across batches', async t => {
   const team = await createTeam(t);
-  const context = createServiceContext(team);
+  const context = createUserContext(team.server, team.admin);
   const titles = Array.from({ length: MULTI_BATCH_ROW_COUNT }, (_, index) => `Letter ${index}`);
   titles.forEach((title, index) => {
     const id = randomUUID();
@@ -134,7 +130,7 @@ test('writes each document once across batches', async t => {
 test('writes each company once across batches', async t => {
   const team = await createTeam(t);
   for (let index = 0; index < MULTI_BATCH_ROW_COUNT; index += 1) {
-    addCompany(createServiceContext(team), { id: randomUUID(), name: 'Same name' });
+    addCompany(createUserContext(team.server, team.admin), { id: randomUUID(), name: 'Same name' });
   }
 
   assert.equal((await readCsvRows(team.admin, 'companies')).length, MULTI_BATCH_ROW_COUNT);

@@ -4,8 +4,8 @@ import { randomUUID } from 'node:crypto';
 import http from 'node:http';
 import { test } from 'node:test';
 
-import { startSession } from '../../src/modules/auth/tokens.js';
 import { assertFieldError, assertProblem } from '../support/assertions.js';
+import { createAccessToken } from '../support/createAccessToken.js';
 import { createTeam } from '../support/createTeam.js';
 import { countFilesOnDisk, PDF_CONTENT, postFile, uploadFile } from '../support/files.js';
 import { waitUntil } from '../support/waitUntil.js';
@@ -118,7 +118,7 @@ test('rejects a multipart body without its closing boundary', async t => {
 
 test('removes the temporary file of an aborted upload', async t => {
   const { server, employee } = await createTeam(t);
-  const { accessToken } = startSession(server.database, employee.id, server.clock.now());
+  const accessToken = createAccessToken(server, employee);
   const headers = { Authorization: `Bearer ${accessToken}`, 'Content-Type': MULTIPART_TYPE };
   const request = http.request(`${server.url}/files`, { method: 'POST', headers });
   request.on('error', error => assert.equal(error.code, 'ECONNRESET'));

@@ -8,10 +8,7 @@ import { createDraft, createRegisteredDocument } from '../support/documents.js';
 import { addVersion, uploadFile } from '../support/files.js';
 import { createComment, getRecord, listValues, patchRecord } from '../support/records.js';
 import { pullChanges, pullChangesAfter } from '../support/sync.js';
-
-async function setFinanceAccess(actor, user, canManageFinance) {
-  return patchRecord(actor, '/users', await getRecord(actor, '/users', user), { canManageFinance });
-}
+import { updateUser } from '../support/users.js';
 
 test('lists numbered invoices for an accountant, and no drafts or other documents', async t => {
   const team = await createTeam(t);
@@ -83,7 +80,7 @@ test('sends existing invoices to a user who gains the permission', async t => {
   const invoice = await createRegisteredDocument(employee);
   const { cursor } = await pullChanges(colleague);
 
-  await setFinanceAccess(admin, colleague, true);
+  await updateUser(admin, colleague, { canManageFinance: true });
 
   const { changes } = await pullChanges(colleague, { cursor });
   assert.ok(changes.some(change => change.record?.id === invoice.id));
@@ -94,13 +91,16 @@ test('hides invoices from a user who loses the permission', async t => {
   const accountant = addAccountant(team);
   await createRegisteredDocument(team.employee);
 
-  await setFinanceAccess(team.admin, accountant, false);
+  await updateUser(team.admin, accountant, { canManageFinance: false });
 
   assert.deepEqual(await listValues(accountant, '/documents', 'id'), []);
 });
 
 test('forbids a user to give themselves the permission', async t => {
   const { employee } = await createTeam(t);
+  const user = await getRecord(employee, '/users', employee);
 
-  assertProblem(await setFinanceAccess(employee, employee, true), 403, 'forbidden');
+  const response = await patchRecord(employee, '/users', user, { canManageFinance: true });
+
+  assertProblem(response, 403, 'forbidden');
 });

@@ -17,17 +17,20 @@ async function createPaidInvoice({ admin, employee }, fields) {
   return (await postCommand(admin, invoice, 'mark-paid').expect(200)).body;
 }
 
-test('marks an invoice as paid and keeps its status', async t => {
+test('records who marked an invoice as paid, and when', async t => {
   const team = await createTeam(t);
   const accountant = addAccountant(team);
   const invoice = await createRegisteredDocument(team.employee);
 
-  const { paidAt, paidBy, status } = (await postCommand(accountant, invoice, 'mark-paid')).body;
+  const { paidAt, paidBy } = (await postCommand(accountant, invoice, 'mark-paid')).body;
 
-  assert.deepEqual(
-    { paidAt, paidBy, status },
-    { paidAt: TEST_START_TIME, paidBy: accountant.id, status: 'registered' },
-  );
+  assert.deepEqual({ paidAt, paidBy }, { paidAt: TEST_START_TIME, paidBy: accountant.id });
+});
+
+test('keeps the status of a paid invoice', async t => {
+  const invoice = await createPaidInvoice(await createTeam(t));
+
+  assert.equal(invoice.status, 'registered');
 });
 
 test("undoes an invoice's payment", async t => {

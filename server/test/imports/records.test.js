@@ -44,13 +44,20 @@ test('stores a tax ID and a phone as the form does', async t => {
   ]);
 });
 
-test('imports the valid rows around an invalid one, and lists each of its errors', async t => {
+test('imports the valid rows around an invalid one', async t => {
   const { admin } = await createTeam(t);
 
-  const result = await importFile(admin, 'companies', 'Nazwa;NIP\nAlfa;\n;526025027\nBeta;');
+  await importFile(admin, 'companies', 'Nazwa;NIP\nAlfa;\n;526025027\nBeta;');
 
   assert.deepEqual(await listValues(admin, 'companies', ['name']), [['Alfa'], ['Beta']]);
-  assert.deepEqual(result.errors, [
+});
+
+test('lists each error of an invalid row', async t => {
+  const { admin } = await createTeam(t);
+
+  const { errors } = await importFile(admin, 'companies', 'Nazwa;NIP\nAlfa;\n;526025027');
+
+  assert.deepEqual(errors, [
     { row: 3, field: 'name', code: 'required' },
     { row: 3, field: 'taxId', code: 'invalid_tax_id' },
   ]);

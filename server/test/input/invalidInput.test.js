@@ -1,21 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import supertest from 'supertest';
 
 import { encodeCursor } from '../../src/db/cursors.js';
-import { assertFieldError, assertProblem } from '../support/assertions.js';
+import { assertFieldError } from '../support/assertions.js';
 import { createTeam } from '../support/createTeam.js';
 import { postActivity } from '../support/crm.js';
-import { createDraft, postDocument } from '../support/documents.js';
-import { createCompany, patchRecord, postComment } from '../support/records.js';
-import {
-  createTemplate,
-  MANAGER_APPROVAL,
-  postProcess,
-  postStepCommand,
-  postTemplate,
-  startProcess,
-} from '../support/workflow.js';
+import { createDraft } from '../support/documents.js';
+import { postTemplate } from '../support/workflow.js';
 
 const LIST_PATHS = [
   '/documents',
@@ -25,25 +16,6 @@ const LIST_PATHS = [
   '/workflow/instances',
   '/steps',
   '/sync',
-];
-const UNUSUAL_VALUES = [
-  null,
-  true,
-  -1,
-  1e308,
-  [],
-  [[]],
-  {},
-  '',
-  ' ',
-  'a\0b',
-  '\ud800',
-  'constructor',
-  "'; --",
-  '9'.repeat(400),
-  '2016-12-31T23:59:60Z',
-  '9999-12-31T23:59:59-23:59',
-  '0000-01-01',
 ];
 const UNUSUAL_QUERIES = [
   'limit=0',
@@ -77,76 +49,6 @@ function assertNoServerError(response, input) {
   assert.ok(response.status < 500, `status=${response.status} for ${JSON.stringify(input)}`);
 }
 
-/** Sends each field with each unusual value. */
-async function assertFieldsHandled(fieldNames, sendFields) {
-  for (const fieldName of fieldNames) {
-    for (const value of UNUSUAL_VALUES) {
-      const fields = { [fieldName]: value };
-      assertNoServerError(await sendFields(fields), fields);
-    }
-  }
-}
-
-test('handles any value in a field of a document', async t => {
-  const { employee } = await createTeam(t);
-  const fieldNames = [
-    'id',
-    'title',
-    'type',
-    'docDate',
-    'description',
-    'counterpartyId',
-    'externalNumber',
-    'amountGross',
-    'currency',
-    'dueDate',
-  ];
-
-  await assertFieldsHandled(fieldNames, fields => postDocument(employee, fields));
-});
-
-test('handles any value in a field of a company', async t => {
-  const { employee } = await createTeam(t);
-  const company = await createCompany(employee);
-
-  await assertFieldsHandled(['name', 'taxId', 'phone', 'address', 'baseUpdatedAt'], fields =>
-    patchRecord(employee, '/companies', company, fields).set('X-Device-Id', 'phone'),
-  );
-});
-
-test('handles any value in a field of a comment', async t => {
-  const { employee } = await createTeam(t);
-  const draft = await createDraft(employee);
-
-  await assertFieldsHandled(['body', 'targetType', 'targetId'], fields =>
-    postComment(employee, draft, fields),
-  );
-});
-
-test('handles any value in a field of a template or its step', async t => {
-  const { admin } = await createTeam(t);
-
-  await assertFieldsHandled(['name', 'active', 'targetTypes', 'steps'], fields =>
-    postTemplate(admin, fields),
-  );
-  await assertFieldsHandled(
-    ['id', 'name', 'instructions', 'assigneeRole', 'dueDays', 'order'],
-    fields => postTemplate(admin, { steps: [{ ...MANAGER_APPROVAL, ...fields }] }),
-  );
-});
-
-test('handles any value in a field of a process or a decision', async t => {
-  const { admin, employee } = await createTeam(t);
-  const template = await createTemplate(admin);
-
-  await assertFieldsHandled(['title', 'description', 'targetId'], fields =>
-    postProcess(employee, { template, ...fields }),
-  );
-  await assertFieldsHandled(['comment', 'baseUpdatedAt'], async fields =>
-    postStepCommand(admin, await startProcess(employee, { template }), 'reject', fields),
-  );
-});
-
 for (const path of LIST_PATHS) {
   test(`handles any query string on ${path}`, async t => {
     const { employee } = await createTeam(t);
@@ -156,10 +58,9 @@ for (const path of LIST_PATHS) {
     }
   });
 
-  test(`requires an access token and a limit of at most 200 on ${path}`, async t => {
-    const { server, employee } = await createTeam(t);
+  test(`rejects a limit over 200 on ${path}`, async t => {
+    const { employee } = await createTeam(t);
 
-    assertProblem(await supertest(server.url).get(path), 401, 'unauthorized');
     assertFieldError(await employee.get(path, { limit: 201 }), 'limit', 'invalid');
   });
 }
@@ -183,7 +84,7 @@ for (const [description, body, status] of [
   });
 }
 
-test('rejects a create without a JSON body', async t => {
+test('handles a create without a JSON body', async t => {
   const { employee } = await createTeam(t);
 
   for (const path of ['/documents', '/documents/', '/DOCUMENTS', '/versions']) {

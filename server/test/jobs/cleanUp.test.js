@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readdirSync, utimesSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, utimesSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 
@@ -114,16 +114,19 @@ test("counts a file's year from the deletion of its last record", async t => {
   assert.equal((await employee.get(`/files/${fileKey}`)).status, 200);
 });
 
-test('deletes an interrupted upload and keeps a running one', async t => {
-  const { server } = await createTeam(t);
-  const uploadDirectory = await createUploadDirectory(server.config.dataDirectory);
-  const modificationTimes = { interrupted: new Date(0), running: server.clock.now() };
-  for (const [name, time] of Object.entries(modificationTimes)) {
-    writeFileSync(path.join(uploadDirectory, name), '%PDF');
-    utimesSync(path.join(uploadDirectory, name), time, time);
-  }
+for (const [description, idleMinutes, isKept] of [
+  ['deletes an interrupted upload', 61, false],
+  ['keeps a running upload', 0, true],
+]) {
+  test(description, async t => {
+    const { server } = await createTeam(t);
+    const filePath = path.join(await createUploadDirectory(server.config.dataDirectory), 'upload');
+    writeFileSync(filePath, '%PDF');
+    utimesSync(filePath, server.clock.now(), server.clock.now());
+    advanceClock(server, idleMinutes * 60);
 
-  await runJob(server, deletePartialUploads);
+    await runJob(server, deletePartialUploads);
 
-  assert.deepEqual(readdirSync(uploadDirectory), ['running']);
-});
+    assert.equal(existsSync(filePath), isKept);
+  });
+}

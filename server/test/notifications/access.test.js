@@ -4,9 +4,10 @@ import { test } from 'node:test';
 import { createTeam } from '../support/createTeam.js';
 import { createRegisteredDocument, postSharing } from '../support/documents.js';
 import { listKinds, listNotifications } from '../support/notifications.js';
-import { createComment, getRecord, listReaderNames, patchRecord } from '../support/records.js';
+import { createComment, listReaderNames } from '../support/records.js';
 import { pullChanges, pullChangesAfter } from '../support/sync.js';
 import { completeTask, createTask } from '../support/tasks.js';
+import { updateUser } from '../support/users.js';
 
 function filterNotificationChanges(changes) {
   return changes.filter(change => change.entity === 'notification');
@@ -89,8 +90,7 @@ test('hides a notification from a manager whose report has moved to another', as
   const document = await createRegisteredDocument(employee);
   await createComment(employee, document, { mentionedUserIds: [approver.id] });
 
-  const user = await getRecord(admin, '/users', employee);
-  await patchRecord(admin, '/users', user, { managerId: admin.id }).expect(200);
+  await updateUser(admin, employee, { managerId: admin.id });
 
   assert.deepEqual(await listKinds(approver), []);
 });

@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { createTask as createTaskDirectly } from '../../src/modules/tasks/service.js';
-import { createContext } from '../../src/records/createContext.js';
 import { createClaimTeam } from '../support/claims.js';
 import { createTeam } from '../support/createTeam.js';
+import { createUserContext } from '../support/createUserContext.js';
 import { createRegisteredDocument } from '../support/documents.js';
 import { listKinds, runDueWorkAt } from '../support/notifications.js';
 import { listValues, patchRecord } from '../support/records.js';
@@ -109,7 +109,7 @@ test('gives no reminder of an invoice that is paid', async t => {
 
 test('raises more reminders than one batch holds in one run', async t => {
   const { server, employee } = await createTeam(t);
-  const context = createContext({ ...server, user: employee, now: server.clock.now() });
+  const context = createUserContext(server, employee);
   for (let index = 0; index < 250; index += 1) {
     createTaskDirectly(context, { id: randomUUID(), title: 'Count', dueAt: DUE_AT });
   }

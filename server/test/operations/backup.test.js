@@ -50,16 +50,21 @@ test("restores a running server's backup on a new host, with its files", async t
   );
 });
 
-test('names a damaged stored file, and still writes the backup', async t => {
+test('a backup with a damaged stored file', async t => {
   const { dataDirectory, storageName } = await startServerWithAttachment(t);
   const backupDirectory = createTemporaryDirectory(t);
   appendFileSync(path.join(dataDirectory, 'files', storageName), 'damage');
 
   const { status, stderr } = runCli(dataDirectory, 'backup', '--output-directory', backupDirectory);
 
-  assert.equal(status, 1);
-  assert.match(stderr, new RegExp(`${storageName} is missing or damaged`));
-  assert.ok(existsSync(path.join(backupDirectory, 'manifest.json')));
+  await t.test('fails with the name of the file', () => {
+    assert.equal(status, 1);
+    assert.match(stderr, new RegExp(`${storageName} is missing or damaged`));
+  });
+
+  await t.test('is still written', () => {
+    assert.ok(existsSync(path.join(backupDirectory, 'manifest.json')));
+  });
 });
 
 test('refuses to back up into a directory that is not empty', async t => {

@@ -5,8 +5,8 @@ import path from 'node:path';
 import { test } from 'node:test';
 import supertest from 'supertest';
 
-import { startSession } from '../../src/modules/auth/tokens.js';
 import { assertProblem } from '../support/assertions.js';
+import { createAccessToken } from '../support/createAccessToken.js';
 import { addTeam } from '../support/createTeam.js';
 import { createDraft, postDocument } from '../support/documents.js';
 import { postFile } from '../support/files.js';
@@ -17,11 +17,7 @@ const LONG_DESCRIPTION = 'x'.repeat(10_000);
 /** The client keeps one access token, because a full database cannot issue another. */
 async function startServerWithClient(t) {
   const server = await startTestServer(t, { logLevel: 'silent' });
-  const { accessToken } = startSession(
-    server.database,
-    addTeam(server).employee.id,
-    server.clock.now(),
-  );
+  const accessToken = createAccessToken(server, addTeam(server).employee);
   const agent = supertest.agent(server.url).auth(accessToken, { type: 'bearer' });
   return {
     server,
@@ -48,14 +44,22 @@ function failFileWrites(t) {
   );
 }
 
-test('answers 507 when the database is full, and stores no part of the write', async t => {
+test('answers 507 when the database is full', async t => {
+  const { server, client } = await startServerWithClient(t);
+  setFreePageCount(server, 0);
+
+  const response = await postDocument(client, { description: LONG_DESCRIPTION });
+
+  assertProblem(response, 507, 'storage_full');
+});
+
+test('stores no part of a write that fills the database', async t => {
   const { server, client } = await startServerWithClient(t);
   const id = randomUUID();
   setFreePageCount(server, 0);
 
-  const response = await postDocument(client, { id, description: LONG_DESCRIPTION });
+  await postDocument(client, { id, description: LONG_DESCRIPTION }).expect(507);
 
-  assertProblem(response, 507, 'storage_full');
   assert.equal((await client.get(`/documents/${id}`)).status, 404);
   assert.equal(server.database.connection.pragma('integrity_check', { simple: true }), 'ok');
 });
@@ -83,13 +87,19 @@ test('applies a write under the same Idempotency-Key once there is space', async
   assert.equal(response.body.description, LONG_DESCRIPTION);
 });
 
-test('answers 507 when an upload fills the disk, and leaves no partial file', async t => {
+test('answers 507 when an upload fills the disk', async t => {
+  const { client } = await startServerWithClient(t);
+  failFileWrites(t);
+
+  assertProblem(await postFile(client), 507, 'storage_full');
+});
+
+test('leaves no partial file of an upload that fills the disk', async t => {
   const { server, client } = await startServerWithClient(t);
   failFileWrites(t);
 
-  const response = await postFile(client, { content: Buffer.alloc(1_000_000) });
+  await postFile(client, { content: Buffer.alloc(1_000_000) }).expect(507);
 
-  assertProblem(response, 507, 'storage_full');
   assert.deepEqual(fs.readdirSync(path.join(server.config.dataDirectory, 'uploads')), []);
 });
 

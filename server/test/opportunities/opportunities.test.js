@@ -6,13 +6,19 @@ import { createTeam } from '../support/createTeam.js';
 import { createOpportunity, postOpportunity } from '../support/crm.js';
 import { listValues, patchRecord } from '../support/records.js';
 
-test("starts as a lead in the organisation's currency", async t => {
-  const { employee } = await createTeam(t);
+for (const [description, field, expected] of [
+  ['starts as a lead', 'stage', 'lead'],
+  ["takes the organisation's currency", 'currency', 'PLN'],
+  ['stores the value with two decimals', 'value', '100.50'],
+]) {
+  test(description, async t => {
+    const { employee } = await createTeam(t);
 
-  const { stage, value, currency } = await createOpportunity(employee, { value: '100.5' });
+    const opportunity = await createOpportunity(employee, { value: '100.5' });
 
-  assert.deepEqual({ stage, value, currency }, { stage: 'lead', value: '100.50', currency: 'PLN' });
-});
+    assert.equal(opportunity[field], expected);
+  });
+}
 
 for (const [field, input, code] of [
   ['title', '', 'required'],

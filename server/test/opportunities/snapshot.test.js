@@ -4,8 +4,8 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { createOpportunity } from '../../src/modules/opportunities/service.js';
-import { createContext } from '../../src/records/createContext.js';
 import { createTeam } from '../support/createTeam.js';
+import { createUserContext } from '../support/createUserContext.js';
 import { createCompany } from '../support/records.js';
 import { pullChanges } from '../support/sync.js';
 
@@ -18,11 +18,7 @@ for (const [stage, expectedCount] of [
   test(`puts ${expectedCount} of ${SNAPSHOT_LIMIT + 1} opportunities with stage=${stage} in a snapshot`, async t => {
     const { server, employee } = await createTeam(t);
     const { id: companyId } = await createCompany(employee);
-    const context = createContext({
-      database: server.database,
-      user: employee,
-      now: server.clock.now(),
-    });
+    const context = createUserContext(server, employee);
     for (let index = 0; index <= SNAPSHOT_LIMIT; index += 1) {
       createOpportunity(context, {
         id: randomUUID(),

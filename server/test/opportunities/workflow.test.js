@@ -8,6 +8,7 @@ import { createCompany, getRecord, patchRecord } from '../support/records.js';
 import {
   createTemplate,
   MANAGER_APPROVAL,
+  postCancellation,
   postProcess,
   runStepCommand,
   startProcess,
@@ -29,13 +30,20 @@ for (const [decision, expected] of [
   ['approve', 'approved'],
   ['reject', 'rejected'],
 ]) {
-  test(`marks the opportunity as ${expected} and keeps its stage`, async t => {
+  test(`marks the opportunity as ${expected}`, async t => {
     const { approver, process, getOpportunity } = await createOpportunityInWorkflow(t);
 
     await runStepCommand(approver, process, decision, { comment: 'Checked' });
 
-    const { approvalStatus, stage } = await getOpportunity();
-    assert.deepEqual([approvalStatus, stage], [expected, 'proposal']);
+    assert.equal((await getOpportunity()).approvalStatus, expected);
+  });
+
+  test(`keeps the stage of an opportunity that is ${expected}`, async t => {
+    const { approver, process, getOpportunity } = await createOpportunityInWorkflow(t);
+
+    await runStepCommand(approver, process, decision, { comment: 'Checked' });
+
+    assert.equal((await getOpportunity()).stage, 'proposal');
   });
 }
 
@@ -69,9 +77,9 @@ test('restores the earlier approval when a process is cancelled', async t => {
   const { employee, approver, start, process, getOpportunity } =
     await createOpportunityInWorkflow(t);
   await runStepCommand(approver, process, 'approve');
-  const { id } = await startProcess(employee, start);
+  const secondProcess = await startProcess(employee, start);
 
-  await employee.post(`/workflow/instances/${id}/cancel`, { reason: 'Duplicate' }).expect(200);
+  await postCancellation(employee, secondProcess).expect(200);
 
   assert.equal((await getOpportunity()).approvalStatus, 'approved');
 });

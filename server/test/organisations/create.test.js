@@ -5,6 +5,7 @@ import { test } from 'node:test';
 
 import { createOrganisation } from '../../src/modules/organisations/service.js';
 import { addUser } from '../support/createTeam.js';
+import { listValues } from '../support/records.js';
 import { ORGANISATION_INPUT } from '../support/signIn.js';
 import { startTestServer } from '../support/startTestServer.js';
 
@@ -90,4 +91,27 @@ test("gives an invoice one route: the manager's approval, then an admin's", asyn
     .map(template => template.steps.map(step => `${step.kind} by ${step.assigneeRole}`));
 
   assert.deepEqual(routes, [['approval by approver', 'approval by admin']]);
+});
+
+test('gives a new organisation categories in its language', async t => {
+  const user = await createEmployee(t, { language: 'pl' });
+
+  assert.ok((await listValues(user, '/expense-categories', 'name')).includes('Noclegi'));
+});
+
+test('gives a new PLN organisation the four starting rates', async t => {
+  const user = await createEmployee(t);
+
+  assert.deepEqual((await listValues(user, '/mileage-rates', 'ratePerKm')).sort(), [
+    '0.42',
+    '0.69',
+    '0.89',
+    '1.15',
+  ]);
+});
+
+test('gives an organisation with another currency no rates', async t => {
+  const user = await createEmployee(t, { currency: 'EUR' });
+
+  assert.deepEqual(await listValues(user, '/mileage-rates', 'id'), []);
 });

@@ -1,21 +1,11 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { assertFieldError, assertProblem } from '../support/assertions.js';
 import { addTeam, createTeam } from '../support/createTeam.js';
+import { createProduct, postProduct } from '../support/products.js';
 import { getRecord, listValues, patchRecord } from '../support/records.js';
 import { pullChanges } from '../support/sync.js';
-
-function postProduct(client, fields) {
-  const id = randomUUID();
-  const product = { id, code: id, name: 'Oak table', unit: 'pcs', netPrice: '100', vatRate: '23' };
-  return client.post('/products', { ...product, ...fields });
-}
-
-async function createProduct(client, fields) {
-  return (await postProduct(client, fields).expect(201)).body;
-}
 
 test('shows an employee the product with its gross price', async t => {
   const { admin, employee } = await createTeam(t);

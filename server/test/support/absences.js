@@ -29,7 +29,5 @@ export async function createAbsenceFixture(t) {
     deputy: addUser(server, { orgId, role: 'approver' }),
     startApproval: async () => (await startDocumentProcess({ admin, starter: employee })).process,
     getStep: async process => getActiveStep(await getRecord(admin, '/workflow/instances', process)),
-    deactivateUser: (user, successor) =>
-      admin.post(`/users/${user.id}/deactivate`, { successorId: successor.id }).expect(200),
   };
 }

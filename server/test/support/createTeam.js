@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 
+import { createAccessToken } from './createAccessToken.js';
 import { startTestServer } from './startTestServer.js';
-import { startSession } from '../../src/modules/auth/tokens.js';
 import { insertOrganisation } from '../../src/modules/organisations/repository.js';
 import { insertUser } from '../../src/modules/users/repository.js';
 import { createContext } from '../../src/records/createContext.js';
@@ -11,7 +11,7 @@ import { logWrite } from '../../src/records/logWrite.js';
 /** Each request has a new access token, so that a test can move the clock freely. */
 function createClient(server, user) {
   function sendRequest(method, path) {
-    const { accessToken } = startSession(server.database, user.id, server.clock.now());
+    const accessToken = createAccessToken(server, user);
     return supertest(server.url)[method](path).auth(accessToken, { type: 'bearer' });
   }
   return {

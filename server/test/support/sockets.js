@@ -1,6 +1,6 @@
 import { io } from 'socket.io-client';
 
-import { startSession } from '../../src/modules/auth/tokens.js';
+import { createAccessToken } from './createAccessToken.js';
 
 export function openSocket(t, server, accessToken) {
   const socket = io(server.url, {
@@ -15,10 +15,6 @@ export function openSocket(t, server, accessToken) {
 
 export function waitForEvent(socket, eventName) {
   return new Promise(resolve => socket.once(eventName, resolve));
-}
-
-export function createAccessToken({ database, clock }, user) {
-  return startSession(database, user.id, clock.now()).accessToken;
 }
 
 /** Returns a list that receives the arguments of each `eventName` event. */

@@ -4,23 +4,20 @@ import { test } from 'node:test';
 
 import { createComment as insertComment } from '../../src/modules/comments/service.js';
 import { createDocument, registerDocument } from '../../src/modules/documents/service.js';
-import { createContext } from '../../src/records/createContext.js';
 import { addTeam, createTeam } from '../support/createTeam.js';
+import { createUserContext } from '../support/createUserContext.js';
 import { createDraft, createRegisteredDocument } from '../support/documents.js';
 import { createComment, createCompany } from '../support/records.js';
 import { getSyncPage, pullChanges } from '../support/sync.js';
 import { startDocumentProcess } from '../support/workflow.js';
 
-function createUserContext({ database, clock }, user) {
-  return createContext({ database, user, now: clock.now() });
-}
-
 function insertRegisteredDocuments(context, documentCount) {
-  for (let index = 0; index < documentCount; index += 1) {
-    const id = randomUUID();
+  const ids = Array.from({ length: documentCount }, () => randomUUID());
+  for (const id of ids) {
     createDocument(context, { id, title: 'Letter', type: 'incoming', docDate: '2027-01-08' });
     registerDocument(context, id, {});
   }
+  return ids;
 }
 
 function collectIds(changes, entity) {
@@ -94,20 +91,26 @@ test('sends a write made during the snapshot', async t => {
   );
 });
 
-test("holds the 2,000 newest documents and the user's older open work", async t => {
+test('a snapshot of more than 2,000 documents', async t => {
   const { server, admin, employee } = await createTeam(t);
   const oldDocument = await createRegisteredDocument(employee);
   const draft = await createDraft(employee);
   const { document: inWorkflow } = await startDocumentProcess({ admin, starter: employee });
-  insertRegisteredDocuments(createUserContext(server, employee), 2000);
+  const newestIds = insertRegisteredDocuments(createUserContext(server, employee), 2000);
 
   const ids = collectIds((await pullChanges(employee)).changes, 'document');
 
-  assert.equal(ids.size, 2002);
-  assert.deepEqual(
-    [oldDocument, draft, inWorkflow].map(({ id }) => ids.has(id)),
-    [false, true, true],
-  );
+  await t.test('holds the 2,000 newest', () => {
+    assert.ok(newestIds.every(id => ids.has(id)));
+  });
+
+  await t.test("holds the user's older open work", () => {
+    assert.deepEqual([ids.has(draft.id), ids.has(inWorkflow.id)], [true, true]);
+  });
+
+  await t.test('omits any other older document', () => {
+    assert.equal(ids.has(oldDocument.id), false);
+  });
 });
 
 test('holds the 500 newest comments', async t => {

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { createAccessToken } from '../support/createAccessToken.js';
 import { addTeam, createTeam } from '../support/createTeam.js';
 import { createDraft } from '../support/documents.js';
-import { createAccessToken, openSocket, recordEvents, waitForEvent } from '../support/sockets.js';
+import { openSocket, recordEvents, waitForEvent } from '../support/sockets.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 test('announces a write with an event that carries no data', async t => {

@@ -5,16 +5,13 @@ import { assertFieldError } from '../support/assertions.js';
 import { createTeam } from '../support/createTeam.js';
 import { getRecord } from '../support/records.js';
 import { completeTask, createTask, postTask } from '../support/tasks.js';
-
-function deactivateEmployee({ admin, employee, colleague }) {
-  return admin.post(`/users/${employee.id}/deactivate`, { successorId: colleague.id }).expect(200);
-}
+import { deactivateUser } from '../support/users.js';
 
 test("assigns a deactivated user's open task to the successor", async t => {
   const team = await createTeam(t);
   const task = await createTask(team.approver, { assigneeId: team.employee.id });
 
-  await deactivateEmployee(team);
+  await deactivateUser(team.admin, team.employee, team.colleague);
 
   assert.equal((await getRecord(team.colleague, '/tasks', task)).assigneeId, team.colleague.id);
 });
@@ -23,7 +20,7 @@ test('makes the successor the creator of an open task that a deactivated user de
   const team = await createTeam(t);
   const task = await createTask(team.employee, { assigneeId: team.approver.id });
 
-  await deactivateEmployee(team);
+  await deactivateUser(team.admin, team.employee, team.colleague);
 
   assert.equal((await getRecord(team.colleague, '/tasks', task)).creatorId, team.colleague.id);
 });
@@ -32,7 +29,7 @@ test('leaves a done task with the deactivated user', async t => {
   const team = await createTeam(t);
   const task = await completeTask(team.employee, await createTask(team.employee));
 
-  await deactivateEmployee(team);
+  await deactivateUser(team.admin, team.employee, team.colleague);
 
   assert.equal((await getRecord(team.admin, '/tasks', task)).assigneeId, team.employee.id);
 });
@@ -40,7 +37,7 @@ test('leaves a done task with the deactivated user', async t => {
 test("assigns a deactivated user's task to whoever reopens it", async t => {
   const team = await createTeam(t);
   const task = await completeTask(team.employee, await createTask(team.employee));
-  await deactivateEmployee(team);
+  await deactivateUser(team.admin, team.employee, team.colleague);
 
   const response = await team.admin.post(`/tasks/${task.id}/reopen`);
 
@@ -49,7 +46,7 @@ test("assigns a deactivated user's task to whoever reopens it", async t => {
 
 test('rejects a deactivated assignee', async t => {
   const team = await createTeam(t);
-  await deactivateEmployee(team);
+  await deactivateUser(team.admin, team.employee, team.colleague);
 
   const response = await postTask(team.admin, { assigneeId: team.employee.id });
 

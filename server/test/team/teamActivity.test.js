@@ -4,9 +4,9 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import * as taskService from '../../src/modules/tasks/service.js';
-import { createContext } from '../../src/records/createContext.js';
 import { assertProblem } from '../support/assertions.js';
 import { createTeam } from '../support/createTeam.js';
+import { createUserContext } from '../support/createUserContext.js';
 import { createDraft, createRegisteredDocument } from '../support/documents.js';
 import { listValues } from '../support/records.js';
 import { pullChanges } from '../support/sync.js';
@@ -16,8 +16,8 @@ import { buildTaskStep, runStepCommand, startDocumentProcess } from '../support/
 const FIFTEEN_DAYS_MS = 15 * 24 * 60 * 60 * 1000;
 
 /** Fills the snapshot's recent tasks for `user` with done tasks of their own. */
-function addNewerTasks({ database, clock }, user) {
-  const context = createContext({ database, user, now: clock.now() });
+function addNewerTasks(server, user) {
+  const context = createUserContext(server, user);
   for (let index = 0; index < getSnapshotLimit('task'); index += 1) {
     const id = randomUUID();
     taskService.createTask(context, { id, title: 'Newer task' });

@@ -13,12 +13,17 @@ import {
   startDocumentProcess,
 } from '../support/workflow.js';
 
-test("shows a template to the organisation's users only", async t => {
-  const { server, admin, employee } = await createTeam(t);
-
+test('lets an employee find a template by its name', async t => {
+  const { admin, employee } = await createTeam(t);
   const { id } = await createTemplate(admin);
 
   assert.deepEqual(await listValues(employee, '/templates', 'id', { q: 'invoice' }), [id]);
+});
+
+test('hides a template from another organisation', async t => {
+  const { server, admin } = await createTeam(t);
+  const { id } = await createTemplate(admin);
+
   assertProblem(await addTeam(server).admin.get(`/templates/${id}`), 404, 'not_found');
 });
 

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
+import { assertFieldError } from '../support/assertions.js';
 import { addTeam, createTeam } from '../support/createTeam.js';
 
 function postUser(client, fields) {
@@ -43,7 +44,7 @@ test('rejects an e-mail that the organisation already has', async t => {
 
   const response = await postUser(admin, { email: employee.email.toUpperCase() });
 
-  assert.deepEqual(response.body.errors, [{ field: 'email', code: 'email_in_use' }]);
+  assertFieldError(response, 'email', 'email_in_use');
 });
 
 test('accepts an e-mail that another organisation has', async t => {
@@ -59,7 +60,7 @@ test('rejects an employee as the manager', async t => {
 
   const response = await postUser(admin, { managerId: employee.id });
 
-  assert.deepEqual(response.body.errors, [{ field: 'managerId', code: 'approver_required' }]);
+  assertFieldError(response, 'managerId', 'approver_required');
 });
 
 test('rejects a manager from another organisation', async t => {
@@ -67,7 +68,7 @@ test('rejects a manager from another organisation', async t => {
 
   const response = await postUser(admin, { managerId: addTeam(server).approver.id });
 
-  assert.deepEqual(response.body.errors, [{ field: 'managerId', code: 'not_found' }]);
+  assertFieldError(response, 'managerId', 'not_found');
 });
 
 test('rejects an inactive manager', async t => {
@@ -76,5 +77,5 @@ test('rejects an inactive manager', async t => {
 
   const response = await postUser(admin, { managerId: approver.id });
 
-  assert.deepEqual(response.body.errors, [{ field: 'managerId', code: 'not_found' }]);
+  assertFieldError(response, 'managerId', 'not_found');
 });

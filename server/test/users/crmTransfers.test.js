@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { createTeam } from '../support/createTeam.js';
 import { createOpportunity } from '../support/crm.js';
 import { createCompany, getRecord } from '../support/records.js';
+import { deactivateUser } from '../support/users.js';
 
 for (const [path, createRecord] of [
   ['/companies', createCompany],
@@ -13,7 +14,7 @@ for (const [path, createRecord] of [
     const { admin, employee, colleague } = await createTeam(t);
     const record = await createRecord(employee);
 
-    await admin.post(`/users/${employee.id}/deactivate`, { successorId: colleague.id }).expect(200);
+    await deactivateUser(admin, employee, colleague);
 
     assert.equal((await getRecord(admin, path, record)).ownerId, colleague.id);
   });

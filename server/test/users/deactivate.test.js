@@ -2,11 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import supertest from 'supertest';
 
-import { startSession } from '../../src/modules/auth/tokens.js';
 import { assertFieldError, assertProblem } from '../support/assertions.js';
+import { createAccessToken } from '../support/createAccessToken.js';
 import { addTeam, addUser, createTeam } from '../support/createTeam.js';
 import { createRegisteredDocument } from '../support/documents.js';
 import { getRecord } from '../support/records.js';
+import { deactivateUser, postDeactivation } from '../support/users.js';
 import {
   ADMIN_APPROVAL,
   buildTaskStep,
@@ -15,10 +16,6 @@ import {
   runStepCommand,
   startDocumentProcess,
 } from '../support/workflow.js';
-
-function postDeactivation(client, leaver, successor) {
-  return client.post(`/users/${leaver.id}/deactivate`, { successorId: successor.id });
-}
 
 async function createTeamWithSuccessor(t) {
   const team = await createTeam(t);
@@ -35,10 +32,10 @@ test('lets only an admin deactivate a user', async t => {
   assertProblem(await postDeactivation(approver, employee, approver), 403, 'forbidden');
 });
 
-test('revokes the tokens for good', async t => {
+test('keeps the tokens revoked after a reactivation', async t => {
   const { server, admin, employee, colleague } = await createTeam(t);
-  const { accessToken } = startSession(server.database, employee.id, server.clock.now());
-  await postDeactivation(admin, employee, colleague).expect(200);
+  const accessToken = createAccessToken(server, employee);
+  await deactivateUser(admin, employee, colleague);
   await admin.post(`/users/${employee.id}/reactivate`).expect(200);
 
   const response = await supertest(server.url)
@@ -56,7 +53,7 @@ test('does not deactivate the last admin', async t => {
 
 test('does not deactivate a user twice', async t => {
   const { admin, employee, colleague } = await createTeam(t);
-  await postDeactivation(admin, employee, colleague).expect(200);
+  await deactivateUser(admin, employee, colleague);
 
   assertProblem(await postDeactivation(admin, employee, colleague), 409, 'user_inactive');
 });
@@ -88,7 +85,7 @@ test("rejects an employee as a manager's successor", async t => {
 test('hands direct reports to the successor', async t => {
   const { admin, approver, employee, successor } = await createTeamWithSuccessor(t);
 
-  await postDeactivation(admin, approver, successor).expect(200);
+  await deactivateUser(admin, approver, successor);
 
   assert.equal((await getRecord(admin, '/users', employee)).managerId, successor.id);
 });
@@ -99,19 +96,27 @@ test("gives the leaver's manager a direct report who manages the successor", asy
   const report = addUser(server, { orgId, role: 'approver', managerId: leaver.id });
   const successor = addUser(server, { orgId, role: 'approver', managerId: report.id });
 
-  await postDeactivation(admin, leaver, successor).expect(200);
+  await deactivateUser(admin, leaver, successor);
 
   assert.equal((await getRecord(admin, '/users', report)).managerId, admin.id);
 });
 
-test('hands an active step to the successor and keeps the leaver in its history', async t => {
+test('hands an active step to the successor', async t => {
   const { admin, approver, employee, successor } = await createTeamWithSuccessor(t);
   const { process } = await startDocumentProcess({ admin, starter: employee });
 
-  await postDeactivation(admin, approver, successor).expect(200);
+  await deactivateUser(admin, approver, successor);
+
+  assert.equal((await getSteps(successor, process))[0].assigneeId, successor.id);
+});
+
+test("keeps the leaver in a transferred step's history", async t => {
+  const { admin, approver, employee, successor } = await createTeamWithSuccessor(t);
+  const { process } = await startDocumentProcess({ admin, starter: employee });
+
+  await deactivateUser(admin, approver, successor);
 
   const [step] = await getSteps(successor, process);
-  assert.equal(step.assigneeId, successor.id);
   assert.equal(step.reassignments[0].fromUserId, approver.id);
 });
 
@@ -119,7 +124,7 @@ test('activates a waiting step that named the leaver for the successor', async t
   const { admin, approver, employee, colleague, successor } = await createTeamWithSuccessor(t);
   const steps = [MANAGER_APPROVAL, buildTaskStep(colleague)];
   const { process } = await startDocumentProcess({ admin, starter: employee, steps });
-  await postDeactivation(admin, colleague, successor).expect(200);
+  await deactivateUser(admin, colleague, successor);
 
   const advanced = await runStepCommand(approver, process, 'approve');
 
@@ -131,7 +136,7 @@ test("activates a later approval of the leaver's process for their former manage
   const starter = addUser(server, { orgId, managerId: manager.id });
   const steps = [ADMIN_APPROVAL, MANAGER_APPROVAL];
   const { process } = await startDocumentProcess({ admin, starter, steps });
-  await postDeactivation(admin, starter, colleague).expect(200);
+  await deactivateUser(admin, starter, colleague);
 
   const advanced = await runStepCommand(admin, process, 'approve');
 
@@ -144,7 +149,7 @@ test('leaves a finished step with the leaver', async t => {
   const { process } = await startDocumentProcess({ admin, starter: employee, steps });
   await runStepCommand(approver, process, 'approve');
 
-  await postDeactivation(admin, approver, successor).expect(200);
+  await deactivateUser(admin, approver, successor);
 
   assert.equal((await getSteps(admin, process))[0].assigneeId, approver.id);
 });
@@ -154,7 +159,7 @@ test('does not make the successor the approver of their own request', async t =>
   const successor = addUser(server, { orgId, role: 'approver', managerId: approver.id });
   const { process } = await startDocumentProcess({ admin, starter: successor });
 
-  await postDeactivation(admin, approver, successor).expect(200);
+  await deactivateUser(admin, approver, successor);
 
   assert.equal((await getSteps(admin, process))[0].assigneeId, admin.id);
 });
@@ -163,7 +168,7 @@ test('names the successor in template steps', async t => {
   const { admin, approver, successor } = await createTeamWithSuccessor(t);
   const template = await createTemplate(admin, { steps: [buildTaskStep(approver)] });
 
-  await postDeactivation(admin, approver, successor).expect(200);
+  await deactivateUser(admin, approver, successor);
 
   const { steps } = await getRecord(admin, '/templates', template);
   assert.equal(steps[0].assigneeUserId, successor.id);
@@ -173,7 +178,7 @@ test('hands owned documents to the successor', async t => {
   const { admin, employee, colleague } = await createTeam(t);
   const document = await createRegisteredDocument(employee);
 
-  await postDeactivation(admin, employee, colleague).expect(200);
+  await deactivateUser(admin, employee, colleague);
 
   assert.equal((await getRecord(colleague, '/documents', document)).ownerId, colleague.id);
 });
@@ -182,14 +187,14 @@ test('hands addressed documents to the successor', async t => {
   const { admin, employee, colleague } = await createTeam(t);
   const document = await createRegisteredDocument(admin, { addresseeId: employee.id });
 
-  await postDeactivation(admin, employee, colleague).expect(200);
+  await deactivateUser(admin, employee, colleague);
 
   assert.equal((await getRecord(colleague, '/documents', document)).addresseeId, colleague.id);
 });
 
 test('lets a reactivated user use the API again', async t => {
   const { admin, employee, colleague } = await createTeam(t);
-  await postDeactivation(admin, employee, colleague).expect(200);
+  await deactivateUser(admin, employee, colleague);
 
   await admin.post(`/users/${employee.id}/reactivate`).expect(200);
 
@@ -198,8 +203,8 @@ test('lets a reactivated user use the API again', async t => {
 
 test('reactivates a user without a manager who has left since', async t => {
   const { admin, approver, employee } = await createTeam(t);
-  await postDeactivation(admin, employee, admin).expect(200);
-  await postDeactivation(admin, approver, admin).expect(200);
+  await deactivateUser(admin, employee, admin);
+  await deactivateUser(admin, approver, admin);
 
   const response = await admin.post(`/users/${employee.id}/reactivate`);
 

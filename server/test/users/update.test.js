@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { assertFieldError } from '../support/assertions.js';
 import { createTeam } from '../support/createTeam.js';
 import { createRegisteredDocument } from '../support/documents.js';
 
@@ -50,7 +51,7 @@ test("rejects another user's e-mail", async t => {
 
   const response = await patchUser(admin, employee, { email: colleague.email });
 
-  assert.deepEqual(response.body.errors, [{ field: 'email', code: 'email_in_use' }]);
+  assertFieldError(response, 'email', 'email_in_use');
 });
 
 test('rejects a manager cycle', async t => {
@@ -59,7 +60,7 @@ test('rejects a manager cycle', async t => {
 
   const response = await patchUser(admin, admin, { managerId: approver.id });
 
-  assert.deepEqual(response.body.errors, [{ field: 'managerId', code: 'manager_cycle' }]);
+  assertFieldError(response, 'managerId', 'manager_cycle');
 });
 
 test('does not demote the last admin', async t => {
@@ -67,7 +68,7 @@ test('does not demote the last admin', async t => {
 
   const response = await patchUser(admin, admin, { role: 'approver' });
 
-  assert.deepEqual(response.body.errors, [{ field: 'role', code: 'last_admin' }]);
+  assertFieldError(response, 'role', 'last_admin');
 });
 
 test('demotes an admin when there is another', async t => {
@@ -84,7 +85,7 @@ test('does not make a manager with direct reports an employee', async t => {
 
   const response = await patchUser(admin, approver, { role: 'employee' });
 
-  assert.deepEqual(response.body.errors, [{ field: 'role', code: 'has_direct_reports' }]);
+  assertFieldError(response, 'role', 'has_direct_reports');
 });
 
 test("hides a user's documents from the previous manager", async t => {

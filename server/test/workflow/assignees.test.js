@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { assertFieldError, assertProblem } from '../support/assertions.js';
 import { addTeam, addUser, createTeam } from '../support/createTeam.js';
 import { listReaderNames } from '../support/records.js';
+import { updateUser } from '../support/users.js';
 import {
   ADMIN_APPROVAL,
   buildTaskStep,
@@ -21,10 +22,7 @@ test('resolves the assignee again when a step activates', async t => {
     steps: [ADMIN_APPROVAL, MANAGER_APPROVAL],
   });
   const newManager = addUser(server, { orgId, role: 'approver' });
-  server.database.execute('UPDATE users SET manager_id = @managerId WHERE id = @id', {
-    managerId: newManager.id,
-    id: employee.id,
-  });
+  await updateUser(admin, employee, { managerId: newManager.id });
 
   const { steps } = await runStepCommand(admin, process, 'approve');
 
@@ -44,7 +42,7 @@ test("routes an admin's own approval to a second admin", async t => {
   assert.equal(process.steps[0].assigneeId, secondAdmin.id);
 });
 
-test('shows the document to the new assignee and still to the previous one', async t => {
+test('shows the document to everyone who has held a step', async t => {
   const { admin, approver, employee, colleague } = await createTeam(t);
   const { process, document } = await startDocumentProcess({
     admin,

@@ -26,12 +26,19 @@ async function getStatus(client, document) {
   return (await getRecord(client, '/documents', document)).status;
 }
 
-test('activates step 2 after an approval and keeps the document in the workflow', async t => {
-  const { approver, process, document } = await createApproval(t);
+test('activates step 2 after an approval', async t => {
+  const { approver, process } = await createApproval(t);
 
   const { steps, currentStep } = await runStepCommand(approver, process, 'approve');
 
   assert.deepEqual([currentStep, ...steps.map(step => step.status)], [2, 'approved', 'active']);
+});
+
+test('keeps the document in the workflow while a step remains', async t => {
+  const { approver, process, document } = await createApproval(t);
+
+  await runStepCommand(approver, process, 'approve');
+
   assert.equal(await getStatus(approver, document), 'in_workflow');
 });
 
@@ -72,17 +79,20 @@ test('blocks a rejection without a comment', async t => {
   );
 });
 
-test('rejects the process and the document, and skips later steps', async t => {
+test('rejects the document with its process', async t => {
   const { approver, process, document } = await createApproval(t);
 
-  const { status, steps } = await runStepCommand(approver, process, 'reject', {
-    comment: 'Wrong sum',
-  });
+  const { status } = await runStepCommand(approver, process, 'reject', { comment: 'Wrong sum' });
 
-  assert.deepEqual(
-    [status, steps[1].status, await getStatus(approver, document)],
-    ['rejected', 'skipped', 'rejected'],
-  );
+  assert.deepEqual([status, await getStatus(approver, document)], ['rejected', 'rejected']);
+});
+
+test('skips the steps after a rejection', async t => {
+  const { approver, process } = await createApproval(t);
+
+  const { steps } = await runStepCommand(approver, process, 'reject', { comment: 'Wrong sum' });
+
+  assert.equal(steps[1].status, 'skipped');
 });
 
 test('starts again on a rejected document', async t => {

@@ -37,6 +37,13 @@ test("pages the user's active steps", async t => {
     second.id,
     first.id,
   ]);
+});
+
+test('leaves a waiting step out of the active ones', async t => {
+  const { admin, employee } = await createTeam(t);
+
+  await startProcess(employee, { template: await createTemplate(admin) });
+
   assert.deepEqual(await listValues(admin, '/steps', 'instanceId'), []);
 });
 

@@ -37,21 +37,23 @@ test('registers a draft', async t => {
   assert.deepEqual([status, registerNo], ['in_workflow', 'INV/2027/1']);
 });
 
-test("locks the document's fields and status", async t => {
+test("locks the document's fields", async t => {
   const { admin, employee } = await createTeam(t);
   const { document } = await startDocumentProcess({ admin, starter: employee });
   const current = await getRecord(employee, '/documents', document);
 
-  assertProblem(
-    await patchRecord(employee, '/documents', current, { title: 'Pine' }),
-    409,
-    'document_in_workflow',
-  );
-  assertProblem(
-    await employee.post(`/documents/${document.id}/archive`),
-    409,
-    'document_in_workflow',
-  );
+  const response = await patchRecord(employee, '/documents', current, { title: 'Pine' });
+
+  assertProblem(response, 409, 'document_in_workflow');
+});
+
+test('refuses to archive the document', async t => {
+  const { admin, employee } = await createTeam(t);
+  const { document } = await startDocumentProcess({ admin, starter: employee });
+
+  const response = await employee.post(`/documents/${document.id}/archive`);
+
+  assertProblem(response, 409, 'document_in_workflow');
 });
 
 test('refuses a second running process on one target', async t => {
@@ -66,7 +68,7 @@ for (const limit of [
   { targetTypes: ['none'] },
   { documentTypes: ['contract'] },
 ]) {
-  test(`refuses a template with ${JSON.stringify(limit)} and leaves the invoice a draft`, async t => {
+  test(`refuses a template with ${JSON.stringify(limit)}`, async t => {
     const { admin, employee } = await createTeam(t);
     const document = await createDraft(employee);
 
@@ -76,9 +78,18 @@ for (const limit of [
     });
 
     assertFieldError(response, 'templateId', 'template_not_applicable');
-    assert.deepEqual(await getRecord(employee, '/documents', document), document);
   });
 }
+
+test('leaves a draft unregistered when its template is refused', async t => {
+  const { admin, employee } = await createTeam(t);
+  const template = await createTemplate(admin, { active: false });
+  const document = await createDraft(employee);
+
+  await postProcess(employee, { template, document }).expect(422);
+
+  assert.deepEqual(await getRecord(employee, '/documents', document), document);
+});
 
 test("refuses another organisation's template", async t => {
   const { server, employee } = await createTeam(t);

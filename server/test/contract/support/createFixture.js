@@ -1,8 +1,9 @@
 import { createRecords } from './createRecords.js';
-import { startSession } from '../../../src/modules/auth/tokens.js';
+import { createAccessToken } from '../../support/createAccessToken.js';
 import { addAccountant, addTeam, addUser } from '../../support/createTeam.js';
 import { listNotifications } from '../../support/notifications.js';
 import { startTestServer, TEST_START_TIME } from '../../support/startTestServer.js';
+import { deactivateUser } from '../../support/users.js';
 
 function addActors(server) {
   const { orgId, ...team } = addTeam(server);
@@ -16,12 +17,11 @@ function addActors(server) {
 
 async function createAccountRecords(server, { admin, approver, employee }, getText) {
   const renaming = { baseUpdatedAt: TEST_START_TIME, name: getText('organisation') };
-  const { id } = addUser(server, { orgId: admin.orgId });
-  const deactivation = admin.post(`/users/${id}/deactivate`, { successorId: admin.id });
+  const leaver = addUser(server, { orgId: admin.orgId });
   return {
     organisation: (await admin.patch('/organisation', renaming).expect(200)).body,
     notification: (await listNotifications(approver))[0],
-    inactiveUser: (await deactivation.expect(200)).body,
+    inactiveUser: (await deactivateUser(admin, leaver, admin)).body,
     session: (await employee.get('/account/sessions').expect(200)).body.items[0],
   };
 }
@@ -36,7 +36,7 @@ async function addOrganisation(server, organisationName) {
   const accessTokens = {};
   for (const [name, { id }] of Object.entries(actors)) {
     records[name] = { id };
-    accessTokens[name] = startSession(server.database, id, server.clock.now()).accessToken;
+    accessTokens[name] = createAccessToken(server, { id });
   }
   return { records, accessTokens, getText };
 }

@@ -1,5 +1,4 @@
 import { getActiveStep } from '@parafa/domain/processes';
-import { randomUUID } from 'node:crypto';
 
 import { EVERYONE, OWNER_MANAGER_ADMIN, OWNER_PARTICIPANT_ADMIN } from './actors.js';
 import { buildPeriod, createBooking, createEvent, createResource } from '../../support/calendar.js';
@@ -7,6 +6,7 @@ import { createClaim, createRate, postCategory, runClaimCommand } from '../../su
 import { createActivity, createContact, createOpportunity } from '../../support/crm.js';
 import { createDraft, createRegisteredDocument, postSharing } from '../../support/documents.js';
 import { addVersion, uploadFile } from '../../support/files.js';
+import { createProduct } from '../../support/products.js';
 import { createComment, createCompany } from '../../support/records.js';
 import { completeTask, createTask } from '../../support/tasks.js';
 import { buildTaskStep, createTemplate, startProcess } from '../../support/workflow.js';
@@ -48,10 +48,8 @@ export function listReaders(recordName) {
 }
 
 async function createCatalogues({ admin, participant }, getText) {
-  const product = { code: 'P-1', unit: 'szt.', netPrice: '10.00', vatRate: '23' };
-  const productFields = { ...product, id: randomUUID(), name: getText('product') };
   return {
-    product: (await admin.post('/products', productFields).expect(201)).body,
+    product: await createProduct(admin, { name: getText('product') }),
     resource: await createResource(admin, { name: getText('resource') }),
     category: (await postCategory(admin, { name: getText('category') }).expect(201)).body,
     rate: await createRate(admin, { vehicle: getText('rate') }),
