@@ -111,6 +111,7 @@ schemas:
       - invoice_due_soon
       - contract_due_soon
       - event_invitation
+      - event_changed
       - comment
       - mention
 

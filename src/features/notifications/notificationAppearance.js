@@ -28,6 +28,7 @@ export const NOTIFICATION_APPEARANCE = {
   invoice_due_soon: { icon: 'receipt-outline', tone: 'warning' },
   contract_due_soon: { icon: 'ribbon-outline', tone: 'warning' },
   event_invitation: { icon: 'calendar-outline', tone: 'info' },
+  event_changed: { icon: 'calendar-outline', tone: 'warning' },
   comment: { icon: 'chatbubble-outline', tone: 'neutral' },
   mention: { icon: 'at-outline', tone: 'accent' },
 };
