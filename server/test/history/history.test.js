@@ -4,11 +4,12 @@ import { test } from 'node:test';
 import { markRestored } from '../../src/backup/markRestored.js';
 import { assertFieldError, assertProblem } from '../support/assertions.js';
 import { createClaim, createClaimTeam, runClaimCommand } from '../support/claims.js';
-import { addTeam, createTeam } from '../support/createTeam.js';
+import { addTeam, addUser, createTeam } from '../support/createTeam.js';
 import { createOpportunity } from '../support/crm.js';
 import { createDraft, createRegisteredDocument } from '../support/documents.js';
 import { addVersion } from '../support/files.js';
 import { createCompany, listValues, patchRecord } from '../support/records.js';
+import { deactivateUser } from '../support/users.js';
 import { MANAGER_APPROVAL, runStepCommand, startDocumentProcess } from '../support/workflow.js';
 
 async function listEntries(client, entity, record) {
@@ -72,6 +73,27 @@ test("reports a decision's step, comment and the assignee that an admin replaced
   const [{ subject, comment, onBehalfOfId }] = await listEntries(employee, 'document', document);
 
   assert.deepEqual([subject, comment, onBehalfOfId], ['Manager', 'Agreed', approver.id]);
+});
+
+test("reports a reassignment's comment", async t => {
+  const { admin, approver, employee } = await createTeam(t);
+  const { document, process } = await startDocumentProcess({ admin, starter: employee });
+  await runStepCommand(approver, process, 'reassign', { assigneeId: admin.id, comment: 'Away' });
+
+  const [entry] = await listEntries(employee, 'document', document);
+
+  assert.equal(entry.comment, 'Away');
+});
+
+test("reports who got a leaver's approval that the successor may not give", async t => {
+  const { server, orgId, admin, approver } = await createTeam(t);
+  const successor = addUser(server, { orgId, role: 'approver', managerId: approver.id });
+  const { document } = await startDocumentProcess({ admin, starter: successor });
+  await deactivateUser(admin, approver, successor);
+
+  const [entry] = await listEntries(admin, 'document', document);
+
+  assert.deepEqual(entry.changes, [{ field: 'assigneeId', oldValue: null, newValue: admin.id }]);
 });
 
 test("reports a change to a claim's line", async t => {

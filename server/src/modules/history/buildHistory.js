@@ -34,18 +34,13 @@ function getEntryAction({ action }, absentUserId) {
 }
 
 function createProcessEntry(event) {
-  const { name, stepName, comment, reason, assigneeId, successorId, onBehalfOfId } = event.fields;
-  const assignment = {
-    assigneeId: assigneeId ?? successorId,
-    absentUserId: event.fields.absentUserId,
-    ownerId: event.fields.ownerId,
-  };
+  const { name, stepName, comment, reason, absentUserId, onBehalfOfId } = event.fields;
   return createEntry(event, {
-    action: getEntryAction(event, assignment.absentUserId),
+    action: getEntryAction(event, absentUserId),
     onBehalfOfId: onBehalfOfId ?? null,
     subject: stepName ?? name ?? null,
     comment: comment ?? reason ?? null,
-    changes: listChanges({}, assignment, Object.keys(assignment)),
+    changes: listChanges({}, event.fields, ['assigneeId', 'absentUserId', 'ownerId']),
   });
 }
 

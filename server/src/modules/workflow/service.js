@@ -17,7 +17,7 @@ import {
   validateProcessStart,
 } from '@parafa/domain/processes';
 import { isTemplateApplicable } from '@parafa/domain/templates';
-import { checkText, collectErrors } from '@parafa/domain/validation';
+import { checkText, collectErrors, trimToNull } from '@parafa/domain/validation';
 import { randomUUID } from 'node:crypto';
 
 import { findComparableAmount } from './findComparableAmount.js';
@@ -139,7 +139,7 @@ export function decideStep(context, stepId, input) {
   const decided = applyDecision(process, { ...input, stepId }, context);
   const regularAssigneeId = step.absentUserId ?? step.assigneeId;
   const onBehalfOfId = regularAssigneeId === context.userId ? undefined : regularAssigneeId;
-  const fields = { stepName: step.name, comment: input.comment, onBehalfOfId };
+  const fields = { stepName: step.name, comment: trimToNull(input.comment), onBehalfOfId };
   const activeUsers = listActiveUsers(context.database, context.orgId);
   commitProcess(context, {
     action: decision,
@@ -164,7 +164,11 @@ export function reassignStep(context, stepId, input) {
   commitProcess(context, {
     action: 'reassign',
     process: applyReassignment(process, { ...input, stepId }, context),
-    fields: { stepName: step.name, assigneeId: input.assigneeId },
+    fields: {
+      stepName: step.name,
+      assigneeId: input.assigneeId,
+      comment: trimToNull(input.comment),
+    },
   });
 }
 

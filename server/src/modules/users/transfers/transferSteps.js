@@ -4,6 +4,7 @@ import { findProcess } from '../../workflow/repository.js';
 import { commitProcess } from '../../workflow/service.js';
 import { listActiveUsers } from '../repository.js';
 
+/** The history names each process's first transferred step. */
 export function transferSteps(context, transfer) {
   const { database, orgId } = context;
   const activeUsers = listActiveUsers(database, orgId);
@@ -14,10 +15,11 @@ export function transferSteps(context, transfer) {
   );
 
   for (const id of processIds) {
-    commitProcess(context, {
-      action: 'transfer',
-      process: transferOpenSteps(findProcess(database, id), transfer, activeUsers, context),
-      fields: { successorId: transfer.successor.id },
-    });
+    const previous = findProcess(database, id);
+    const process = transferOpenSteps(previous, transfer, activeUsers, context);
+    const { name, assigneeId } = process.steps.find(
+      (step, index) => step !== previous.steps[index],
+    );
+    commitProcess(context, { action: 'transfer', process, fields: { stepName: name, assigneeId } });
   }
 }
