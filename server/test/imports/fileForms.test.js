@@ -114,36 +114,43 @@ test('removes the apostrophe that an export puts before a formula character', as
   assert.deepEqual(rows[0].input, { name: '=Alfa', phone: '+48601234567' });
 });
 
-test('reads the sheet whose headings match, and names the others', async t => {
-  const content = await buildWorkbook({
-    Opis: [['Lista klientów']],
-    Firmy: [['Nazwa'], ['Alfa']],
-    Pusty: [],
+for (const [description, field, expected] of [
+  ['reads the sheet whose headings match', 'sheetName', 'Firmy'],
+  ['names the other sheets that have content', 'ignoredSheetNames', ['Opis']],
+]) {
+  test(description, async t => {
+    const content = await buildWorkbook({
+      Opis: [['Lista klientów']],
+      Firmy: [['Nazwa'], ['Alfa']],
+      Pusty: [],
+    });
+
+    const { layout } = await readContent(t, content);
+
+    assert.deepEqual(layout[field], expected);
   });
+}
 
-  const { layout } = await readContent(t, content);
+for (const [description, heading, cell, field, expected] of [
+  ['a percent cell', 'VAT %', { value: 0.07, numFmt: '0%' }, 'vatRate', '7'],
+  ['a formula whose result is zero', 'Cena netto', { formula: '1-1', result: 0 }, 'netPrice', '0'],
+]) {
+  test(`reads ${description}`, async t => {
+    const product = {
+      Kod: 'A',
+      Nazwa: 'Deska',
+      'J.m.': 'szt.',
+      'Cena netto': 10,
+      'VAT %': 23,
+      [heading]: cell,
+    };
+    const content = await buildWorkbook({ Cennik: [Object.keys(product), Object.values(product)] });
 
-  assert.deepEqual([layout.sheetName, layout.ignoredSheetNames], ['Firmy', ['Opis']]);
-});
+    const { rows } = await readContent(t, content, 'products');
 
-test('reads a percent cell and a formula whose result is zero', async t => {
-  const header = ['Kod', 'Nazwa', 'J.m.', 'Cena netto [zł]', 'VAT %'];
-  const cells = [
-    'A',
-    'Deska',
-    'szt.',
-    { formula: '1-1', result: 0 },
-    { value: 0.07, numFmt: '0%' },
-  ];
-
-  const { rows } = await readContent(
-    t,
-    await buildWorkbook({ Cennik: [header, cells] }),
-    'products',
-  );
-
-  assert.deepEqual([rows[0].input.netPrice, rows[0].input.vatRate], ['0', '7']);
-});
+    assert.equal(rows[0].input[field], expected);
+  });
+}
 
 for (const [code, cell] of [
   ['date_cell', new Date('2027-01-12')],

@@ -108,14 +108,18 @@ test('counts an open opportunity from its creation on', async t => {
   assert.equal(await countStage(approver, 'lead', { from: '2027-02-01', to: '2027-02-28' }), 1);
 });
 
-test('covers direct reports for an approver, and everyone for an admin', async t => {
-  const { admin, approver, employee, colleague } = await createTeam(t);
-  await createOpportunity(employee);
-  await createOpportunity(colleague);
+for (const [description, role, expectedCount] of [
+  ['direct reports', 'approver', 1],
+  ['everyone', 'admin', 2],
+]) {
+  test(`covers ${description} for an ${role}`, async t => {
+    const team = await createTeam(t);
+    await createOpportunity(team.employee);
+    await createOpportunity(team.colleague);
 
-  assert.equal((await getReport(approver, 'pipeline')).currencies[0].open.count, 1);
-  assert.equal((await getReport(admin, 'pipeline')).currencies[0].open.count, 2);
-});
+    assert.equal((await getReport(team[role], 'pipeline')).currencies[0].open.count, expectedCount);
+  });
+}
 
 test("reveals nothing of another organisation's opportunities", async t => {
   const { server, employee } = await createTeam(t);

@@ -138,14 +138,18 @@ test('counts approved and paid claims, and no draft, submitted or rejected one',
   assert.equal((await getReport(admin, 'spending')).amount, '80.00');
 });
 
-test('covers direct reports for an approver, and everyone for an admin', async t => {
-  const { admin, approver, colleague, submitClaim, approveClaim } = await createClaimTeam(t);
-  await approveClaim();
-  await runClaimCommand(admin, await submitClaim(colleague), 'approve');
+for (const [description, role, expectedAmount] of [
+  ['direct reports', 'approver', '40.00'],
+  ['everyone', 'admin', '80.00'],
+]) {
+  test(`covers ${description} for an ${role}`, async t => {
+    const team = await createClaimTeam(t);
+    await team.approveClaim();
+    await runClaimCommand(team.admin, await team.submitClaim(team.colleague), 'approve');
 
-  assert.equal((await getReport(approver, 'spending')).amount, '40.00');
-  assert.equal((await getReport(admin, 'spending')).amount, '80.00');
-});
+    assert.equal((await getReport(team[role], 'spending')).amount, expectedAmount);
+  });
+}
 
 test('lists no line of a claim that the approver may not read', async t => {
   const { admin, approver, colleague, submitClaim } = await createClaimTeam(t);
