@@ -61,6 +61,8 @@ function createDateFormatters({ dateLocale }, t, clock) {
       formatPattern(value, 'LLLL yyyy').replace(/^./, letter => letter.toUpperCase()),
     formatShortMonth: value => formatPattern(value, 'LLL'),
     formatDate,
+    formatDateRange: ({ from, to }) =>
+      from === to ? formatDate(from) : `${formatDate(from)} – ${formatDate(to)}`,
     formatShortDate,
     formatTime,
     formatRelativeDate,

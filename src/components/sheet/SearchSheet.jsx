@@ -44,6 +44,12 @@ export function SearchSheet({
   const { t } = useTranslation();
   const { closeThenRun, onClosed } = useCloseThenRun(onClose);
 
+  // Clearing the query earlier would change the list while the sheet slides away.
+  function handleClosed() {
+    onQueryChange('');
+    onClosed();
+  }
+
   const renderItem = ({ item }) => (
     <ListRow
       trailing={item.id === selectedId && <SelectionMark />}
@@ -75,7 +81,7 @@ export function SearchSheet({
   );
 
   return (
-    <Sheet {...sheetProps} onClose={onClose} onClosed={onClosed} isFullHeight>
+    <Sheet {...sheetProps} onClose={onClose} onClosed={handleClosed} isFullHeight>
       <View className="gap-3 px-4">
         <SearchField value={query} onChangeText={onQueryChange} placeholder={placeholder} />
         {filters}

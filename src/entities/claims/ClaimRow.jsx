@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { CLAIM_STATUS_APPEARANCE } from './claimAppearance';
+import { describeClaimStatus } from './describeClaimStatus';
 import { Badge } from '../../components/Badge';
 import { IconTile } from '../../components/IconTile';
 import { joinParts } from '../../components/joinParts';
@@ -14,8 +15,8 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { useSubstitutionLabel } from '../absences/useSubstitutionLabel';
 import { useUserNames } from '../users/useUserNames';
 
-/** Opens the claim's detail, unless `onPress` is given. Someone else's claim names its claimant. */
-export const ClaimRow = memo(function ClaimRow({ claim, onPress }) {
+/** Someone else's claim names its claimant. */
+export const ClaimRow = memo(function ClaimRow({ claim }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney, formatRelativeDate } = useFormatters();
@@ -28,7 +29,7 @@ export const ClaimRow = memo(function ClaimRow({ claim, onPress }) {
     formatMoney(claim.totalGross, claim.currency),
     isOwn ? t('expenses.lineCount', { count: claim.lines.length }) : getUserName(claim.userId),
   ];
-  const statusLabel = t(`expenses.status.${claim.isInProcess ? 'inProcess' : claim.status}`);
+  const statusLabel = describeClaimStatus(t, claim);
 
   return (
     <ListRow
@@ -41,7 +42,7 @@ export const ClaimRow = memo(function ClaimRow({ claim, onPress }) {
       badge={
         claim.isPending ? <PendingBadge /> : <Badge label={statusLabel} tone={appearance.tone} />
       }
-      onPress={onPress ?? (() => navigation.navigate('ClaimDetail', { id: claim.id }))}
+      onPress={() => navigation.navigate('ClaimDetail', { id: claim.id })}
     />
   );
 });

@@ -32,6 +32,7 @@ export function CompanyFormFields({ form, companyId }) {
         control={control}
         name="phone"
         label={t('companies.fields.phone')}
+        placeholder={t('crm.optional')}
         keyboardType="phone-pad"
       />
       <TextField

@@ -8,8 +8,7 @@ import { ListRow } from '../../components/list/ListRow';
 import { PendingBadge } from '../../components/PendingBadge';
 import { formatPhone } from '../contacts/formatPhone';
 
-/** Opens the company's detail, unless `onPress` is given. */
-export const CompanyRow = memo(function CompanyRow({ company, onPress }) {
+export const CompanyRow = memo(function CompanyRow({ company }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, name, address, phone, isPending } = company;
@@ -20,7 +19,7 @@ export const CompanyRow = memo(function CompanyRow({ company, onPress }) {
       title={name}
       subtitle={address ?? describeTaxId(t, company) ?? formatPhone(phone)}
       trailing={isPending && <PendingBadge />}
-      onPress={onPress ?? (() => navigation.navigate('CompanyDetail', { id }))}
+      onPress={() => navigation.navigate('CompanyDetail', { id })}
     />
   );
 });

@@ -23,7 +23,7 @@ function getCompanyRow(t, { name, taxId, address, isPending }) {
 }
 
 /** Picks an active company, or creates one. `onSelect` gets at least its `id`. */
-export function CompanySheet({ onClose, onSelect, ...sheetProps }) {
+export function CompanySheet({ onSelect, ...sheetProps }) {
   const { t } = useTranslation();
   const { crypto } = usePlatform();
   const [query, setQuery] = useState('');
@@ -34,11 +34,6 @@ export function CompanySheet({ onClose, onSelect, ...sheetProps }) {
     params: sheetProps.isOpen ? { active: true } : null,
   });
 
-  function closeSearch() {
-    setQuery('');
-    onClose();
-  }
-
   function startCreation() {
     setCreation({ isOpen: true, draft: { id: crypto.generateId(), name: query.trim() } });
   }
@@ -47,7 +42,7 @@ export function CompanySheet({ onClose, onSelect, ...sheetProps }) {
     <>
       <SearchSheet
         {...sheetProps}
-        onClose={closeSearch}
+
         onSelect={onSelect}
         query={query}
         onQueryChange={setQuery}

@@ -7,13 +7,8 @@ import { joinParts } from '../../components/joinParts';
 import { ListRow } from '../../components/list/ListRow';
 import { PendingBadge } from '../../components/PendingBadge';
 
-/** Opens the contact's detail, unless `onPress` is given. `action` is a control beside the row. */
-export const ContactRow = memo(function ContactRow({
-  contact,
-  isCompanyShown = true,
-  action,
-  onPress,
-}) {
+/** `action` is a control beside the row. */
+export const ContactRow = memo(function ContactRow({ contact, isCompanyShown = true, action }) {
   const navigation = useNavigation();
   const { id, name, role, companyName, phone, email, isPending } = contact;
 
@@ -25,7 +20,7 @@ export const ContactRow = memo(function ContactRow({
       detail={formatPhone(phone) ?? email}
       badge={isPending && <PendingBadge />}
       action={action}
-      onPress={onPress ?? (() => navigation.navigate('ContactDetail', { id }))}
+      onPress={() => navigation.navigate('ContactDetail', { id })}
     />
   );
 });

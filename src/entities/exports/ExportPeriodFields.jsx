@@ -12,9 +12,9 @@ const DATE_FIELDS = ['from', 'to'];
 
 export function ExportPeriodFields({ control, isDisabled }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDateRange } = useFormatters();
   const values = useWatch({ control });
-  const { from, to } = resolvePeriod(values, useToday());
+  const period = resolvePeriod(values, useToday());
   const isCustom = values.preset === 'custom';
 
   return (
@@ -23,7 +23,7 @@ export function ExportPeriodFields({ control, isDisabled }) {
         control={control}
         name="preset"
         label={t('periods.title')}
-        hint={isCustom ? undefined : `${formatDate(from)} – ${formatDate(to)}`}
+        hint={isCustom ? undefined : formatDateRange(period)}
         options={PRESETS.map(value => ({ value, label: t(`periods.${value}`) }))}
         isDisabled={isDisabled}
       />

@@ -14,7 +14,10 @@ const CLOSING_SOON_DAY_COUNT = 7;
 function CloseBadge({ expectedClose }) {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
-  const dayCount = differenceInCalendarDays(parseISO(expectedClose), parseISO(useNow()));
+  const now = useNow();
+  if (expectedClose === null) return <Badge label={t('crm.close.none')} tone="neutral" />;
+
+  const dayCount = differenceInCalendarDays(parseISO(expectedClose), parseISO(now));
   const date = formatShortDate(expectedClose);
 
   if (dayCount < 0) return <Badge label={t('crm.close.late', { date })} tone="danger" />;
@@ -31,7 +34,7 @@ export function OpportunityBadges({ opportunity, isStageShown = true }) {
   return (
     <>
       {isStageShown && <Badge label={t(`crm.stage.${stage}`)} tone={STAGE_TONES[stage]} />}
-      {expectedClose !== null && isOpenStage(stage) && <CloseBadge expectedClose={expectedClose} />}
+      {isOpenStage(stage) && <CloseBadge expectedClose={expectedClose} />}
       {approvalStatus !== null && (
         <Badge label={t(`crm.approval.${approvalStatus}`)} tone={APPROVAL_TONES[approvalStatus]} />
       )}

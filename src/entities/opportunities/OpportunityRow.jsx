@@ -12,8 +12,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { selectRunningProcessByTargetId } from '../processes/processSelectors';
 import { useUserNames } from '../users/useUserNames';
 
-/** Opens the opportunity's detail, unless `onPress` is given. */
-export const OpportunityRow = memo(function OpportunityRow({ opportunity, isStageShown, onPress }) {
+export const OpportunityRow = memo(function OpportunityRow({ opportunity, isStageShown }) {
   const navigation = useNavigation();
   const { formatMoney } = useFormatters();
   const getUserName = useUserNames();
@@ -21,7 +20,7 @@ export const OpportunityRow = memo(function OpportunityRow({ opportunity, isStag
   const process = useSelector(state => selectRunningProcessByTargetId(state).get(id));
 
   return (
-    <RowFrame onPress={onPress ?? (() => navigation.navigate('OpportunityDetail', { id }))}>
+    <RowFrame onPress={() => navigation.navigate('OpportunityDetail', { id })}>
       <View className="flex-1 gap-px">
         <View className="flex-row justify-between gap-3">
           <Text variant="bodyStrong" numberOfLines={3} className="flex-1">

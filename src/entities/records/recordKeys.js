@@ -22,6 +22,13 @@ export function compareStrings(first, second) {
   return first < second ? -1 : 1;
 }
 
+/** Sorts after every date and timestamp. */
+const NO_DATE = 'none';
+
+export function compareDatesNullLast(first, second) {
+  return compareStrings(first ?? NO_DATE, second ?? NO_DATE);
+}
+
 /** A comparator in Polish alphabetical order. It exposes `getSortKey` to `sortRecords`. */
 export function createNameComparator(getName) {
   const getSortKey = memoizeByRecord(record => createSortKey(getName(record)));

@@ -7,22 +7,17 @@ import { SearchSheet } from '../../components/sheet/SearchSheet';
 import { useRecordList } from '../records/useRecordList';
 
 /** Picks one active user. `filter` narrows the choice, and must keep its identity between renders. */
-export function UserSheet({ filter, onClose, ...sheetProps }) {
+export function UserSheet({ filter, ...sheetProps }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const isEligible = useCallback(user => user.active && (filter?.(user) ?? true), [filter]);
   // Every user is in the cache.
   const { records } = useRecordList(USER_LIST, { query, filter: isEligible, params: null });
 
-  function handleClose() {
-    onClose();
-    setQuery('');
-  }
-
   return (
     <SearchSheet
       {...sheetProps}
-      onClose={handleClose}
+
       query={query}
       onQueryChange={setQuery}
       placeholder={t('users.searchPlaceholder')}

@@ -76,18 +76,17 @@ test('names each invalid field while offline', async () => {
   expect(screen.getAllByText('Fill this in.')).toHaveLength(2);
 });
 
-test('opens the dialler and the mail app with the address as text', async () => {
+test.each([
+  ['Call', 'tel:+48601234567'],
+  ['Write', 'mailto:joanna%3Fcc%3Dx@example.pl'],
+])('%s opens %s', async (label, expectedUrl) => {
   const { employee } = await server.createTeam();
   const fields = { phone: '601 234 567', email: 'joanna?cc=x@example.pl' };
   const { id } = await createContact(employee, await createCompany(employee), fields);
   const { platform, navigateTo } = await renderSignedInApp(server, employee);
   navigateTo('ContactDetail', { id });
 
-  await pressControl('Call');
-  await pressControl('Write');
+  await pressControl(label);
 
-  expect(platform.system.openedUrls).toEqual([
-    'tel:+48601234567',
-    'mailto:joanna%3Fcc%3Dx@example.pl',
-  ]);
+  expect(platform.system.openedUrls).toEqual([expectedUrl]);
 });

@@ -17,7 +17,7 @@ import { buildFormChanges } from '../../sync/changes';
  * `{ id, record }` from `useRecordForm`, and `company` is the record that `values.companyId` names.
  */
 
-function buildChanges(entity, fields, target, company) {
+function buildChangesWithCompany(entity, fields, target, company) {
   const companyName = company?.name ?? target.record?.companyName ?? '';
   return buildFormChanges(entity, fields, target, { localFields: { companyName } });
 }
@@ -26,7 +26,12 @@ export function prepareContactSave(values, target, company) {
   const contact = editContact({}, normalizePhoneField(values, parsePhoneNumberFromString));
   return {
     label: contact.name,
-    changes: buildChanges('contact', pickFields(contact, CONTACT_FIELDS), target, company),
+    changes: buildChangesWithCompany(
+      'contact',
+      pickFields(contact, CONTACT_FIELDS),
+      target,
+      company,
+    ),
     errors: validateContact(contact, parsePhoneNumberFromString),
   };
 }
@@ -36,7 +41,7 @@ export function prepareOpportunitySave(values, target, company) {
   const opportunity = buildOpportunity({ ...values, value }, {});
   return {
     label: opportunity.title,
-    changes: buildChanges(
+    changes: buildChangesWithCompany(
       'opportunity',
       pickFields(opportunity, OPPORTUNITY_FIELDS),
       target,
@@ -50,7 +55,7 @@ export function prepareActivitySave(values, target, label) {
   const activity = editActivity({}, values);
   return {
     label,
-    changes: buildChanges('activity', pickFields(activity, ACTIVITY_FIELDS), target),
+    changes: buildFormChanges('activity', pickFields(activity, ACTIVITY_FIELDS), target),
     errors: validateActivity(activity),
   };
 }

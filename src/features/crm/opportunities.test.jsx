@@ -22,6 +22,18 @@ async function openOpportunity(role, fields) {
   return { ...app, waitForFields };
 }
 
+async function saveNewOpportunity() {
+  const { employee } = await server.createTeam();
+  const company = await createCompany(employee);
+  const { navigateTo } = await renderSignedInApp(server, employee);
+  navigateTo('CompanyDetail', { id: company.id });
+  await pressControl('Opportunity');
+  await fillField('Title', 'Café chairs');
+  await fillField('Value', '1 234,56');
+  await pressControl('Save');
+  return { employee, company };
+}
+
 test('totals the open pipeline for each currency', async () => {
   const { employee } = await server.createTeam();
   const company = await createCompany(employee);
@@ -39,21 +51,19 @@ test('totals the open pipeline for each currency', async () => {
 });
 
 test("creates an opportunity from its company's screen", async () => {
-  const { employee } = await server.createTeam();
-  const company = await createCompany(employee);
-  const { navigateTo } = await renderSignedInApp(server, employee);
-  navigateTo('CompanyDetail', { id: company.id });
-  await pressControl('Opportunity');
-  await fillField('Title', 'Café chairs');
-  await fillField('Value', '1 234,56');
-
-  await pressControl('Save');
+  const { employee, company } = await saveNewOpportunity();
 
   await waitFor(async () =>
     expect((await employee.api.get('/opportunities')).items).toMatchObject([
       { companyId: company.id, value: '1234.56', currency: 'PLN', stage: 'lead' },
     ]),
   );
+});
+
+test('opens a new opportunity after saving it', async () => {
+  await saveNewOpportunity();
+
+  expect(await screen.findByText('Stage history')).toBeOnTheScreen();
 });
 
 test('shows a stage change made offline in the history', async () => {
@@ -65,14 +75,21 @@ test('shows a stage change made offline in the history', async () => {
   expect(await screen.findByText('Moved to Proposal')).toBeOnTheScreen();
 });
 
-test('asks before marking as won, which is then final for the owner', async () => {
+test('marks as won after confirmation', async () => {
   const { waitForFields } = await openOpportunity('employee');
 
   await pressControl('Won');
   await pressControl('Mark as won');
 
   await waitForFields({ stage: 'won' });
-  expect(screen.getByText('It’s closed. Only an administrator can reopen it.')).toBeOnTheScreen();
+});
+
+test('locks the stage of a won opportunity for its owner', async () => {
+  await openOpportunity('employee', { stage: 'won' });
+
+  expect(
+    await screen.findByText('It’s closed. Only an administrator can reopen it.'),
+  ).toBeOnTheScreen();
 });
 
 test('lets an admin reopen a lost opportunity', async () => {

@@ -1,17 +1,12 @@
 import { isOpenStage, STAGES, sumByCurrency } from '@parafa/domain/opportunities';
 import { createSelector } from '@reduxjs/toolkit';
 
-import { compareStrings } from '../../entities/records/recordKeys';
+import { compareDatesNullLast } from '../../entities/records/recordKeys';
 import { selectOrganisation } from '../../entities/users/useCurrentUser';
 import { selectRecords } from '../../sync/overlay';
 
-const NO_CLOSE_DATE = '9999-12-31';
-
 function compareByCloseDate(first, second) {
-  return compareStrings(
-    first.expectedClose ?? NO_CLOSE_DATE,
-    second.expectedClose ?? NO_CLOSE_DATE,
-  );
+  return compareDatesNullLast(first.expectedClose, second.expectedClose);
 }
 
 /** In an open stage the soonest close date comes first. A closed stage keeps the given order. */

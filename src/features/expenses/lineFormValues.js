@@ -14,7 +14,7 @@ const COPIED_FIELDS = [
 ];
 
 /** `claims` are the user's own, newest first. */
-export function findLastLine(claims, isMatch = () => true) {
+export function findLastLine(claims, isMatch) {
   return claims.flatMap(claim => [...claim.lines].reverse()).find(isMatch);
 }
 

@@ -15,6 +15,14 @@ async function openAsApprover({ approver }, claim) {
   return app;
 }
 
+async function openRejectSheet() {
+  const team = await server.createTeam();
+  await openAsApprover(team, await submitClaim(team.employee));
+  await pressControl('Reject');
+  await screen.findByText('Reject this claim?');
+  return team;
+}
+
 /** The action bar under the sheet has a button of the same name. */
 async function pressSheetButton(name) {
   fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
@@ -63,15 +71,18 @@ test('lists a waiting claim under Team claims', async () => {
   expect(await screen.findByText('Waiting for you')).toBeOnTheScreen();
 });
 
-test('rejects only with a reason', async () => {
-  const team = await server.createTeam();
-  await openAsApprover(team, await submitClaim(team.employee));
-  await pressControl('Reject');
-  await screen.findByText('Reject this claim?');
-  await pressSheetButton('Reject');
-  await screen.findByText('Say what needs to change.');
+test('requires a reason for a rejection', async () => {
+  await openRejectSheet();
 
+  await pressSheetButton('Reject');
+
+  expect(await screen.findByText('Say what needs to change.')).toBeOnTheScreen();
+});
+
+test('rejects a claim with a reason', async () => {
+  const team = await openRejectSheet();
   await fillField('Reason', 'Wrong date');
+
   await pressSheetButton('Reject');
 
   await expectStatuses(team.employee, ['rejected']);
@@ -103,7 +114,7 @@ test('marks both lines of a possible duplicate', async () => {
   expect(await screen.findAllByText(/^Possible duplicate/)).toHaveLength(2);
 });
 
-test('hands the decision to a workflow that the approver starts', async () => {
+test('delegates the decision to a workflow that the approver starts', async () => {
   const team = await server.createTeam();
   const steps = [{ name: 'Board', kind: 'approval', assigneeRole: 'admin', dueDays: 2 }];
   await team.admin.api.post('/templates', {
@@ -122,7 +133,7 @@ test('hands the decision to a workflow that the approver starts', async () => {
   expect(screen.queryByRole('button', { name: 'Approve' })).not.toBeOnTheScreen();
 });
 
-test("marks all of a person's claims as paid", async () => {
+test("marks all of a claimant's claims as paid", async () => {
   const employee = await openPayments(2);
   await pressControl('Mark as paid');
 

@@ -45,6 +45,16 @@ test("counts overdue invoices on an accountant's Finance screen", async () => {
   ).toBeOnTheScreen();
 });
 
+test('says how late an overdue invoice is', async () => {
+  const { admin } = await server.createTeam();
+  await createRegisteredDocument(admin, { dueDate: '2027-01-09' });
+  const { navigateTo } = await renderSignedInApp(server, admin);
+
+  navigateTo('UnpaidInvoices');
+
+  expect(await screen.findByText('3 days late')).toBeOnTheScreen();
+});
+
 test('sends a payment that was marked offline', async () => {
   const { accountant, employee } = await createFinanceTeam();
   const { id } = await createRegisteredDocument(employee);

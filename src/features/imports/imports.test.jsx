@@ -36,7 +36,7 @@ test('shows the expected columns of the chosen kind', async () => {
 test("previews each row's errors and duplicates", async () => {
   await pickFile(await openImport(), 'Nazwa;NIP\nAlfa;\nBeta;12\nALFA;');
 
-  expect(await screen.findByText('Tax ID: A tax ID has 10 digits.')).toBeOnTheScreen();
+  expect(await screen.findByText('Tax ID: It must have 10 digits.')).toBeOnTheScreen();
   expect(screen.getByText('The file has this in another row.')).toBeOnTheScreen();
 });
 

@@ -13,9 +13,7 @@ export function toProductValues(product, { formatAmountInput, formatNumber }) {
     code: product?.code ?? '',
     unit: product?.unit ?? '',
     netPrice: product ? formatAmountInput(product.netPrice) : '',
-    vatRate: product
-      ? formatNumber(Number(product.vatRate), { maxFractionDigits: 2 })
-      : STANDARD_VAT_RATE,
+    vatRate: product ? formatNumber(product.vatRate) : STANDARD_VAT_RATE,
   };
 }
 

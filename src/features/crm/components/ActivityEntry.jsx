@@ -1,5 +1,5 @@
 import { canChangeActivity } from '@parafa/domain/activities';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { joinParts } from '../../../components/joinParts';
@@ -11,14 +11,23 @@ import { useUserNames } from '../../../entities/users/useUserNames';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { ACTIVITY_APPEARANCE } from '../activityAppearance';
 
+/** Its author opens its form. Anyone else opens its contact, unless that is the current screen. */
+function useActivityRoute(activity) {
+  const user = useCurrentUser();
+  const { params } = useRoute();
+  const { id, contactId } = activity;
+  if (canChangeActivity(user, activity)) return ['ActivityForm', { id }];
+  return contactId && contactId !== params.id ? ['ContactDetail', { id: contactId }] : undefined;
+}
+
 export function ActivityEntry({ entry: { activity } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatRelativeDateTime } = useFormatters();
   const getUserName = useUserNames();
   const contact = useCachedRecord('contact', activity.contactId);
-  const canEdit = canChangeActivity(useCurrentUser(), activity);
-  const { id, type, at, userId } = activity;
+  const route = useActivityRoute(activity);
+  const { type, at, userId } = activity;
   const subtitleParts = [
     formatRelativeDateTime(at, { isSentenceStart: true }),
     getUserName(userId, { isSelfYou: true }),
@@ -35,7 +44,7 @@ export function ActivityEntry({ entry: { activity } }) {
       subtitle={joinParts(subtitleParts)}
       note={activity.body}
       trailing={activity.isPending && <PendingBadge />}
-      onPress={canEdit ? () => navigation.navigate('ActivityForm', { id }) : undefined}
+      onPress={route && (() => navigation.navigate(...route))}
     />
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { CrmList } from './CrmList';
-import { Chip, ChipRow } from '../../../components/Chip';
+import { RadioChips } from '../../../components/RadioChips';
 import { COMPANY_LIST } from '../../../entities/companies/companyList';
 import { CompanyRow } from '../../../entities/companies/CompanyRow';
 import { useRecordList } from '../../../entities/records/useRecordList';
@@ -27,20 +27,16 @@ export function CompanyList({ search }) {
   const hasCompanies = useSelector(state => selectRecords(state, 'company').length > 0);
 
   const header = (hasCompanies || !isActive) && (
-    <ChipRow isWrapping>
-      <Chip
-        role="radio"
-        label={t('crm.company.active')}
-        isSelected={isActive}
-        onPress={() => setIsActive(true)}
-      />
-      <Chip
-        role="radio"
-        label={t('crm.company.archived')}
-        isSelected={!isActive}
-        onPress={() => setIsActive(false)}
-      />
-    </ChipRow>
+    <RadioChips
+      label={t('crm.segment.companies')}
+      options={[
+        { value: true, label: t('crm.company.active') },
+        { value: false, label: t('crm.company.archived') },
+      ]}
+      value={isActive}
+      onChange={setIsActive}
+      isWrapping
+    />
   );
 
   return (

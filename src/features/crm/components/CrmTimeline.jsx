@@ -11,6 +11,8 @@ import { RowGroup } from '../../../components/list/RowGroup';
 import { Timeline } from '../../../components/Timeline';
 import { buildTimeline } from '../buildTimeline';
 
+const INITIAL_ENTRY_COUNT = 8;
+
 function renderEntry(entry) {
   if (entry.kind === 'activity') return <ActivityEntry key={entry.key} entry={entry} />;
   if (entry.kind === 'document') return <DocumentEntry key={entry.key} entry={entry} />;
@@ -41,6 +43,7 @@ export function CrmTimeline({ activities, opportunities, documents }) {
         renderItem={renderEntry}
         onLoadMore={loadMore}
         Container={Timeline}
+        initialCount={INITIAL_ENTRY_COUNT}
       />
     );
   }

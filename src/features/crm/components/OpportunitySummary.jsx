@@ -16,7 +16,7 @@ export function OpportunitySummary({ opportunity }) {
   const { title, companyId, companyName, value, currency, expectedClose, ownerId } = opportunity;
   const columns = [
     { label: t('crm.field.owner'), value: getUserName(ownerId) },
-    { label: t('crm.field.expectedClose'), value: expectedClose && formatDate(expectedClose) },
+    { label: t('crm.opportunity.closeDate'), value: expectedClose && formatDate(expectedClose) },
   ];
 
   return (

@@ -1,7 +1,7 @@
 import { STAGES } from '@parafa/domain/opportunities';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipRow } from '../../../components/Chip';
+import { RadioChips } from '../../../components/RadioChips';
 
 /** A null `value` stands for every open stage. */
 export function StageChips({ pipeline, value, onChange }) {
@@ -13,22 +13,14 @@ export function StageChips({ pipeline, value, onChange }) {
   }
 
   return (
-    <ChipRow>
-      <Chip
-        role="radio"
-        label={t('crm.pipeline.open')}
-        isSelected={value === null}
-        onPress={() => onChange(null)}
-      />
-      {STAGES.map(stage => (
-        <Chip
-          key={stage}
-          role="radio"
-          label={getLabel(stage)}
-          isSelected={value === stage}
-          onPress={() => onChange(stage)}
-        />
-      ))}
-    </ChipRow>
+    <RadioChips
+      label={t('crm.field.stage')}
+      options={[
+        { value: null, label: t('crm.pipeline.open') },
+        ...STAGES.map(stage => ({ value: stage, label: getLabel(stage) })),
+      ]}
+      value={value}
+      onChange={onChange}
+    />
   );
 }

@@ -69,8 +69,8 @@ function CompanyDetail({ company, onRefresh }) {
           />
         )}
         <CompanyContacts companyId={company.id} contacts={lists.contacts} />
-        <RelatedTasks relatedType="company" relatedId={company.id} />
         <CompanyHistory companyId={company.id} lists={lists} />
+        <RelatedTasks relatedType="company" relatedId={company.id} />
         <HistoryLink entity="company" id={company.id} />
       </ScrollContent>
     </Screen>

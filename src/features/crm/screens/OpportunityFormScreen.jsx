@@ -7,6 +7,7 @@ import { useSelector } from 'react-redux';
 import { applyRunningProcess } from '../../../entities/opportunities/applyRunningProcess';
 import { selectRunningProcessByTargetId } from '../../../entities/processes/processSelectors';
 import { RecordFormLoader } from '../../../entities/saves/RecordFormLoader';
+import { useLeaveToDetail } from '../../../entities/saves/useLeaveToDetail';
 import { useRecordForm } from '../../../entities/saves/useRecordForm';
 import { useOrganisation } from '../../../entities/users/useCurrentUser';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -34,13 +35,14 @@ function OpportunityForm({ subject }) {
   const { form, submitForm } = recordForm;
   const company = useSelectedCompany(form.control);
   const runningProcess = useSelector(state => selectRunningProcessByTargetId(state).get(id));
+  const leaveToDetail = useLeaveToDetail(subject);
   const confirmStage = useConfirmStage();
 
   async function saveOpportunity() {
     const prepareSave = (values, target) => prepareOpportunitySave(values, target, company);
     const isValid = prepareSave(form.getValues(), subject).errors.length === 0;
     if (isValid && !(await confirmStage(record?.stage, form.getValues('stage')))) return;
-    await submitForm(prepareSave);
+    await submitForm(prepareSave, leaveToDetail);
   }
 
   return (

@@ -5,8 +5,7 @@ import { SwitchField } from '../../../components/form/SwitchField';
 import { IconButton } from '../../../components/IconButton';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import { SaveActions } from '../../../entities/saves/SaveActions';
-import { useConfirmedDeletion } from '../../../entities/saves/useConfirmedDeletion';
-import { buildDelete } from '../../../sync/changes';
+import { useDeleteRecord } from '../../../entities/saves/useDeleteRecord';
 
 /** The frame of the category and rate forms. `recordForm` is the result of `useRecordForm`. */
 export function CatalogueForm({
@@ -19,15 +18,7 @@ export function CatalogueForm({
 }) {
   const { t } = useTranslation();
   const { form, submitForm, allowLeave, isSaving, errorMessage } = recordForm;
-  const deleteAfterConfirmation = useConfirmedDeletion(allowLeave);
-  const deleteRecord = () =>
-    deleteAfterConfirmation(
-      {
-        title: t('expenses.catalogue.deleteTitle', { name }),
-        message: t('expenses.catalogue.deleteMessage'),
-      },
-      { label: name, changes: [buildDelete(entity, record)] },
-    );
+  const deleteRecord = useDeleteRecord(entity, allowLeave);
 
   return (
     <FormScreen
@@ -38,13 +29,12 @@ export function CatalogueForm({
             icon="trash-outline"
             color="danger"
             label={t('common.delete')}
-            onPress={deleteRecord}
+            onPress={() => deleteRecord(record, 'expenses.catalogue.deletion', name)}
           />
         )
       }
       actions={
         <SaveActions
-          label={t('common.save')}
           errorMessage={errorMessage}
           isBusy={isSaving}
           onPress={() => submitForm(prepareSave)}

@@ -7,7 +7,7 @@ import { useUserNames } from '../../../entities/users/useUserNames';
 import { useFormatters } from '../../../i18n/useFormatters';
 
 function describeActor(t, getUserName, entry) {
-  const name = getUserName(entry.userId);
+  const name = getUserName(entry.userId, { isSelfYou: !entry.isOwnDecision });
   if (entry.isOwnDecision) return t('expenses.history.ownDecision', { name });
   if (entry.isByProcess) return t('expenses.history.byProcess', { name });
   if (!entry.onBehalfOfId) return name;

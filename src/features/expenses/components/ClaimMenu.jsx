@@ -4,29 +4,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuButton } from '../../../components/sheet/MenuButton';
-import { showToast } from '../../../components/toast/showToast';
 import { StartProcessSheet } from '../../../entities/processes/StartProcessSheet';
-import { useConfirmedDeletion } from '../../../entities/saves/useConfirmedDeletion';
+import { useDeleteRecord } from '../../../entities/saves/useDeleteRecord';
 import { useCurrentUser } from '../../../entities/users/useCurrentUser';
-import { buildDelete } from '../../../sync/changes';
 
 export function ClaimMenu({ claim, isEditable }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const deleteAfterConfirmation = useConfirmedDeletion();
+  const deleteRecord = useDeleteRecord('expense_claim');
   const [isStartSheetOpen, setIsStartSheetOpen] = useState(false);
-
-  async function deleteDraft() {
-    const isDeleted = await deleteAfterConfirmation(
-      {
-        title: t('expenses.deletion.title'),
-        message: t('expenses.deletion.message', { title: claim.title }),
-      },
-      { label: claim.title, changes: [buildDelete('expense_claim', claim)] },
-    );
-    if (isDeleted) showToast({ message: t('expenses.deletion.done') });
-  }
 
   const actions = [
     isEditable && {
@@ -46,7 +33,7 @@ export function ClaimMenu({ claim, isEditable }) {
       icon: 'trash-outline',
       isDanger: true,
       title: t('expenses.action.delete'),
-      onPress: deleteDraft,
+      onPress: () => deleteRecord(claim, 'expenses.deletion', claim.title),
     },
   ];
 

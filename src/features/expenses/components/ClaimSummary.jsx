@@ -7,6 +7,7 @@ import { HeroCard } from '../../../components/HeroCard';
 import { joinParts } from '../../../components/joinParts';
 import { Notice } from '../../../components/Notice';
 import { PendingBadge } from '../../../components/PendingBadge';
+import { describeClaimStatus } from '../../../entities/claims/describeClaimStatus';
 import { useCurrentUser } from '../../../entities/users/useCurrentUser';
 import { useUserNames } from '../../../entities/users/useUserNames';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -22,7 +23,7 @@ function ClaimHero({ claim }) {
   const getUserName = useUserNames();
   const isOwn = isClaimant(useCurrentUser(), claim);
   const { currency, lines } = claim;
-  const status = t(`expenses.status.${claim.isInProcess ? 'inProcess' : claim.status}`);
+  const status = describeClaimStatus(t, claim);
   const companyLines = lines.filter(isPaidByCompany);
   const columns = [
     !isOwn && { label: t('expenses.detail.claimant'), value: getUserName(claim.userId) },

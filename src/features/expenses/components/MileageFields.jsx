@@ -10,8 +10,9 @@ import { useFormatters } from '../../../i18n/useFormatters';
 const DISTANCE_UNIT = 'km';
 
 /** `rateChoices` holds one rate for each vehicle. */
-export function MileageFields({ control, rateChoices, selectedRateId }) {
+export function MileageFields({ form, rateChoices, selectedRateId }) {
   const { t } = useTranslation();
+  const { control } = form;
   const { formatFactor } = useFormatters();
   const describeRate = ({ ratePerKm, currency }) =>
     t('expenses.line.ratePerKm', { rate: formatFactor(ratePerKm), currency });
@@ -30,6 +31,9 @@ export function MileageFields({ control, rateChoices, selectedRateId }) {
         name="route"
         label={t('expenses.line.route')}
         placeholder={t('expenses.line.routePlaceholder')}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('distanceKm')}
       />
       <AmountField
         control={control}

@@ -29,7 +29,7 @@ function CheckRow({ claims, isSelected, toggleClaims, ...rowProps }) {
   );
 }
 
-/** `item` is a claim, or a person from `groupByClaimant`, whose row selects all their claims. */
+/** `item` is a claim, or a claimant from `groupByClaimant`, whose row selects all their claims. */
 export function PaymentRow({ item, ...selection }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -5,7 +5,7 @@ import { OfflineNotice } from '../../../entities/saves/OfflineNotice';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { sumReimbursements } from '../claimGroups';
 
-export function PaymentsHero({ claims, personCount }) {
+export function PaymentsHero({ claims, claimantCount }) {
   const { t } = useTranslation();
   const { formatMoney, formatNumber } = useFormatters();
   return (
@@ -15,7 +15,7 @@ export function PaymentsHero({ claims, personCount }) {
         amount={formatMoney(sumReimbursements(claims), claims[0].currency)}
         columns={[
           { label: t('expenses.payments.claims'), value: formatNumber(claims.length) },
-          { label: t('expenses.payments.people'), value: formatNumber(personCount) },
+          { label: t('expenses.payments.people'), value: formatNumber(claimantCount) },
         ]}
       />
       <OfflineNotice message={t('expenses.payments.offline')} />

@@ -4,14 +4,14 @@ import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipRow } from '../../../components/Chip';
 import { AmountField } from '../../../components/form/AmountField';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { FormSection } from '../../../components/form/FormSection';
 import { MoneyFields } from '../../../components/form/MoneyFields';
+import { RadioChips } from '../../../components/RadioChips';
 import { useFormatters } from '../../../i18n/useFormatters';
 
-/** A chosen percentage keeps the VAT in step with the gross amount, until the user types their own. */
+/** A chosen percentage recalculates the VAT when the gross amount changes, until the user types their own. */
 function useVatPercentage(form) {
   const { formatAmountInput } = useFormatters();
 
@@ -54,17 +54,16 @@ function VatFields({ control, currency, onPercentageChange }) {
         currency={currency}
         rules={{ onChange: () => onPercentageChange(null) }}
       />
-      <ChipRow isWrapping>
-        {VAT_PERCENTAGES.map(percentage => (
-          <Chip
-            key={percentage}
-            role="radio"
-            label={t('expenses.line.vatChip', { percentage })}
-            isSelected={percentage === selectedPercentage}
-            onPress={() => onPercentageChange(percentage)}
-          />
-        ))}
-      </ChipRow>
+      <RadioChips
+        label={t('products.field.vatRate')}
+        options={VAT_PERCENTAGES.map(percentage => ({
+          value: percentage,
+          label: t('expenses.line.vatChip', { percentage }),
+        }))}
+        value={selectedPercentage}
+        onChange={onPercentageChange}
+        isWrapping
+      />
     </>
   );
 }

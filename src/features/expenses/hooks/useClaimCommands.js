@@ -13,10 +13,12 @@ import { useCommand } from '../../../entities/saves/useCommand';
 import { useTapThrottle } from '../../../entities/saves/useTapThrottle';
 import { selectActiveUsers } from '../../../entities/users/selectActiveUsers';
 import { useCurrentUser } from '../../../entities/users/useCurrentUser';
+import { useFormatters } from '../../../i18n/useFormatters';
 import { prepareClaimCommand } from '../claimSaves';
 
 function useBlockedSubmissionToast(claim) {
   const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
   const navigation = useNavigation();
 
   return function showBlockedSubmission([firstError]) {
@@ -25,10 +27,10 @@ function useBlockedSubmissionToast(claim) {
       showToast({ tone: 'danger', message: t(`errors.field.${firstError.code}`) });
       return;
     }
-    const number = claim.lines.indexOf(lines[0]) + 1;
+    const amount = formatMoney(lines[0].amountGross, lines[0].currency);
     showToast({
       tone: 'danger',
-      message: t('expenses.command.submit.blocked', { count: lines.length, number }),
+      message: t('expenses.command.submit.blocked', { count: lines.length, amount }),
       action: {
         label: t('expenses.command.submit.openLine'),
         onPress: () => navigation.navigate('ClaimLineForm', { id: claim.id, lineId: lines[0].id }),

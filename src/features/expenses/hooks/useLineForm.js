@@ -1,6 +1,5 @@
 import { buildLine } from '@parafa/domain/claimLines';
 import { buildClaim, canAddLine } from '@parafa/domain/claims';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { useSelector } from 'react-redux';
 import { useRateList } from './useCatalogue';
 import { useLineDefaults } from './useLineDefaults';
 import { selectDraftClaims } from '../../../entities/claims/claimSelectors';
+import { useLeaveToDetail } from '../../../entities/saves/useLeaveToDetail';
 import { useRecordForm } from '../../../entities/saves/useRecordForm';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { usePlatform } from '../../../platform/PlatformContext';
@@ -25,7 +25,6 @@ export const NEW_CLAIM = 'new';
  */
 export function useLineForm(subject, savedLine) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const formatters = useFormatters();
   const { generateId } = usePlatform().crypto;
   const [id] = useState(() => savedLine?.id ?? generateId());
@@ -43,6 +42,7 @@ export function useLineForm(subject, savedLine) {
   const rateChoices = listRateChoices(rates, { date: values.date, currency, savedLine });
   const line = buildLine(toLineInput(values, { id, rateChoices }), { currency });
   const chosenDraft = drafts.find(draft => draft.id === values.claimId);
+  const leaveToDetail = useLeaveToDetail({ ...subject, id: chosenDraft?.id ?? subject.id });
 
   function prepareSave(formValues, target) {
     const existingClaim = chosenDraft ?? target.record;
@@ -53,16 +53,11 @@ export function useLineForm(subject, savedLine) {
     return { ...request, changes, errors: toFormErrors(request.errors) };
   }
 
-  function leaveForm() {
-    if (subject.record) navigation.goBack();
-    else navigation.replace('ClaimDetail', { id: chosenDraft?.id ?? subject.id });
-  }
-
   function changeKind(kind) {
     form.setValue('kind', kind, { shouldDirty: true });
     if (!savedLine) form.setValue('categoryId', defaults.findLastCategoryId(kind));
   }
 
-  const saveLine = () => submitForm(prepareSave, leaveForm);
+  const saveLine = () => submitForm(prepareSave, leaveToDetail);
   return { ...formState, form, line, currency, drafts, rateChoices, changeKind, saveLine };
 }

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-/** Which of `claims` are ticked. A claim that leaves the list leaves the selection. */
+/** Which of `claims` are selected. A claim that leaves the list leaves the selection. */
 export function usePaymentSelection(claims) {
   const [selectedIds, setSelectedIds] = useState(() => new Set());
 

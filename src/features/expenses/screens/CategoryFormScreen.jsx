@@ -25,7 +25,10 @@ function CategoryForm({ subject }) {
         control={recordForm.form.control}
         name="name"
         label={t('expenses.categories.name')}
+        placeholder={t('expenses.categories.placeholder')}
+        hint={t('expenses.categories.hint')}
         autoFocus={!subject.record}
+        returnKeyType="done"
       />
     </CatalogueForm>
   );

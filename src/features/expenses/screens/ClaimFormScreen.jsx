@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { FormSection } from '../../../components/form/FormSection';
@@ -6,24 +5,22 @@ import { TextField } from '../../../components/form/TextField';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import { RecordFormLoader } from '../../../entities/saves/RecordFormLoader';
 import { SaveActions } from '../../../entities/saves/SaveActions';
+import { useLeaveToDetail } from '../../../entities/saves/useLeaveToDetail';
 import { useRecordForm } from '../../../entities/saves/useRecordForm';
 import { useOrganisation } from '../../../entities/users/useCurrentUser';
 import { prepareTitleSave } from '../claimSaves';
 
 function ClaimForm({ subject }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const leaveToDetail = useLeaveToDetail(subject);
   const { currency } = useOrganisation();
-  const { id, record } = subject;
+  const { record } = subject;
   const { form, submitForm, isSaving, errorMessage } = useRecordForm(subject, {
     title: record?.title ?? '',
   });
 
   const saveClaim = () =>
-    submitForm(
-      (values, target) => prepareTitleSave(values, target, currency),
-      () => (record ? navigation.goBack() : navigation.replace('ClaimDetail', { id })),
-    );
+    submitForm((values, target) => prepareTitleSave(values, target, currency), leaveToDetail);
 
   return (
     <FormScreen

@@ -3,40 +3,19 @@ import { isReceiptMissing, LINE_KINDS } from '@parafa/domain/claimLines';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '../../../components/IconButton';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import { Notice } from '../../../components/Notice';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { RecordFormLoader } from '../../../entities/saves/RecordFormLoader';
 import { SaveActions } from '../../../entities/saves/SaveActions';
-import { useConfirmedDeletion } from '../../../entities/saves/useConfirmedDeletion';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { prepareLineRemoval } from '../claimSaves';
+import { ClaimField } from '../components/ClaimField';
+import { DeleteLineButton } from '../components/DeleteLineButton';
 import { LineDetailFields } from '../components/LineDetailFields';
 import { MileageFields } from '../components/MileageFields';
 import { PurchaseFields } from '../components/PurchaseFields';
 import { ReceiptField } from '../components/ReceiptField';
 import { useLineForm } from '../hooks/useLineForm';
-
-function DeleteLineButton({ claim, line, allowLeave }) {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  const deleteAfterConfirmation = useConfirmedDeletion(allowLeave);
-  const question = {
-    title: t('expenses.line.deleteTitle'),
-    message: t('expenses.line.deleteMessage', {
-      amount: formatMoney(line.convertedAmount, claim.currency),
-    }),
-  };
-  return (
-    <IconButton
-      icon="trash-outline"
-      color="danger"
-      label={t('expenses.line.delete')}
-      onPress={() => deleteAfterConfirmation(question, prepareLineRemoval(claim, line))}
-    />
-  );
-}
 
 function LineForm({ subject, lineId, isCameraFirst }) {
   const { t } = useTranslation();
@@ -78,10 +57,13 @@ function LineForm({ subject, lineId, isCameraFirst }) {
       {claim && !isClaimEditable(claim) && (
         <Notice tone="warning" message={t('expenses.line.locked')} />
       )}
+      {!claim && lineForm.drafts.length > 0 && (
+        <ClaimField control={form.control} drafts={lineForm.drafts} />
+      )}
       <SegmentedControl options={kindOptions} value={line.kind} onChange={changeKind} />
       {line.kind === 'mileage' ? (
         <MileageFields
-          control={form.control}
+          form={form}
           rateChoices={lineForm.rateChoices}
           selectedRateId={line.mileageRateId}
         />
@@ -96,11 +78,7 @@ function LineForm({ subject, lineId, isCameraFirst }) {
           <PurchaseFields form={form} baseCurrency={currency} />
         </>
       )}
-      <LineDetailFields
-        control={form.control}
-        savedCategoryId={savedLine?.categoryId}
-        drafts={claim ? [] : lineForm.drafts}
-      />
+      <LineDetailFields control={form.control} savedCategoryId={savedLine?.categoryId} />
     </FormScreen>
   );
 }

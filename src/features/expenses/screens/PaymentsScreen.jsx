@@ -52,7 +52,7 @@ export function PaymentsScreen() {
       <GroupedList
         sections={sections}
         renderItem={renderItem}
-        header={hasClaims && <PaymentsHero claims={claims} personCount={sections.length} />}
+        header={hasClaims && <PaymentsHero claims={claims} claimantCount={sections.length} />}
         footer={hasOwnClaims && <Notice tone="info" message={t('finance.ownClaims')} />}
         empty={
           <ListPlaceholder list={list}>

@@ -8,8 +8,8 @@ import { PendingBadge } from '../../../components/PendingBadge';
 import { useToday } from '../../../entities/records/useToday';
 import { useOrganisation } from '../../../entities/users/useCurrentUser';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { groupRates } from '../claimGroups';
 import { CatalogueList } from '../components/CatalogueList';
+import { groupRates } from '../groupRates';
 import { useRateList } from '../hooks/useCatalogue';
 
 function RateRow({ rate }) {
@@ -48,7 +48,6 @@ export function RatesScreen({ navigation }) {
       header={
         hasPolishRates && (
           <Notice
-            tone="warning"
             title={t('expenses.rates.checkTitle')}
             message={t('expenses.rates.checkMessage')}
           />

@@ -12,15 +12,15 @@ import { RowGroup } from '../../../components/list/RowGroup';
 import { selectPayableClaims } from '../../../entities/claims/claimSelectors';
 import { NoUnpaidInvoices } from '../components/NoUnpaidInvoices';
 import { UnpaidInvoiceRow } from '../components/UnpaidInvoiceRow';
-import { useUnpaidCounts } from '../useUnpaidCounts';
-import { useUnpaidInvoices } from '../useUnpaidInvoices';
+import { useUnpaidCounts } from '../hooks/useUnpaidCounts';
+import { useUnpaidInvoices } from '../hooks/useUnpaidInvoices';
 
 const PREVIEW_ROW_COUNT = 5;
 
 export function FinanceScreen({ navigation }) {
   const { t } = useTranslation();
-  const { list, groups } = useUnpaidInvoices();
-  const serverCounts = useUnpaidCounts();
+  const { list, groups, today } = useUnpaidInvoices();
+  const serverCounts = useUnpaidCounts(today);
   const claims = useSelector(selectPayableClaims);
   const openInvoices = () => navigation.navigate('UnpaidInvoices');
 
@@ -64,7 +64,7 @@ export function FinanceScreen({ navigation }) {
             />
             <RowGroup>
               {list.records.slice(0, PREVIEW_ROW_COUNT).map(invoice => (
-                <UnpaidInvoiceRow key={invoice.id} invoice={invoice} />
+                <UnpaidInvoiceRow key={invoice.id} invoice={invoice} today={today} />
               ))}
             </RowGroup>
           </>

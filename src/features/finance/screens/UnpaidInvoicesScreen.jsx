@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,16 +8,16 @@ import { GroupedList } from '../../../components/list/GroupedList';
 import { SearchField } from '../../../components/SearchField';
 import { NoUnpaidInvoices } from '../components/NoUnpaidInvoices';
 import { UnpaidInvoiceRow } from '../components/UnpaidInvoiceRow';
-import { useUnpaidInvoices } from '../useUnpaidInvoices';
-
-function renderInvoice({ item }) {
-  return <UnpaidInvoiceRow invoice={item} />;
-}
+import { useUnpaidInvoices } from '../hooks/useUnpaidInvoices';
 
 export function UnpaidInvoicesScreen() {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const { list, groups } = useUnpaidInvoices(query);
+  const { list, groups, today } = useUnpaidInvoices(query);
+  const renderInvoice = useCallback(
+    ({ item }) => <UnpaidInvoiceRow invoice={item} today={today} />,
+    [today],
+  );
   const sections = Object.entries(groups).map(([key, items]) => ({
     key,
     items,

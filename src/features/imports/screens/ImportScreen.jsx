@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
-import { Chip, ChipRow } from '../../../components/Chip';
 import { ActionBar } from '../../../components/layout/ActionBar';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { SectionHeading } from '../../../components/layout/SectionHeading';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { Notice } from '../../../components/Notice';
+import { RadioChips } from '../../../components/RadioChips';
 import { useFileSources } from '../../../entities/attachments/useFileSources';
 import { useIsOnline } from '../../../entities/records/useIsOnline';
 import { OfflineNotice } from '../../../entities/saves/OfflineNotice';
@@ -19,6 +19,10 @@ export function ImportScreen({ navigation }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [kind, setKind] = useState('companies');
+  const kindOptions = Object.keys(SPREADSHEET_COLUMNS).map(value => ({
+    value,
+    label: t(`imports.kinds.${value}.label`),
+  }));
   // Any file can be picked, because Android's providers disagree on the MIME type of a CSV file.
   const { pickFiles } = useFileSources({
     isMultiple: false,
@@ -31,17 +35,13 @@ export function ImportScreen({ navigation }) {
       <ScrollContent>
         <OfflineNotice message={t('imports.offline')} />
         <SectionHeading title={t('imports.question')} />
-        <ChipRow isWrapping>
-          {Object.keys(SPREADSHEET_COLUMNS).map(option => (
-            <Chip
-              key={option}
-              role="radio"
-              label={t(`imports.kinds.${option}.label`)}
-              isSelected={option === kind}
-              onPress={() => setKind(option)}
-            />
-          ))}
-        </ChipRow>
+        <RadioChips
+          label={t('imports.question')}
+          options={kindOptions}
+          value={kind}
+          onChange={setKind}
+          isWrapping
+        />
         <SectionHeading
           title={t('imports.columns.expected')}
           hint={t('imports.columns.anyOrder')}

@@ -17,7 +17,7 @@ export function ProductSummary({ product }) {
   const { t } = useTranslation();
   const { currency } = useOrganisation();
   const { formatDate, formatMoney, formatNumber } = useFormatters();
-  const rate = formatNumber(Number(product.vatRate), { maxFractionDigits: 2 });
+  const rate = formatNumber(product.vatRate);
 
   return (
     <>

@@ -7,14 +7,14 @@ import { CustomPeriodSheet } from './CustomPeriodSheet';
 import { Chip } from '../../../components/Chip';
 import { OptionSheet } from '../../../components/sheet/OptionSheet';
 import { Text } from '../../../components/Text';
-import { useReportFormatters } from '../hooks/useReportFormatters';
+import { useFormatters } from '../../../i18n/useFormatters';
 
 const CUSTOM = 'custom';
 
 /** `value` is `{ preset }` or `{ from, to }`. `resolvedPeriod` has a preset's dates, once the server gave them. */
 export function PeriodPicker({ value, resolvedPeriod, onChange }) {
   const { t } = useTranslation();
-  const { formatDateRange } = useReportFormatters();
+  const { formatDateRange } = useFormatters();
   const [openSheet, setOpenSheet] = useState(null);
   const choice = value.preset ?? CUSTOM;
   const period = value.preset ? resolvedPeriod : value;

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { BarRow } from './BarRow';
 import { WinRateRow } from './WinRateRow';
-import { Chip, ChipRow } from '../../../components/Chip';
 import { HeroCard } from '../../../components/HeroCard';
 import { joinParts } from '../../../components/joinParts';
 import { SectionHeading } from '../../../components/layout/SectionHeading';
 import { RowGroup } from '../../../components/list/RowGroup';
+import { RadioChips } from '../../../components/RadioChips';
 import { STAGE_CHART_COLORS } from '../../../entities/opportunities/opportunityAppearance';
 import { useFormatters } from '../../../i18n/useFormatters';
 
@@ -63,6 +63,7 @@ function CurrencyPipeline({ pipeline, onOpenRows }) {
 
 /** Shows one currency at a time, because amounts in different currencies cannot be compared. */
 export function PipelineReport({ report: { currencies }, onOpenRows }) {
+  const { t } = useTranslation();
   const [selectedCurrency, setSelectedCurrency] = useState(null);
   const pipeline =
     currencies.find(({ currency }) => currency === selectedCurrency) ?? currencies[0];
@@ -70,17 +71,12 @@ export function PipelineReport({ report: { currencies }, onOpenRows }) {
   return (
     <>
       {currencies.length > 1 && (
-        <ChipRow>
-          {currencies.map(({ currency }) => (
-            <Chip
-              key={currency}
-              role="radio"
-              label={currency}
-              isSelected={currency === pipeline.currency}
-              onPress={() => setSelectedCurrency(currency)}
-            />
-          ))}
-        </ChipRow>
+        <RadioChips
+          label={t('crm.field.currency')}
+          options={currencies.map(({ currency }) => ({ value: currency, label: currency }))}
+          value={pipeline.currency}
+          onChange={setSelectedCurrency}
+        />
       )}
       <CurrencyPipeline pipeline={pipeline} onOpenRows={onOpenRows} />
     </>

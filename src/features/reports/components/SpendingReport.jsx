@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { BarRow } from './BarRow';
 import { MonthChart } from './MonthChart';
 import { Card } from '../../../components/Card';
-import { Chip, ChipRow } from '../../../components/Chip';
 import { HeroCard } from '../../../components/HeroCard';
 import { joinParts } from '../../../components/joinParts';
 import { SectionHeading } from '../../../components/layout/SectionHeading';
 import { RowGroup } from '../../../components/list/RowGroup';
+import { RadioChips } from '../../../components/RadioChips';
 import { useReportFormatters } from '../hooks/useReportFormatters';
 
 const CATEGORY_COLORS = ['accent', 'info', 'focus', 'success'];
@@ -28,19 +28,15 @@ function MonthlySpending({ report, onOpenRows }) {
     <>
       <SectionHeading title={t('reports.spending.byMonth')} hint={report.currency} />
       {report.categories.length > 1 && (
-        <ChipRow>
-          {[{ id: null, name: t('reports.spending.allCategories') }, ...report.categories].map(
-            ({ id, name }) => (
-              <Chip
-                key={id ?? 'all'}
-                role="radio"
-                label={name}
-                isSelected={id === (category?.id ?? null)}
-                onPress={() => setCategoryId(id)}
-              />
-            ),
-          )}
-        </ChipRow>
+        <RadioChips
+          label={t('expenses.line.category')}
+          options={[
+            { value: null, label: t('reports.spending.allCategories') },
+            ...report.categories.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+          value={category?.id ?? null}
+          onChange={setCategoryId}
+        />
       )}
       <Card>
         <MonthChart

@@ -7,7 +7,7 @@ import { formatDuration } from '../formatDuration';
 export function useReportFormatters() {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const { formatDate, formatNumber } = formatters;
+  const { formatNumber } = formatters;
 
   function formatShare(share) {
     if (share > 0 && share < 0.01) return '<1%';
@@ -18,7 +18,5 @@ export function useReportFormatters() {
     ...formatters,
     formatShare,
     formatDuration: seconds => formatDuration(t, seconds),
-    formatDateRange: ({ from, to }) =>
-      from === to ? formatDate(from) : `${formatDate(from)} – ${formatDate(to)}`,
   };
 }

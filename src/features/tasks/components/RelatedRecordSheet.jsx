@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipRow } from '../../../components/Chip';
 import { IconTile } from '../../../components/IconTile';
+import { RadioChips } from '../../../components/RadioChips';
 import { SearchSheet } from '../../../components/sheet/SearchSheet';
 import { useRecordList } from '../../../entities/records/useRecordList';
 import { RELATED_KINDS } from '../../../entities/tasks/relatedKinds';
 
 /** Picks a record of any related kind. `onSelect` receives `{ relatedType, relatedId }`. */
-export function RelatedRecordSheet({ initialType, onSelect, onClose, ...sheetProps }) {
+export function RelatedRecordSheet({ initialType, onSelect, ...sheetProps }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [relatedType, setRelatedType] = useState(initialType ?? 'document');
@@ -19,30 +19,23 @@ export function RelatedRecordSheet({ initialType, onSelect, onClose, ...sheetPro
     params: sheetProps.isOpen ? {} : null,
   });
 
-  function handleClose() {
-    onClose();
-    setQuery('');
-  }
-
   const kindChips = (
-    <ChipRow>
-      {Object.entries(RELATED_KINDS).map(([type, { appearance }]) => (
-        <Chip
-          key={type}
-          role="radio"
-          label={t(`tasks.relatedType.${type}`)}
-          icon={appearance.icon}
-          isSelected={type === relatedType}
-          onPress={() => setRelatedType(type)}
-        />
-      ))}
-    </ChipRow>
+    <RadioChips
+      label={sheetProps.title}
+      options={Object.entries(RELATED_KINDS).map(([value, { appearance }]) => ({
+        value,
+        label: t(`tasks.relatedType.${value}`),
+        icon: appearance.icon,
+      }))}
+      value={relatedType}
+      onChange={setRelatedType}
+    />
   );
 
   return (
     <SearchSheet
       {...sheetProps}
-      onClose={handleClose}
+
       query={query}
       onQueryChange={setQuery}
       placeholder={t('common.search')}

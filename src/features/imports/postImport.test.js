@@ -1,5 +1,3 @@
-import { getColumnLetters } from './columnLabels';
-import { groupImportRows } from './importRows';
 import { postImport } from './postImport';
 
 const REQUEST = { kind: 'users', file: {}, dryRun: false, encoding: 'utf-8', columnMapping: {} };
@@ -39,14 +37,4 @@ test("reports the socket's progress", async () => {
   emitProgress({ kind: 'users', dryRun: false, processedCount: 1, rowCount: 4 });
 
   expect(onProgress.mock.lastCall[0]).toMatchObject({ phase: 'importing', fraction: 0.25 });
-});
-
-test('lists a skipped row that the preview does not hold', () => {
-  const errors = [{ row: 900, field: null, code: 'duplicate' }];
-
-  expect(groupImportRows({ previewRows: [], errors }).duplicate).toMatchObject([{ row: 900 }]);
-});
-
-test('names columns as a spreadsheet does', () => {
-  expect([0, 25, 26, 52].map(getColumnLetters)).toEqual(['A', 'Z', 'AA', 'BA']);
 });

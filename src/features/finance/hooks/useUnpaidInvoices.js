@@ -1,18 +1,17 @@
 import { isPaymentOverdue, isUnpaidInvoice } from '@parafa/domain/invoicePayments';
 import { useMemo } from 'react';
 
-import { DOCUMENT_LIST } from '../../entities/documents/documentList';
-import { compareStrings } from '../../entities/records/recordKeys';
-import { useRecordList } from '../../entities/records/useRecordList';
-import { useToday } from '../../entities/records/useToday';
+import { DOCUMENT_LIST } from '../../../entities/documents/documentList';
+import { compareDatesNullLast, compareStrings } from '../../../entities/records/recordKeys';
+import { useRecordList } from '../../../entities/records/useRecordList';
+import { useToday } from '../../../entities/records/useToday';
 
-const LAST_DAY = '9999-12-31';
 const UNPAID_INVOICES = { filter: isUnpaidInvoice, params: { isUnpaidInvoice: true } };
 
 /** The order of the server's pages. */
 function compareByDueDate(first, second) {
   return (
-    compareStrings(first.dueDate ?? LAST_DAY, second.dueDate ?? LAST_DAY) ||
+    compareDatesNullLast(first.dueDate, second.dueDate) ||
     compareStrings(first.createdAt, second.createdAt)
   );
 }
@@ -32,5 +31,5 @@ export function useUnpaidInvoices(query) {
   const today = useToday();
   const list = useRecordList(INVOICE_LIST, { ...UNPAID_INVOICES, query });
   const groups = useMemo(() => groupByUrgency(list.records, today), [list.records, today]);
-  return { list, groups };
+  return { list, groups, today };
 }

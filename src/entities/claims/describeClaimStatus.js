@@ -1,0 +1,3 @@
+export function describeClaimStatus(t, { status, isInProcess }) {
+  return t(`expenses.status.${isInProcess ? 'inProcess' : status}`);
+}
