@@ -13,7 +13,13 @@ import { ListRow } from '../../components/list/ListRow';
 import { PendingBadge } from '../../components/PendingBadge';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useSubstitutionLabel } from '../absences/useSubstitutionLabel';
+import { selectPendingTargetIds } from '../processes/processSelectors';
 import { useUserNames } from '../users/useUserNames';
+
+/** When the claim got its status. A substitution adds to the history and leaves the status as it is. */
+function getStatusTime({ status, submittedAt, history, createdAt }) {
+  return status === 'submitted' ? submittedAt : (history.at(-1)?.at ?? createdAt);
+}
 
 /** Someone else's claim names its claimant. */
 export const ClaimRow = memo(function ClaimRow({ claim }) {
@@ -24,6 +30,7 @@ export const ClaimRow = memo(function ClaimRow({ claim }) {
   const addSubstitution = useSubstitutionLabel();
   const isOwn = useSelector(state => state.userId === claim.userId);
   const isAwaitingMe = useSelector(state => isClaimAwaitingUser(claim, state.userId));
+  const hasPendingProcess = useSelector(state => selectPendingTargetIds(state).has(claim.id));
   const appearance = CLAIM_STATUS_APPEARANCE[claim.status];
   const summary = [
     formatMoney(claim.totalGross, claim.currency),
@@ -36,11 +43,15 @@ export const ClaimRow = memo(function ClaimRow({ claim }) {
       leading={<IconTile {...appearance} />}
       title={claim.title}
       subtitle={addSubstitution(joinParts(summary), isAwaitingMe ? claim.absentUserId : null)}
-      detail={formatRelativeDate(claim.history.at(-1)?.at ?? claim.createdAt, {
+      detail={formatRelativeDate(getStatusTime(claim), {
         isSentenceStart: true,
       })}
       badge={
-        claim.isPending ? <PendingBadge /> : <Badge label={statusLabel} tone={appearance.tone} />
+        claim.isPending || hasPendingProcess ? (
+          <PendingBadge />
+        ) : (
+          <Badge label={statusLabel} tone={appearance.tone} />
+        )
       }
       onPress={() => navigation.navigate('ClaimDetail', { id: claim.id })}
     />

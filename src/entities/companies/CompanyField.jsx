@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useController } from 'react-hook-form';
 
 import { CompanySheet } from './CompanySheet';
@@ -11,10 +11,16 @@ import { useRecord } from '../records/useRecord';
  */
 export function CompanyField({ fallbackName, onChange, ...fieldProps }) {
   const { field } = useController({ control: fieldProps.control, name: fieldProps.name });
-  const { record: company } = useRecord('company', field.value);
+  const { record: company, status } = useRecord('company', field.value);
   const [pickedCompany, setPickedCompany] = useState({ name: fallbackName });
   // The sheet sorts thousands of companies, so it mounts only when it first opens.
   const [sheetState, setSheetState] = useState('unmounted');
+
+  // The server refuses the id of a deleted company, so validation must see the field as empty.
+  const clearField = useEffectEvent(() => field.onChange(null));
+  useEffect(() => {
+    if (status === 'gone') clearField();
+  }, [status]);
 
   function selectCompany(selectedCompany) {
     setPickedCompany(selectedCompany);

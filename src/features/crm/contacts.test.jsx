@@ -90,3 +90,14 @@ test.each([
 
   expect(platform.system.openedUrls).toEqual([expectedUrl]);
 });
+
+test('clears a company that is deleted while the form is open', async () => {
+  const { employee } = await server.createTeam();
+  const company = await createCompany(employee, { name: 'Hotel Bałtyk' });
+  await openContacts(employee);
+  await fillNewContact();
+
+  await employee.api.delete(`/companies/${company.id}`);
+
+  await waitFor(() => expect(screen.queryByText('Hotel Bałtyk')).not.toBeOnTheScreen());
+});

@@ -16,7 +16,7 @@ function removeExtension(fileName) {
 export function FileViewerScreen({ route }) {
   const { t } = useTranslation();
   const { sharing } = usePlatform();
-  const { file } = route.params;
+  const { file, title = removeExtension(file.fileName) } = route.params;
   const { status, uri, retry } = useLocalFile(file);
   const localFile = { ...file, uri };
 
@@ -28,7 +28,7 @@ export function FileViewerScreen({ route }) {
   return (
     <Screen>
       <StackHeader
-        title={removeExtension(file.fileName)}
+        title={title}
         actions={
           <IconButton
             icon="share-outline"

@@ -1,14 +1,14 @@
-import { isReceiptMissing, RECEIPT_THRESHOLD } from '@parafa/domain/claimLines';
+import { isReceiptMissing } from '@parafa/domain/claimLines';
 import { toMinorUnits } from '@parafa/domain/money';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { LineNotices } from './LineNotices';
 import { FileThumbnail } from '../../../components/FileThumbnail';
 import { IconTile } from '../../../components/IconTile';
 import { joinParts } from '../../../components/joinParts';
 import { ListRow } from '../../../components/list/ListRow';
-import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { UploadProgress } from '../../../entities/attachments/UploadProgress';
 import { useThumbnailUri } from '../../../entities/attachments/useThumbnailUri';
@@ -72,43 +72,27 @@ export function LineRow({ line, currency, isEditable, onAddReceipt }) {
   const navigation = useNavigation();
   const { formatMoney } = useFormatters();
   const category = useCachedRecord('expense_category', line.categoryId);
+  const title = category?.name ?? t(`expenses.line.kind.${line.kind}`);
   const texts = useLineTexts(line, isEditable);
   const openForm = () =>
     navigation.navigate('ClaimLineForm', { id: line.claimId, lineId: line.id });
-  const openReceipt = () => navigation.navigate('FileViewer', { file: line.receipt });
+  const openReceipt = () =>
+    navigation.navigate('FileViewer', {
+      file: line.receipt,
+      title: joinParts([title, formatMoney(line.amountGross, line.currency)]),
+    });
 
   return (
     <View>
       <ListRow
         leading={<LineIcon line={line} />}
-        title={category?.name ?? t(`expenses.line.kind.${line.kind}`)}
+        title={title}
         {...texts}
         trailing={<LineAmount line={line} />}
         onPress={isEditable ? openForm : line.receipt && openReceipt}
       />
       {line.receipt && <UploadProgress fileKeys={[line.receiptKey]} />}
-      {isReceiptMissing(line) && (
-        <View className="px-3.5 pb-3">
-          <Notice
-            tone="danger"
-            message={t('expenses.receipt.required', {
-              amount: formatMoney(RECEIPT_THRESHOLD, currency),
-            })}
-            action={
-              isEditable && { label: t('expenses.receipt.add'), onPress: () => onAddReceipt(line) }
-            }
-          />
-        </View>
-      )}
-      {line.duplicateReason && (
-        <View className="px-3.5 pb-3">
-          <Notice
-            tone="warning"
-            icon="copy-outline"
-            message={t(`expenses.duplicate.${line.duplicateReason}`)}
-          />
-        </View>
-      )}
+      <LineNotices line={line} currency={currency} onAddReceipt={isEditable && onAddReceipt} />
     </View>
   );
 }
