@@ -31,7 +31,7 @@ function toBindings(parameters) {
  * Opens the database. Every query goes through a prepared statement that is cached by its SQL, so
  * values belong in `parameters`, never in the SQL text.
  *
- * @param {string} filePath A path, or `:memory:`.
+ * @param {string | Buffer} filePath A path, `:memory:`, or a serialized database to copy into memory.
  */
 export function openDatabase(filePath) {
   const connection = new Sqlite(filePath);

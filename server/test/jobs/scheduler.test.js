@@ -1,3 +1,4 @@
+import FakeTimers from '@sinonjs/fake-timers';
 import assert from 'node:assert/strict';
 import { EventEmitter, once } from 'node:events';
 import { test } from 'node:test';
@@ -8,14 +9,15 @@ const INTERVAL_MS = 1000;
 const NOW = new Date('2027-01-12T09:00:00Z');
 
 function createScheduler(t, run) {
-  t.mock.timers.enable({ apis: ['setTimeout'] });
+  const timers = FakeTimers.install({ toFake: ['setTimeout', 'clearTimeout'] });
+  t.after(() => timers.uninstall());
   const job = { name: 'example', intervalMs: INTERVAL_MS, run: t.mock.fn(run) };
   const dependencies = {
     clock: { now: () => NOW },
     logger: { error: t.mock.fn() },
     changeEvents: new EventEmitter(),
   };
-  return { ...dependencies, job, scheduler: createJobScheduler([job], dependencies) };
+  return { ...dependencies, job, timers, scheduler: createJobScheduler([job], dependencies) };
 }
 
 test("runs a job at start, with the clock's time", async t => {
@@ -27,10 +29,12 @@ test("runs a job at start, with the clock's time", async t => {
 });
 
 test('logs a failed run, and runs the job again after its interval', async t => {
-  const { scheduler, job, logger } = createScheduler(t, () => Promise.reject(new Error('failed')));
+  const { scheduler, job, logger, timers } = createScheduler(t, () =>
+    Promise.reject(new Error('failed')),
+  );
   await scheduler.start();
 
-  t.mock.timers.tick(INTERVAL_MS);
+  timers.tick(INTERVAL_MS);
 
   assert.equal(logger.error.mock.calls[0].arguments[0].job, 'example');
   assert.equal(job.run.mock.callCount(), 2);
@@ -46,12 +50,12 @@ test("publishes a job's change", async t => {
 });
 
 test('aborts a running job on stop, and never runs it again', async t => {
-  const { scheduler, job } = createScheduler(t, ({ signal }) => once(signal, 'abort'));
+  const { scheduler, job, timers } = createScheduler(t, ({ signal }) => once(signal, 'abort'));
   const firstRun = scheduler.start();
 
   await scheduler.stop();
   await firstRun;
-  t.mock.timers.tick(INTERVAL_MS);
+  timers.tick(INTERVAL_MS);
 
   assert.equal(job.run.mock.callCount(), 1);
 });

@@ -11,8 +11,19 @@ import { createRequestValidator } from '../../src/http/createRequestValidator.js
 
 export const TEST_START_TIME = '2027-01-12T09:00:00.000Z';
 
-// Compiling the OpenAPI schemas costs more than the rest of a test, so a file's servers share them.
+// Compiling the OpenAPI schemas costs more than the rest of a test, so all servers share them.
 const requestValidator = createRequestValidator({ validateResponses: true });
+
+// Copying a migrated database is faster than migrating each test's own.
+const migratedDatabaseImage = await serializeMigratedDatabase();
+
+async function serializeMigratedDatabase() {
+  const database = openDatabase(':memory:');
+  await migrateDatabase(database);
+  const image = database.connection.serialize();
+  database.close();
+  return image;
+}
 
 function createFixedClock() {
   let now = new Date(TEST_START_TIME);
@@ -26,8 +37,7 @@ function createFixedClock() {
 
 /** Starts a server on an in-memory database, and stops it when the test `t` ends. */
 export async function startTestServer(t, configOverrides = {}) {
-  const database = openDatabase(':memory:');
-  await migrateDatabase(database);
+  const database = openDatabase(migratedDatabaseImage);
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'parafa-test-'));
   const clock = createFixedClock();
   const config = {
