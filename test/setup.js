@@ -1,13 +1,16 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { configure } from '@testing-library/react-native';
-import { setMaxListeners } from 'node:events';
+import { AbortController } from 'abort-controller/dist/abort-controller';
 
-// App tests wait for a real server in another process.
-configure({ asyncUtilTimeout: 15_000 });
+// App tests wait for a real server, and with an empty Babel cache for React Native's lazy modules.
+configure({ asyncUtilTimeout: 30_000 });
 
-// Every request in flight listens to the session's abort signal, and Node warns above 10 listeners.
-setMaxListeners(50);
+// React's development build captures a stack for each element, and Jest raises the limit to 100.
+Error.stackTraceLimit = 10;
+
+// The implementation that React Native installs. Node's has more features, and a listener limit.
+globalThis.AbortController = AbortController;
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({

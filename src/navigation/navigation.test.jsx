@@ -34,13 +34,16 @@ test('opens a deep link that arrived while signed out after the sign-in', async 
 
 /** Opens a form whose first render throws, because it cannot get an id for the new record. */
 async function causeRenderError({ platform, navigateTo }) {
-  // React logs every error that a boundary catches.
-  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const error = new Error('generateId failed');
+  const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
   const generateId = jest.spyOn(platform.crypto, 'generateId').mockImplementation(() => {
-    throw new Error('generateId failed');
+    throw error;
   });
   navigateTo('TaskForm');
   await screen.findByText('Something went wrong');
+  // React logs every error that a boundary catches.
+  expect(logError.mock.calls).toEqual([expect.arrayContaining([error])]);
+  logError.mockRestore();
   generateId.mockRestore();
 }
 

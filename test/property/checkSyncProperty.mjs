@@ -1,5 +1,5 @@
+import FakeTimers from '@sinonjs/fake-timers';
 import fc from 'fast-check';
-import { mock } from 'node:test';
 
 import { runScenario } from './runScenario.mjs';
 import { scenarioArbitrary } from './scenarioArbitrary.mjs';
@@ -25,10 +25,13 @@ export async function checkSyncProperty({ seed, path, runCount }) {
 
   async function checkScenario(scenario) {
     // No timer ever fires: a retry is a `sync` command, so that the seed alone decides its time.
-    mock.timers.enable({ apis: ['setTimeout'] });
+    const timers = FakeTimers.install({
+      toFake: ['setTimeout', 'clearTimeout'],
+      shouldClearNativeTimers: true,
+    });
     const outcomes = await runScenario(server, scenario)
       .catch(reportFailure)
-      .finally(() => mock.timers.reset());
+      .finally(() => timers.uninstall());
     if (isShrinking) return;
 
     for (const outcome of outcomes) outcomeCounts[outcome] = (outcomeCounts[outcome] ?? 0) + 1;

@@ -4,7 +4,7 @@ import { FAULT_KINDS } from './createFaultInjector.mjs';
 import { SAVE_BUILDERS } from './saveBuilders.mjs';
 import { USER_IDS } from './seedOrganisation.mjs';
 
-export const DEVICE_COUNT = 3;
+const DEVICE_COUNT = 3;
 
 const user = fc.constantFrom(...Object.keys(USER_IDS));
 // The admin makes the role and manager changes, so their own role stays.

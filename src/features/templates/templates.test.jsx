@@ -8,16 +8,6 @@ import { setUpTestServer } from '../../../test/server/setUpTestServer';
 
 const server = setUpTestServer();
 
-// react-native-draggable-flatlist calls InteractionManager, which React Native has deprecated.
-beforeAll(() => {
-  const { warn } = console;
-  jest.spyOn(console, 'warn').mockImplementation((message, ...details) => {
-    if (!String(message).startsWith('InteractionManager has been deprecated')) {
-      warn(message, ...details);
-    }
-  });
-});
-
 async function openEditor(admin, template) {
   const app = await renderSignedInApp(server, admin);
   app.navigateTo('TemplateForm', { id: template?.id });
