@@ -23,7 +23,22 @@ function getBase(pendingChanges, reference) {
   return bases.sort()[0] ?? EPOCH_TIMESTAMP;
 }
 
-/** Dependencies are transitive, so the last earlier change to a record stands for all of them. */
+/**
+ * Dependencies are transitive, so the last change to the whole record stands for all before it.
+ * Changes to different child rows do not depend on each other.
+ */
+function listLastChanges(pendingChanges, reference) {
+  const changes = listChangesTo(pendingChanges, reference).filter(
+    ({ childId }) => !childId || !reference.childId || childId === reference.childId,
+  );
+  return changes.slice(
+    Math.max(
+      changes.findLastIndex(change => !change.childId),
+      0,
+    ),
+  );
+}
+
 function listDependencyIds(pendingChanges, change) {
   const payloadJson = JSON.stringify(change.payload ?? {});
   const namedCreates = pendingChanges.filter(
@@ -31,7 +46,7 @@ function listDependencyIds(pendingChanges, change) {
   );
   const lastChanges = [change, change.target]
     .filter(Boolean)
-    .flatMap(reference => listChangesTo(pendingChanges, reference).slice(-1));
+    .flatMap(reference => listLastChanges(pendingChanges, reference));
   return [...new Set([...namedCreates, ...lastChanges].map(dependency => dependency.id))];
 }
 

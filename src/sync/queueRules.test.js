@@ -82,6 +82,35 @@ describe('dependencies', () => {
     expect(queue.pendingChanges[1].dependsOnIds).toEqual(['a']);
   });
 
+  test("a change to a child row does not depend on a change to another of the record's rows", () => {
+    const queue = buildQueue(
+      { id: 'a', entityId: 'x', op: 'create' },
+      { id: 'b', entityId: 'x', childId: 'first' },
+      { id: 'c', entityId: 'x', childId: 'second' },
+    );
+
+    expect(queue.pendingChanges[2].dependsOnIds).toEqual(['a']);
+  });
+
+  test('a change to a child row depends on the earlier change to that row', () => {
+    const queue = buildQueue(
+      { id: 'a', entityId: 'x', childId: 'first' },
+      { id: 'b', entityId: 'x', childId: 'first' },
+    );
+
+    expect(queue.pendingChanges[1].dependsOnIds).toEqual(['a']);
+  });
+
+  test('a change to the whole record depends on the changes to each of its child rows', () => {
+    const queue = buildQueue(
+      { id: 'a', entityId: 'x', childId: 'first' },
+      { id: 'b', entityId: 'x', childId: 'second' },
+      { id: 'c', entityId: 'x' },
+    );
+
+    expect(queue.pendingChanges[2].dependsOnIds).toEqual(['a', 'b']);
+  });
+
   test("an approval depends on its target's changes", () => {
     const target = { entity: 'document', entityId: 'x' };
 

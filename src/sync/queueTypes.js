@@ -6,6 +6,7 @@
  * @property {string} entityId
  * @property {'create' | 'update' | 'delete'} op
  * @property {string} [action] Makes an `update` a command, such as `register`.
+ * @property {string} [childId] The only child row that the change writes, such as a claim's line.
  * @property {object} [payload] The request body. An update holds only the changed fields.
  * @property {object} [localFields] Further input for the overlay, which is never sent.
  * @property {string} [path] The request path, where it is not the entity's usual one.

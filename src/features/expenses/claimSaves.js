@@ -46,7 +46,9 @@ export function prepareLineSave(claim, input) {
   return {
     label: claim.title,
     uploads: line.receipt?.uri ? [line.receipt] : [],
-    changes: [buildCommand('expense_claim', claim, 'save-line', { payload, localFields })],
+    changes: [
+      buildCommand('expense_claim', claim, 'save-line', { childId: line.id, payload, localFields }),
+    ],
     errors: [
       ...validateLine(line, claim.currency),
       ...collectErrors({ lines: checkLines(edited) }),
@@ -58,7 +60,7 @@ export function prepareLineRemoval(claim, line) {
   const payload = { lineId: line.id };
   return {
     label: claim.title,
-    changes: [buildCommand('expense_claim', claim, 'remove-line', { payload })],
+    changes: [buildCommand('expense_claim', claim, 'remove-line', { childId: line.id, payload })],
     errors: [],
   };
 }
