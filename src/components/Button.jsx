@@ -36,7 +36,7 @@ export function Button({
       onPress={onPress}
       className={`min-h-[50px] flex-row items-center justify-center gap-2 rounded-full px-4 py-2 active:opacity-70 ${fillClass} ${stateClass} ${widthClass} ${className}`}
     >
-      {isBusy && <ActivityIndicator color={colors[color]} />}
+      {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isBusy && <Icon name={icon} size={18} color={color} />}
       <Text variant="bodyStrong" color={color} className="shrink text-center">
         {label}

@@ -3,12 +3,15 @@ import { Pressable, View } from 'react-native';
 
 import { Badge } from './Badge';
 import { IconTile } from './IconTile';
+import { useIsNarrowScreen } from './layout/useIsNarrowScreen';
 import { Text } from './Text';
 
 /** Two fit on each line of a `CounterGrid`. */
 export function CounterTile({ label, count, lateCount = 0, icon, tone, onPress }) {
   const { t } = useTranslation();
   const lateLabel = lateCount > 0 ? t('common.lateCount', { count: lateCount }) : null;
+  const lateBadge = lateLabel && <Badge label={lateLabel} tone="overdue" />;
+  const isNarrow = useIsNarrowScreen();
   return (
     <Pressable
       role="button"
@@ -21,13 +24,14 @@ export function CounterTile({ label, count, lateCount = 0, icon, tone, onPress }
           <Text variant="display" isTabular>
             {count}
           </Text>
-          {lateLabel && <Badge label={lateLabel} tone="overdue" />}
+          {!isNarrow && lateBadge}
         </View>
         <IconTile icon={icon} tone={tone} size={30} isRound />
       </View>
       <Text variant="caption" color="muted">
         {label}
       </Text>
+      {isNarrow && lateBadge && <View className="items-start">{lateBadge}</View>}
     </Pressable>
   );
 }

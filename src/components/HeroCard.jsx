@@ -51,7 +51,8 @@ export function HeroCard({ overline, title, amount, columns = [], onPress }) {
           <Text
             variant={amount ? 'display' : 'title'}
             color="hero-text"
-            numberOfLines={3}
+            numberOfLines={amount ? 1 : 3}
+            adjustsFontSizeToFit={Boolean(amount)}
             className="flex-1"
           >
             {amount ?? title}

@@ -1,19 +1,23 @@
 import { View } from 'react-native';
 
 import { Icon } from './Icon';
+import { useIsNarrowScreen } from './layout/useIsNarrowScreen';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
 import { TONE_ICONS, TONES } from '../theme/tones';
 
 export function Notice({ tone = 'info', icon = TONE_ICONS[tone], title, message, action }) {
   const { fillClass, color } = TONES[tone];
+  const isNarrow = useIsNarrowScreen();
   return (
-    <View className={`flex-row items-center gap-2.5 rounded-input px-3 ${fillClass}`}>
+    <View
+      className={`rounded-input px-3 ${isNarrow ? '' : 'flex-row items-center gap-2.5'} ${fillClass}`}
+    >
       <View
         accessible
         role={tone === 'danger' ? 'alert' : undefined}
         aria-live="polite"
-        className="flex-1 flex-row items-start gap-2 py-2.5"
+        className={`flex-row items-start gap-2 py-2.5 ${isNarrow ? '' : 'flex-1'}`}
       >
         <Icon name={icon} size={18} color={color} />
         <View className="flex-1">
@@ -28,7 +32,7 @@ export function Notice({ tone = 'info', icon = TONE_ICONS[tone], title, message,
         </View>
       </View>
       {action && (
-        <View className="max-w-[40%]">
+        <View className={isNarrow ? '-mt-3 items-start pl-[26px]' : 'max-w-[40%]'}>
           <TextLink label={action.label} onPress={action.onPress} color={color} />
         </View>
       )}

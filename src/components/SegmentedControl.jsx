@@ -16,10 +16,16 @@ function Segment({ label, count, isSelected, onPress }) {
       className="min-h-11 min-w-[22%] shrink grow p-[3px] active:opacity-60"
     >
       <View
-        className={`grow justify-center rounded-[10px] px-1.5 py-1 ${isSelected ? 'bg-raised' : ''}`}
+        className={`grow justify-center rounded-[10px] px-1 py-1 ${isSelected ? 'bg-raised' : ''}`}
         style={isSelected ? { boxShadow: SHADOWS.raised } : undefined}
       >
-        <Text variant="smallStrong" color={isSelected ? 'text' : 'muted'} className="text-center">
+        <Text
+          variant="smallStrong"
+          color={isSelected ? 'text' : 'muted'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className="text-center"
+        >
           {text}
         </Text>
       </View>

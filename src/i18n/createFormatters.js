@@ -38,7 +38,9 @@ function createDateFormatters({ dateLocale }, t, clock) {
   const formatDate = value => formatPattern(value, 'd MMM yyyy');
   const formatTime = value => formatPattern(value, 'HH:mm');
   const formatShortDate = value =>
-    isSameYear(toDate(value), clock.now()) ? formatPattern(value, 'd MMM') : formatDate(value);
+    isSameYear(toDate(value), clock.now())
+      ? formatPattern(value, `d${NO_BREAK_SPACE}MMM`)
+      : formatDate(value);
 
   function formatRelativeDate(value, { isSentenceStart = false } = {}) {
     const key = RELATIVE_DAY_KEYS[differenceInCalendarDays(toDate(value), clock.now())];

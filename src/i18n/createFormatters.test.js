@@ -14,7 +14,7 @@ test('reads a date-only value as local midnight', () => {
 });
 
 test.each([
-  ['2027-01-08', '8 sty'],
+  ['2027-01-08', '8\u00A0sty'],
   ['2026-12-18', '18 gru 2026'],
 ])('shows the year only outside the current one: %s', (date, expected) => {
   expect(createTestFormatters('pl').formatShortDate(date)).toBe(expected);
@@ -24,7 +24,7 @@ test.each([
   [new Date(2027, 0, 11, 23, 50), 'yesterday, 23:50'],
   [new Date(2027, 0, 12, 14, 0), 'today, 14:00'],
   [new Date(2027, 0, 13, 0, 5), 'tomorrow, 00:05'],
-  [new Date(2027, 0, 14, 8, 0), '14 Jan, 08:00'],
+  [new Date(2027, 0, 14, 8, 0), '14\u00A0Jan, 08:00'],
 ])('names the adjacent calendar days: %s', (date, expected) => {
   expect(createTestFormatters('en').formatRelativeDateTime(date.toISOString())).toBe(expected);
 });

@@ -7,11 +7,11 @@ import { TextLink } from '../TextLink';
 export function SectionHeading({ title, hint, link }) {
   return (
     <View className="-my-2.5 min-h-11 flex-row items-center justify-between gap-3">
-      <Text variant="heading" role="heading" className="shrink">
+      <Text variant="heading" role="heading" className="shrink py-2.5">
         {title}
       </Text>
       {Boolean(hint) && (
-        <Text variant="small" color="muted" className="shrink text-right">
+        <Text variant="small" color="muted" className="shrink py-2.5 text-right">
           {hint}
         </Text>
       )}

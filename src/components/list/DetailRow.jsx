@@ -13,7 +13,7 @@ export function DetailRow({ label, value, icon, onPress }) {
         <Text color={icon ? 'text' : 'muted'} className="shrink">
           {label}
         </Text>
-        <Text color={icon ? 'muted' : 'text'} selectable={!onPress} className="shrink">
+        <Text color={icon ? 'muted' : 'text'} selectable={!onPress} className="max-w-full shrink">
           {value}
         </Text>
       </View>

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Icon } from '../Icon';
+import { useIsNarrowScreen } from '../layout/useIsNarrowScreen';
 import { Text } from '../Text';
 import { RowFrame } from './RowFrame';
 
@@ -20,16 +21,17 @@ export function ListRow({
   hasChevron = false,
   ...frameProps
 }) {
+  const maxLineCount = useIsNarrowScreen() ? 3 : 2;
   const hasThirdLine = Boolean(detail || badge);
   const row = (
     <RowFrame {...frameProps}>
       {leading && <View className={hasThirdLine ? 'self-start' : ''}>{leading}</View>}
       <View className="flex-1 gap-px">
-        <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
+        <Text variant="bodyStrong" color={titleColor} numberOfLines={maxLineCount}>
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="small" color="muted" numberOfLines={2}>
+          <Text variant="small" color="muted" numberOfLines={maxLineCount}>
             {subtitle}
           </Text>
         )}

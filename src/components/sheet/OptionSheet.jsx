@@ -8,6 +8,11 @@ import { IconTile } from '../IconTile';
 import { ListRow } from '../list/ListRow';
 import { RowGroup } from '../list/RowGroup';
 
+const MARK_ICONS = {
+  radio: { checked: 'checkmark-circle', unchecked: 'ellipse-outline' },
+  checkbox: { checked: 'checkbox', unchecked: 'square-outline' },
+};
+
 function OptionRow({ option, role, isChecked, onPress }) {
   return (
     <ListRow
@@ -18,7 +23,7 @@ function OptionRow({ option, role, isChecked, onPress }) {
       subtitle={option.subtitle}
       trailing={
         <Icon
-          name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+          name={MARK_ICONS[role][isChecked ? 'checked' : 'unchecked']}
           size={22}
           color={isChecked ? 'accent' : 'muted'}
         />

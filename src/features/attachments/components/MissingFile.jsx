@@ -16,7 +16,7 @@ export function MissingFile({ status, onRetry }) {
     <ScrollContent>
       {status === 'loading' && (
         <View accessible aria-busy className="grow items-center justify-center gap-4">
-          <ActivityIndicator size="large" color={colors.accent} />
+          <ActivityIndicator aria-hidden size="large" color={colors.accent} />
           <Text color="muted">{t('attachments.viewer.loading')}</Text>
         </View>
       )}

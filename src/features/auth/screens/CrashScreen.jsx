@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Screen } from '../../../components/layout/Screen';
+import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { TextLink } from '../../../components/TextLink';
 import { useSessionManager } from '../../../session/SessionContext';
@@ -18,7 +18,7 @@ export function CrashScreen({ resetErrorBoundary }) {
 
   return (
     <Screen>
-      <View className="flex-1 items-center px-4 pb-12">
+      <ScrollContent>
         <EmptyState
           icon="alert"
           tone="danger"
@@ -31,7 +31,7 @@ export function CrashScreen({ resetErrorBoundary }) {
           }}
         />
         <TextLink label={t('auth.signOut')} onPress={signOut} />
-      </View>
+      </ScrollContent>
     </Screen>
   );
 }

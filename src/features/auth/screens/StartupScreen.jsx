@@ -3,6 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { BrandMark } from '../../../components/BrandMark';
 import { Screen } from '../../../components/layout/Screen';
+import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { ErrorState } from '../../../components/states/ErrorState';
 import { TextLink } from '../../../components/TextLink';
 import { useSessionManager } from '../../../session/SessionContext';
@@ -17,10 +18,10 @@ export function StartupScreen({ errorMessage, onRetry }) {
   return (
     <Screen>
       {errorMessage ? (
-        <View className="flex-1 items-center px-4 pb-12">
+        <ScrollContent>
           <ErrorState message={errorMessage} onRetry={onRetry} />
           <TextLink label={t('auth.signOut')} onPress={sessionManager.signOut} />
-        </View>
+        </ScrollContent>
       ) : (
         <View className="flex-1 items-center justify-center gap-6">
           <BrandMark size={72} />

@@ -8,6 +8,7 @@ import { LineNotices } from './LineNotices';
 import { FileThumbnail } from '../../../components/FileThumbnail';
 import { IconTile } from '../../../components/IconTile';
 import { joinParts } from '../../../components/joinParts';
+import { useIsNarrowScreen } from '../../../components/layout/useIsNarrowScreen';
 import { ListRow } from '../../../components/list/ListRow';
 import { Text } from '../../../components/Text';
 import { UploadProgress } from '../../../entities/attachments/UploadProgress';
@@ -74,6 +75,8 @@ export function LineRow({ line, currency, isEditable, onAddReceipt }) {
   const category = useCachedRecord('expense_category', line.categoryId);
   const title = category?.name ?? t(`expenses.line.kind.${line.kind}`);
   const texts = useLineTexts(line, isEditable);
+  const isNarrow = useIsNarrowScreen();
+  const amount = <LineAmount line={line} />;
   const openForm = () =>
     navigation.navigate('ClaimLineForm', { id: line.claimId, lineId: line.id });
   const openReceipt = () =>
@@ -88,7 +91,8 @@ export function LineRow({ line, currency, isEditable, onAddReceipt }) {
         leading={<LineIcon line={line} />}
         title={title}
         {...texts}
-        trailing={<LineAmount line={line} />}
+        trailing={!isNarrow && amount}
+        badge={isNarrow && amount}
         onPress={isEditable ? openForm : line.receipt && openReceipt}
       />
       {line.receipt && <UploadProgress fileKeys={[line.receiptKey]} />}

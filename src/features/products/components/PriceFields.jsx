@@ -19,8 +19,8 @@ export function PriceFields({ control }) {
 
   return (
     <FormSection title={t('products.form.price')}>
-      <View className="flex-row gap-2.5">
-        <View className="flex-[3]">
+      <View className="flex-row flex-wrap gap-2.5">
+        <View className="grow-[3] basis-44">
           <AmountField
             control={control}
             name="netPrice"
@@ -28,7 +28,7 @@ export function PriceFields({ control }) {
             currency={currency}
           />
         </View>
-        <View className="flex-[2]">
+        <View className="grow-[2] basis-28">
           <AmountField
             control={control}
             name="vatRate"
