@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
 import { READER_RULES } from '../../server/src/access/readerRules.js';
+import { toReaderRow } from '../../server/src/access/readers.js';
 import { ENTITY_TABLES } from '../../server/src/db/entityTables.js';
 import { findReadableRecord } from '../../server/src/records/readableRecords.js';
 import { selectConfirmedTable } from '../../src/sync/overlay.js';
@@ -25,7 +26,9 @@ function isReader(context, entity, id) {
   }
   if (!(entity in READER_RULES)) return true;
   const { userId, everyoneId, adminsId, financeId } = user.accessParameters;
-  const readers = READER_RULES[entity](database, id);
+  const readers = READER_RULES[entity](database, id).map(reader =>
+    toReaderRow(database, user.orgId, reader),
+  );
   return readers.some(({ readerId }) =>
     [userId, everyoneId, adminsId, financeId].includes(readerId),
   );
