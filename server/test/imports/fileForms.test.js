@@ -5,6 +5,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 
 import { readImportFile } from '../../src/modules/imports/parser/readImportFile.js';
+import { unpackRows } from '../../src/modules/imports/rowChunks.js';
 import { buildWorkbook } from '../support/imports.js';
 
 async function readContent(t, content, kind = 'companies') {
@@ -14,7 +15,7 @@ async function readContent(t, content, kind = 'companies') {
   await writeFile(filePath, content);
   const options = { filePath, kind, encoding: 'utf-8', requestedMapping: {}, currency: 'PLN' };
   const { rowChunks = [], ...file } = await readImportFile(options);
-  return { ...file, rows: rowChunks.flatMap(chunk => JSON.parse(chunk)) };
+  return { ...file, rows: [...unpackRows(rowChunks)] };
 }
 
 const CSV_FORMS = {

@@ -2,15 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 
 import { IMPORTERS } from './importers/index.js';
+import { unpackRows } from './rowChunks.js';
 
 /** Other requests wait for at most one batch and its commit. */
 const BATCH_DURATION_MS = 15;
 const MAX_PREVIEW_ACCEPTED_ROW_COUNT = 50;
 const MAX_PREVIEW_SKIPPED_ROW_COUNT = 500;
-
-function* parseRowChunks(rowChunks) {
-  for (const chunk of rowChunks) yield* JSON.parse(chunk);
-}
 
 function checkDuplicate(context, record, { importer, acceptedRecords }) {
   const { lookupKeys } = importer.getDuplicateKeys(record);
@@ -39,7 +36,8 @@ function importRecord(context, importRow, { importer, acceptedRecords, isDryRun 
   if (code) return [{ field: null, code }];
 
   if (!isDryRun) importer.createRecord(context, record);
-  for (const key of importer.getDuplicateKeys(record).keys) acceptedRecords.set(key, record);
+  const keptRecord = importer.hasRowReferences ? record : null;
+  for (const key of importer.getDuplicateKeys(record).keys) acceptedRecords.set(key, keptRecord);
   return [];
 }
 
@@ -62,7 +60,7 @@ function addToReport(report, { row, values }, errors) {
 export async function importRows(context, { rowChunks, rowCount }, { kind, isDryRun, onProgress }) {
   const state = { importer: IMPORTERS[kind], acceptedRecords: new Map(), isDryRun };
   const report = { previewRows: [], createdCount: 0, skippedCount: 0, errors: [] };
-  const rows = parseRowChunks(rowChunks);
+  const rows = unpackRows(rowChunks);
   const countProcessedRows = () => report.createdCount + report.skippedCount;
 
   function importBatch() {

@@ -5,6 +5,8 @@ import { userImporter } from './userImporter.js';
 
 /**
  * @typedef {object} Importer
+ * @property {boolean} [hasRowReferences] Whether a row can refer to another. If not, `acceptedRecords`
+ *   has null values, to save memory.
  * @property {(context, input, acceptedRecords: Map<string, object>) => { record: object, errors: object[] }} prepareRecord
  *   Resolves references and applies the form's rules. `acceptedRecords` has the file's earlier rows by duplicate key.
  * @property {(record) => import('./duplicateKeys.js').DuplicateKeys} getDuplicateKeys

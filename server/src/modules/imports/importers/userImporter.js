@@ -15,6 +15,8 @@ function findManager({ database, orgId }, managerEmail, acceptedRecords) {
 
 /** @type {import('./index.js').Importer} */
 export const userImporter = {
+  hasRowReferences: true,
+
   prepareRecord(context, { managerEmail, ...input }, acceptedRecords) {
     const manager = managerEmail && findManager(context, managerEmail, acceptedRecords);
     const managerId = manager?.id ?? null;

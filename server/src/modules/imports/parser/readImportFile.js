@@ -7,8 +7,8 @@ import { readTable } from './readTable.js';
 import { truncateText } from './sheetRows.js';
 import { sortManagersFirst } from './sortManagersFirst.js';
 import { assertValid, ProblemError } from '../../../http/errors.js';
+import { packRows } from '../rowChunks.js';
 
-const CHUNK_ROW_COUNT = 200;
 
 function listColumns({ header, rows }) {
   const columns = header.cells.map(cell => ({ heading: truncateText(cell.text), example: '' }));
@@ -30,14 +30,6 @@ function resolveMapping(kind, columns, requestedMapping) {
     requestedIndexes.includes(index) ? '' : heading,
   );
   return { ...matchColumns(kind, headings), ...requestedMapping };
-}
-
-/** The main thread parses one chunk at a time. Cloning every row at once would block it. */
-function serializeInChunks(rows, convertRow) {
-  return Array.from({ length: Math.ceil(rows.length / CHUNK_ROW_COUNT) }, (_, index) => {
-    const chunk = rows.slice(index * CHUNK_ROW_COUNT, (index + 1) * CHUNK_ROW_COUNT);
-    return JSON.stringify(chunk.map(convertRow));
-  });
 }
 
 async function readRows({ filePath, kind, encoding, requestedMapping, currency }) {
@@ -62,7 +54,7 @@ async function readRows({ filePath, kind, encoding, requestedMapping, currency }
   const convertRow = createRowConverter(table, { kind, columnMapping, currency });
   const rows =
     kind === 'users' ? sortManagersFirst(table.rows, row => convertRow(row).input) : table.rows;
-  return { layout, rowCount: rows.length, rowChunks: serializeInChunks(rows, convertRow) };
+  return { layout, rowCount: rows.length, rowChunks: packRows(rows, convertRow) };
 }
 
 /** Runs in a worker thread. A problem is returned, because a thrown error would lose its class. */
