@@ -12,11 +12,11 @@
  * @property {{ value: unknown, labels: { pl: string, en: string }, aliases: string[] }[]} [choices]
  */
 
-function defineColumn(field, type, [pl, en, ...aliases], options) {
+export function defineColumn(field, type, [pl, en, ...aliases], options) {
   return { field, type, headings: { pl, en }, aliases, ...options };
 }
 
-function defineChoice(value, [pl, en, ...aliases]) {
+export function defineChoice(value, [pl, en, ...aliases]) {
   return { value, labels: { pl, en }, aliases };
 }
 

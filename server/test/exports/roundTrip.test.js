@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { addTeam, createTeam } from '../support/createTeam.js';
 import { createContact } from '../support/crm.js';
 import { downloadExport } from '../support/exports.js';
-import { importFile, listValues } from '../support/imports.js';
+import { importFile, listFieldValues } from '../support/imports.js';
 import { createProduct } from '../support/products.js';
 import { createCompany } from '../support/records.js';
 
@@ -50,7 +50,7 @@ async function listRecordValues(admin) {
   const values = [];
   for (const kind of KINDS) {
     values.push(
-      await listValues(
+      await listFieldValues(
         admin,
         kind,
         SPREADSHEET_COLUMNS[kind].map(column => column.field),

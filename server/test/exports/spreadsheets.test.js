@@ -14,6 +14,7 @@ import { createCompany } from '../support/records.js';
 
 const FORMULA = '=HYPERLINK("https://example.com";"Open")';
 const MULTI_BATCH_ROW_COUNT = 450;
+const MULTI_BATCH_STRING_COUNT = 1100;
 
 async function listTitles(client, period = JANUARY) {
   return (await readXlsxRows(client, 'documents', period)).map(row => row.Title);
@@ -48,6 +49,13 @@ for (const [description, readRows, fields, heading, expected] of [
   ['a formula as text in XLSX', readXlsxRows, { title: FORMULA }, 'Title', FORMULA],
   ['a formula after an apostrophe in CSV', readCsvRows, { title: FORMULA }, 'Title', `'${FORMULA}`],
   ['leading zeros as text in XLSX', readXlsxRows, { externalNumber: '007' }, 'Their number', '007'],
+  [
+    'text without the characters that XML forbids',
+    readXlsxRows,
+    { description: 'A\uFFFEB🌲' },
+    'Description',
+    'AB🌲',
+  ],
   ['markup as text in XLSX', readXlsxRows, { title: '<r>A & B</r>' }, 'Title', '<r>A & B</r>'],
   [
     'a line break inside one CSV cell',
@@ -125,6 +133,21 @@ test('writes each document once across batches', async t => {
   });
 
   assert.deepEqual(await listTitles(team.admin), titles);
+});
+
+test('writes each distinct text of a workbook across batches', async t => {
+  const team = await createTeam(t);
+  const names = Array.from(
+    { length: MULTI_BATCH_STRING_COUNT },
+    (_, index) => `Firma ${1000 + index}`,
+  );
+  for (const name of names)
+    addCompany(createUserContext(team.server, team.admin), { id: randomUUID(), name });
+
+  assert.deepEqual(
+    (await readXlsxRows(team.admin, 'companies')).map(row => row.Name),
+    names,
+  );
 });
 
 test('writes each company once across batches', async t => {

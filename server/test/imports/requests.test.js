@@ -4,7 +4,7 @@ import { test } from 'node:test';
 
 import { createTeam } from '../support/createTeam.js';
 import { countFilesOnDisk, PDF_CONTENT } from '../support/files.js';
-import { importFile, listValues, postImport } from '../support/imports.js';
+import { importFile, listFieldValues, postImport } from '../support/imports.js';
 import { recordEvents } from '../support/sockets.js';
 import { waitUntil } from '../support/waitUntil.js';
 
@@ -41,7 +41,7 @@ for (const [description, content, status, code] of [
     const response = await postImport(admin, 'companies', content);
 
     assert.deepEqual([response.status, response.body.code], [status, code]);
-    assert.deepEqual(await listValues(admin, 'companies', ['name']), []);
+    assert.deepEqual(await listFieldValues(admin, 'companies', ['name']), []);
     assert.equal(await countFilesOnDisk(server), 0);
   });
 }
@@ -73,7 +73,7 @@ test('reads a file as Windows-1250 on request', async t => {
 
   await importFile(admin, 'companies', WINDOWS_1250_CONTENT, { encoding: 'windows-1250' });
 
-  assert.deepEqual(await listValues(admin, 'companies', ['name']), [['Łódź']]);
+  assert.deepEqual(await listFieldValues(admin, 'companies', ['name']), [['Łódź']]);
 });
 
 test('prefers the requested columns to the matched ones', async t => {
@@ -82,7 +82,7 @@ test('prefers the requested columns to the matched ones', async t => {
 
   await importFile(admin, 'companies', 'Nazwa;Pełna;Telefon\nA;Alfa;brak', { columnMapping });
 
-  assert.deepEqual(await listValues(admin, 'companies', ['name', 'phone']), [['Alfa', null]]);
+  assert.deepEqual(await listFieldValues(admin, 'companies', ['name', 'phone']), [['Alfa', null]]);
 });
 
 test('sends progress only to the user who imports', async t => {

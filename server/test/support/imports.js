@@ -12,7 +12,7 @@ export async function importFile(client, kind, content, fields) {
 }
 
 /** The named fields of each record, in the list's order. */
-export async function listValues(client, kind, fields) {
+export async function listFieldValues(client, kind, fields) {
   const { items } = (await client.get(`/${kind}`)).body;
   return items.map(record => fields.map(field => record[field]));
 }

@@ -12,7 +12,7 @@ const ROW_NUMBER_DIGIT_COUNT = 4;
 const MAX_LABEL_LENGTH = 55;
 
 /** Each is a sheet of the workbook, and a directory of the same name for its rows' files. */
-const PARTS = [
+const SHEET_DEFINITIONS = [
   {
     names: { pl: 'Wydatki', en: 'Expenses' },
     columns: CLAIM_LINE_COLUMNS,
@@ -74,10 +74,10 @@ export function createMonthEndContent(context, { period, language, dataDirectory
     }
   }
 
-  const sheets = PARTS.map(part => ({
-    name: part.names[language],
-    columns: part.columns,
-    rows: readRowsWithFiles(part),
+  const sheets = SHEET_DEFINITIONS.map(definition => ({
+    name: definition.names[language],
+    columns: definition.columns,
+    rows: readRowsWithFiles(definition),
   }));
   return { sheets, fileEntries };
 }

@@ -1,3 +1,4 @@
+import { addMilliseconds } from '@parafa/domain/periods';
 import {
   DEFAULT_REPORT_PRESET,
   getPresetPeriod,
@@ -30,7 +31,7 @@ function resolvePeriod(context, { preset = DEFAULT_REPORT_PRESET, from, to }) {
 
 function getTimestampRange(context, period) {
   const { start, end } = getLocalBounds(context, period);
-  return { first: start, last: new Date(Date.parse(end) - 1).toISOString() };
+  return { first: start, last: addMilliseconds(end, -1) };
 }
 
 /** @returns {ReportScope} */
