@@ -28,15 +28,20 @@ test("runs a job at start, with the clock's time", async t => {
   assert.equal(job.run.mock.calls[0].arguments[0].now, NOW);
 });
 
-test('logs a failed run, and runs the job again after its interval', async t => {
-  const { scheduler, job, logger, timers } = createScheduler(t, () =>
-    Promise.reject(new Error('failed')),
-  );
+test('logs a failed run', async t => {
+  const { scheduler, logger } = createScheduler(t, () => Promise.reject(new Error('failed')));
+
+  await scheduler.start();
+
+  assert.equal(logger.error.mock.calls[0].arguments[0].job, 'example');
+});
+
+test('runs a failed job again after its interval', async t => {
+  const { scheduler, job, timers } = createScheduler(t, () => Promise.reject(new Error('failed')));
   await scheduler.start();
 
   timers.tick(INTERVAL_MS);
 
-  assert.equal(logger.error.mock.calls[0].arguments[0].job, 'example');
   assert.equal(job.run.mock.callCount(), 2);
 });
 
@@ -49,7 +54,16 @@ test("publishes a job's change", async t => {
   assert.deepEqual(await changed, ['a']);
 });
 
-test('aborts a running job on stop, and never runs it again', async t => {
+test('aborts a running job on stop', async t => {
+  const { scheduler, job } = createScheduler(t, ({ signal }) => once(signal, 'abort'));
+  scheduler.start();
+
+  await scheduler.stop();
+
+  assert.equal(job.run.mock.calls[0].arguments[0].signal.aborted, true);
+});
+
+test('does not repeat a job that was running on stop', async t => {
   const { scheduler, job, timers } = createScheduler(t, ({ signal }) => once(signal, 'abort'));
   const firstRun = scheduler.start();
 
