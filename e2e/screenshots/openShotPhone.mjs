@@ -8,18 +8,19 @@ import { signIn } from '../support/signIn.mjs';
 
 const STEP_TIMEOUT_MS = 15_000;
 
-function refuseWrite(route) {
+function failWrite(route, problem) {
   if (route.request().method() === 'GET') return route.continue();
   return route.fulfill({
-    status: 403,
+    status: problem.status,
     contentType: 'application/problem+json',
-    json: { status: 403, code: 'forbidden' },
+    json: problem,
   });
 }
 
 const REQUEST_HANDLERS = {
+  crashing: route => failWrite(route, { status: 500, code: 'internal_error' }),
   failing: route => route.abort(),
-  refusing: refuseWrite,
+  refusing: route => failWrite(route, { status: 403, code: 'forbidden' }),
   stalled: () => {},
 };
 

@@ -13,4 +13,34 @@ export const shots = {
   'booking-edit': { route: 'BookingForm', record: ['booking', '4'] },
   admin: { route: 'AdminResources', user: 'admin' },
   form: { route: 'ResourceForm', record: ['resource', 'roomA'], user: 'admin' },
+  'form-errors': {
+    route: 'ResourceForm',
+    user: 'admin',
+    steps: [{ fill: 'resources.form.capacity', text: '0' }, { tap: 'common.save' }],
+  },
+  'form-refused': {
+    route: 'ResourceForm',
+    record: ['resource', 'roomA'],
+    user: 'admin',
+    network: 'refusing',
+    steps: [{ fill: 'resources.form.capacity', text: '14' }, { tap: 'common.save' }],
+  },
+  'no-match': {
+    route: 'Resources',
+    steps: [{ fill: 'resources.searchPlaceholder', text: 'Forklift' }],
+  },
+  'bookings-empty': {
+    route: 'Resources',
+    user: 'admin',
+    isEmpty: true,
+    steps: [{ tap: 'resources.view.mine' }],
+  },
+  'booking-read-only': { route: 'BookingDetail', record: ['booking', '0'] },
+  'booking-awaiting': {
+    route: 'ResourceDetail',
+    record: ['resource', 'showroom'],
+    user: 'designer',
+    network: 'offline',
+    steps: [{ tap: 'resources.newBooking' }, { tap: 'resources.book' }],
+  },
 };

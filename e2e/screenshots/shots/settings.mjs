@@ -1,3 +1,10 @@
+const RETRY_COUNT = 4;
+const completeThenOpenSettings = [
+  { tap: 'tasks.detail.complete' },
+  { tap: 'common.back' },
+  { tap: 'more.menu.settings.title' },
+];
+
 export const shots = {
   synced: { route: 'Settings' },
   offline: { route: 'Settings', network: 'offline' },
@@ -5,11 +12,7 @@ export const shots = {
     route: 'TaskDetail',
     record: ['task', 'forecast'],
     network: 'offline',
-    steps: [
-      { tap: 'tasks.detail.complete' },
-      { tap: 'common.back' },
-      { tap: 'more.menu.settings.title' },
-    ],
+    steps: completeThenOpenSettings,
     endRoute: 'Settings',
   },
   attention: {
@@ -18,12 +21,20 @@ export const shots = {
     record: ['task', 'measureRooms'],
     user: 'seller',
     network: 'refusing',
-    steps: [
-      { tap: 'tasks.detail.complete' },
-      { tap: 'common.back' },
-      { tap: 'more.menu.settings.title' },
-    ],
+    steps: completeThenOpenSettings,
   },
   appearance: { route: 'Settings', steps: [{ tap: 'settings.preferences.appearance' }] },
   'sign-out': { route: 'Settings', steps: [{ tap: 'settings.signOut.action' }] },
+  flagged: {
+    route: 'TaskDetail',
+    endRoute: 'Settings',
+    record: ['task', 'pallets'],
+    user: 'colleague',
+    network: 'crashing',
+    steps: [
+      ...completeThenOpenSettings,
+      ...Array(RETRY_COUNT).fill({ tap: 'settings.sync.syncNow' }),
+    ],
+  },
+  unreachable: { route: 'Settings', network: 'failing', steps: [{ tap: 'settings.sync.syncNow' }] },
 };

@@ -5,4 +5,17 @@ export const shots = {
   detail: account,
   deactivation: { ...account, steps: [{ tap: 'users.deactivate.action' }] },
   'form-errors': { route: 'UserForm', user: 'admin', steps: [{ tap: 'common.save' }] },
+  'no-match': {
+    route: 'Users',
+    user: 'admin',
+    steps: [{ fill: 'users.searchPlaceholder', text: 'Kowalski' }],
+  },
+  offline: { route: 'UserDetail', record: ['user', 'foreman'], user: 'admin', network: 'offline' },
+  'deactivation-refused': {
+    route: 'UserDetail',
+    record: ['user', 'seller'],
+    user: 'admin',
+    network: 'refusing',
+    steps: [{ tap: 'users.deactivate.action' }, { tap: 'users.deactivate.confirm' }],
+  },
 };

@@ -70,10 +70,12 @@ function InitialContent({ item, color }) {
   );
 }
 
-function FullContent({ item, height, color }) {
+function FullContent({ item, height, color, hasOverlap }) {
   const { formatPeriod } = useFormatters();
   const lineCount = useLineCount(height, LINE_HEIGHT);
   const titleLineCount = Math.ceil(lineCount / 2);
+  const detailLineCount = lineCount - titleLineCount;
+  const isSubtitleShown = !hasOverlap || detailLineCount > 1;
   const textProps = { color, maxFontSizeMultiplier: MAX_GRID_FONT_SCALE };
   return (
     <>
@@ -88,9 +90,9 @@ function FullContent({ item, height, color }) {
           {item.title}
         </Text>
       </View>
-      {lineCount > titleLineCount && (
-        <Text {...textProps} variant="small" numberOfLines={lineCount - titleLineCount}>
-          {joinParts([formatPeriod(item), item.subtitle])}
+      {detailLineCount > 0 && (
+        <Text {...textProps} variant="small" numberOfLines={detailLineCount}>
+          {joinParts([formatPeriod(item), isSubtitleShown && item.subtitle])}
         </Text>
       )}
     </>
@@ -103,7 +105,8 @@ export function GridBlock({ item, height, isCompact, hasOverlap = false }) {
   const { fillClass, color } = TONES[item.tone];
   const NarrowContent = hasOverlap ? InitialContent : CompactContent;
   const Content = isCompact ? NarrowContent : FullContent;
-  const shapeClass = isCompact ? 'rounded-md px-0.5' : 'rounded-[10px] px-2.5';
+  const paddingClass = hasOverlap ? 'px-1.5' : 'px-2.5';
+  const shapeClass = isCompact ? 'rounded-md px-0.5' : `rounded-[10px] ${paddingClass}`;
   const pressClass = item.onPress ? 'active:opacity-60' : '';
   const draftClass = item.isDraft ? DRAFT_CLASSES[item.tone] : '';
 
@@ -116,7 +119,7 @@ export function GridBlock({ item, height, isCompact, hasOverlap = false }) {
       onPress={item.onPress}
       className={`flex-1 overflow-hidden py-1 ${shapeClass} ${fillClass} ${pressClass} ${draftClass}`}
     >
-      <Content item={item} height={height} color={color} />
+      <Content item={item} height={height} color={color} hasOverlap={hasOverlap} />
     </Pressable>
   );
 }

@@ -1,3 +1,4 @@
+import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -10,7 +11,9 @@ import { Text } from '../Text';
 import { TextLink } from '../TextLink';
 
 function DayButton({ day, isSelected, isToday, isMarked, onPress }) {
+  const { t } = useTranslation();
   const { formatWeekday, formatDate } = useFormatters();
+  const date = parseISO(day);
   const restingColor = isToday ? 'accent' : 'text';
   const markClass = isSelected ? 'bg-button-label' : 'bg-accent';
   return (
@@ -27,14 +30,14 @@ function DayButton({ day, isSelected, isToday, isMarked, onPress }) {
         numberOfLines={1}
         maxFontSizeMultiplier={1.1}
       >
-        {formatWeekday(day).slice(0, 3).replace('.', '')}
+        {t(`calendar.isoWeekday.${getISODay(date)}`)}
       </Text>
       <Text
         variant="heading"
         color={isSelected ? 'button-label' : restingColor}
         maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
       >
-        {parseISO(day).getDate()}
+        {date.getDate()}
       </Text>
       <View className={`mt-0.5 h-1 w-1 rounded-full ${isMarked ? markClass : 'bg-transparent'}`} />
     </Pressable>

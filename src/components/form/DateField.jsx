@@ -5,7 +5,7 @@ import { DateTimeButton } from './DateTimeButton';
 import { Field } from './Field';
 import { toDay } from '../calendar/days';
 
-/** The value is `YYYY-MM-DD` or null. */
+/** The value is `YYYY-MM-DD` or null. With `onChange`, the caller stores a picked value. */
 export function DateField({
   control,
   name,
@@ -14,8 +14,10 @@ export function DateField({
   placeholder,
   isClearable = false,
   isDisabled,
+  onChange,
 }) {
   const { field, fieldState } = useController({ control, name });
+  const setValue = onChange ?? field.onChange;
   return (
     <Field label={label} hint={hint} error={fieldState.error}>
       <DateTimeButton
@@ -23,7 +25,7 @@ export function DateField({
         label={label}
         placeholder={placeholder}
         date={field.value ? parseISO(field.value) : null}
-        onPick={date => field.onChange(toDay(date))}
+        onPick={date => setValue(toDay(date))}
         onClear={isClearable ? () => field.onChange(null) : undefined}
         hasError={fieldState.invalid}
         isDisabled={isDisabled}

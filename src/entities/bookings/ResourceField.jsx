@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { PickerField } from '../../components/form/PickerField';
 import { joinParts } from '../../components/joinParts';
 import { OptionSheet } from '../../components/sheet/OptionSheet';
-import { describeResource, KIND_APPEARANCE } from '../resources/resourceAppearance';
+import { describeResource } from '../resources/describeResource';
+import { KIND_APPEARANCE } from '../resources/resourceAppearance';
 import { isActiveResource, useResourceList } from '../resources/resourceList';
 
 /** The resource of a `useSlotForm`. Each option says whether it is free in the form's period. */

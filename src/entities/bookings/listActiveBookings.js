@@ -23,8 +23,3 @@ export function listActiveBookings({ bookings, events, pendingChanges }) {
     ...eventBookings,
   ].sort(compareByStart);
 }
-
-/** The arguments for `navigation.navigate` that show an entry of `listActiveBookings`. */
-export function getBookingRoute({ id, eventId }) {
-  return [id === eventId ? 'EventDetail' : 'BookingDetail', { id }];
-}

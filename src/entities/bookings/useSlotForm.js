@@ -1,13 +1,22 @@
 import { findConflictingBooking, SLOT_FIELDS } from '@parafa/domain/bookings';
 import { movePeriod } from '@parafa/domain/periods';
+import { addHours } from 'date-fns/addHours';
+import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { addLongestDays } from './slots';
 import { useActiveBookings } from './useActiveBookings';
 import { toDay } from '../../components/calendar/days';
 import { useCachedRecord } from '../records/useRecord';
 import { useRecordForm } from '../saves/useRecordForm';
+
+/**
+ * The `addDays` of `validateSlot`. Only the server knows the clock changes in the organisation's
+ * time zone, so the phone allows for the extra hour of one and leaves the exact limit to it.
+ */
+function addLongestDays(timestamp, dayCount) {
+  return addHours(parseISO(timestamp), dayCount * 24 + 1).toISOString();
+}
 
 /**
  * `useRecordForm` for a booking or an event, whose values include a resource and a period.

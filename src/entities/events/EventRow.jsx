@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { EventPendingBadge } from './EventPendingBadge';
 import { toDay } from '../../components/calendar/days';
 import { joinParts } from '../../components/joinParts';
 import { ListRow } from '../../components/list/ListRow';
-import { PendingBadge } from '../../components/PendingBadge';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useCachedRecord } from '../records/useRecord';
@@ -35,7 +35,7 @@ export function EventRow({ event, day }) {
       }
       title={event.title}
       subtitle={joinParts([resource?.name, count > 1 && t('calendar.peopleCount', { count })])}
-      trailing={event.isPending && <PendingBadge />}
+      badge={event.isPending && <EventPendingBadge event={event} />}
       hasChevron
       onPress={() => navigation.navigate('EventDetail', { id: event.id })}
     />

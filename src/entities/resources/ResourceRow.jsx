@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { describeResource, KIND_APPEARANCE } from './resourceAppearance';
+import { describeResource } from './describeResource';
+import { KIND_APPEARANCE } from './resourceAppearance';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/list/ListRow';
 
-/** An `availability` badge shares a line with the description, and wraps below it on a narrow phone. */
+/** An `availability` badge shares a line with the description, which is then shorter. */
 export function ResourceRow({ resource, availability, ...rowProps }) {
   const { t } = useTranslation();
-  const description = describeResource(t, resource);
+  const description = describeResource(t, resource, { isKindOptional: Boolean(availability) });
   return (
     <ListRow
       leading={<IconTile {...KIND_APPEARANCE[resource.kind]} />}

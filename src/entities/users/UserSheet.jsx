@@ -1,18 +1,19 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { USER_LIST } from './userList';
+import { describeUser } from './describeUser';
+import { useUserList } from './userList';
 import { Avatar } from '../../components/Avatar';
 import { SearchSheet } from '../../components/sheet/SearchSheet';
-import { useRecordList } from '../records/useRecordList';
+import { useFormatters } from '../../i18n/useFormatters';
 
 /** Picks one active user. `filter` narrows the choice, and must keep its identity between renders. */
 export function UserSheet({ filter, ...sheetProps }) {
   const { t } = useTranslation();
+  const formatters = useFormatters();
   const [query, setQuery] = useState('');
   const isEligible = useCallback(user => user.active && (filter?.(user) ?? true), [filter]);
-  // Every user is in the cache.
-  const { records } = useRecordList(USER_LIST, { query, filter: isEligible, params: null });
+  const { records } = useUserList({ query, filter: isEligible });
 
   return (
     <SearchSheet
@@ -25,7 +26,7 @@ export function UserSheet({ filter, ...sheetProps }) {
       getRow={user => ({
         leading: <Avatar name={user.displayName} />,
         title: user.displayName,
-        subtitle: t(`users.role.${user.role}`),
+        subtitle: describeUser(t, formatters, user),
       })}
     />
   );

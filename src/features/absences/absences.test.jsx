@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { openTab, pressControl } from '../../../test/app/interactions';
+import { openTab, pickDate, pressControl } from '../../../test/app/interactions';
 import { renderSignedInApp } from '../../../test/app/renderApp';
 import { startInvoiceApproval } from '../../../test/server/fixtures/approvals';
 import { setUpTestServer } from '../../../test/server/setUpTestServer';
@@ -30,7 +30,7 @@ async function chooseSubstitute(user) {
   await waitFor(() => expect(field).toHaveTextContent(user.displayName, { exact: false }));
 }
 
-test('sets an absence offline from Settings, and sends it on reconnect', async () => {
+test('sends an absence that was set offline on reconnect', async () => {
   const { admin, approver } = await server.createTeam();
   const { setOnline } = await openOwnAbsence(approver);
   await setOnline(false);
@@ -61,7 +61,15 @@ test('warns that an employee cannot take an approver’s approvals', async () =>
 
   await chooseSubstitute(employee);
 
-  expect(screen.getByText(/Piotr Lis can’t approve/)).toBeTruthy();
+  expect(screen.getByText(/Piotr Lis can’t approve/)).toBeOnTheScreen();
+});
+
+test('moves the last day along with a later first day', async () => {
+  await openOwnAbsence((await server.createTeam()).approver);
+
+  await pickDate('First day', new Date(2027, 1, 1));
+
+  expect(await screen.findAllByText('1 Feb 2027')).toHaveLength(2);
 });
 
 test('ends an absence early after a confirmation', async () => {
@@ -83,5 +91,5 @@ test('says in the substitute’s inbox whose step it is', async () => {
 
   await openTab('Workflow');
 
-  expect(await screen.findByText('Approve the cost · for Marta Zielińska')).toBeTruthy();
+  expect(await screen.findByText('Approve the cost · for Marta Zielińska')).toBeOnTheScreen();
 });

@@ -20,7 +20,7 @@ async function submitPasswords(currentPassword, newPassword = 'trzy dÄ™bowe stoÅ
   await pressControl('Save');
 }
 
-test('changes the password and leaves only this device signed in', async () => {
+test('leaves only this device signed in after a password change', async () => {
   const { employee } = await server.createTeam();
   await createSignedInPlatform(server, employee);
   await openFromSettings(employee, 'Change password');

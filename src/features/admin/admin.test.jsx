@@ -64,7 +64,7 @@ test('renames the organisation', async () => {
   expect(await screen.findByText('Tartak Lis')).toBeOnTheScreen();
 });
 
-test('shows and keeps a time zone that the form does not offer', async () => {
+test('keeps a time zone that the form does not offer', async () => {
   const { admin } = await server.createTeam();
   const { updatedAt } = await admin.api.get('/organisation');
   await admin.api.patch('/organisation', { timeZone: 'Asia/Tokyo', baseUpdatedAt: updatedAt });

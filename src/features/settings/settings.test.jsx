@@ -59,7 +59,7 @@ test('lists a pending change while offline', async () => {
   expect(screen.getByText('Document edit')).toBeOnTheScreen();
 });
 
-test('shows who overwrote a change, and the user’s version', async () => {
+test('describes an overwritten change', async () => {
   await overwriteTitleEdit();
 
   expect(screen.getAllByText('Your change to Ash boards was overwritten')).not.toEqual([]);
@@ -110,7 +110,7 @@ test('announces a failed change in More', async () => {
   expect(await screen.findByText('1 change needs your attention')).toBeOnTheScreen();
 });
 
-test('keeps a pending change through sign-out, and says so first', async () => {
+test('keeps a pending change through sign-out', async () => {
   const { employee, document, platform, navigateTo, setOnline } = await queueTitleEdit();
   await pressControl('Sign out');
   await screen.findByText(/^1 change is still waiting\. It will be kept/);

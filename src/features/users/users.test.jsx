@@ -116,6 +116,15 @@ test("hands a deactivated manager's team to the successor", async () => {
   expect((await employee.api.get('/users/me')).managerId).toBe(admin.id);
 });
 
+test("opens a user's manager", async () => {
+  const { admin, approver, employee } = await server.createTeam();
+  await openAsAdmin(admin, 'UserDetail', { id: employee.id });
+
+  await pressControl(/^Manager/);
+
+  expect(await screen.findByRole('heading', { name: approver.displayName })).toBeOnTheScreen();
+});
+
 test('reactivates a user', async () => {
   const { admin, employee } = await server.createTeam();
   await admin.api.post(`/users/${employee.id}/deactivate`, { successorId: admin.id });

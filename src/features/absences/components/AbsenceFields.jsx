@@ -11,7 +11,7 @@ import { useOrganisation } from '../../../entities/users/useCurrentUser';
 import { UserField } from '../../../entities/users/UserField';
 import { useFormatters } from '../../../i18n/useFormatters';
 
-/** Warns when some of the work will pass the chosen substitute by. */
+/** Warns when some of the work will not go to the chosen substitute. */
 function SubstituteNotices({ control, user }) {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
@@ -40,7 +40,7 @@ function SubstituteNotices({ control, user }) {
   );
 }
 
-export function AbsenceFields({ control, user }) {
+export function AbsenceFields({ control, user, onChangeStartDate }) {
   const { t } = useTranslation();
   const { timeZone } = useOrganisation();
   const isOtherUser = useCallback(({ id }) => id !== user.id, [user.id]);
@@ -55,7 +55,12 @@ export function AbsenceFields({ control, user }) {
         filter={isOtherUser}
       />
       <SubstituteNotices control={control} user={user} />
-      <DateField control={control} name="startDate" label={t('absences.field.startDate')} />
+      <DateField
+        control={control}
+        name="startDate"
+        label={t('absences.field.startDate')}
+        onChange={onChangeStartDate}
+      />
       <DateField
         control={control}
         name="endDate"

@@ -10,7 +10,8 @@ import { useAbsenceForm } from '../hooks/useAbsenceForm';
 
 function AbsenceForm({ subject }) {
   const { t } = useTranslation();
-  const { control, saveAbsence, endAction, isSaving, errorMessage } = useAbsenceForm(subject);
+  const { control, changeStartDate, saveAbsence, endAction, isSaving, errorMessage } =
+    useAbsenceForm(subject);
   const actions = (
     <SaveActions errorMessage={errorMessage} isBusy={isSaving} onPress={saveAbsence}>
       {endAction && <Button variant="secondary" isDisabled={isSaving} {...endAction} />}
@@ -20,7 +21,7 @@ function AbsenceForm({ subject }) {
   return (
     <FormScreen title={t('absences.title')} actions={actions}>
       <AbsenceSummary user={subject.record} />
-      <AbsenceFields control={control} user={subject.record} />
+      <AbsenceFields control={control} user={subject.record} onChangeStartDate={changeStartDate} />
     </FormScreen>
   );
 }

@@ -8,10 +8,10 @@ import { useFormatters } from '../../../i18n/useFormatters';
 /** @param {{ device: import('../../../api/schema').DeviceSession, onSignOut?: (name: string) => void }} props */
 export function DeviceRow({ device, onSignOut }) {
   const { t } = useTranslation();
-  const { formatShortDate, formatRelativeDateTime } = useFormatters();
+  const { formatShortDate, formatRelativeDate } = useFormatters();
   const name = device.deviceName ?? t('account.devices.unnamed');
   const lastUse = t('account.devices.lastUsed', {
-    time: formatRelativeDateTime(device.lastUsedAt),
+    date: formatRelativeDate(device.lastUsedAt),
   });
 
   return (

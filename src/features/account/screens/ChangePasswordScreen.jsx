@@ -1,35 +1,33 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormSection } from '../../../components/form/FormSection';
-import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import { Notice } from '../../../components/Notice';
 import { showToast } from '../../../components/toast/showToast';
 import { OfflineNotice } from '../../../entities/saves/OfflineNotice';
 import { SaveActions } from '../../../entities/saves/SaveActions';
-import { useOnlineRequest } from '../../../entities/saves/useOnlineRequest';
+import { useOnlineForm } from '../../../entities/saves/useOnlineForm';
 import { PasswordField } from '../components/PasswordField';
 import { preparePasswordRequest } from '../preparePasswordRequest';
 
 export function ChangePasswordScreen({ navigation }) {
   const { t } = useTranslation();
-  const form = useForm({ defaultValues: { currentPassword: '', newPassword: '' } });
-  const { submitForm, isSending, errorMessage } = useOnlineRequest(form);
-  const { allowLeave } = useDiscardGuard(form.formState.isDirty, { isSaving: isSending });
+  const { form, submitForm, isSaving, errorMessage } = useOnlineForm(undefined, {
+    currentPassword: '',
+    newPassword: '',
+  });
 
-  async function changePassword() {
-    if (!(await submitForm(preparePasswordRequest))) return;
-    allowLeave();
-    navigation.goBack();
-    showToast({ message: t('account.password.changed') });
-  }
+  const changePassword = () =>
+    submitForm(preparePasswordRequest, () => {
+      navigation.goBack();
+      showToast({ message: t('account.password.changed') });
+    });
 
   return (
     <FormScreen
       title={t('account.password.title')}
       actions={
-        <SaveActions errorMessage={errorMessage} isBusy={isSending} onPress={changePassword} />
+        <SaveActions errorMessage={errorMessage} isBusy={isSaving} onPress={changePassword} />
       }
     >
       <OfflineNotice message={t('account.password.offline')} />

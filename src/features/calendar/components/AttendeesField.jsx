@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Avatar } from '../../../components/Avatar';
 import { DashedButton } from '../../../components/DashedButton';
@@ -24,7 +25,7 @@ export function AttendeesField({ control, ownerId }) {
 
   return (
     <Field label={t('calendar.attendees')} error={fieldState.error}>
-      {attendeeIds.length > 0 && (
+      <View className="gap-3">
         <RowGroup>
           {attendeeIds.map(id => (
             <ListRow
@@ -43,8 +44,8 @@ export function AttendeesField({ control, ownerId }) {
             />
           ))}
         </RowGroup>
-      )}
-      <DashedButton label={t('calendar.addAttendee')} onPress={() => setIsOpen(true)} />
+        <DashedButton label={t('calendar.addAttendee')} onPress={() => setIsOpen(true)} />
+      </View>
       <UserSheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}

@@ -18,6 +18,7 @@ import { ScrollingTimeGrid } from '../../../components/calendar/ScrollingTimeGri
 import { WeekStrip } from '../../../components/calendar/WeekStrip';
 import { FloatingButton } from '../../../components/layout/FloatingButton';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
+import { Text } from '../../../components/Text';
 import { ListPlaceholder } from '../../../entities/records/ListPlaceholder';
 import { OfflineNotice } from '../../../entities/saves/OfflineNotice';
 import { useEventItems } from '../hooks/useEventItems';
@@ -33,6 +34,8 @@ export function CalendarGrid({ day, now, isWeek, onChangeDay, onOpenDay }) {
   const events = useEventItems(week);
   const taskItems = useTaskItems(week, now);
   const longItems = events.items.filter(isDayLong);
+  const allItems = [...events.items, ...taskItems];
+  const isFreeDay = !isWeek && listOnDay(allItems, day).length === 0;
 
   if (events.status !== 'ready' && events.items.length === 0) {
     return (
@@ -47,7 +50,7 @@ export function CalendarGrid({ day, now, isWeek, onChangeDay, onOpenDay }) {
         <WeekStrip
           day={day}
           today={today}
-          markedDays={isWeek ? [] : listBusyDays([...events.items, ...taskItems], day)}
+          markedDays={isWeek ? [] : listBusyDays(allItems, day)}
           inset={isWeek ? HOUR_LABEL_WIDTH : 0}
           onChange={onChangeDay}
           onPressDay={onOpenDay}
@@ -55,6 +58,11 @@ export function CalendarGrid({ day, now, isWeek, onChangeDay, onOpenDay }) {
         {isWeek && <WeekTaskCounts days={weekDays} items={taskItems} onOpenDay={onOpenDay} />}
         {isWeek && <DayBars days={weekDays} items={longItems} />}
         {!isWeek && <DayChips items={listOnDay([...longItems, ...taskItems], day)} />}
+        {isFreeDay && (
+          <Text variant="small" color="muted" className="py-2 text-center">
+            {t('calendar.emptyDay')}
+          </Text>
+        )}
         {day < today && <OfflineNotice message={t('calendar.offlinePast')} />}
       </View>
       <ScrollingTimeGrid

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { toDay } from '../../../components/calendar/days';
 import { GoToDateButton } from '../../../components/calendar/GoToDateButton';
@@ -11,8 +11,17 @@ import { useNow } from '../../../entities/records/useNow';
 import { TaskList } from '../../../entities/tasks/TaskList';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { CalendarGrid } from '../components/CalendarGrid';
+import { WeekAgenda } from '../components/WeekAgenda';
 
 const VIEWS = ['tasks', 'day', 'week'];
+/** The narrowest screen, at the default text size, on which a week's column fits a word. */
+const MIN_WEEK_GRID_WIDTH = 375;
+
+function EventView({ isWeek, ...viewProps }) {
+  const { width, fontScale } = useWindowDimensions();
+  if (isWeek && width / fontScale < MIN_WEEK_GRID_WIDTH) return <WeekAgenda {...viewProps} />;
+  return <CalendarGrid isWeek={isWeek} {...viewProps} />;
+}
 
 export function CalendarScreen({ route, navigation }) {
   const { t } = useTranslation();
@@ -44,7 +53,7 @@ export function CalendarScreen({ route, navigation }) {
       {isTaskView ? (
         <TaskList />
       ) : (
-        <CalendarGrid
+        <EventView
           day={day}
           now={now}
           isWeek={view === 'week'}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar } from '../../../components/Avatar';
-import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { toDay } from '../../../components/calendar/days';
 import { ActionBar } from '../../../components/layout/ActionBar';
@@ -14,15 +13,14 @@ import { SectionHeading } from '../../../components/layout/SectionHeading';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { ListRow } from '../../../components/list/ListRow';
 import { RowGroup } from '../../../components/list/RowGroup';
-import { PendingBadge } from '../../../components/PendingBadge';
-import { AwaitingBadge } from '../../../entities/bookings/AwaitingBadge';
 import { PeriodHero } from '../../../entities/bookings/PeriodHero';
+import { EventPendingBadge } from '../../../entities/events/EventPendingBadge';
 import { MissingRecordScreen } from '../../../entities/records/MissingRecordScreen';
 import { useCachedRecord, useRecord } from '../../../entities/records/useRecord';
 import { ResourceRow } from '../../../entities/resources/ResourceRow';
+import { useDeleteRecord } from '../../../entities/saves/useDeleteRecord';
 import { useCurrentUser } from '../../../entities/users/useCurrentUser';
 import { useUserNames } from '../../../entities/users/useUserNames';
-import { useEventDeletion } from '../hooks/useEventDeletion';
 
 function Participants({ event }) {
   const { t } = useTranslation();
@@ -40,7 +38,7 @@ function Participants({ event }) {
             key={id}
             leading={<Avatar name={getUserName(id)} />}
             title={getUserName(id)}
-            trailing={id === event.ownerId && <Badge label={t('calendar.organiser')} />}
+            subtitle={id === event.ownerId && t('calendar.organiser')}
           />
         ))}
       </RowGroup>
@@ -53,14 +51,17 @@ function EventDetail({ event, onRefresh }) {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const resource = useCachedRecord('resource', event.resourceId);
-  const deleteEvent = useEventDeletion(event);
+  const deleteRecord = useDeleteRecord('event');
+  const deleteKey = event.resourceId ? 'calendar.deleteWithBooking' : 'calendar.delete';
 
   return (
     <Screen>
       <StackHeader title={t('calendar.event')} />
       <ScrollContent onRefresh={onRefresh}>
         {event.isPending && (
-          <View className="flex-row">{resource ? <AwaitingBadge /> : <PendingBadge />}</View>
+          <View className="flex-row">
+            <EventPendingBadge event={event} />
+          </View>
         )}
         <PeriodHero title={event.title} period={event} />
         {resource && (
@@ -78,7 +79,11 @@ function EventDetail({ event, onRefresh }) {
       </ScrollContent>
       {canManageEvent(user, event) && (
         <ActionBar>
-          <Button variant="dangerOutline" label={t('common.delete')} onPress={deleteEvent} />
+          <Button
+            variant="dangerOutline"
+            label={t('common.delete')}
+            onPress={() => deleteRecord(event, deleteKey, event.title)}
+          />
           <Button
             label={t('common.edit')}
             onPress={() => navigation.navigate('EventForm', { id: event.id })}

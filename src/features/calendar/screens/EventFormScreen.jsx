@@ -8,11 +8,11 @@ import { FormSection } from '../../../components/form/FormSection';
 import { TextField } from '../../../components/form/TextField';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import { showToast } from '../../../components/toast/showToast';
+import { getDefaultPeriod } from '../../../entities/bookings/getDefaultPeriod';
 import { OverlapNotice } from '../../../entities/bookings/OverlapNotice';
 import { PeriodFields } from '../../../entities/bookings/PeriodFields';
 import { ResourceField } from '../../../entities/bookings/ResourceField';
 import { SlotFormActions } from '../../../entities/bookings/SlotFormActions';
-import { getDefaultPeriod } from '../../../entities/bookings/slots';
 import { useSlotForm } from '../../../entities/bookings/useSlotForm';
 import { useNow } from '../../../entities/records/useNow';
 import { RecordFormLoader } from '../../../entities/saves/RecordFormLoader';
@@ -34,9 +34,13 @@ function EventForm({ subject, params }) {
   const [recordValues] = useState(() => getEventValues(record, { ...params, now }));
   const slotForm = useSlotForm(subject, recordValues, prepareEventSave);
 
-  function handleSaved() {
+  function handleSaved(status) {
     navigation.goBack();
-    showToast({ message: t('calendar.toast.saved') });
+    if (status === 'pending' && slotForm.resource) {
+      showToast({ tone: 'info', message: t('resources.toast.awaiting') });
+    } else {
+      showToast({ message: t('calendar.toast.saved') });
+    }
   }
 
   return (

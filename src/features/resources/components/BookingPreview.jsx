@@ -13,13 +13,14 @@ const HOUR_COUNT = 3;
 /** The hours around the start of a `useSlotForm`, with its booking beside the others. */
 export function BookingPreview({ slotForm, now }) {
   const { t } = useTranslation();
-  const { slot, conflict, otherBookings, moveStart } = slotForm;
+  const { slot, resource, conflict, otherBookings, moveStart } = slotForm;
   const day = toDay(slot.start);
   const items = useBookingItems(otherBookings, slot.resourceId);
   const draft = {
     ...slot,
     id: 'draft',
     title: t('resources.yourBooking'),
+    subtitle: resource?.name,
     tone: conflict ? 'danger' : 'success',
     isDraft: true,
   };

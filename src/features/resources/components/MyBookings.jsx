@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { toDay } from '../../../components/calendar/days';
-import { joinParts } from '../../../components/joinParts';
 import { GroupedList } from '../../../components/list/GroupedList';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { AwaitingBadge } from '../../../entities/bookings/AwaitingBadge';
-import { getBookingRoute } from '../../../entities/bookings/listActiveBookings';
+import { getBookingRoute } from '../../../entities/bookings/getBookingRoute';
+import { describeDay } from '../../../entities/events/describeDay';
 import { ListPlaceholder } from '../../../entities/records/ListPlaceholder';
 import { useCachedRecord } from '../../../entities/records/useRecord';
 import { selectCacheStatus } from '../../../entities/records/useRecordList';
@@ -24,7 +24,8 @@ function BookingRow({ booking }) {
   return (
     <ResourceRow
       resource={resource}
-      subtitle={joinParts([formatPeriod(booking), booking.purpose])}
+      subtitle={booking.purpose}
+      detail={formatPeriod(booking)}
       badge={booking.isPending && <AwaitingBadge />}
       hasChevron
       onPress={() => navigation.navigate(...getBookingRoute(booking))}
@@ -38,12 +39,12 @@ function renderItem({ item }) {
 
 export function MyBookings({ bookings, onBrowse }) {
   const { t } = useTranslation();
-  const { formatWeekday, formatRelativeDate } = useFormatters();
+  const formatters = useFormatters();
   const { syncNow } = useSync();
   const status = useSelector(selectCacheStatus);
   const sections = [...new Set(bookings.map(booking => toDay(booking.start)))].map(day => ({
     key: day,
-    title: `${formatWeekday(day, { isLong: true })}, ${formatRelativeDate(day)}`,
+    title: describeDay(formatters, day),
     items: bookings.filter(booking => toDay(booking.start) === day),
   }));
 

@@ -9,18 +9,19 @@ export function useBookingItems(bookings, resourceId) {
   const user = useCurrentUser();
   const getUserName = useUserNames();
 
-  return bookings
-    .filter(booking => booking.resourceId === resourceId)
-    .map(booking => {
-      const [title, name] = [booking.purpose, getUserName(booking.userId)].filter(Boolean);
-      if (booking.isPending) {
-        return { ...booking, title, subtitle: t('resources.awaiting'), tone: 'warning' };
-      }
-      return {
-        ...booking,
-        title,
-        subtitle: name,
-        tone: booking.userId === user.id ? 'info' : 'neutral',
-      };
-    });
+  function toGridItem(booking) {
+    const userName = getUserName(booking.userId);
+    const title = booking.purpose || userName;
+    if (booking.isPending) {
+      return { ...booking, title, subtitle: t('resources.awaiting'), tone: 'warning' };
+    }
+    return {
+      ...booking,
+      title,
+      subtitle: booking.purpose ? userName : undefined,
+      tone: booking.userId === user.id ? 'info' : 'neutral',
+    };
+  }
+
+  return bookings.filter(booking => booking.resourceId === resourceId).map(toGridItem);
 }

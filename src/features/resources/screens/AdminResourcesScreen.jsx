@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../../components/Badge';
@@ -12,24 +13,27 @@ import { ResourceRow } from '../../../entities/resources/ResourceRow';
 import { NoResourcesState } from '../components/NoResourcesState';
 import { groupByKind } from '../groupByKind';
 
+function AdminResourceRow({ resource }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const archivedBadge = !resource.active && <Badge label={t('resources.archived')} />;
+  return (
+    <ResourceRow
+      resource={resource}
+      badge={resource.isPending ? <PendingBadge /> : archivedBadge}
+      hasChevron
+      onPress={() => navigation.navigate('ResourceForm', { id: resource.id })}
+    />
+  );
+}
+
+function renderItem({ item }) {
+  return <AdminResourceRow resource={item} />;
+}
+
 export function AdminResourcesScreen({ navigation }) {
   const { t } = useTranslation();
   const list = useResourceList();
-
-  const renderItem = ({ item }) => (
-    <ResourceRow
-      resource={item}
-      trailing={
-        item.isPending ? (
-          <PendingBadge />
-        ) : (
-          !item.active && <Badge label={t('resources.archived')} />
-        )
-      }
-      hasChevron
-      onPress={() => navigation.navigate('ResourceForm', { id: item.id })}
-    />
-  );
 
   return (
     <Screen>

@@ -7,11 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '../../../components/form/TextField';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import { showToast } from '../../../components/toast/showToast';
+import { getDefaultPeriod } from '../../../entities/bookings/getDefaultPeriod';
 import { OverlapNotice } from '../../../entities/bookings/OverlapNotice';
 import { PeriodFields } from '../../../entities/bookings/PeriodFields';
 import { ResourceField } from '../../../entities/bookings/ResourceField';
 import { SlotFormActions } from '../../../entities/bookings/SlotFormActions';
-import { getDefaultPeriod } from '../../../entities/bookings/slots';
 import { useActiveBookings } from '../../../entities/bookings/useActiveBookings';
 import { useSlotForm } from '../../../entities/bookings/useSlotForm';
 import { useNow } from '../../../entities/records/useNow';
@@ -44,7 +44,7 @@ function BookingForm({ subject, params }) {
 
   return (
     <FormScreen
-      title={record || !name ? t('resources.booking') : t('resources.bookTitle', { name })}
+      title={record ? t('resources.editBooking') : t('resources.bookTitle', { name })}
       caption={slotForm.conflict && t('resources.overlap.caption')}
       actions={
         <SlotFormActions
@@ -73,7 +73,7 @@ function BookingForm({ subject, params }) {
 export function BookingFormScreen({ route }) {
   const { t } = useTranslation();
   return (
-    <RecordFormLoader entity="booking" title={t('resources.booking')}>
+    <RecordFormLoader entity="booking" title={t('resources.editBooking')}>
       {subject => <BookingForm subject={subject} params={route.params} />}
     </RecordFormLoader>
   );

@@ -12,7 +12,7 @@ import { ActionBar } from '../../../components/layout/ActionBar';
 import { Screen } from '../../../components/layout/Screen';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { RowGroup } from '../../../components/list/RowGroup';
-import { getBookingRoute } from '../../../entities/bookings/listActiveBookings';
+import { getBookingRoute } from '../../../entities/bookings/getBookingRoute';
 import { useActiveBookings } from '../../../entities/bookings/useActiveBookings';
 import { MissingRecordScreen } from '../../../entities/records/MissingRecordScreen';
 import { useNow } from '../../../entities/records/useNow';

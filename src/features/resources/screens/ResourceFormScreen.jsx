@@ -10,8 +10,8 @@ import { FormScreen } from '../../../components/layout/FormScreen';
 import { KIND_APPEARANCE } from '../../../entities/resources/resourceAppearance';
 import { RecordFormLoader } from '../../../entities/saves/RecordFormLoader';
 import { SaveActions } from '../../../entities/saves/SaveActions';
+import { useDeleteRecord } from '../../../entities/saves/useDeleteRecord';
 import { useRecordForm } from '../../../entities/saves/useRecordForm';
-import { useResourceRemoval } from '../hooks/useResourceRemoval';
 import { prepareResourceSave, toResourceValues } from '../prepareResourceSave';
 
 function ResourceForm({ subject }) {
@@ -22,7 +22,7 @@ function ResourceForm({ subject }) {
     toResourceValues(record),
   );
   const { control } = form;
-  const removeResource = useResourceRemoval(record, allowLeave);
+  const deleteRecord = useDeleteRecord('resource', allowLeave);
   const kindOptions = RESOURCE_KINDS.map(kind => ({
     value: kind,
     label: t(`resources.kind.${kind}`),
@@ -40,7 +40,7 @@ function ResourceForm({ subject }) {
           variant="dangerOutline"
           label={t('common.delete')}
           isDisabled={isSaving}
-          onPress={removeResource}
+          onPress={() => deleteRecord(record, 'resources.delete')}
         />
       )}
     </SaveActions>

@@ -12,8 +12,8 @@ import { useUserNames } from '../../../entities/users/useUserNames';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useSession } from '../../../session/SessionContext';
 import { describeChanges } from '../descriptions/describeChanges';
-import { findFailedRecordRoute } from '../findFailedRecordRoute';
 import { useConfirmedRemoval } from '../hooks/useConfirmedRemoval';
+import { findFailedSaveRoute } from '../saveRoutes';
 
 export function FailedSaveCard({ save }) {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function FailedSaveCard({ save }) {
   const getUserName = useUserNames();
   const dismissSave = useConfirmedRemoval('dismissal', sync.dismissFailedSave);
   const { changes, form, problem } = save;
-  const recordRoute = findFailedRecordRoute(save);
+  const recordRoute = findFailedSaveRoute(save);
 
   function describeCause() {
     if (!problem.changedBy) return describeProblem(t, problem);

@@ -1,24 +1,25 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { IconTile } from '../../../components/IconTile';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
+import { ExpandableList } from '../../../components/list/ExpandableList';
 import { ListRow } from '../../../components/list/ListRow';
-import { RowGroup } from '../../../components/list/RowGroup';
-import { TextLink } from '../../../components/TextLink';
 import { UploadProgress } from '../../../entities/attachments/UploadProgress';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { selectPendingSaves } from '../../../sync/queueSelectors';
 import { describeChanges } from '../descriptions/describeChanges';
+import { findPendingSaveRoute } from '../saveRoutes';
 
 const INITIAL_ROW_COUNT = 5;
-const PAGE_SIZE = 25;
 
 function PendingSaveRow({ save }) {
   const { t } = useTranslation();
   const { formatRelativeDateTime } = useFormatters();
+  const navigation = useNavigation();
+  const recordRoute = findPendingSaveRoute(save);
   return (
     <View>
       <ListRow
@@ -26,6 +27,8 @@ function PendingSaveRow({ save }) {
         title={save.label}
         subtitle={describeChanges(t, save.changes)}
         detail={formatRelativeDateTime(save.changes[0].createdAt, { isSentenceStart: true })}
+        hasChevron={recordRoute !== null}
+        onPress={recordRoute ? () => navigation.navigate(...recordRoute) : undefined}
       />
       <UploadProgress fileKeys={save.fileKeys} />
     </View>
@@ -36,23 +39,16 @@ function PendingSaveRow({ save }) {
 export function PendingSection() {
   const { t } = useTranslation();
   const saves = useSelector(selectPendingSaves).filter(save => !save.isFlagged);
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   if (saves.length === 0) return null;
 
   return (
     <>
       <SectionHeader title={t('settings.pending.title')} />
-      <RowGroup>
-        {saves.slice(0, rowCount).map(save => (
-          <PendingSaveRow key={save.id} save={save} />
-        ))}
-        {saves.length > rowCount && (
-          <TextLink
-            label={t('settings.pending.showMore')}
-            onPress={() => setRowCount(rowCount + PAGE_SIZE)}
-          />
-        )}
-      </RowGroup>
+      <ExpandableList
+        items={saves}
+        renderItem={save => <PendingSaveRow key={save.id} save={save} />}
+        initialCount={INITIAL_ROW_COUNT}
+      />
     </>
   );
 }

@@ -7,13 +7,13 @@ import { useTargetProcesses } from '../../../entities/processes/useTargetProcess
 import { useUserNames } from '../../../entities/users/useUserNames';
 
 /** Says when the assignee of a task on a document cannot open that document. */
-export function DocumentAccessNotice({ task, onShare }) {
+export function DocumentAccessNotice({ documentId, assigneeId, onShare }) {
   const { t } = useTranslation();
   const getUserName = useUserNames();
   // The document's participants are among its readers, so its processes must be in the cache.
-  useTargetProcesses('document', task.relatedId);
+  useTargetProcesses('document', documentId);
   const problem = useSelector(state =>
-    selectAccessProblem(state, 'document', task.relatedId, task.assigneeId),
+    selectAccessProblem(state, 'document', documentId, assigneeId),
   );
   if (problem === null) return null;
 
@@ -22,7 +22,7 @@ export function DocumentAccessNotice({ task, onShare }) {
     <Notice
       tone={canShare ? 'info' : 'warning'}
       icon="lock-closed-outline"
-      message={t(`tasks.access.${problem}`, { name: getUserName(task.assigneeId) })}
+      message={t(`tasks.access.${problem}`, { name: getUserName(assigneeId) })}
       action={canShare && onShare && { label: t('documents.shareOffer.confirm'), onPress: onShare }}
     />
   );

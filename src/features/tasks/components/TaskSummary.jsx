@@ -18,7 +18,6 @@ export function TaskSummary({ task }) {
   const columns = [
     { label: t('tasks.field.assignee'), value: getUserName(task.assigneeId) },
     { label: t('tasks.field.creator'), value: getUserName(task.creatorId) },
-    { label: t('tasks.field.priority'), value: t(`tasks.priority.${task.priority}`) },
   ];
 
   return (

@@ -24,7 +24,7 @@ function TaskDetail({ task, onRefresh }) {
   const user = useCurrentUser();
   const toggleTask = useToggleTask();
   const offerSharing = useShareOffer();
-  const { relatedType, relatedId } = task;
+  const { assigneeId, relatedType, relatedId } = task;
   const isOpen = task.status === 'open';
 
   return (
@@ -39,8 +39,9 @@ function TaskDetail({ task, onRefresh }) {
         {relatedId && <RelatedRecordCard relatedType={relatedType} relatedId={relatedId} />}
         {isOpen && relatedType === 'document' && (
           <DocumentAccessNotice
-            task={task}
-            onShare={() => offerSharing(task.relatedId, [task.assigneeId])}
+            documentId={relatedId}
+            assigneeId={assigneeId}
+            onShare={() => offerSharing(relatedId, [assigneeId])}
           />
         )}
         <SectionHeading title={t('tasks.detail.comments')} />

@@ -47,7 +47,7 @@ function TaskFields({ control }) {
       <FormSection>
         <RelatedRecordField control={control} />
         {relatedType === 'document' && relatedId && (
-          <DocumentAccessNotice task={{ assigneeId, relatedType, relatedId }} />
+          <DocumentAccessNotice documentId={relatedId} assigneeId={assigneeId} />
         )}
         <TextField
           control={control}

@@ -25,7 +25,6 @@ export function MemberRow({ member }) {
           <Badge label={t('common.lateCount', { count: overdueCount })} tone="overdue" />
         )
       }
-      hasChevron
       onPress={() => navigation.navigate('TeamMember', { id: user.id })}
     />
   );

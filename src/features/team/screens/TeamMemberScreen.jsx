@@ -9,6 +9,8 @@ import { EmptyState } from '../../../components/states/EmptyState';
 import { StepRow } from '../../../entities/processes/StepRow';
 import { MissingRecordScreen } from '../../../entities/records/MissingRecordScreen';
 import { TaskRow } from '../../../entities/tasks/TaskRow';
+import { describeUser } from '../../../entities/users/describeUser';
+import { useFormatters } from '../../../i18n/useFormatters';
 import { WorkItemRow } from '../components/WorkItemRow';
 import { WorkloadHero } from '../components/WorkloadHero';
 import { useTeamMembers } from '../hooks/useTeamMembers';
@@ -25,6 +27,7 @@ function listSections(t, { openProcesses, openTasks, recentWork }) {
 
 export function TeamMemberScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const formatters = useFormatters();
   const { id } = route.params;
   const { members, now, list } = useTeamMembers();
   const member = members.find(({ user }) => user.id === id);
@@ -48,7 +51,9 @@ export function TeamMemberScreen({ navigation, route }) {
         sections={listSections(t, member)}
         renderItem={renderItem}
         getKey={getKey}
-        header={<WorkloadHero members={[member]} overline={t(`users.role.${member.user.role}`)} />}
+        header={
+          <WorkloadHero members={[member]} overline={describeUser(t, formatters, member.user)} />
+        }
         empty={
           <EmptyState
             icon="checkmark-done-outline"

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { UserRow } from './UserRow';
 import { SectionHeading } from '../../../components/layout/SectionHeading';
 import { RowGroup } from '../../../components/list/RowGroup';
-import { useRecordList } from '../../../entities/records/useRecordList';
-import { USER_LIST } from '../../../entities/users/userList';
+import { useUserList } from '../../../entities/users/userList';
 
 export function DirectReports({ managerId }) {
   const { t } = useTranslation();
   const filter = useCallback(user => user.active && user.managerId === managerId, [managerId]);
-  const { records } = useRecordList(USER_LIST, { filter, params: null });
+  const { records } = useUserList({ filter });
 
   if (records.length === 0) return null;
   return (

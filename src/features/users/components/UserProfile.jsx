@@ -1,4 +1,5 @@
 import { hasFinanceAccess } from '@parafa/domain/users';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,6 +15,7 @@ const STATUS_TONES = { invited: 'warning', active: 'success', deactivated: 'neut
 
 export function UserProfile({ user }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const getUserName = useUserNames();
   const status = getAccountStatus(user);
 
@@ -37,6 +39,9 @@ export function UserProfile({ user }) {
         <DetailRow
           label={t('users.field.manager')}
           value={user.managerId ? getUserName(user.managerId) : t('users.noManager')}
+          onPress={
+            user.managerId ? () => navigation.push('UserDetail', { id: user.managerId }) : undefined
+          }
         />
       </RowGroup>
     </>

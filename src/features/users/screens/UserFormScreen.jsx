@@ -60,16 +60,19 @@ function UserForm({ subject: { id, record } }) {
   const activeUsers = useSelector(selectActiveUsers);
   const { form, submitForm, isSaving, errorMessage } = useOnlineForm(record, toUserValues(record));
 
-  function closeForm() {
-    if (!record) return navigation.replace('UserDetail', { id });
-    navigation.goBack();
-    showToast({ message: t('admin.saved') });
+  function handleSaved() {
+    if (record) {
+      navigation.goBack();
+      showToast({ message: t('admin.saved') });
+    } else {
+      navigation.replace('UserDetail', { id });
+    }
   }
 
   const saveUser = () =>
     submitForm(
       (values, target) => prepareUserRequest(values, { ...target, id }, activeUsers),
-      closeForm,
+      handleSaved,
     );
 
   return (

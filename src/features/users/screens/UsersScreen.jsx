@@ -9,9 +9,8 @@ import { StackHeader } from '../../../components/layout/StackHeader';
 import { GroupedList } from '../../../components/list/GroupedList';
 import { SearchField } from '../../../components/SearchField';
 import { ListPlaceholder } from '../../../entities/records/ListPlaceholder';
-import { useRecordList } from '../../../entities/records/useRecordList';
 import { OfflineNotice } from '../../../entities/saves/OfflineNotice';
-import { USER_LIST } from '../../../entities/users/userList';
+import { useUserList } from '../../../entities/users/userList';
 import { UserRow } from '../components/UserRow';
 import { getAccountStatus } from '../getAccountStatus';
 
@@ -24,8 +23,7 @@ function renderUser({ item }) {
 export function UsersScreen({ navigation }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  // Every user is in the cache.
-  const list = useRecordList(USER_LIST, { query, params: null });
+  const list = useUserList({ query });
   const sections = SECTION_STATUSES.map(status => {
     const items = list.records.filter(user => getAccountStatus(user) === status);
     return { key: status, title: joinParts([t(`users.section.${status}`), items.length]), items };
