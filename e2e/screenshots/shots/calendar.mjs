@@ -21,7 +21,7 @@ export const shots = {
   'event-delete': {
     route: 'EventDetail',
     record: ['event', '6'],
-    steps: [{ tap: 'common.delete' }],
+    steps: [{ tap: 'calendar.delete.action' }],
   },
   'event-form-errors': { route: 'EventForm', steps: [{ tap: 'common.save' }] },
   'event-resources': { route: 'EventForm', steps: [{ tap: 'resources.none' }] },

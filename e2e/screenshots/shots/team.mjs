@@ -2,4 +2,11 @@ export const shots = {
   list: { route: 'TeamActivity' },
   member: { route: 'TeamMember', record: ['user', 'employee'] },
   empty: { route: 'TeamActivity', user: 'admin', isEmpty: true },
+  'member-empty': {
+    route: 'TeamActivity',
+    user: 'admin',
+    isEmpty: true,
+    steps: [{ tapText: 'Halina Żak' }],
+    endRoute: 'TeamMember',
+  },
 };

@@ -15,7 +15,7 @@ function findSaveRoute({ changes }, missingOp) {
 }
 
 export function findFailedSaveRoute(save) {
-  return findSaveRoute(save, 'create');
+  return save.problem.code === 'not_found' ? null : findSaveRoute(save, 'create');
 }
 
 export function findPendingSaveRoute(save) {

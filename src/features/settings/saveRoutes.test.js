@@ -5,23 +5,33 @@ import { buildCreate, buildDelete } from '../../sync/changes';
 const TARGET = { targetType: 'document', targetId: 'document-1' };
 const TARGET_ROUTE = ['DocumentDetail', { id: 'document-1' }];
 
+function findRejectedRoute({ changes }, code = 'forbidden') {
+  return findFailedSaveRoute({ changes, problem: { code } });
+}
+
 test('leads from a new comment to its target', () => {
   const save = prepareCommentSave(
     { body: 'Agreed.', mentionedUserIds: [] },
     { id: 'comment-1', ...TARGET },
   );
 
-  expect(findFailedSaveRoute(save)).toEqual(TARGET_ROUTE);
+  expect(findRejectedRoute(save)).toEqual(TARGET_ROUTE);
 });
 
 test('leads from a comment’s deletion to its target', () => {
-  expect(findFailedSaveRoute(buildCommentDeletion({ id: 'comment-1', ...TARGET }))).toEqual(
+  expect(findRejectedRoute(buildCommentDeletion({ id: 'comment-1', ...TARGET }))).toEqual(
     TARGET_ROUTE,
   );
 });
 
 test('has no route for a record that was never created', () => {
-  expect(findFailedSaveRoute({ changes: [buildCreate('document', 'document-1', {})] })).toBeNull();
+  expect(findRejectedRoute({ changes: [buildCreate('document', 'document-1', {})] })).toBeNull();
+});
+
+test('has no route for a record that the server did not find', () => {
+  const changes = [buildDelete('document', { id: 'document-1' })];
+
+  expect(findRejectedRoute({ changes }, 'not_found')).toBeNull();
 });
 
 test('leads from a pending creation to the new record', () => {

@@ -8,10 +8,10 @@ import { useFormatters } from '../../../i18n/useFormatters';
 /** @param {{ device: import('../../../api/schema').DeviceSession, onSignOut?: (name: string) => void }} props */
 export function DeviceRow({ device, onSignOut }) {
   const { t } = useTranslation();
-  const { formatShortDate, formatRelativeDate } = useFormatters();
+  const { formatShortDate, formatRelativeDateTime } = useFormatters();
   const name = device.deviceName ?? t('account.devices.unnamed');
   const lastUse = t('account.devices.lastUsed', {
-    date: formatRelativeDate(device.lastUsedAt),
+    time: formatRelativeDateTime(device.lastUsedAt),
   });
 
   return (

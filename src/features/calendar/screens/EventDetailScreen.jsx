@@ -81,7 +81,7 @@ function EventDetail({ event, onRefresh }) {
         <ActionBar>
           <Button
             variant="dangerOutline"
-            label={t('common.delete')}
+            label={t('calendar.delete.action')}
             onPress={() => deleteRecord(event, deleteKey, event.title)}
           />
           <Button

@@ -7,12 +7,13 @@ import { Card } from '../../../components/Card';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { joinParts } from '../../../components/joinParts';
 import { Text } from '../../../components/Text';
-import { describeFailure, describeProblem } from '../../../entities/saves/describeFailure';
-import { useUserNames } from '../../../entities/users/useUserNames';
+import { describeFailure } from '../../../entities/saves/describeFailure';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useSession } from '../../../session/SessionContext';
+import { describeCause } from '../descriptions/describeCause';
 import { describeChanges } from '../descriptions/describeChanges';
 import { useConfirmedRemoval } from '../hooks/useConfirmedRemoval';
+import { useDescription } from '../hooks/useDescription';
 import { findFailedSaveRoute } from '../saveRoutes';
 
 export function FailedSaveCard({ save }) {
@@ -20,16 +21,10 @@ export function FailedSaveCard({ save }) {
   const navigation = useNavigation();
   const { sync, userId } = useSession();
   const { formatRelativeDateTime } = useFormatters();
-  const getUserName = useUserNames();
   const dismissSave = useConfirmedRemoval('dismissal', sync.dismissFailedSave);
   const { changes, form, problem } = save;
   const recordRoute = findFailedSaveRoute(save);
-
-  function describeCause() {
-    if (!problem.changedBy) return describeProblem(t, problem);
-    if (problem.changedBy === userId) return t('settings.failed.changedOnOtherDevice');
-    return t('settings.failed.changedBy', { name: getUserName(problem.changedBy) });
-  }
+  const cause = useDescription(describeCause, { changes, problem, userId });
 
   const reopenForm = () =>
     navigation.navigate(form.routeName, { ...form.params, failedSaveId: save.id });
@@ -42,7 +37,7 @@ export function FailedSaveCard({ save }) {
           {joinParts([describeChanges(t, changes), formatRelativeDateTime(changes[0].createdAt)])}
         </Text>
         <Text variant="small" color="danger">
-          {describeCause()}
+          {cause}
         </Text>
       </View>
       <InputSummary changes={changes} />

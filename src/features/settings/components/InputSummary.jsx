@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../../../components/Text';
-import { useInputLines } from '../hooks/useInputLines';
+import { describeInput } from '../descriptions/describeInput';
+import { useDescription } from '../hooks/useDescription';
 
 /** Selectable, because for input without a form this is the only copy. */
 export function InputSummary({ changes }) {
   const { t } = useTranslation();
-  const lines = useInputLines(changes);
+  const lines = useDescription(describeInput, changes);
   if (lines.length === 0) return null;
 
   return (
