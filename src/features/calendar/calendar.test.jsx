@@ -99,7 +99,7 @@ test('shows an event of several days on a day between its start and end', async 
   await createEvent(employee, { title: 'Trade fair', end: toLocalDate('18:00', 15).toISOString() });
   await openCalendar(employee, 'day');
 
-  await pressControl('Thursday, 14 Jan 2027');
+  await pressControl('Thursday, 14 Jan 2027', 'radio');
 
   expect(await screen.findByLabelText('Trade fair')).toBeOnTheScreen();
 });
