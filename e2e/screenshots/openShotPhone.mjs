@@ -72,6 +72,8 @@ export async function openShotPhone(preview, firstShot, language) {
       await runStep(phone, step);
     }
     await waitUntilSettled(page, { isStalled });
+    // A retried click can scroll the document itself, which a phone never does.
+    await page.evaluate(() => window.scrollTo(0, 0));
     if (shot.endRoute) await assertCurrentRoute(page, shot.endRoute);
   }
 

@@ -27,7 +27,7 @@ export const shots = {
   },
   'no-match': {
     route: 'Resources',
-    steps: [{ fill: 'resources.searchPlaceholder', text: 'Forklift' }],
+    steps: [{ fill: 'common.search', text: 'Forklift' }],
   },
   'bookings-empty': {
     route: 'Resources',

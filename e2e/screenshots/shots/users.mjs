@@ -8,7 +8,7 @@ export const shots = {
   'no-match': {
     route: 'Users',
     user: 'admin',
-    steps: [{ fill: 'users.searchPlaceholder', text: 'Kowalski' }],
+    steps: [{ fill: 'common.search', text: 'Kowalski' }],
   },
   offline: { route: 'UserDetail', record: ['user', 'foreman'], user: 'admin', network: 'offline' },
   'deactivation-refused': {

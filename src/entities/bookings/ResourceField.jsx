@@ -23,7 +23,7 @@ export function ResourceField({ slotForm, isOptional = false }) {
     return {
       value: record.id,
       label: record.name,
-      subtitle: joinParts([describeResource(t, record), availability]),
+      subtitle: joinParts([describeResource(t, record, { isKindOptional: true }), availability]),
       icon: KIND_APPEARANCE[record.kind].icon,
       tone: isBooked ? 'neutral' : KIND_APPEARANCE[record.kind].tone,
     };

@@ -22,7 +22,7 @@ export function hasTaskBadges(task, now) {
 export function TaskBadges({ task, now }) {
   const { t } = useTranslation();
   return (
-    <View className="shrink flex-row flex-wrap gap-1.5">
+    <View className="flex-row flex-wrap gap-1.5">
       {isTaskOverdue(task, now) && <Badge label={describeLateness(t, task, now)} tone="overdue" />}
       {hasPriorityBadge(task) && (
         <Badge

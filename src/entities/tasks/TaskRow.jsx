@@ -54,7 +54,13 @@ export const TaskRow = memo(function TaskRow({ task, now, subjectId, isRelatedHi
           title={task.title}
           titleColor={task.status === 'done' ? 'muted' : 'text'}
           subtitle={joinParts(labels)}
-          badge={hasTaskBadges(task, now) && <TaskBadges task={task} now={now} />}
+          badge={
+            hasTaskBadges(task, now) && (
+              <View className="mt-1 shrink">
+                <TaskBadges task={task} now={now} />
+              </View>
+            )
+          }
           onPress={() => navigation.navigate('TaskDetail', { id: task.id })}
         />
       </View>

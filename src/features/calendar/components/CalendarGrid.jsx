@@ -46,7 +46,7 @@ export function CalendarGrid({ day, now, isWeek, onChangeDay, onOpenDay }) {
   }
   return (
     <>
-      <View className="gap-1 px-4 pb-1">
+      <View className="gap-2 px-4 pb-1">
         <WeekStrip
           day={day}
           today={today}
@@ -59,7 +59,7 @@ export function CalendarGrid({ day, now, isWeek, onChangeDay, onOpenDay }) {
         {isWeek && <DayBars days={weekDays} items={longItems} />}
         {!isWeek && <DayChips items={listOnDay([...longItems, ...taskItems], day)} />}
         {isFreeDay && (
-          <Text variant="small" color="muted" className="py-2 text-center">
+          <Text variant="small" color="muted" className="py-1.5 text-center">
             {t('calendar.emptyDay')}
           </Text>
         )}

@@ -55,7 +55,7 @@ export function WeekAgenda({ day, now, onChangeDay, onOpenDay }) {
 
   return (
     <>
-      <View className="gap-1 px-4 pb-3">
+      <View className="gap-3 px-4 pb-3">
         <WeekStrip
           day={day}
           today={today}
@@ -76,6 +76,7 @@ export function WeekAgenda({ day, now, onChangeDay, onOpenDay }) {
               icon="calendar-outline"
               tone="info"
               title={t('calendar.emptyWeek')}
+              message={t('calendar.emptyToday.message')}
               action={{ ...addAction, icon: 'add' }}
             />
           </ListPlaceholder>

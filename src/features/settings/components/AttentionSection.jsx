@@ -6,9 +6,10 @@ import { FlaggedSaveCard } from './FlaggedSaveCard';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { selectFailedSaves, selectPendingSaves } from '../../../sync/queueSelectors';
 
+/** Failed saves, the latest first, then those that are still being retried. */
 export function AttentionSection() {
   const { t } = useTranslation();
-  const failedSaves = useSelector(selectFailedSaves);
+  const failedSaves = [...useSelector(selectFailedSaves)].reverse();
   const flaggedSaves = useSelector(selectPendingSaves).filter(save => save.isFlagged);
   if (failedSaves.length === 0 && flaggedSaves.length === 0) return null;
 
