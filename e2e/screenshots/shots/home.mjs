@@ -4,5 +4,6 @@ export const shots = {
   employee: { route: 'Home', user: 'employee' },
   empty: { route: 'Home', user: 'admin', isEmpty: true },
   offline: { route: 'Home', network: 'offline' },
+  absent: { route: 'Home', user: 'director' },
   accountant: { route: 'Home', user: 'accountant' },
 };

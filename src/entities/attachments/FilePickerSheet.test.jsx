@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { FilePickerSheet } from './FilePickerSheet';
@@ -51,7 +51,8 @@ test('downscales a camera photo', async () => {
   const { images, waitForPickedFiles } = openFilePicker();
 
   await pressControl(/Take a photo/);
-  await pressControl('Take the photo');
+  const shutter = await screen.findByRole('button', { name: 'Take the photo', disabled: false });
+  await act(async () => fireEvent.press(shutter));
   await pressControl('Use photo');
 
   expect(await waitForPickedFiles()).toMatchObject([{ mimeType: 'image/jpeg' }]);

@@ -104,6 +104,7 @@ export const FIELD_FORMATTERS = {
     exchangeRate: formatFactor,
     vatAmount: formatAmount,
     paymentMethod: createEnumFormatter('expenses.paymentMethod'),
+    receiptKey: (_fileKey, { t }) => t('fields.value.attached'),
     route: formatText,
     distanceKm: formatFactor,
     totalGross: formatBaseMoney,

@@ -9,7 +9,9 @@ const ACTIONS_WITH_STATUS = ['update', 'add-version', 'finish-workflow'];
 /** An action without a text of its own reads as an edit. */
 export function describeAction(t, { entity, action, subject }) {
   const prefix = entity === 'process' ? 'history.processAction' : 'history.action';
-  const text = t([`${prefix}.${action}`, `history.action.${action}`, `${prefix}.update`]);
+  const text = t([`${prefix}.${action}`, `history.action.${action}`, `${prefix}.update`], {
+    context: entity,
+  });
   return subject ? t('history.withSubject', { action: text, subject }) : text;
 }
 

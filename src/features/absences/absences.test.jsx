@@ -91,5 +91,14 @@ test('says in the substitute’s inbox whose step it is', async () => {
 
   await openTab('Workflow');
 
-  expect(await screen.findByText('Approve the cost · for Marta Zielińska')).toBeOnTheScreen();
+  expect(await screen.findByText(/In place of Marta Zielińska/)).toBeOnTheScreen();
+});
+
+test('says on Home who substitutes for an absent user', async () => {
+  const { admin, approver } = await server.createTeam();
+  await setAbsence(approver, admin);
+
+  await renderSignedInApp(server, approver);
+
+  expect(await screen.findByText('Ewa Król is your substitute.')).toBeOnTheScreen();
 });

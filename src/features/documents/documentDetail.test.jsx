@@ -2,13 +2,18 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressControl } from '../../../test/app/interactions';
 import { renderSignedInApp } from '../../../test/app/renderApp';
+import { startInvoiceApproval } from '../../../test/server/fixtures/approvals';
 import {
   attachPdf,
   createDraft,
   createRegisteredDocument,
   PDF_BYTES,
 } from '../../../test/server/fixtures/documents';
-import { createTemplate, startProcess } from '../../../test/server/fixtures/workflow';
+import {
+  createTemplate,
+  runStepCommand,
+  startProcess,
+} from '../../../test/server/fixtures/workflow';
 import { setUpTestServer } from '../../../test/server/setUpTestServer';
 
 const server = setUpTestServer();
@@ -98,4 +103,26 @@ test('in a workflow, the menu explains why Edit is missing', async () => {
 
   expect(await screen.findByText(/can’t be edited or archived/)).toBeOnTheScreen();
   expect(screen.queryByText('Edit')).not.toBeOnTheScreen();
+});
+
+test('marking an invoice as paid during its workflow asks first', async () => {
+  const team = await server.createTeam();
+  const { document } = await startInvoiceApproval(team);
+  await openMenu(team.admin, document);
+
+  await pressControl(/Mark as paid/);
+
+  expect(await screen.findByText('This invoice is still in its workflow.')).toBeOnTheScreen();
+});
+
+test('a rejected document names the reason above its details', async () => {
+  const team = await server.createTeam();
+  const { document, process } = await startInvoiceApproval(team);
+  await runStepCommand(team.approver, process, 'reject', { comment: 'Wrong amount.' });
+  const app = await renderSignedInApp(server, team.employee);
+
+  app.navigateTo('DocumentDetail', { id: document.id });
+
+  expect(await screen.findByText('Rejected by Marta Zielińska')).toBeOnTheScreen();
+  expect(screen.getByText('Wrong amount.')).toBeOnTheScreen();
 });

@@ -21,6 +21,18 @@ async function openProcessForm() {
   return { team, app };
 }
 
+async function openStartSheet() {
+  const team = await server.createTeam();
+  await createTemplate(team.admin);
+  const document = await createRegisteredDocument(team.employee);
+  const app = await renderSignedInApp(server, team.employee);
+  app.navigateTo('DocumentDetail', { id: document.id });
+  await pressControl('Start workflow');
+  await pressControl('Template');
+  await pressControl(/^Two-step approval/, 'radio');
+  await screen.findByText('Marta Zielińska · 2 days');
+}
+
 test('shows a new step on the open inbox without a refresh', async () => {
   const team = await server.createTeam();
   await renderSignedInApp(server, team.approver);
@@ -89,15 +101,7 @@ test('shows a process started offline as not yet assigned', async () => {
 });
 
 test('starts the chosen workflow on a document', async () => {
-  const team = await server.createTeam();
-  await createTemplate(team.admin);
-  const document = await createRegisteredDocument(team.employee);
-  const app = await renderSignedInApp(server, team.employee);
-  app.navigateTo('DocumentDetail', { id: document.id });
-  await pressControl('Start workflow');
-  await pressControl('Template');
-  await pressControl(/^Two-step approval/, 'radio');
-  await screen.findByText('Marta Zielińska · 2 days');
+  await openStartSheet();
 
   await pressControl('Start');
 
@@ -117,19 +121,24 @@ test('lists other people’s running processes for an admin under Whole company'
 });
 
 test('shows a document as in workflow between the start’s response and the next pull', async () => {
-  const team = await server.createTeam();
-  await createTemplate(team.admin);
-  const document = await createRegisteredDocument(team.employee);
-  const app = await renderSignedInApp(server, team.employee);
-  app.navigateTo('DocumentDetail', { id: document.id });
-  await pressControl('Start workflow');
-  await pressControl('Template');
-  await pressControl(/^Two-step approval/, 'radio');
-  await screen.findByText('Marta Zielińska · 2 days');
+  await openStartSheet();
   await server.addFault({ method: 'GET', pathPrefix: '/sync', status: 500, count: null });
 
   await pressControl('Start');
 
   await screen.findByText('Workflow started');
   expect(screen.queryByRole('button', { name: 'Start workflow' })).not.toBeOnTheScreen();
+});
+
+test('a press on the tab clears the approvals filter', async () => {
+  const team = await server.createTeam();
+  const steps = [{ name: 'Check the delivery', kind: 'task', assigneeRole: 'approver' }];
+  await startInvoiceApproval(team, { steps });
+  await renderSignedInApp(server, team.approver);
+  await pressControl('Pending approvals: 0');
+  await screen.findByText('Approvals only');
+
+  await openTab('Workflow');
+
+  expect(await screen.findByText('Check the delivery')).toBeOnTheScreen();
 });

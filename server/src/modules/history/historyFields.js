@@ -28,4 +28,5 @@ export const LINE_HISTORY_FIELDS = [
   'exchangeRate',
   'vatAmount',
   'paymentMethod',
+  'receiptKey',
 ];

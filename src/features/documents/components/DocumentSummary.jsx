@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DocumentHero } from './DocumentHero';
+import { RejectionNotice } from './RejectionNotice';
 import { Badge } from '../../../components/Badge';
 import { Notice } from '../../../components/Notice';
 import { PendingBadge } from '../../../components/PendingBadge';
@@ -14,11 +15,12 @@ import { PaidBadge } from '../../../entities/invoices/PaidBadge';
 import { useIsOnline } from '../../../entities/records/useIsOnline';
 import { useToday } from '../../../entities/records/useToday';
 
-export function DocumentSummary({ document, isPending }) {
+export function DocumentSummary({ document, processes }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const today = useToday();
   const { type, status } = document;
+  const isPending = [document, ...processes].some(record => record.isPending);
   const isNumberPending = status !== 'draft' && document.registerNo === null;
 
   return (
@@ -54,6 +56,7 @@ export function DocumentSummary({ document, isPending }) {
           message={t('invoices.duplicate.notice')}
         />
       )}
+      {status === 'rejected' && <RejectionNotice processes={processes} />}
       <DocumentHero document={document} />
       <TextCard title={t('documents.field.description')} text={document.description} />
     </>

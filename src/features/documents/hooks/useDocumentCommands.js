@@ -1,4 +1,7 @@
+import { useTranslation } from 'react-i18next';
+
 import { useConfirmApprovalLoss } from './useConfirmApprovalLoss';
+import { useConfirm } from '../../../components/sheet/ConfirmProvider';
 import { useConfirmDuplicate } from '../../../entities/invoices/useConfirmDuplicate';
 import { useCommand } from '../../../entities/saves/useCommand';
 import { useDeleteRecord } from '../../../entities/saves/useDeleteRecord';
@@ -8,8 +11,12 @@ import { usePlatform } from '../../../platform/PlatformContext';
 import { buildCommand } from '../../../sync/changes';
 import { buildAddVersion } from '../buildAddVersion';
 
+const UNAPPROVED_STATUSES = ['in_workflow', 'rejected'];
+
 /** The writes to a document that need no form. */
 export function useDocumentCommands(document) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
   const { crypto } = usePlatform();
   const deleteRecord = useDeleteRecord('document');
   const confirmApprovalLoss = useConfirmApprovalLoss();
@@ -25,6 +32,17 @@ export function useDocumentCommands(document) {
   // A payment's button gives way to another one, which a double tap would press.
   function changePayment(action) {
     throttleTap(() => runPaymentCommand(buildRequest(action)));
+  }
+
+  async function markPaid() {
+    const isConfirmed =
+      !UNAPPROVED_STATUSES.includes(document.status) ||
+      (await confirm({
+        title: t('documents.unapprovedPayment.title'),
+        message: t(`documents.unapprovedPayment.${document.status}`),
+        confirmLabel: t('documents.unapprovedPayment.confirm'),
+      }));
+    if (isConfirmed) changePayment('mark-paid');
   }
 
   async function registerDraft() {
@@ -43,7 +61,7 @@ export function useDocumentCommands(document) {
     registerDraft,
     archiveDocument: () => runCommand(buildRequest('archive')),
     restoreDocument: () => runCommand(buildRequest('unarchive')),
-    markPaid: () => changePayment('mark-paid'),
+    markPaid,
     markUnpaid: () => changePayment('mark-unpaid'),
     addFiles,
     deleteDraft: () => deleteRecord(document, 'documents.delete', label),

@@ -26,8 +26,6 @@ function DocumentDetail({ record, onRefresh }) {
   const actions = useDocumentActions(document, runningProcess);
   const { openSheet } = actions.sheet;
   const isDraft = document.status === 'draft';
-  const isPending = Boolean(document.isPending || processes.some(process => process.isPending));
-
   const menuButton = actions.menuActions.length > 0 && (
     <IconButton
       icon="ellipsis-horizontal"
@@ -43,7 +41,7 @@ function DocumentDetail({ record, onRefresh }) {
         actions={menuButton}
       />
       <ScrollContent onRefresh={onRefresh}>
-        <DocumentSummary document={document} isPending={isPending} />
+        <DocumentSummary document={document} processes={processes} />
         <DocumentAttachments
           document={document}
           canAddFile={actions.canAddFile}

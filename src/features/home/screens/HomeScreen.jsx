@@ -9,6 +9,7 @@ import { selectAwaitingClaims } from '../../../entities/claims/claimSelectors';
 import { selectAwaitingProcesses } from '../../../entities/processes/processSelectors';
 import { selectCacheStatus } from '../../../entities/records/useRecordList';
 import { useSync } from '../../../session/SessionContext';
+import { AbsenceNotice } from '../components/AbsenceNotice';
 import { ApprovalsCounter } from '../components/ApprovalsCounter';
 import { DocumentsCounter } from '../components/DocumentsCounter';
 import { DraftsCounter } from '../components/DraftsCounter';
@@ -36,6 +37,7 @@ export function HomeScreen() {
       <HomeHeader />
       <ScrollContent onRefresh={sync.syncNow}>
         <SyncNotice />
+        <AbsenceNotice />
         {status === 'loading' && <DetailSkeleton />}
         {status === 'unavailable' && <ErrorState onRetry={sync.syncNow} />}
         {status === 'ready' && (

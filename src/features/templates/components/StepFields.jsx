@@ -30,7 +30,12 @@ export function StepFields({ control, stepCount }) {
 
   return (
     <>
-      <TextField control={control} name="name" label={t('templates.step.name')} />
+      <TextField
+        control={control}
+        name="name"
+        label={t('templates.step.name')}
+        placeholder={t('templates.step.namePlaceholder')}
+      />
       <ChoiceField
         control={control}
         name="kind"

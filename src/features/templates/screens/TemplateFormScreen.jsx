@@ -55,7 +55,12 @@ function TemplateForm({ subject }) {
         control={control}
         header={
           <>
-            <TextField control={control} name="name" label={t('templates.field.name')} />
+            <TextField
+              control={control}
+              name="name"
+              label={t('templates.field.name')}
+              placeholder={t('templates.form.namePlaceholder')}
+            />
             <SelectField
               control={control}
               name="category"

@@ -6,15 +6,20 @@ import { useSelector } from 'react-redux';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { selectAwaitingClaims } from '../../../entities/claims/claimSelectors';
-import { selectAwaitingProcesses } from '../../../entities/processes/processSelectors';
+import {
+  selectAwaitingApprovals,
+  selectAwaitingProcesses,
+} from '../../../entities/processes/processSelectors';
 import { useCurrentUser } from '../../../entities/users/useCurrentUser';
 import { INBOX_VIEWS, listSegments } from '../inboxViews';
 
 export function InboxSwitch({ viewName, onChange }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const selectProcesses =
+    viewName === 'approvals' ? selectAwaitingApprovals : selectAwaitingProcesses;
   const awaitingCount = useSelector(
-    state => selectAwaitingProcesses(state).length + selectAwaitingClaims(state).length,
+    state => selectProcesses(state).length + selectAwaitingClaims(state).length,
   );
   const options = listSegments(user).map(segment => ({
     value: segment,

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../components/IconButton';
@@ -35,6 +35,12 @@ export function WorkflowScreen({ navigation, route }) {
     [isMine, now],
   );
   const openForm = () => navigation.navigate('ProcessForm');
+
+  // A tab keeps its params, so the filter that Home set would hide task steps on every later visit.
+  useEffect(() => {
+    if (viewName !== 'approvals') return undefined;
+    return navigation.addListener('tabPress', () => navigation.setParams({ view: 'mine' }));
+  }, [navigation, viewName]);
 
   return (
     <Screen>

@@ -6,6 +6,7 @@ import { HeroCard } from '../../../../components/HeroCard';
 import { getConfirmedStep } from '../../../../entities/processes/processState';
 import { useTargetSummary } from '../../../../entities/processes/targets/useTargetSummary';
 import { useDueLabel } from '../../../../entities/processes/useDueLabel';
+import { useCurrentUser } from '../../../../entities/users/useCurrentUser';
 import { useUserNames } from '../../../../entities/users/useUserNames';
 
 export function StepHero({ process }) {
@@ -15,10 +16,13 @@ export function StepHero({ process }) {
   const { amountText } = useTargetSummary(process);
   const step = getConfirmedStep(process);
   const dueLabel = useDueLabel(step);
-  const requesterName = getUserName(process.requesterId, { isSelfYou: true });
+  const isOwnRequest = useCurrentUser().id === process.requesterId;
   const columns = [
     { label: t('home.hero.amount'), value: amountText },
-    { label: t('home.hero.from'), value: abbreviateName(requesterName) },
+    {
+      label: t('home.hero.from'),
+      value: !isOwnRequest && abbreviateName(getUserName(process.requesterId)),
+    },
     { label: t('home.hero.due'), value: dueLabel },
   ];
 
