@@ -102,7 +102,10 @@ test("takes the buyer of the organisation's own invoice as the counterparty", as
   const { employee } = await server.createTeam();
   const organisation = await employee.api.get('/organisation');
   await createCompany(employee, { name: 'Hotel Bałtyk', taxId: '5260250274' });
-  const bytes = buildInvoiceXml({ sellerName: `${organisation.name} Sp. z o.o.` });
+  const bytes = buildInvoiceXml({
+    sellerName: `${organisation.name} Sp. z o.o.`,
+    buyerName: 'Hotel',
+  });
 
   await pickFile(await openNewForm(employee), { ...INVOICE_FILE, bytes });
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { fillField, pressControl } from '../../../test/app/interactions';
 import { renderSignedInApp } from '../../../test/app/renderApp';
@@ -92,7 +92,8 @@ test('marks the linked document as pending after an offline rejection', async ()
   await fillField('Comment', 'The amount is wrong.');
   await pressSheetButton('Reject');
 
-  expect(await screen.findByRole('button', { name: /INV\/2027\/1.*Pending/ })).toBeOnTheScreen();
+  const documentRow = await screen.findByRole('button', { name: 'INV/2027/1' });
+  expect(await within(documentRow).findByText('Pending')).toBeOnTheScreen();
 });
 
 test('sends an offline approval after reconnecting', async () => {
