@@ -3,6 +3,7 @@ import { after, before, test } from 'node:test';
 import { PDFDocument } from 'pdf-lib';
 
 import { findText } from './support/findText.mjs';
+import { pressButton } from './support/pressButton.mjs';
 import { signIn } from './support/signIn.mjs';
 import { startPreview } from './support/startPreview.mjs';
 import { EMPTY_WORKSPACE, getTestLogin } from '../dev/server/testLogins.mjs';
@@ -27,16 +28,16 @@ async function createPdf() {
 }
 
 async function registerInvoiceWithWorkflow(page, title) {
-  await page.getByRole('button', { name: 'Document', exact: true }).click();
-  await page.getByRole('button', { name: 'Add attachment' }).click();
+  await pressButton(page, 'Document');
+  await pressButton(page, /Add attachment/);
   const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /Choose a file/ }).click();
+  await pressButton(page, /Choose a file/);
   await (await fileChooser).setFiles(await createPdf());
   await page.getByRole('textbox', { name: 'Title' }).fill(title);
   await page.getByRole('radio', { name: 'Invoice' }).click();
-  await page.getByRole('button', { name: /^Workflow/ }).click();
+  await pressButton(page, /^Workflow/);
   await page.getByRole('radio', { name: /Purchase invoice/ }).click();
-  await page.getByRole('button', { name: 'Save and register' }).click();
+  await pressButton(page, 'Save and register');
 }
 
 test('an invoice is registered and reaches the approver, who approves it', async t => {
@@ -47,7 +48,7 @@ test('an invoice is registered and reaches the approver, who approves it', async
   await findText(employee.page, /^INV\/\d{4}\/1$/).waitFor();
   await findText(approver.page, /Oak boards/).click();
   await findText(approver.page, 'Zażółć.pdf').waitFor();
-  await approver.page.getByRole('button', { name: 'Approve', exact: true }).click();
+  await pressButton(approver.page, 'Approve');
 
   await findText(employee.page, /Marta Zielińska · approved/).waitFor();
   assert.deepEqual([...employee.errors, ...approver.errors], []);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { findText } from './support/findText.mjs';
+import { pressButton } from './support/pressButton.mjs';
 import { signIn } from './support/signIn.mjs';
 import { startEmptyServer } from './support/startEmptyServer.mjs';
 import { startPreview } from './support/startPreview.mjs';
@@ -10,10 +11,6 @@ const WORKSPACE = 'tartak-lis';
 const ADMIN_EMAIL = 'ewa@tartak-lis.example';
 const EMPLOYEE_EMAIL = 'piotr@tartak-lis.example';
 const PASSWORD = 'a long enough password';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function createOrganisation(server) {
   return server.runCommand([

@@ -1,4 +1,4 @@
-import { readTranslations } from '../support/signIn.mjs';
+import { readTranslations } from '../support/readTranslations.mjs';
 
 /**
  * One action on a screen. `tap` and `fill` are translation keys.

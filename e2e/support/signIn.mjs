@@ -1,10 +1,4 @@
-import { readFile } from 'node:fs/promises';
-
-/** The app's texts, so that a test can find a control by its label in either language. */
-export async function readTranslations(language, namespace) {
-  const url = new URL(`../../src/i18n/${language}/${namespace}.json`, import.meta.url);
-  return JSON.parse(await readFile(url, 'utf8'));
-}
+import { readTranslations } from './readTranslations.mjs';
 
 /**
  * Signs in through the hosted page's popup, and resolves once the sign-in screen is gone.

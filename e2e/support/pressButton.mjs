@@ -1,0 +1,3 @@
+export function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
