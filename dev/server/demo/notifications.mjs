@@ -1,5 +1,5 @@
-import { processDueWork } from '../../../server/src/jobs/processDueWork.js';
 import { parsePage } from '../../../server/src/db/pages.js';
+import { processDueWork } from '../../../server/src/jobs/processDueWork.js';
 import {
   listNotifications,
   markAllRead,
