@@ -7,13 +7,13 @@ import { OptionSheet } from './sheet/OptionSheet';
 /** `value` is the array of selected option values. */
 export function FilterChip({ label, options, value, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
-  const isActive = value.length > 0;
+  const onlyOption = value.length === 1 && options.find(option => option.value === value[0]);
   return (
     <>
       <Chip
-        label={isActive ? joinParts([label, value.length]) : label}
+        label={joinParts([label, onlyOption ? onlyOption.label : value.length])}
         trailingIcon="chevron-down"
-        isSelected={isActive}
+        isSelected={value.length > 0}
         onPress={() => setIsOpen(true)}
       />
       <OptionSheet

@@ -6,7 +6,7 @@ import { SHADOWS } from '../theme/shadows';
 import { useTheme } from '../theme/ThemeProvider';
 
 function Segment({ label, count, isSelected, onPress }) {
-  const text = count ? joinParts([label, count]) : label;
+  const text = joinParts([label, count]);
   return (
     <Pressable
       role="tab"

@@ -1,4 +1,4 @@
-import { addSave, discardSave, dismissFailedChange, listFileKeys } from './queueRules';
+import { addSave, discardSave, dismissFailedChange, listFileKeys, requeueSave } from './queueRules';
 
 const RESPONSE_WAIT_MS = 2000;
 
@@ -99,8 +99,14 @@ export function createSaver({ platform, store, queue, files, canSend }, requestS
     requestSync();
   }
 
+  async function retryFailedSave(saveId) {
+    await queue.update(current => requeueSave(current, saveId));
+    requestSync();
+  }
+
   return {
     enqueueSave,
+    retryFailedSave,
     saveAndWait,
     subscribeToFailures,
     discardPendingSave,

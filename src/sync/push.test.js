@@ -88,6 +88,18 @@ test('keeps the input of a conflicting change', async () => {
   ]);
 });
 
+test('applies a retried save whose dependency was rejected', async () => {
+  const { device, record: company } = await startOfflineDevice(createCompany);
+  await device.save(buildUpdate('company', company, { taxId: '12' }));
+  const saveId = await device.save(buildUpdate('company', company, { name: 'Renamed' }));
+  await device.goOnline();
+
+  await device.getSession().sync.retryFailedSave(saveId);
+  await device.syncNow();
+
+  expect(device.getConfirmedRecord('company', company.id).name).toBe('Renamed');
+});
+
 test.each([403, 404, 422])('turns a change into a failed change on status %i', async status => {
   const { device } = await startOfflineDevice();
   await device.save(buildNewCompany());

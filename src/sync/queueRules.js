@@ -89,6 +89,17 @@ export function addSave(queue, save, changes) {
   });
 }
 
+export function isDependencyFailure({ problem }) {
+  return problem.code === DEPENDENCY_PROBLEM.code;
+}
+
+/** For a dependency failure only. Its changes were never sent, so their idempotency keys are unused. */
+export function requeueSave(queue, saveId) {
+  const failedChange = queue.failedChanges.find(item => item.saveId === saveId);
+  if (!failedChange) return queue;
+  return addSave(dismissFailedChange(queue, saveId), queue.saves[saveId], failedChange.changes);
+}
+
 export function removeAppliedChange(queue, changeId) {
   return pruneSaves({
     ...queue,

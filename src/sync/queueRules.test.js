@@ -8,6 +8,7 @@ import {
   findNextChange,
   listFileKeys,
   removeAppliedChange,
+  requeueSave,
 } from './queueRules';
 
 const EARLIER = '2027-01-10T08:00:00.000Z';
@@ -190,6 +191,18 @@ describe('failures', () => {
 
   test('an applied change releases its files', () => {
     expect(listFileKeys(removeAppliedChange(buildQueue(...changes), 'a'))).toEqual([]);
+  });
+
+  test('a requeued save no longer depends on the rejected change', () => {
+    const queue = requeueSave(failSave(buildQueue(...changes), rejection), 'b');
+
+    expect(queue.pendingChanges.at(-1)).toMatchObject({ id: 'b', dependsOnIds: [] });
+  });
+
+  test('requeuing a save twice queues it once', () => {
+    const queue = requeueSave(failSave(buildQueue(...changes), rejection), 'b');
+
+    expect(requeueSave(queue, 'b')).toEqual(queue);
   });
 
   test('discarding a save keeps the input of its dependants', () => {

@@ -38,6 +38,13 @@ export function selectFailedSave(state, saveId) {
   return selectFailedSaves(state).find(save => save.id === saveId);
 }
 
+/** Whether the record is missing because the change that creates it has failed. */
+export function selectHasFailedCreate(state, id) {
+  return state.queue.failedChanges.some(({ changes }) =>
+    changes.some(change => change.op === 'create' && change.entityId === id),
+  );
+}
+
 /** The number of saves that have failed or are flagged. */
 export function selectAttentionCount(state) {
   const flaggedSaves = selectPendingSaves(state).filter(save => save.isFlagged);

@@ -13,23 +13,14 @@ export function combineDateAndTime(date, time) {
 }
 
 /** The value is an ISO timestamp or null. With `onChange`, the caller stores a picked value. */
-export function DateTimeField({
-  control,
-  name,
-  label,
-  hint,
-  isClearable = false,
-  isDisabled,
-  hasError = false,
-  onChange,
-}) {
+export function DateTimeField({ control, name, label, hasError = false, onChange }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const date = field.value ? parseISO(field.value) : null;
-  const sharedProps = { date, isDisabled, hasError: hasError || fieldState.invalid };
+  const sharedProps = { date, hasError: hasError || fieldState.invalid };
   const setValue = onChange ?? field.onChange;
   return (
-    <Field label={label} hint={hint} error={fieldState.error}>
+    <Field label={label} error={fieldState.error}>
       <View className="flex-row gap-2.5">
         <View className="flex-[3]">
           <DateTimeButton
@@ -38,7 +29,6 @@ export function DateTimeField({
             label={`${label}: ${t('common.date')}`}
             placeholder={t('common.date')}
             onPick={picked => setValue(combineDateAndTime(picked, date ?? picked))}
-            onClear={isClearable ? () => field.onChange(null) : undefined}
           />
         </View>
         <View className="flex-[2]">

@@ -5,7 +5,7 @@ import { Field } from './Field';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Text } from '../Text';
 
-export function SwitchField({ control, name, label, hint, isDisabled = false }) {
+export function SwitchField({ control, name, label, hint }) {
   const { colors } = useTheme();
   const { field, fieldState } = useController({ control, name });
   return (
@@ -23,7 +23,6 @@ export function SwitchField({ control, name, label, hint, isDisabled = false }) 
           aria-label={label}
           value={Boolean(field.value)}
           onValueChange={field.onChange}
-          disabled={isDisabled}
           hitSlop={10}
           trackColor={{ false: colors.muted, true: colors.accent }}
           thumbColor={colors.paper}

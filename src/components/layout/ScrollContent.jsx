@@ -3,9 +3,9 @@ import { ScrollView } from 'react-native';
 import { useContentPadding } from './useContentPadding';
 import { useRefreshControl } from './useRefreshControl';
 
-export function ScrollContent({ onRefresh, hasFloatingButton = false, children }) {
+export function ScrollContent({ onRefresh, children }) {
   const refreshControl = useRefreshControl(onRefresh);
-  const padding = useContentPadding(hasFloatingButton);
+  const padding = useContentPadding();
   return (
     <ScrollView
       contentContainerStyle={{ flexGrow: 1, gap: 12, ...padding }}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 
-export function StackHeader({ title, actions, onBack }) {
+export function StackHeader({ title, actions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -14,7 +14,7 @@ export function StackHeader({ title, actions, onBack }) {
         <IconButton
           icon="chevron-back"
           label={t('common.back')}
-          onPress={onBack ?? (() => navigation.goBack())}
+          onPress={() => navigation.goBack()}
         />
       </View>
       <Text

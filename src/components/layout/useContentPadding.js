@@ -4,7 +4,7 @@ const SCREEN_PADDING = 16;
 const FLOATING_BUTTON_CLEARANCE = 72;
 
 /** The padding of scrolling content, which ends clear of the home bar and the floating button. */
-export function useContentPadding(hasFloatingButton) {
+export function useContentPadding(hasFloatingButton = false) {
   const { bottom } = useSafeAreaInsets();
   return {
     paddingHorizontal: SCREEN_PADDING,

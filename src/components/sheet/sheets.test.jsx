@@ -50,6 +50,7 @@ test('a search sheet reports the chosen item', async () => {
     <OpenSheet
       component={SearchSheet}
       query=""
+      onQueryChange={() => {}}
       items={[item]}
       getRow={({ name }) => ({ title: name })}
       onSelect={onSelect}
@@ -66,6 +67,7 @@ test('a search sheet names its selected item as selected', async () => {
     <OpenSheet
       component={SearchSheet}
       query=""
+      onQueryChange={() => {}}
       items={[{ id: 'a', name: 'Hotel Bałtyk' }]}
       getRow={({ name }) => ({ title: name })}
       selectedId="a"
@@ -85,7 +87,7 @@ test('a filter chip adds a checked option to its value', async () => {
     <FilterChip label="Status" options={options} value={['draft']} onChange={onChange} />,
   );
 
-  await pressControl('Status · 1');
+  await pressControl('Status · Draft');
   fireEvent.press(screen.getByRole('checkbox', { name: 'Approved' }));
 
   expect(onChange).toHaveBeenCalledWith(['draft', 'approved']);

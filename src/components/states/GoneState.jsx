@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from './EmptyState';
 
-export function GoneState({ title, message }) {
+export function GoneState() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <EmptyState
       icon="eye-off-outline"
       tone="neutral"
-      title={title ?? t('common.gone.title')}
-      message={message ?? t('common.gone.message')}
+      title={t('common.gone.title')}
+      message={t('common.gone.message')}
       action={{
         label: t('common.gone.action'),
         variant: 'secondary',

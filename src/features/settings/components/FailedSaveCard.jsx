@@ -7,9 +7,15 @@ import { Card } from '../../../components/Card';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { joinParts } from '../../../components/joinParts';
 import { Text } from '../../../components/Text';
-import { describeFailure } from '../../../entities/saves/describeFailure';
+import { showToast } from '../../../components/toast/showToast';
+import {
+  describeFailure,
+  describeProblem,
+  toStorageProblem,
+} from '../../../entities/saves/describeFailure';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useSession } from '../../../session/SessionContext';
+import { isDependencyFailure } from '../../../sync/queueRules';
 import { describeCause } from '../descriptions/describeCause';
 import { describeChanges } from '../descriptions/describeChanges';
 import { useConfirmedRemoval } from '../hooks/useConfirmedRemoval';
@@ -28,6 +34,13 @@ export function FailedSaveCard({ save }) {
 
   const reopenForm = () =>
     navigation.navigate(form.routeName, { ...form.params, failedSaveId: save.id });
+
+  const retrySave = () =>
+    sync
+      .retryFailedSave(save.id)
+      .catch(error =>
+        showToast({ tone: 'danger', message: describeProblem(t, toStorageProblem(error)) }),
+      );
 
   return (
     <Card className="gap-2.5">
@@ -56,6 +69,7 @@ export function FailedSaveCard({ save }) {
             onPress={reopenForm}
           />
         )}
+        {isDependencyFailure(save) && <Chip label={t('common.retry')} onPress={retrySave} />}
         <Chip label={t('settings.dismissal.action')} onPress={() => dismissSave(save)} />
       </ChipRow>
     </Card>
