@@ -2,7 +2,7 @@ import { resolveApproverId } from './assignees.js';
 import { hasFinanceAccess, isAdmin } from './users.js';
 import { checkRequired, checkText, collectErrors, trimToNull } from './validation.js';
 
-const EDITABLE_CLAIM_STATUSES = ['draft', 'rejected'];
+export const EDITABLE_CLAIM_STATUSES = ['draft', 'rejected'];
 /** The claimant can still act on these. */
 export const OPEN_CLAIM_STATUSES = [...EDITABLE_CLAIM_STATUSES, 'submitted'];
 /** Users with `canManageFinance` read these. */

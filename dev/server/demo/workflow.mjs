@@ -2,12 +2,8 @@ import { getActiveStep } from '@parafa/domain/processes';
 
 import { PROCESSES } from './processRows.mjs';
 import { findProcess } from '../../../server/src/modules/workflow/repository.js';
-import {
-  cancelProcess,
-  decideStep,
-  reassignStep,
-  startProcess,
-} from '../../../server/src/modules/workflow/service.js';
+import { cancelProcess, startProcess } from '../../../server/src/modules/workflow/service.js';
+import { decideStep, reassignStep } from '../../../server/src/modules/workflow/stepService.js';
 
 function runCommand(context, { users, getId }, process, [command, text, assignee]) {
   const { key, title, description } = process;

@@ -1,11 +1,7 @@
 import { rateLimit } from 'express-rate-limit';
 
 import { ProblemError } from './errors.js';
-
-export function setRetryAfter(request, response) {
-  const remainingSeconds = Math.ceil((request.rateLimit.resetTime - Date.now()) / 1000);
-  response.set('Retry-After', String(Math.max(remainingSeconds, 1)));
-}
+import { setRetryAfter } from './setRetryAfter.js';
 
 /** Counts by user rather than by address, because an office shares one address. */
 export function createUserRateLimiter({ rateLimitPerMinute }) {

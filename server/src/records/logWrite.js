@@ -1,3 +1,5 @@
+import { addMilliseconds } from '@parafa/domain/periods';
+
 import { refreshReaders, removeReaders } from '../access/readerIndex.js';
 import { insertAuditEvent } from '../db/auditLog.js';
 import { moveToEndOfChangeLog } from '../db/changeLog.js';
@@ -8,7 +10,7 @@ import { deleteNotificationsOfRecord, notifyOfWrite } from '../modules/notificat
 function advanceUpdatedAt({ database, now }, entity, id) {
   const table = ENTITY_TABLES[entity];
   const previous = database.getValue(`SELECT updated_at FROM ${table} WHERE id = @id`, { id });
-  const updatedAt = previous >= now ? new Date(Date.parse(previous) + 1).toISOString() : now;
+  const updatedAt = previous >= now ? addMilliseconds(previous, 1) : now;
   database.execute(`UPDATE ${table} SET updated_at = @updatedAt WHERE id = @id`, { id, updatedAt });
   return updatedAt;
 }

@@ -59,3 +59,12 @@ export function getReadableRecord(context, entity, id) {
 export function checkReference({ database, user }, entity, id) {
   return id && !canRead(database, user, { entity, id }) ? 'not_found' : null;
 }
+
+export function checkReferences(context, entity, ids) {
+  return ids.some(id => checkReference(context, entity, id)) ? 'not_found' : null;
+}
+
+/** The field error code for an optional user who is given work, or null. */
+export function checkActiveUser(context, id) {
+  return id && !findReadableRecord(context, 'user', id)?.active ? 'not_found' : null;
+}

@@ -6,6 +6,7 @@ import { assertFieldError, assertProblem } from '../support/assertions.js';
 import { addTeam, createTeam } from '../support/createTeam.js';
 import { createDraft, createRegisteredDocument, postDocument } from '../support/documents.js';
 import { createComment, patchRecord } from '../support/records.js';
+import { deactivateUser } from '../support/users.js';
 
 for (const [fields, field, code] of [
   [{ title: ' ' }, 'title', 'required'],
@@ -129,3 +130,12 @@ for (const [command, code] of [
     assertProblem(await employee.post(`/documents/${id}/${command}`), 409, code);
   });
 }
+
+test('rejects a deactivated user as a new addressee', async t => {
+  const { admin, employee, colleague } = await createTeam(t);
+  await deactivateUser(admin, colleague, employee);
+
+  const response = await postDocument(employee, { addresseeId: colleague.id });
+
+  assertFieldError(response, 'addresseeId', 'not_found');
+});

@@ -4,10 +4,11 @@ import { test } from 'node:test';
 import { createClaimTeam } from '../support/claims.js';
 import { addUser, createTeam } from '../support/createTeam.js';
 import { listKinds } from '../support/notifications.js';
-import { getRecord, listValues } from '../support/records.js';
+import { getRecord, listValues, patchRecord } from '../support/records.js';
 import { deactivateUser } from '../support/users.js';
 import {
   ADMIN_APPROVAL,
+  buildTaskStep,
   createTemplate,
   postCancellation,
   runStepCommand,
@@ -86,4 +87,30 @@ test("does not hand a claim's process to a successor who is its claimant", async
   await deactivateUser(admin, approver, claimant);
 
   assert.equal((await getRecord(admin, PATH, process)).ownerId, admin.id);
+});
+
+test("hands an approval to the requester's manager when its holder becomes an employee", async t => {
+  const { admin, approver, employee, server, orgId } = await createTeam(t);
+  const holder = addUser(server, { orgId, role: 'approver' });
+  const { process } = await startDocumentProcess({ admin, starter: employee });
+  await runStepCommand(approver, process, 'reassign', { assigneeId: holder.id });
+
+  await patchRecord(admin, '/users', await getRecord(admin, '/users', holder), {
+    role: 'employee',
+  }).expect(200);
+
+  assert.equal((await getRecord(admin, PATH, process)).steps[0].assigneeId, approver.id);
+});
+
+test('keeps an approval with the user whom its template names after their demotion', async t => {
+  const { admin, employee, server, orgId } = await createTeam(t);
+  const holder = addUser(server, { orgId, role: 'approver' });
+  const steps = [{ ...buildTaskStep(holder), kind: 'approval' }];
+  const { process } = await startDocumentProcess({ admin, starter: employee, steps });
+
+  await patchRecord(admin, '/users', await getRecord(admin, '/users', holder), {
+    role: 'employee',
+  }).expect(200);
+
+  assert.equal((await getRecord(admin, PATH, process)).steps[0].assigneeId, holder.id);
 });

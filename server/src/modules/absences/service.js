@@ -11,8 +11,8 @@ import { findClaim } from '../claims/repository.js';
 import { getLocalDate } from '../organisations/localTime.js';
 import { listActiveUsers } from '../users/repository.js';
 import { assertUserActive } from '../users/service.js';
+import { commitProcess } from '../workflow/commitProcess.js';
 import { findProcess } from '../workflow/repository.js';
-import { commitProcess } from '../workflow/service.js';
 
 export function commitAbsence(context, id, absence) {
   saveAbsence(context.database, id, absence);

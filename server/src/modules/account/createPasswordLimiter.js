@@ -1,7 +1,7 @@
 import { rateLimit } from 'express-rate-limit';
 
-import { setRetryAfter } from '../../http/createUserRateLimiter.js';
 import { ProblemError } from '../../http/errors.js';
+import { setRetryAfter } from '../../http/setRetryAfter.js';
 import { FAILURE_WINDOW_MS, MAX_FAILURES_PER_ACCOUNT } from '../auth/pages/signInLimiters.js';
 
 /** Counts, by user, the requests for which the route did not set `request.isCurrentPasswordValid`. */

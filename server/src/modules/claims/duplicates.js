@@ -1,4 +1,7 @@
+import { EDITABLE_CLAIM_STATUSES } from '@parafa/domain/claimFlow';
+
 import { moveToEndOfChangeLog } from '../../db/changeLog.js';
+import { toSqlList } from '../../db/toSqlList.js';
 
 /** The condition on `other` under which it looks like `line`, by the reason that it gives. */
 const MATCH_CONDITIONS = {
@@ -13,7 +16,7 @@ function buildReasonCase([reason, condition]) {
     SELECT 1 FROM expense_lines AS other
     WHERE ${condition} AND other.rowid != line.rowid AND (other.claim_id = line.claim_id
       OR (SELECT status FROM expense_claims AS parent WHERE parent.id = other.claim_id)
-        IN ('submitted', 'approved', 'paid'))) THEN '${reason}'`;
+        NOT IN ${toSqlList(EDITABLE_CLAIM_STATUSES)})) THEN '${reason}'`;
 }
 
 /** The `duplicateReason` of the row that is aliased as `line`. */

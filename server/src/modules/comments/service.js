@@ -4,12 +4,13 @@ import {
   editComment,
   validateComment,
 } from '@parafa/domain/comments';
+import { getChangedFields, hasFields } from '@parafa/domain/records';
 import { collectErrors } from '@parafa/domain/validation';
 
 import { deleteCommentRow, listCommentIds, saveComment } from './repository.js';
 import { assertPermitted, assertValid } from '../../http/errors.js';
 import { logDeletion, logWrite } from '../../records/logWrite.js';
-import { checkReference, getReadableRecord } from '../../records/readableRecords.js';
+import { checkReferences, getReadableRecord } from '../../records/readableRecords.js';
 import { assertIdUnused, assertNoConflict } from '../../records/writeGuards.js';
 
 function getOwnComment(context, id, baseUpdatedAt) {
@@ -19,13 +20,18 @@ function getOwnComment(context, id, baseUpdatedAt) {
   return comment;
 }
 
-function commitComment(context, comment, action) {
-  assertValid(validateComment(comment));
-  const hasUnknownUser = comment.mentionedUserIds.some(id => checkReference(context, 'user', id));
-  assertValid(collectErrors({ mentionedUserIds: hasUnknownUser && 'not_found' }));
+function commitComment(context, { action, previous, comment }) {
+  assertValid([
+    ...validateComment(comment),
+    ...collectErrors({
+      mentionedUserIds: checkReferences(context, 'user', comment.mentionedUserIds),
+    }),
+  ]);
 
+  const fields = getChangedFields(previous, comment, ['body', 'mentionedUserIds']);
+  if (!hasFields(fields)) return;
   saveComment(context.database, { ...comment, orgId: context.orgId });
-  logWrite(context, { entity: 'comment', id: comment.id, action, fields: { body: comment.body } });
+  logWrite(context, { entity: 'comment', id: comment.id, action, fields });
 }
 
 function removeComment(context, id) {
@@ -36,12 +42,12 @@ function removeComment(context, id) {
 export function createComment(context, input) {
   getReadableRecord(context, input.targetType, input.targetId);
   assertIdUnused(context, 'comment', input.id);
-  commitComment(context, buildComment(input, context), 'create');
+  commitComment(context, { action: 'create', previous: {}, comment: buildComment(input, context) });
 }
 
 export function updateComment(context, id, input) {
-  const comment = getOwnComment(context, id, input.baseUpdatedAt);
-  commitComment(context, editComment(comment, input), 'update');
+  const previous = getOwnComment(context, id, input.baseUpdatedAt);
+  commitComment(context, { action: 'update', previous, comment: editComment(previous, input) });
 }
 
 export function deleteComment(context, id, { baseUpdatedAt }) {

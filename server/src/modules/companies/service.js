@@ -5,7 +5,7 @@ import {
   validateCompany,
 } from '@parafa/domain/companies';
 import { normalizePhoneField } from '@parafa/domain/phones';
-import { getChangedFields, hasFields, pickFields } from '@parafa/domain/records';
+import { getChangedFields, hasFields } from '@parafa/domain/records';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 
 import { propagateCompanyName } from './propagateCompanyName.js';
@@ -16,18 +16,19 @@ import { logWrite } from '../../records/logWrite.js';
 import { getReadableRecord } from '../../records/readableRecords.js';
 import { assertIdUnused, assertNoConflict } from '../../records/writeGuards.js';
 
+function commitCompany(context, { action, previous, company }) {
+  const fields = getChangedFields(previous, company, [...COMPANY_FIELDS, 'active']);
+  if (!hasFields(fields)) return;
+  saveCompany(context.database, { ...company, orgId: context.orgId });
+  if (action === 'update' && 'name' in fields) propagateCompanyName(context.database, company);
+  logWrite(context, { entity: 'company', id: company.id, action, fields });
+}
+
 export function createCompany(context, input) {
   assertIdUnused(context, 'company', input.id);
   const company = buildCompany(normalizePhoneField(input, parsePhoneNumberFromString), context);
   assertValid(validateCompany(company, parsePhoneNumberFromString));
-
-  saveCompany(context.database, { ...company, orgId: context.orgId });
-  logWrite(context, {
-    entity: 'company',
-    id: company.id,
-    action: 'create',
-    fields: pickFields(company, COMPANY_FIELDS),
-  });
+  commitCompany(context, { action: 'create', previous: {}, company });
 }
 
 function getCompanyForWrite(context, id, baseUpdatedAt) {
@@ -40,27 +41,17 @@ export function updateCompany(context, id, input) {
   const previous = getCompanyForWrite(context, id, input.baseUpdatedAt);
   const company = editCompany(previous, normalizePhoneField(input, parsePhoneNumberFromString));
   assertValid(validateCompany(company, parsePhoneNumberFromString));
-
-  const fields = getChangedFields(previous, company, COMPANY_FIELDS);
-  if (!hasFields(fields)) return;
-  saveCompany(context.database, company);
-  if ('name' in fields) propagateCompanyName(context.database, company);
-  logWrite(context, { entity: 'company', id, action: 'update', fields });
-}
-
-function setActive(context, company, active) {
-  if (company.active === active) return;
-  saveCompany(context.database, { ...company, active });
-  const action = active ? 'unarchive' : 'archive';
-  logWrite(context, { entity: 'company', id: company.id, action, fields: { active } });
+  commitCompany(context, { action: 'update', previous, company });
 }
 
 export function archiveCompany(context, id, { baseUpdatedAt }) {
-  setActive(context, getCompanyForWrite(context, id, baseUpdatedAt), false);
+  const previous = getCompanyForWrite(context, id, baseUpdatedAt);
+  commitCompany(context, { action: 'archive', previous, company: { ...previous, active: false } });
 }
 
 export function unarchiveCompany(context, id, { baseUpdatedAt }) {
-  setActive(context, getCompanyForWrite(context, id, baseUpdatedAt), true);
+  const previous = getCompanyForWrite(context, id, baseUpdatedAt);
+  commitCompany(context, { action: 'unarchive', previous, company: { ...previous, active: true } });
 }
 
 export function deleteCompany(context, id, { baseUpdatedAt }) {

@@ -6,6 +6,7 @@ import { getAccessPredicate } from '../../access/accessPredicate.js';
 import { toAmountSql, toBooleanSql } from '../../db/jsonColumns.js';
 import { listBySortKey, listNewestFirst } from '../../db/pages.js';
 import { removeFromSearchIndex, updateSearchIndex } from '../../db/searchIndex.js';
+import { toSqlList } from '../../db/toSqlList.js';
 import { DUPLICATE_OF_REGISTER_NO_SQL, updateInvoiceKey } from '../invoices/repository.js';
 
 const DOCUMENT_JSON = `json_object(
@@ -37,7 +38,7 @@ function toRow(document) {
 }
 
 const UNPAID_INVOICE_SQL = `documents.type = 'invoice' AND documents.paid_at IS NULL
-  AND documents.status IN (${PAYABLE_STATUSES.map(status => `'${status}'`).join(', ')})`;
+  AND documents.status IN ${toSqlList(PAYABLE_STATUSES)}`;
 
 export const DOCUMENT_LIST = {
   entity: 'document',

@@ -23,7 +23,12 @@ import {
 } from './repository.js';
 import { assertPermitted, assertValid } from '../../http/errors.js';
 import { logDeletion, logWrite } from '../../records/logWrite.js';
-import { checkReference, getReadableRecord } from '../../records/readableRecords.js';
+import {
+  checkActiveUser,
+  checkReference,
+  checkReferences,
+  getReadableRecord,
+} from '../../records/readableRecords.js';
 import { assertIdUnused, assertNoConflict, assertState } from '../../records/writeGuards.js';
 import { deleteCommentsOfTarget } from '../comments/service.js';
 import { setFileUses } from '../files/repository.js';
@@ -69,11 +74,12 @@ function applyDefaultCurrency({ database, orgId }, document) {
 }
 
 function assertValidDocument(context, document, previous) {
+  const isNewAddressee = document.addresseeId !== previous?.addresseeId;
   assertValid([
     ...validateDocument(document, previous),
     ...collectErrors({
       counterpartyId: checkReference(context, 'company', document.counterpartyId),
-      addresseeId: checkReference(context, 'user', document.addresseeId),
+      addresseeId: isNewAddressee && checkActiveUser(context, document.addresseeId),
     }),
   ]);
 }
@@ -142,9 +148,12 @@ export function shareDocument(context, id, input) {
   const previous = getManagedDocument(context, id, input.baseUpdatedAt);
   assertState(previous.status === 'draft' && 'document_is_draft', 'document', previous);
   const document = setSharing(previous, input);
-  const hasUnknownUser = document.sharedWithUserIds.some(userId =>
-    checkReference(context, 'user', userId),
+  assertValid(
+    collectErrors({
+      sharedWithUserIds: checkReferences(context, 'user', document.sharedWithUserIds),
+    }),
   );
-  assertValid(collectErrors({ sharedWithUserIds: hasUnknownUser && 'not_found' }));
+
+  if (!hasFields(getChangedFields(previous, document, AUDITED_FIELDS))) return;
   commitDocument(context, { action: 'share', previous, document });
 }

@@ -12,7 +12,7 @@ import { deleteEventRow, saveEvent } from './repository.js';
 import { assertPermitted, assertValid } from '../../http/errors.js';
 import { logDeletion, logWrite } from '../../records/logWrite.js';
 import { normalizePeriod } from '../../records/periodInput.js';
-import { checkReference, getReadableRecord } from '../../records/readableRecords.js';
+import { checkReferences, getReadableRecord } from '../../records/readableRecords.js';
 import { assertIdUnused, assertNoConflict } from '../../records/writeGuards.js';
 import { cancelEventBooking, getSlotOptions, saveEventBooking } from '../bookings/service.js';
 
@@ -30,10 +30,9 @@ export function commitEvent(context, { action, previous, event }) {
 }
 
 function assertValidEvent(context, event, previous) {
-  const hasUnknownAttendee = event.attendeeIds.some(id => checkReference(context, 'user', id));
   assertValid([
     ...validateEvent(event, { previous, ...getSlotOptions(context, event) }),
-    ...collectErrors({ attendeeIds: hasUnknownAttendee && 'not_found' }),
+    ...collectErrors({ attendeeIds: checkReferences(context, 'user', event.attendeeIds) }),
   ]);
 }
 

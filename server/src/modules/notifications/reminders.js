@@ -1,4 +1,8 @@
+import { PAYABLE_STATUSES } from '@parafa/domain/invoicePayments';
+import { addMilliseconds } from '@parafa/domain/periods';
+
 import { insertNotification } from './repository.js';
+import { toSqlList } from '../../db/toSqlList.js';
 import { getLocalDate } from '../organisations/localTime.js';
 
 const DUE_SOON_MS = 24 * 60 * 60 * 1000;
@@ -24,7 +28,7 @@ function buildDocumentQuery(type, noticeDays, recipientColumn) {
       ${recipientColumn} AS recipientId, 'due/' || due_date AS occurrenceKey
     FROM documents INDEXED BY documents_by_due_date
     WHERE org_id = @orgId AND due_date BETWEEN @today AND date(@today, '+${noticeDays} days')
-      AND type = '${type}' AND status IN ('registered', 'in_workflow', 'approved')
+      AND type = '${type}' AND status IN ${toSqlList(PAYABLE_STATUSES)}
       AND paid_at IS NULL`;
 }
 
@@ -71,7 +75,7 @@ export function raiseReminders(context, reminderSql, limit) {
       now,
       limit,
       today: getLocalDate(context),
-      dueSoonUntil: new Date(Date.parse(now) + DUE_SOON_MS).toISOString(),
+      dueSoonUntil: addMilliseconds(now, DUE_SOON_MS),
     },
   );
   for (const reminder of reminders) insertNotification(context, reminder);

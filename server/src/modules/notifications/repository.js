@@ -5,10 +5,10 @@ import { ENTITY_TABLES } from '../../db/entityTables.js';
 import { toBooleanSql } from '../../db/jsonColumns.js';
 import { listNewestFirst } from '../../db/pages.js';
 
-export const TARGET_TYPES = ['document', 'event', 'expense_claim', 'process', 'task'];
+export const NOTIFIED_ENTITIES = ['document', 'event', 'expense_claim', 'process', 'task'];
 
 /** The title is read from the target on each request, so a notification stores none of its content. */
-const TITLE_CASES = TARGET_TYPES.map(
+const TITLE_CASES = NOTIFIED_ENTITIES.map(
   type =>
     `WHEN '${type}' THEN (SELECT title FROM ${ENTITY_TABLES[type]} WHERE sequence = target_sequence)`,
 );

@@ -2,7 +2,7 @@ import {
   deleteNotifications,
   markTargetRead,
   republishNotifications,
-  TARGET_TYPES,
+  NOTIFIED_ENTITIES,
 } from './repository.js';
 import { notifyOfClaim } from './sources/notifyOfClaim.js';
 import { notifyOfComment } from './sources/notifyOfComment.js';
@@ -27,7 +27,7 @@ const BULK_ACTIONS = ['transfer', 'substitute'];
 
 export function notifyOfWrite(context, { entity, id, action, fields = {} }) {
   const isDirectChange = action !== 'create' && !BULK_ACTIONS.includes(action);
-  if (isDirectChange && TARGET_TYPES.includes(entity)) markTargetRead(context, id);
+  if (isDirectChange && NOTIFIED_ENTITIES.includes(entity)) markTargetRead(context, id);
   // A notification shows its target's current title.
   if (action !== 'create' && 'title' in fields) {
     republishNotifications(context, { targetType: entity, targetId: id });
@@ -40,7 +40,7 @@ export function deleteNotificationsOfRecord(context, { entity, id }) {
   if (entity === 'comment') {
     const { targetType, targetId } = findComment(context.database, id);
     deleteNotifications(context, { targetType, targetId, occurrenceKey: id });
-  } else if (TARGET_TYPES.includes(entity)) {
+  } else if (NOTIFIED_ENTITIES.includes(entity)) {
     deleteNotifications(context, { targetType: entity, targetId: id });
   }
 }

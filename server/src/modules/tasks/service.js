@@ -15,12 +15,13 @@ import { deleteTaskRow, saveTask } from './repository.js';
 import { assertPermitted, assertValid } from '../../http/errors.js';
 import { logDeletion, logWrite } from '../../records/logWrite.js';
 import {
+  checkActiveUser,
   checkReference,
-  findReadableRecord,
   getReadableRecord,
 } from '../../records/readableRecords.js';
 import { assertIdUnused, assertNoConflict, toUtcTimestamp } from '../../records/writeGuards.js';
 import { deleteCommentsOfTarget } from '../comments/service.js';
+import { findUser } from '../users/repository.js';
 
 const AUDITED_FIELDS = [...TASK_FIELDS, 'status', 'creatorId'];
 
@@ -30,10 +31,6 @@ export function commitTask(context, { action, previous, task }) {
   if (!hasFields(fields)) return;
   saveTask(context.database, { ...task, orgId: context.orgId });
   logWrite(context, { entity: 'task', id: task.id, action, fields });
-}
-
-function isActiveUser(context, id) {
-  return findReadableRecord(context, 'user', id)?.active === true;
 }
 
 function normalizeDueAt(input) {
@@ -48,7 +45,7 @@ function assertValidTask(context, task, previous) {
   assertValid([
     ...validateTask(task),
     ...collectErrors({
-      assigneeId: isNewAssignee && !isActiveUser(context, assigneeId) && 'not_found',
+      assigneeId: isNewAssignee && checkActiveUser(context, assigneeId),
       relatedId: isNewRelation && relatedType && checkReference(context, relatedType, relatedId),
     }),
   ]);
@@ -101,7 +98,7 @@ export function reopenTask(context, id, { baseUpdatedAt }) {
   const previous = getCompletableTask(context, id);
   if (previous.status === 'open') return;
   assertNoConflict(context, 'task', id, baseUpdatedAt);
-  const assigneeId = isActiveUser(context, previous.assigneeId)
+  const assigneeId = findUser(context.database, previous.assigneeId).active
     ? previous.assigneeId
     : context.userId;
   commitTask(context, {

@@ -1,6 +1,7 @@
 import { getChangedFields, hasFields, pickFields } from '@parafa/domain/records';
 import {
   buildUser,
+  canApprove,
   editUser,
   isAdmin,
   listAccessChangeUserIds,
@@ -25,6 +26,7 @@ import { getReadableRecord } from '../../records/readableRecords.js';
 import { assertIdUnused, assertNoConflict } from '../../records/writeGuards.js';
 import { issueActivationUrl } from '../auth/activation.js';
 import { rerouteClaims } from '../claims/rerouteClaims.js';
+import { rerouteApprovals } from '../workflow/rerouteApprovals.js';
 
 function assertValidUser({ database, orgId }, user, activeUsers) {
   const emailOwnerId = findUserIdByEmail(database, { orgId, email: user.email });
@@ -86,6 +88,7 @@ export function updateUser(context, id, input) {
   assertValidUser(context, user, listActiveUsers(context.database, context.orgId));
   commitUser(context, { action: 'update', previous, user });
   rerouteClaims(context, id);
+  if (canApprove(previous) && !canApprove(user)) rerouteApprovals(context, id);
 }
 
 export function createActivationLink(context, id, publicUrl) {

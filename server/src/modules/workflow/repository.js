@@ -66,6 +66,16 @@ export function findProcessIdOfStep(database, id) {
   return database.getValue('SELECT process_id FROM steps WHERE id = @id', { id }) ?? null;
 }
 
+/** The processes whose active approval `userId` holds as an approver or admin, rather than by name. */
+export function listProcessIdsAwaitingRole(database, userId) {
+  return database.getValues(
+    `SELECT process_id FROM steps
+     WHERE assignee_id = @userId AND status = 'active' AND kind = 'approval'
+       AND assignee_user_id IS NOT @userId AND assignee_role IS NOT 'employee'`,
+    { userId },
+  );
+}
+
 /** The user's own steps with one status, newest first. An assignee may always read their process. */
 export function listOwnSteps(database, user, { status, cursor, limit }) {
   const sequences = database.getValues(

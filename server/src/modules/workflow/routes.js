@@ -2,13 +2,8 @@ import { DECISIONS } from '@parafa/domain/processes';
 import { Router } from 'express';
 
 import { findProcessIdOfStep, listOwnSteps, listProcesses } from './repository.js';
-import {
-  cancelProcess,
-  decideStep,
-  getReadableStep,
-  reassignStep,
-  startProcess,
-} from './service.js';
+import { cancelProcess, startProcess } from './service.js';
+import { decideStep, getReadableStep, reassignStep } from './stepService.js';
 import { handleCreate, handleList, handleRead, handleUpdate } from '../../http/handlers.js';
 import { respondToWrite } from '../../http/respondToWrite.js';
 

@@ -3,7 +3,7 @@ import { normalizeEmail } from '@parafa/domain/users';
 import { rateLimit } from 'express-rate-limit';
 
 import { readCredentials } from './pageParameters.js';
-import { setRetryAfter } from '../../../http/createUserRateLimiter.js';
+import { setRetryAfter } from '../../../http/setRetryAfter.js';
 import { hashToken } from '../randomTokens.js';
 
 export const MAX_FAILURES_PER_ACCOUNT = 10;

@@ -1,6 +1,6 @@
 import { findClaim } from '../../claims/repository.js';
+import { commitProcess } from '../../workflow/commitProcess.js';
 import { findProcess } from '../../workflow/repository.js';
-import { commitProcess } from '../../workflow/service.js';
 
 /** A claim's process replaces its approver's decision, and the successor may be the claimant. */
 function resolveNewOwnerId(database, process, successor) {

@@ -1,7 +1,7 @@
 import { transferOpenSteps } from '@parafa/domain/successors';
 
+import { commitProcess } from '../../workflow/commitProcess.js';
 import { findProcess } from '../../workflow/repository.js';
-import { commitProcess } from '../../workflow/service.js';
 import { listActiveUsers } from '../repository.js';
 
 /** The history names each process's first transferred step. */
