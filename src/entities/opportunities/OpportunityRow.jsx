@@ -7,6 +7,7 @@ import { applyRunningProcess } from './applyRunningProcess';
 import { OpportunityBadges } from './OpportunityBadges';
 import { Avatar } from '../../components/Avatar';
 import { RowFrame } from '../../components/list/RowFrame';
+import { TitleWithValue } from '../../components/list/TitleWithValue';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
 import {
@@ -28,14 +29,7 @@ export const OpportunityRow = memo(function OpportunityRow({ opportunity, isStag
   return (
     <RowFrame onPress={() => navigation.navigate('OpportunityDetail', { id })}>
       <View className="flex-1 gap-px">
-        <View className="flex-row justify-between gap-3">
-          <Text variant="bodyStrong" numberOfLines={3} className="flex-1">
-            {title}
-          </Text>
-          <Text variant="bodyStrong" isTabular className="max-w-[60%]">
-            {formatMoney(value, currency)}
-          </Text>
-        </View>
+        <TitleWithValue title={title} value={formatMoney(value, currency)} />
         <Text variant="small" color="muted" numberOfLines={1}>
           {companyName}
         </Text>

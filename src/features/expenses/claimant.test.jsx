@@ -95,6 +95,18 @@ test('submits an offline claim once when the first response is lost', async () =
   ]);
 });
 
+test('keeps a notice on a claim whose line was refused', async () => {
+  const { setOnline } = await openDraft([{}]);
+  await setOnline(false);
+  await addLine('5');
+  await server.addFault({ method: 'POST', pathPrefix: '/expenses', status: 422 });
+
+  await setOnline(true);
+
+  // One is the toast, which disappears.
+  await waitFor(() => expect(screen.getAllByText(/wasn’t saved$/)).toHaveLength(2));
+});
+
 test('puts a receipt into a draft claim in five taps from Home', async () => {
   const { employee } = await server.createTeam();
   await renderSignedInApp(server, employee);

@@ -40,6 +40,12 @@ test("previews each row's errors and duplicates", async () => {
   expect(screen.getByText('The file has this in another row.')).toBeOnTheScreen();
 });
 
+test('names the allowed values of a choice column', async () => {
+  await pickFile(await openImport(), 'Nazwa;Active\nAlfa;maybe');
+
+  expect(await screen.findByText(/^Active: Use one of these: Yes or No/)).toBeOnTheScreen();
+});
+
 test('lists the skipped rows after an import', async () => {
   await pickFile(await openImport(), 'Nazwa;NIP\nAlfa;\nBeta;12');
 

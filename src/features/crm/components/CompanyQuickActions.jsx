@@ -1,23 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { CallQuickAction } from './CallQuickAction';
 import { QuickAction, QuickActionRow } from '../../../components/QuickAction';
-import { useContactLinks } from '../hooks/useContactLinks';
 
 export function CompanyQuickActions({ company: { id: companyId, phone } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { callPhone } = useContactLinks();
 
   return (
     <QuickActionRow>
-      {phone !== null && (
-        <QuickAction
-          label={t('crm.link.call')}
-          icon="call-outline"
-          onPress={() => callPhone(phone)}
-        />
-      )}
+      {phone !== null && <CallQuickAction phone={phone} />}
       <QuickAction
         label={t('crm.activity.addNote')}
         icon="chatbubble-outline"

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { CallQuickAction } from './CallQuickAction';
 import { DetailRow } from '../../../components/list/DetailRow';
 import { RowGroup } from '../../../components/list/RowGroup';
 import { QuickAction, QuickActionRow } from '../../../components/QuickAction';
@@ -15,13 +16,7 @@ export function ContactChannels({ contact }) {
   return (
     <>
       <QuickActionRow>
-        {phone !== null && (
-          <QuickAction
-            label={t('crm.link.call')}
-            icon="call-outline"
-            onPress={() => callPhone(phone)}
-          />
-        )}
+        {phone !== null && <CallQuickAction phone={phone} />}
         {email !== null && (
           <QuickAction
             label={t('crm.link.write')}

@@ -7,9 +7,9 @@ import { Text } from '../../../components/Text';
 /** The top of a company's or a contact's detail. Empty `lines` are skipped. */
 export function ProfileHeading({ record, lines }) {
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row items-start gap-3">
       <Avatar name={record.name} size="extraLarge" />
-      <View className="flex-1 items-start gap-0.5">
+      <View className="flex-1 items-start gap-0.5 self-center">
         <Text variant="title" role="heading" selectable>
           {record.name}
         </Text>

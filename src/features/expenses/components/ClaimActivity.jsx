@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ClaimHistory } from './ClaimHistory';
+import { SectionHeading } from '../../../components/layout/SectionHeading';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { CommentThread } from '../../../entities/comments/CommentThread';
 import { useComments } from '../../../entities/comments/useComments';
@@ -23,8 +24,9 @@ export function ClaimActivity({ claim, processes }) {
       <SegmentedControl options={options} value={segment} onChange={setSegment} />
       {segment === 'history' ? (
         <>
-          <ProcessHistory processes={processes} />
           <ClaimHistory history={claim.history} />
+          {processes.length > 0 && <SectionHeading title={t('navigation.workflow')} />}
+          <ProcessHistory processes={processes} />
         </>
       ) : (
         <CommentThread targetType="expense_claim" targetId={claim.id} label={claim.title} />

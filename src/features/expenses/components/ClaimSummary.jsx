@@ -8,6 +8,7 @@ import { joinParts } from '../../../components/joinParts';
 import { Notice } from '../../../components/Notice';
 import { PendingBadge } from '../../../components/PendingBadge';
 import { describeClaimStatus } from '../../../entities/claims/describeClaimStatus';
+import { FailedSaveNotice } from '../../../entities/saves/FailedSaveNotice';
 import { useCurrentUser } from '../../../entities/users/useCurrentUser';
 import { useUserNames } from '../../../entities/users/useUserNames';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -62,6 +63,7 @@ export function ClaimSummary({ claim, lines }) {
           <PendingBadge />
         </View>
       )}
+      <FailedSaveNotice id={claim.id} />
       {rejection && (
         <Notice
           tone={isRejected ? 'danger' : 'info'}

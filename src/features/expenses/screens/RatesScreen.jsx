@@ -30,6 +30,17 @@ function RateRow({ rate }) {
   );
 }
 
+function RatesNotice({ sections, currency }) {
+  const { t } = useTranslation();
+  if (sections.find(section => section.key === 'current').items.length === 0) {
+    return <Notice tone="warning" message={t('expenses.rates.empty.message', { currency })} />;
+  }
+  if (currency !== 'PLN') return null;
+  return (
+    <Notice title={t('expenses.rates.checkTitle')} message={t('expenses.rates.checkMessage')} />
+  );
+}
+
 function renderRate({ item }) {
   return <RateRow rate={item} />;
 }
@@ -39,20 +50,12 @@ export function RatesScreen({ navigation }) {
   const { currency } = useOrganisation();
   const list = useRateList();
   const sections = groupRates(list.records, { date: useToday(), currency });
-  const hasPolishRates = list.records.some(rate => rate.currency === 'PLN');
 
   return (
     <CatalogueList
       title={t('expenses.rates.title')}
       list={list}
-      header={
-        hasPolishRates && (
-          <Notice
-            title={t('expenses.rates.checkTitle')}
-            message={t('expenses.rates.checkMessage')}
-          />
-        )
-      }
+      header={list.records.length > 0 && <RatesNotice sections={sections} currency={currency} />}
       sections={sections.map(section => ({
         ...section,
         title: t(`expenses.rates.section.${section.key}`),

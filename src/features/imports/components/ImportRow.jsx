@@ -23,11 +23,11 @@ export function ImportRow({ kind, importRow }) {
   const details = [...(title ? [rowLabel] : []), ...Object.values(otherValues)];
 
   function describeError({ field, code }) {
-    const message = t([
-      `imports.rowErrors.${code}`,
-      `errors.field.${code}`,
-      'errors.field.invalid',
-    ]);
+    const example = field && t(`imports.kinds.${kind}.examples.${field}`);
+    const message = t(
+      [`imports.rowErrors.${code}`, `errors.field.${code}`, 'errors.field.invalid'],
+      { example },
+    );
     return field ? `${getFieldLabel(i18n.language, kind, field)}: ${message}` : message;
   }
 

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { RowFrame } from '../../../components/list/RowFrame';
+import { TitleWithValue } from '../../../components/list/TitleWithValue';
 import { Text } from '../../../components/Text';
 import { useTheme } from '../../../theme/ThemeProvider';
 
@@ -11,19 +12,7 @@ export function BarRow({ label, value, detail, fraction, color, onPress }) {
   return (
     <RowFrame onPress={onPress}>
       <View className="flex-1 gap-1.5">
-        <View className="flex-row flex-wrap justify-between gap-x-3">
-          <Text variant="bodyStrong" numberOfLines={2} className="shrink">
-            {label}
-          </Text>
-          <Text
-            variant="bodyStrong"
-            color={onPress ? 'text' : 'muted'}
-            isTabular
-            className="ml-auto"
-          >
-            {value}
-          </Text>
-        </View>
+        <TitleWithValue title={label} value={value} valueColor={onPress ? 'text' : 'muted'} />
         <View aria-hidden className="h-2 rounded-full bg-neutral-soft">
           {fraction > 0 && (
             <View

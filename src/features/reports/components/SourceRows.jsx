@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { joinParts } from '../../../components/joinParts';
 import { RowFrame } from '../../../components/list/RowFrame';
+import { TitleWithValue } from '../../../components/list/TitleWithValue';
 import { Text } from '../../../components/Text';
 import { STAGE_TONES } from '../../../entities/opportunities/opportunityAppearance';
 import { getRecordRoute } from '../../../entities/records/recordRoutes';
@@ -20,14 +21,7 @@ function SourceRow({ entity, id, title, value, valueColor, subtitle, detail, bad
   return (
     <RowFrame onPress={() => navigation.navigate(...getRecordRoute(entity, id))}>
       <View className="flex-1 gap-px">
-        <View className="flex-row justify-between gap-3">
-          <Text variant="bodyStrong" numberOfLines={3} className="flex-1">
-            {title}
-          </Text>
-          <Text variant="bodyStrong" color={valueColor} isTabular className="max-w-[60%]">
-            {value}
-          </Text>
-        </View>
+        <TitleWithValue title={title} value={value} valueColor={valueColor} />
         <Text variant="small" color="muted" numberOfLines={2}>
           {subtitle}
         </Text>
