@@ -19,6 +19,7 @@ export const shots = {
   filter: { route: 'Documents', steps: [{ tap: 'documents.field.type' }] },
   approval: invoice,
   menu: { ...invoice, steps: [{ tap: 'common.moreActions' }] },
+  'menu-locked': { ...invoice, user: 'employee', steps: [{ tap: 'common.moreActions' }] },
   'reject-errors': {
     ...invoice,
     steps: [{ tap: 'workflow.reject.action' }, { tap: 'workflow.reject.action' }],

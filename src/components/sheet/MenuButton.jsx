@@ -5,7 +5,7 @@ import { ActionSheet } from './ActionSheet';
 import { IconButton } from '../IconButton';
 
 /** A header's "more" button with its `ActionSheet`. It is hidden while every action is falsy. */
-export function MenuButton({ title, actions }) {
+export function MenuButton({ title, actions, children }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -17,12 +17,9 @@ export function MenuButton({ title, actions }) {
           onPress={() => setIsOpen(true)}
         />
       )}
-      <ActionSheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={title}
-        actions={actions}
-      />
+      <ActionSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title} actions={actions}>
+        {children}
+      </ActionSheet>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressControl } from '../../../test/app/interactions';
+import { fillField, pressControl } from '../../../test/app/interactions';
 import { renderSignedInApp } from '../../../test/app/renderApp';
 import { startInvoiceApproval } from '../../../test/server/fixtures/approvals';
 import {
@@ -125,4 +125,16 @@ test('a rejected document names the reason above its details', async () => {
 
   expect(await screen.findByText('Rejected by Marta Zielińska')).toBeOnTheScreen();
   expect(screen.getByText('Wrong amount.')).toBeOnTheScreen();
+});
+
+test('the starter cancels the workflow from the document’s menu', async () => {
+  const team = await server.createTeam();
+  const { document } = await startInvoiceApproval(team);
+  await openMenu(team.employee, document);
+
+  await pressControl(/Cancel workflow/);
+  await fillField('Reason', 'Sent twice.');
+  await pressControl('Cancel workflow');
+
+  await waitForServerDocuments(team.employee, [{ status: 'registered' }]);
 });

@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ShareSheet } from './ShareSheet';
 import { VersionsSheet } from './VersionsSheet';
-import { Notice } from '../../../components/Notice';
-import { ActionSheet } from '../../../components/sheet/ActionSheet';
 import { OptionSheet } from '../../../components/sheet/OptionSheet';
 import { FilePickerSheet } from '../../../entities/attachments/FilePickerSheet';
 import { StartProcessSheet } from '../../../entities/processes/StartProcessSheet';
@@ -12,22 +10,12 @@ import { StartProcessSheet } from '../../../entities/processes/StartProcessSheet
 /** `actions` is the result of `useDocumentActions`. */
 export function DocumentSheets({ document, processes, actions }) {
   const { t } = useTranslation();
-  const { sheet, menuActions, lockCode, canAddFile, addFiles } = actions;
+  const { sheet, canAddFile, addFiles } = actions;
   const { attachmentId, openSheet, closeSheet } = sheet;
   const attachments = listAttachments(document);
 
   return (
     <>
-      <ActionSheet
-        isOpen={sheet.name === 'menu'}
-        onClose={closeSheet}
-        title={document.registerNo ?? t('documents.document')}
-        actions={menuActions}
-      >
-        {lockCode && (
-          <Notice icon="lock-closed-outline" message={t(`documents.lock.${lockCode}`)} />
-        )}
-      </ActionSheet>
       <VersionsSheet
         isOpen={sheet.name === 'versions'}
         onClose={closeSheet}

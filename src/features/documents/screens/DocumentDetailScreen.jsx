@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { StackHeader } from '../../../components/layout/StackHeader';
+import { Notice } from '../../../components/Notice';
 import { applyRunningProcess } from '../../../entities/documents/applyRunningProcess';
 import { describeRegisterNumber } from '../../../entities/documents/describeRegisterNumber';
+import { ProcessMenu } from '../../../entities/processes/ProcessMenu';
 import { StepActionBar } from '../../../entities/processes/StepActionBar';
 import { useTargetProcesses } from '../../../entities/processes/useTargetProcesses';
 import { MissingRecordScreen } from '../../../entities/records/MissingRecordScreen';
@@ -24,28 +25,31 @@ function DocumentDetail({ record, onRefresh }) {
   const { processes, runningProcess } = useTargetProcesses('document', record.id);
   const document = applyRunningProcess(record, runningProcess);
   const actions = useDocumentActions(document, runningProcess);
-  const { openSheet } = actions.sheet;
   const isDraft = document.status === 'draft';
-  const menuButton = actions.menuActions.length > 0 && (
-    <IconButton
-      icon="ellipsis-horizontal"
-      label={t('common.moreActions')}
-      onPress={() => openSheet('menu')}
-    />
+  const menu = (
+    <ProcessMenu
+      title={document.registerNo ?? t('documents.document')}
+      process={runningProcess}
+      actions={actions.menuActions}
+    >
+      {actions.lockCode && (
+        <Notice icon="lock-closed-outline" message={t(`documents.lock.${actions.lockCode}`)} />
+      )}
+    </ProcessMenu>
   );
 
   return (
     <Screen>
       <StackHeader
         title={isDraft ? t('documents.document') : describeRegisterNumber(t, document)}
-        actions={menuButton}
+        actions={menu}
       />
       <ScrollContent onRefresh={onRefresh}>
         <DocumentSummary document={document} processes={processes} />
         <DocumentAttachments
           document={document}
           canAddFile={actions.canAddFile}
-          onOpenSheet={openSheet}
+          onOpenSheet={actions.sheet.openSheet}
         />
         <DocumentActivity document={document} processes={processes} />
         <RelatedTasks relatedType="document" relatedId={document.id} />

@@ -7,6 +7,7 @@ import { StackHeader } from '../../../components/layout/StackHeader';
 import { Notice } from '../../../components/Notice';
 import { TextCard } from '../../../components/TextCard';
 import { CommentThread } from '../../../entities/comments/CommentThread';
+import { ProcessMenu } from '../../../entities/processes/ProcessMenu';
 import { getConfirmedStep } from '../../../entities/processes/processState';
 import { ProcessTimeline } from '../../../entities/processes/ProcessTimeline';
 import { StepActionBar } from '../../../entities/processes/StepActionBar';
@@ -15,7 +16,6 @@ import { useIsOnline } from '../../../entities/records/useIsOnline';
 import { useRecord } from '../../../entities/records/useRecord';
 import { LinkedRecord } from '../components/LinkedRecord';
 import { ProcessHeading } from '../components/ProcessHeading';
-import { ProcessMenu } from '../components/ProcessMenu';
 import { StepHero } from '../components/StepHero';
 
 function ProcessDetail({ process, onRefresh }) {
@@ -27,7 +27,10 @@ function ProcessDetail({ process, onRefresh }) {
 
   return (
     <Screen>
-      <StackHeader title={t('workflow.detail.title')} actions={<ProcessMenu process={process} />} />
+      <StackHeader
+        title={t('workflow.detail.title')}
+        actions={<ProcessMenu title={process.title} process={process} />}
+      />
       <ScrollContent onRefresh={onRefresh}>
         <ProcessHeading process={process} step={step} />
         {process.isPending && !isOnline && (

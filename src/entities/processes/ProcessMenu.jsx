@@ -2,15 +2,16 @@ import { canCancelProcess } from '@parafa/domain/processes';
 import { useTranslation } from 'react-i18next';
 
 import { CancelSheet } from './CancelSheet';
-import { MenuButton } from '../../../components/sheet/MenuButton';
-import { useSheetSnapshot } from '../../../components/sheet/useSheetSnapshot';
-import { useCurrentUser } from '../../../entities/users/useCurrentUser';
+import { MenuButton } from '../../components/sheet/MenuButton';
+import { useSheetSnapshot } from '../../components/sheet/useSheetSnapshot';
+import { useCurrentUser } from '../users/useCurrentUser';
 
-export function ProcessMenu({ process }) {
+/** A `MenuButton` whose `actions` end with cancelling `process`, while the user may do so. */
+export function ProcessMenu({ process, actions = [], ...menuProps }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const { snapshot, openSheet, sheetProps } = useSheetSnapshot();
-  const canCancel = process.status === 'running' && canCancelProcess(user, process);
+  const canCancel = process?.status === 'running' && canCancelProcess(user, process);
   const cancelAction = canCancel && {
     icon: 'close-circle-outline',
     title: t('workflow.cancel.action'),
@@ -20,7 +21,7 @@ export function ProcessMenu({ process }) {
 
   return (
     <>
-      <MenuButton title={process.title} actions={[cancelAction]} />
+      <MenuButton {...menuProps} actions={[...actions, cancelAction]} />
       {snapshot && <CancelSheet {...sheetProps} process={snapshot.process} />}
     </>
   );

@@ -1,9 +1,9 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { TextField } from '../../../components/form/TextField';
-import { prepareCancellation } from '../../../entities/processes/processSaves';
-import { CommandSheet } from '../../../entities/saves/CommandSheet';
+import { prepareCancellation } from './processSaves';
+import { TextField } from '../../components/form/TextField';
+import { CommandSheet } from '../saves/CommandSheet';
 
 export function CancelSheet({ process, ...sheetProps }) {
   const { t } = useTranslation();
