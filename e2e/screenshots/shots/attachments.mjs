@@ -1,4 +1,6 @@
 const addAttachment = { tap: 'attachments.add' };
+// Taking a photo outlasts the quiet period, and a tap waits for its target.
+const waitForReview = { tap: 'attachments.camera.reviewHint' };
 const takePhoto = { tap: 'attachments.sources.camera.title' };
 
 const remoteFile = {
@@ -35,7 +37,7 @@ export const shots = {
   },
   'camera-review': {
     route: 'DocumentForm',
-    steps: [addAttachment, takePhoto, { tap: 'attachments.camera.shutter' }],
+    steps: [addAttachment, takePhoto, { tap: 'attachments.camera.shutter' }, waitForReview],
   },
   invoice,
   'invoice-end': { ...invoice, steps: [...invoice.steps, { isScrolledToEnd: true }] },
