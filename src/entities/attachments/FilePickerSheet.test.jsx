@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { FilePickerSheet } from './FilePickerSheet';
 import { pressControl } from '../../../test/app/interactions';
 import { createTestPlatform } from '../../../test/platform/createTestPlatform';
 import { renderComponent } from '../../../test/renderComponent';
-import { ToastHost } from '../../components/toast/ToastHost';
 
 const PDF_FILE = {
   fileName: 'Faktura.pdf',
@@ -20,12 +20,7 @@ const OVERSIZED_FILE = {
 
 function OpenFilePicker(props) {
   const [isOpen, setIsOpen] = useState(true);
-  return (
-    <>
-      <FilePickerSheet isOpen={isOpen} onClose={() => setIsOpen(false)} isMultiple {...props} />
-      <ToastHost />
-    </>
-  );
+  return <FilePickerSheet isOpen={isOpen} onClose={() => setIsOpen(false)} isMultiple {...props} />;
 }
 
 function openFilePicker(props) {
@@ -90,14 +85,17 @@ test('passes a chosen file on unchanged', async () => {
 });
 
 test('names a file that is too large', async () => {
+  const announceMessage = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
   const { pickers } = openFilePicker();
   pickers.setNextFiles([OVERSIZED_FILE]);
 
   await pressControl(/Choose a file/);
 
-  expect(
-    await screen.findByText('Skan.pdf wasn’t added. A file can be up to 25 MB.'),
-  ).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(announceMessage).toHaveBeenCalledWith(
+      'Skan.pdf wasn’t added. A file can be up to 25 MB.',
+    ),
+  );
 });
 
 test('passes on the files that were chosen with one that is too large', async () => {
