@@ -24,7 +24,7 @@ test("lists the modules and Admin in an admin's More tab", async () => {
   await openTab('More');
 
   for (const title of ['Calendar', 'Resources', 'Expenses', 'Products', 'Admin']) {
-    expect(await screen.findByRole('button', { name: new RegExp(`^${title}`) })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: title })).toBeOnTheScreen();
   }
 });
 
