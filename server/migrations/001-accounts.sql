@@ -12,6 +12,7 @@ CREATE TABLE organisations (
   created_at TEXT NOT NULL,
   updated_at TEXT
 ) STRICT;
+CREATE INDEX organisations_by_org ON organisations (org_id);
 
 CREATE TABLE users (
   sequence INTEGER PRIMARY KEY,
@@ -23,7 +24,10 @@ CREATE TABLE users (
   display_name TEXT NOT NULL,
   role TEXT NOT NULL CHECK (role IN ('employee', 'approver', 'admin')),
   manager_id TEXT REFERENCES users (id),
+  can_manage_finance INTEGER NOT NULL,
   active INTEGER NOT NULL,
+  -- JSON, as `Absence` in domain/src/absences.js describes it.
+  absence TEXT,
   -- Part of every sync cursor. Incrementing it makes the user's devices take a new snapshot.
   access_version INTEGER NOT NULL DEFAULT 0,
   created_at TEXT NOT NULL,
@@ -32,6 +36,7 @@ CREATE TABLE users (
 ) STRICT;
 CREATE INDEX users_by_org ON users (org_id);
 CREATE INDEX users_by_manager ON users (manager_id);
+CREATE INDEX users_with_absence ON users (org_id) WHERE absence IS NOT NULL;
 CREATE VIRTUAL TABLE users_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none);
 
 -- One sign-in on one device. Deleting it revokes its tokens.
@@ -39,6 +44,10 @@ CREATE TABLE sessions (
   id TEXT PRIMARY KEY,
   auth_subject TEXT NOT NULL REFERENCES users (auth_subject),
   last_used_refresh_hash TEXT,
+  -- Null for a client that sent no `device_name`.
+  device_name TEXT,
+  -- Null until the first token refresh.
+  refreshed_at TEXT,
   created_at TEXT NOT NULL
 ) STRICT;
 CREATE INDEX sessions_by_subject ON sessions (auth_subject);
@@ -58,6 +67,7 @@ CREATE TABLE refresh_tokens (
   expires_at TEXT NOT NULL
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX refresh_tokens_by_session ON refresh_tokens (session_id, expires_at);
+CREATE INDEX refresh_tokens_by_expiry ON refresh_tokens (expires_at);
 
 CREATE TABLE authorization_codes (
   code_hash TEXT PRIMARY KEY,

@@ -57,8 +57,11 @@ CREATE TABLE files (
   size_bytes INTEGER NOT NULL,
   sha256 TEXT NOT NULL,
   uploaded_by TEXT NOT NULL REFERENCES users (id),
+  -- When the clean-up job first found the file in no record.
+  unused_since TEXT,
   created_at TEXT NOT NULL
 ) STRICT;
+CREATE INDEX files_by_unused_since ON files (unused_since) WHERE unused_since IS NOT NULL;
 
 CREATE TABLE file_uses (
   file_key TEXT NOT NULL REFERENCES files (file_key),

@@ -15,6 +15,7 @@ CREATE TABLE companies (
 CREATE INDEX companies_by_org ON companies (org_id);
 CREATE INDEX companies_by_sort_key ON companies (org_id, sort_key);
 CREATE INDEX companies_by_tax_id ON companies (org_id, tax_id, sort_key);
+CREATE INDEX companies_by_owner ON companies (owner_id);
 CREATE VIRTUAL TABLE companies_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3 4 5 6 7 8 9 10 11 12');
 
 CREATE TABLE documents (
@@ -34,6 +35,10 @@ CREATE TABLE documents (
   amount_gross INTEGER,
   currency TEXT,
   due_date TEXT,
+  -- The counterparty and the normalised sender's number of a registered invoice. Duplicates share it.
+  invoice_key TEXT,
+  paid_at TEXT CHECK (paid_at IS NULL OR (type = 'invoice' AND status <> 'draft')),
+  paid_by TEXT REFERENCES users (id),
   owner_id TEXT NOT NULL REFERENCES users (id),
   is_shared_with_company INTEGER NOT NULL,
   shared_with_user_ids TEXT NOT NULL,
@@ -48,6 +53,12 @@ CREATE INDEX documents_by_org ON documents (org_id);
 CREATE INDEX documents_by_status ON documents (org_id, status);
 CREATE INDEX documents_by_owner ON documents (owner_id);
 CREATE INDEX documents_by_counterparty ON documents (counterparty_id) WHERE counterparty_id IS NOT NULL;
+CREATE INDEX documents_by_registration ON documents (registered_by, registered_at) WHERE registered_at IS NOT NULL;
+CREATE INDEX documents_by_date ON documents (org_id, doc_date);
+CREATE INDEX documents_by_due_date ON documents (org_id, due_date) WHERE due_date IS NOT NULL;
+CREATE INDEX documents_by_invoice_key ON documents (org_id, invoice_key, registered_at) WHERE invoice_key IS NOT NULL;
+CREATE INDEX documents_by_unpaid_invoice ON documents (org_id, ifnull(due_date, '9999-12-31'))
+  WHERE type = 'invoice' AND paid_at IS NULL;
 CREATE VIRTUAL TABLE documents_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3 4 5 6 7 8 9 10 11 12');
 
 CREATE TABLE register_counters (
@@ -70,6 +81,8 @@ CREATE TABLE document_versions (
   created_at TEXT NOT NULL,
   UNIQUE (document_id, attachment_id, version_no)
 ) STRICT;
+-- Deleting a file checks this foreign key.
+CREATE INDEX document_versions_by_file ON document_versions (file_key);
 
 CREATE TABLE comments (
   sequence INTEGER PRIMARY KEY,
@@ -79,6 +92,7 @@ CREATE TABLE comments (
   target_id TEXT NOT NULL,
   author_id TEXT NOT NULL REFERENCES users (id),
   body TEXT NOT NULL,
+  mentioned_user_ids TEXT NOT NULL,
   created_at TEXT NOT NULL,
   updated_at TEXT
 ) STRICT;

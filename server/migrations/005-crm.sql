@@ -1,5 +1,3 @@
-CREATE INDEX companies_by_owner ON companies (owner_id);
-
 CREATE TABLE contacts (
   sequence INTEGER PRIMARY KEY,
   id TEXT NOT NULL UNIQUE,
@@ -33,6 +31,7 @@ CREATE TABLE opportunities (
   approval_status TEXT CHECK (approval_status IN ('in_workflow', 'approved', 'rejected')),
   previous_approval_status TEXT,
   stage_changes TEXT NOT NULL,
+  reported_at TEXT GENERATED ALWAYS AS (iif(is_open, created_at, stage_changes ->> '$[#-1].at')),
   created_at TEXT NOT NULL,
   updated_at TEXT
 ) STRICT;
@@ -41,6 +40,8 @@ CREATE INDEX opportunities_by_stage ON opportunities (org_id, stage);
 CREATE INDEX opportunities_by_is_open ON opportunities (org_id, is_open);
 CREATE INDEX opportunities_by_company ON opportunities (company_id, org_id);
 CREATE INDEX opportunities_by_owner ON opportunities (owner_id);
+CREATE INDEX reported_opportunities_by_stage ON opportunities (org_id, stage, reported_at, sequence, currency, value);
+CREATE INDEX reported_opportunities_by_owner ON opportunities (owner_id, stage, reported_at, sequence, currency, value);
 CREATE VIRTUAL TABLE opportunities_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3 4 5 6 7 8 9 10 11 12');
 
 CREATE TABLE activities (

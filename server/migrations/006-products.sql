@@ -12,6 +12,8 @@ CREATE TABLE products (
   net_price INTEGER NOT NULL CHECK (net_price >= 0),
   -- In hundredths of a percent.
   vat_rate INTEGER NOT NULL CHECK (vat_rate BETWEEN 0 AND 9999),
+  -- A decimal string, since it can exceed decimal(12,2).
+  gross_price TEXT NOT NULL,
   active INTEGER NOT NULL,
   created_at TEXT NOT NULL,
   updated_at TEXT,

@@ -24,9 +24,6 @@ CREATE INDEX tasks_by_assignee ON tasks (assignee_id);
 CREATE INDEX open_tasks_by_assignee ON tasks (assignee_id) WHERE status = 'open';
 CREATE INDEX tasks_by_creator ON tasks (creator_id);
 CREATE INDEX tasks_by_related_record ON tasks (related_id) WHERE related_id IS NOT NULL;
-CREATE VIRTUAL TABLE tasks_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3 4 5 6 7 8 9 10 11 12');
-
--- A user's recent work, for team activity.
+CREATE INDEX open_tasks_by_due_time ON tasks (org_id, due_at) WHERE status = 'open';
 CREATE INDEX tasks_by_completion ON tasks (completed_by, completed_at) WHERE completed_at IS NOT NULL;
-CREATE INDEX steps_by_completion ON steps (finished_by, finished_at) WHERE finished_at IS NOT NULL;
-CREATE INDEX documents_by_registration ON documents (registered_by, registered_at) WHERE registered_at IS NOT NULL;
+CREATE VIRTUAL TABLE tasks_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3 4 5 6 7 8 9 10 11 12');

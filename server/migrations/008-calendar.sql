@@ -64,4 +64,5 @@ CREATE INDEX bookings_by_resource ON bookings (resource_id);
 CREATE INDEX bookings_by_user ON bookings (user_id);
 CREATE INDEX bookings_by_event ON bookings (event_id) WHERE event_id IS NOT NULL;
 CREATE UNIQUE INDEX active_bookings_by_end ON bookings (resource_id, end_at) WHERE status = 'active';
+CREATE INDEX bookings_by_resource_and_start ON bookings (resource_id, start_at, end_at);
 CREATE VIRTUAL TABLE bookings_search USING fts5 (search_key, content = '', contentless_delete = 1, tokenize = 'ascii', detail = none, prefix = '1 2 3 4 5 6 7 8 9 10 11 12');

@@ -37,6 +37,8 @@ CREATE TABLE expense_claims (
   reimbursable_amount INTEGER NOT NULL CHECK (reimbursable_amount BETWEEN 0 AND total_gross),
   submitted_at TEXT,
   approver_id TEXT REFERENCES users (id),
+  -- The absent user for whom the approver holds the claim.
+  absent_user_id TEXT REFERENCES users (id),
   reject_reason TEXT,
   is_in_process INTEGER NOT NULL,
   paid_at TEXT,
@@ -77,6 +79,7 @@ CREATE TABLE expense_lines (
   distance_km TEXT,
   mileage_rate_id TEXT REFERENCES mileage_rates (id),
   rate_per_km TEXT,
+  is_approved INTEGER NOT NULL DEFAULT 0,
   PRIMARY KEY (claim_id, line_order),
   CHECK ((kind = 'mileage') = (mileage_rate_id IS NOT NULL))
 ) STRICT;
@@ -84,3 +87,13 @@ CREATE INDEX expense_lines_by_amount ON expense_lines (user_id, date, amount_gro
 CREATE INDEX expense_lines_by_receipt ON expense_lines (user_id, receipt_sha256) WHERE receipt_sha256 IS NOT NULL;
 CREATE INDEX expense_lines_by_category ON expense_lines (category_id);
 CREATE INDEX expense_lines_by_mileage_rate ON expense_lines (mileage_rate_id) WHERE mileage_rate_id IS NOT NULL;
+CREATE INDEX expense_lines_by_date_and_claim ON expense_lines (org_id, date, claim_id, line_order);
+CREATE INDEX approved_lines_by_user ON expense_lines (user_id, date) WHERE is_approved;
+CREATE INDEX approved_lines_by_category ON expense_lines (category_id, date) WHERE is_approved;
+
+-- Lines are inserted only into a claim that is not approved.
+CREATE TRIGGER copy_approval_to_lines AFTER UPDATE OF status ON expense_claims
+  WHEN (old.status IN ('approved', 'paid')) != (new.status IN ('approved', 'paid'))
+BEGIN
+  UPDATE expense_lines SET is_approved = new.status IN ('approved', 'paid') WHERE claim_id = new.id;
+END;

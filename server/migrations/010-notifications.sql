@@ -19,16 +19,3 @@ CREATE TABLE notifications (
   CHECK (actor_id IS NOT recipient_id)
 ) STRICT;
 CREATE INDEX notifications_by_recipient ON notifications (recipient_id);
-
-ALTER TABLE comments ADD COLUMN mentioned_user_ids TEXT NOT NULL DEFAULT '[]';
-
--- JSON, as `Absence` in domain/src/absences.js describes it.
-ALTER TABLE users ADD COLUMN absence TEXT;
-CREATE INDEX users_with_absence ON users (org_id) WHERE absence IS NOT NULL;
-
--- The absent user for whom the assignee or approver holds the step or claim.
-ALTER TABLE steps ADD COLUMN absent_user_id TEXT REFERENCES users (id);
-ALTER TABLE expense_claims ADD COLUMN absent_user_id TEXT REFERENCES users (id);
-
-CREATE INDEX open_tasks_by_due_time ON tasks (org_id, due_at) WHERE status = 'open';
-CREATE INDEX documents_by_due_date ON documents (org_id, due_date) WHERE due_date IS NOT NULL;
