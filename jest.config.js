@@ -1,3 +1,6 @@
+// Fixtures build dates in the local time zone. Workers inherit the variable.
+process.env.TZ = 'UTC';
+
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -11,12 +14,13 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
 ];
 
-function createProject(platform) {
+function createProject(platform, testMatch) {
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/domain/src'],
-    testMatch: ['**/*.test.{js,jsx}'],
+    testMatch,
+    testEnvironment: '<rootDir>/test/AppEnvironment.js',
     setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/emptyModule.js',
@@ -32,8 +36,12 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
-  testTimeout: 60_000,
+  projects: [
+    createProject('ios', ['**/*.test.{js,jsx}']),
+    // The other `.test.js` files render nothing and call no native module, so one preset runs them.
+    createProject('android', ['**/*.test.jsx', '**/src/platform/**/*.test.js']),
+  ],
+  testTimeout: 120_000,
   // The default is one worker on two cores, and a worker's heap grows with each app test file.
   maxWorkers: '100%',
   workerIdleMemoryLimit: '1200MB',

@@ -4,12 +4,17 @@ import { createDevMiddleware } from './control/createDevMiddleware.mjs';
 import { createServer } from '../../server/src/createServer.js';
 
 /** Runs the real server with the preview's origins allowed. `stop` also closes the database. */
-export async function listenWithDevMiddleware(options) {
-  const { database, clock, config, previewOrigins, fixtureRoutes, port, host } = options;
+export async function listenWithDevMiddleware({
+  config,
+  previewOrigins,
+  fixtureRoutes,
+  port,
+  host,
+  ...serverOptions
+}) {
   const previewRedirectUris = previewOrigins.map(origin => `${origin}/auth-callback.html`);
   const { httpServer, startJobs, close } = createServer({
-    database,
-    clock,
+    ...serverOptions,
     config: { ...config, redirectUris: [...config.redirectUris, ...previewRedirectUris] },
     middleware: createDevMiddleware({ previewOrigins, fixtureRoutes }),
   });
@@ -20,7 +25,7 @@ export async function listenWithDevMiddleware(options) {
     // A held or delayed response would keep the server open.
     httpServer.closeAllConnections();
     await closePromise;
-    database.close();
+    serverOptions.database.close();
   }
   return { port: httpServer.address().port, startJobs, stop };
 }

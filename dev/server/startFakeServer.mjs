@@ -31,11 +31,13 @@ function createSettableClock(initialNow) {
  * @param {object} [options]
  * @param {Date | null} [options.initialNow] Null follows the system clock.
  * @param {string[]} [options.previewOrigins]
+ * @param {import('express').RequestHandler[]} [options.requestValidator]
  * @param {({ database, dataDirectory, now }) => Promise<void>} [options.seed]
  */
 export async function startFakeServer({
   initialNow = DEFAULT_NOW,
   previewOrigins = [],
+  requestValidator,
   seed,
 } = {}) {
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'parafa-fake-'));
@@ -53,6 +55,7 @@ export async function startFakeServer({
       LOG_LEVEL: 'error',
     }),
     previewOrigins,
+    requestValidator,
     fixtureRoutes: createFixtureRoutes({ database, clock, passwordHash: await hashTestPassword() }),
     port: 0,
     host: HOST,

@@ -1,19 +1,5 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
-import path from 'node:path';
-
 import { createHttpClient } from './createHttpClient';
 import { createUserApi } from './createUserApi';
-
-const ENTRY_PATH = path.resolve(__dirname, '../../dev/server/runFakeServer.mjs');
-
-function waitForUrl(child) {
-  return new Promise((resolve, reject) => {
-    child.once('message', message => resolve(message.url));
-    child.once('error', reject);
-    child.once('exit', code => reject(new Error(`${ENTRY_PATH} exited with code=${code}`)));
-  });
-}
 
 async function createTeam(client) {
   const { workspace, orgId, users } = await client.post('/dev/teams');
@@ -29,7 +15,7 @@ async function createTeam(client) {
  * faults, clock and request log before each test. Each test isolates its data with `createTeam`.
  */
 export function setUpTestServer() {
-  let child;
+  const { startServer, stopServer } = globalThis.fakeServerProcess;
   let client;
 
   const server = {
@@ -47,8 +33,7 @@ export function setUpTestServer() {
   };
 
   beforeAll(async () => {
-    child = fork(ENTRY_PATH, { execArgv: [] });
-    server.url = await waitForUrl(child);
+    server.url = (await startServer()).url;
     client = createHttpClient(server.url);
   });
 
@@ -56,11 +41,7 @@ export function setUpTestServer() {
     Promise.all([server.clearFaults(), server.clearRequests(), client.delete('/dev/clock')]),
   );
 
-  afterAll(async () => {
-    if (!child.connected) return;
-    child.disconnect();
-    await once(child, 'exit');
-  });
+  afterAll(stopServer);
 
   return server;
 }
