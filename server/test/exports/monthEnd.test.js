@@ -98,13 +98,15 @@ test('holds the newest version of each attachment under a name of its own', asyn
 
 test('aborts the download when a file is missing from the disk', async t => {
   const { server, admin } = await createTeam(t);
-  t.mock.method(console, 'error', () => {});
+  const logError = t.mock.method(console, 'error', () => {});
   const { fileKey } = await addVersion(admin, await createRegisteredDocument(admin));
   await rm(
     getStoragePath(server.config.dataDirectory, findFile(server.database, fileKey).storageName),
   );
 
   await assert.rejects(downloadExport(admin, 'month-end', JANUARY), { code: 'ECONNRESET' });
+  // Express logs the error unless NODE_ENV is `test`.
+  for (const call of logError.mock.calls) assert.equal(call.arguments[0].code, 'ENOENT');
 });
 
 test('forbids the package to an approver', async t => {
