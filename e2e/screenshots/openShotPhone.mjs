@@ -21,7 +21,6 @@ const REQUEST_HANDLERS = {
   crashing: route => failWrite(route, { status: 500, code: 'internal_error' }),
   failing: route => route.abort(),
   refusing: route => failWrite(route, { status: 403, code: 'forbidden' }),
-  stalled: () => {},
 };
 
 /** Shots with the same key share a phone. An offline phone never reconnects, so its saves leave the demo data unchanged. */
@@ -46,9 +45,13 @@ export async function openShotPhone(preview, firstShot, language) {
   await page.evaluate(trackActivity);
   await prepareSession(phone, firstShot);
   page.setDefaultTimeout(STEP_TIMEOUT_MS);
+  const stalledRoutes = [];
+  const requestHandlers = { ...REQUEST_HANDLERS, stalled: route => stalledRoutes.push(route) };
   let isRestartRequired = false;
 
   async function restartApp({ route }) {
+    // Removing the handler would let its stalled requests through, and change the next shot.
+    await Promise.allSettled(stalledRoutes.splice(0).map(stalledRoute => stalledRoute.abort()));
     await page.unrouteAll({ behavior: 'ignoreErrors' });
     await page.evaluate(() => window.dispatchEvent(new Event('restartapp')));
     await waitUntilSettled(page, { isStalled: true });
@@ -57,7 +60,7 @@ export async function openShotPhone(preview, firstShot, language) {
 
   async function showShot(shot) {
     if (isRestartRequired) await restartApp(shot);
-    const handleRequest = REQUEST_HANDLERS[shot.network];
+    const handleRequest = requestHandlers[shot.network];
     isRestartRequired = shot.steps.length > 0 || Boolean(handleRequest);
     if (handleRequest) await page.route(`${preview.serverUrl}/**`, handleRequest);
 

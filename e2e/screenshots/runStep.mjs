@@ -40,6 +40,14 @@ function scrollToEnd() {
   }
 }
 
+function denyCameraUntilRestart() {
+  const { href } = location;
+  history.replaceState(history.state, '', '?camera=denied');
+  window.addEventListener('restartapp', () => history.replaceState(history.state, '', href), {
+    once: true,
+  });
+}
+
 function failIdGeneratorUntilRestart() {
   crypto.randomUUID = () => {
     throw new Error('randomUUID failed because isIdGeneratorFailing=true');
@@ -51,9 +59,7 @@ function failIdGeneratorUntilRestart() {
 export async function runStep({ page, language }, step) {
   if (step.isScrolledToEnd) return page.evaluate(scrollToEnd);
   if (step.isIdGeneratorFailing) return page.evaluate(failIdGeneratorUntilRestart);
-  if (step.isCameraDenied) {
-    return page.evaluate(() => history.replaceState(history.state, '', '?camera=denied'));
-  }
+  if (step.isCameraDenied) return page.evaluate(denyCameraUntilRestart);
   if (step.tapText) return findControl(page, step.tapText).click();
 
   const label = await translateKey(language, step.tap ?? step.fill);

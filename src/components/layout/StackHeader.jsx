@@ -21,6 +21,7 @@ export function StackHeader({ title, actions }) {
         variant="heading"
         role="heading"
         numberOfLines={2}
+        maxFontSizeMultiplier={1.2}
         className="max-w-[56%] shrink text-center"
       >
         {title}

@@ -8,8 +8,8 @@ import { IconTile } from '../IconTile';
 import { Text } from '../Text';
 import { TextLink } from '../TextLink';
 
-/** Clears the tab bar and the taller action bar. */
-const BOTTOM_OFFSET = 86;
+/** Clears the tab bar and an action bar with its caption. */
+const BOTTOM_OFFSET = 108;
 
 function ToastMessage({ tone, message, action }) {
   function handleAction() {
