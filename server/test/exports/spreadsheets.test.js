@@ -141,8 +141,9 @@ test('writes each distinct text of a workbook across batches', async t => {
     { length: MULTI_BATCH_STRING_COUNT },
     (_, index) => `Firma ${1000 + index}`,
   );
-  for (const name of names)
+  for (const name of names) {
     addCompany(createUserContext(team.server, team.admin), { id: randomUUID(), name });
+  }
 
   assert.deepEqual(
     (await readXlsxRows(team.admin, 'companies')).map(row => row.Name),

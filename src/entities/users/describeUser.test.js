@@ -11,7 +11,9 @@ function describeApprover(absence) {
 }
 
 test('says until when an absent user is away', () => {
-  expect(describeApprover({ isActive: true, endDate: '2027-01-15' })).toMatch(/Away until 15 Jan$/);
+  expect(describeApprover({ isActive: true, endDate: '2027-01-15' })).toMatch(
+    /Away until 15\sJan$/,
+  );
 });
 
 test('omits an absence that has not started', () => {
