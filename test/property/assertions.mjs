@@ -8,7 +8,7 @@ import { selectConfirmedTable } from '../../src/sync/overlay.js';
 import { selectFailedSaves } from '../../src/sync/queueSelectors.js';
 
 /** The server accepts these without a write when the record is already in the requested state. */
-const IDEMPOTENT_OPERATIONS = ['task/complete', 'task/reopen', 'company/delete'];
+const IDEMPOTENT_OPERATIONS = ['task/complete', 'task/reopen', 'company/delete', 'document/share'];
 
 const SELECT_NOTIFICATION = `SELECT recipient_id AS recipientId, target_type AS targetType,
   target_id AS targetId FROM notifications WHERE id = @id`;
