@@ -9,7 +9,6 @@ import { sortManagersFirst } from './sortManagersFirst.js';
 import { assertValid, ProblemError } from '../../../http/errors.js';
 import { packRows } from '../rowChunks.js';
 
-
 function listColumns({ header, rows }) {
   const columns = header.cells.map(cell => ({ heading: truncateText(cell.text), example: '' }));
   for (const { cells } of rows) {
