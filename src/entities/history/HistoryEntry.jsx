@@ -8,7 +8,7 @@ import { joinParts } from '../../components/joinParts';
 import { TimelineItem } from '../../components/Timeline';
 import { useFormatters } from '../../i18n/useFormatters';
 import { selectRecord } from '../../sync/overlay';
-import { useOrganisation } from '../users/useCurrentUser';
+import { useOrganisation } from '../organisations/useOrganisation';
 import { useUserNames } from '../users/useUserNames';
 
 export function HistoryEntry({ entry }) {

@@ -7,8 +7,9 @@ import { StepKindBadge } from './StepKindBadge';
 import { useThresholdLabels } from './useThresholdLabels';
 import { joinParts } from '../../components/joinParts';
 import { Timeline, TimelineItem } from '../../components/Timeline';
+import { useOrganisation } from '../organisations/useOrganisation';
 import { selectActiveUsers } from '../users/selectActiveUsers';
-import { useCurrentUser, useOrganisation } from '../users/useCurrentUser';
+import { useCurrentUser } from '../users/useCurrentUser';
 import { useUserNames } from '../users/useUserNames';
 
 /** Who each step of `template` would go to if the signed-in user started it now. */

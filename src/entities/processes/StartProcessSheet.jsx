@@ -11,10 +11,10 @@ import { useGuardedClose } from '../../components/sheet/useGuardedClose';
 import { showToast } from '../../components/toast/showToast';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useConfirmDuplicate } from '../invoices/useConfirmDuplicate';
+import { useOrganisation } from '../organisations/useOrganisation';
 import { useFormSave } from '../saves/useFormSave';
 import { getDefaultTemplateId } from '../templates/getDefaultTemplateId';
 import { useApplicableTemplates } from '../templates/useApplicableTemplates';
-import { useOrganisation } from '../users/useCurrentUser';
 
 /** `requesterId` is for a process that the user starts on someone else's request. */
 export function StartProcessSheet({ isOpen, onClose, targetType, target, requesterId }) {

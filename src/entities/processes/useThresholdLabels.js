@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../i18n/useFormatters';
-import { useOrganisation } from '../users/useCurrentUser';
+import { useOrganisation } from '../organisations/useOrganisation';
 
 /** Each function takes a step, and returns null unless it has a `minAmount`. */
 export function useThresholdLabels() {

@@ -4,6 +4,7 @@ import { shallowEqual, useSelector } from 'react-redux';
 
 import { fetchFullRecordPage, fetchRecordPage } from './fetchRecordPage';
 import { mergeRecords, searchRecords, sortRecords } from './listRecords';
+import { selectCacheStatus } from './selectCacheStatus';
 import { useServerPages } from './useServerPages';
 import { useSync } from '../../session/SessionContext';
 import { selectIsSuperseded, selectRecords } from '../../sync/overlay';
@@ -27,12 +28,6 @@ function useUncachedRecords(entity, pages) {
     state => records.filter(record => !selectIsSuperseded(state, entity, record.id)),
     shallowEqual,
   );
-}
-
-/** What a list shows while it has no records: `loading`, `unavailable` or `ready`. */
-export function selectCacheStatus(state) {
-  if (state.cache.isComplete) return 'ready';
-  return state.syncStatus.isOnline && !state.syncStatus.hasPullFailed ? 'loading' : 'unavailable';
 }
 
 /**

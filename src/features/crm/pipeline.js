@@ -1,8 +1,8 @@
 import { isOpenStage, STAGES, sumByCurrency } from '@parafa/domain/opportunities';
 import { createSelector } from '@reduxjs/toolkit';
 
+import { selectOrganisation } from '../../entities/organisations/useOrganisation';
 import { compareDatesNullLast } from '../../entities/records/recordKeys';
-import { selectOrganisation } from '../../entities/users/useCurrentUser';
 import { selectRecords } from '../../sync/overlay';
 
 function compareByCloseDate(first, second) {

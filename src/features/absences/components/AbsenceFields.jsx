@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { DateField } from '../../../components/form/DateField';
 import { FormSection } from '../../../components/form/FormSection';
 import { Notice } from '../../../components/Notice';
+import { useOrganisation } from '../../../entities/organisations/useOrganisation';
 import { useCachedRecord } from '../../../entities/records/useRecord';
-import { useOrganisation } from '../../../entities/users/useCurrentUser';
 import { UserField } from '../../../entities/users/UserField';
 import { useFormatters } from '../../../i18n/useFormatters';
 

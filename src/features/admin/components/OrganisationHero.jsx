@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { HeroCard } from '../../../components/HeroCard';
+import { useOrganisation } from '../../../entities/organisations/useOrganisation';
 import { selectActiveUsers } from '../../../entities/users/selectActiveUsers';
-import { useOrganisation } from '../../../entities/users/useCurrentUser';
 
 export function OrganisationHero() {
   const { t } = useTranslation();

@@ -7,10 +7,10 @@ import { SelectField } from '../../../components/form/SelectField';
 import { TextField } from '../../../components/form/TextField';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import { showToast } from '../../../components/toast/showToast';
+import { useOrganisation } from '../../../entities/organisations/useOrganisation';
 import { OfflineNotice } from '../../../entities/saves/OfflineNotice';
 import { SaveActions } from '../../../entities/saves/SaveActions';
 import { useOnlineForm } from '../../../entities/saves/useOnlineForm';
-import { useOrganisation } from '../../../entities/users/useCurrentUser';
 import { prepareOrganisationRequest } from '../prepareOrganisationRequest';
 
 /** The current value is offered even when it is not a common one. */

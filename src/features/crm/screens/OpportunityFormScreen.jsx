@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { applyRunningProcess } from '../../../entities/opportunities/applyRunningProcess';
+import { useOrganisation } from '../../../entities/organisations/useOrganisation';
 import { selectRunningProcessByTargetId } from '../../../entities/processes/processSelectors';
 import { RecordFormLoader } from '../../../entities/saves/RecordFormLoader';
 import { useLeaveToDetail } from '../../../entities/saves/useLeaveToDetail';
 import { useRecordForm } from '../../../entities/saves/useRecordForm';
-import { useOrganisation } from '../../../entities/users/useCurrentUser';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { CrmForm } from '../components/CrmForm';
 import { OpportunityFields } from '../components/OpportunityFields';

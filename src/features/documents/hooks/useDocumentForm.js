@@ -1,4 +1,4 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useStore } from 'react-redux';
@@ -7,10 +7,14 @@ import { useConfirmApprovalLoss } from './useConfirmApprovalLoss';
 import { useInvoiceFill } from './useInvoiceFill';
 import { toDay } from '../../../components/calendar/days';
 import { useConfirmDuplicate } from '../../../entities/invoices/useConfirmDuplicate';
+import {
+  selectOrganisation,
+  useOrganisation,
+} from '../../../entities/organisations/useOrganisation';
 import { useCachedRecord } from '../../../entities/records/useRecord';
+import { useLeaveToDetail } from '../../../entities/saves/useLeaveToDetail';
 import { useRecordForm } from '../../../entities/saves/useRecordForm';
 import { useApplicableTemplates } from '../../../entities/templates/useApplicableTemplates';
-import { selectOrganisation, useOrganisation } from '../../../entities/users/useCurrentUser';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { selectRecord } from '../../../sync/overlay';
@@ -41,7 +45,7 @@ function useChosenTemplate(control) {
 /** @param {import('../../../entities/saves/RecordFormLoader').FormSubject} subject */
 export function useDocumentForm(subject) {
   const { id, record } = subject;
-  const navigation = useNavigation();
+  const leaveToDetail = useLeaveToDetail(subject);
   const store = useStore();
   const { generateId } = usePlatform().crypto;
   const confirmApprovalLoss = useConfirmApprovalLoss();
@@ -69,9 +73,7 @@ export function useDocumentForm(subject) {
     if (isRegistering && !(await confirmDuplicate(document, currentRecord))) return;
 
     setWasDraftSave(isDraftSave);
-    await submitForm(prepareSave, () =>
-      record ? navigation.goBack() : navigation.replace('DocumentDetail', { id }),
-    );
+    await submitForm(prepareSave, leaveToDetail);
   }
 
   return {

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { isXml } from '../../../entities/attachments/fileTypes';
 import { findCompanyByTaxId } from '../../../entities/companies/findCompanyByTaxId';
 import { loadInvoice } from '../../../entities/invoices/loadInvoice';
-import { useOrganisation } from '../../../entities/users/useCurrentUser';
+import { useOrganisation } from '../../../entities/organisations/useOrganisation';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { useSession } from '../../../session/SessionContext';

@@ -2,8 +2,8 @@ import { useSelector } from 'react-redux';
 
 import { useCategoryList, useRateList } from './useCatalogue';
 import { selectOwnClaims } from '../../../entities/claims/claimSelectors';
+import { useOrganisation } from '../../../entities/organisations/useOrganisation';
 import { useToday } from '../../../entities/records/useToday';
-import { useOrganisation } from '../../../entities/users/useCurrentUser';
 import { findLastLine, getDefaultValues } from '../lineFormValues';
 
 /** What a new line starts with: the choices of the user's last line, from `claim` if it has one. */

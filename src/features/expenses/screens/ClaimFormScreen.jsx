@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { FormSection } from '../../../components/form/FormSection';
 import { TextField } from '../../../components/form/TextField';
 import { FormScreen } from '../../../components/layout/FormScreen';
+import { useOrganisation } from '../../../entities/organisations/useOrganisation';
 import { RecordFormLoader } from '../../../entities/saves/RecordFormLoader';
 import { SaveActions } from '../../../entities/saves/SaveActions';
 import { useLeaveToDetail } from '../../../entities/saves/useLeaveToDetail';
 import { useRecordForm } from '../../../entities/saves/useRecordForm';
-import { useOrganisation } from '../../../entities/users/useCurrentUser';
 import { prepareTitleSave } from '../claimSaves';
 
 function ClaimForm({ subject }) {

@@ -10,8 +10,9 @@ import { TabHeader } from '../../../components/layout/TabHeader';
 import { useIsNarrowScreen } from '../../../components/layout/useIsNarrowScreen';
 import { Text } from '../../../components/Text';
 import { NotificationBell } from '../../../entities/notifications/NotificationBell';
+import { useOrganisation } from '../../../entities/organisations/useOrganisation';
 import { useNow } from '../../../entities/records/useNow';
-import { useCurrentUser, useOrganisation } from '../../../entities/users/useCurrentUser';
+import { useCurrentUser } from '../../../entities/users/useCurrentUser';
 import { useFormatters } from '../../../i18n/useFormatters';
 
 function getGreetingKey(now) {

@@ -11,7 +11,7 @@ import { ListSkeleton } from '../../../components/states/ListSkeleton';
 import { DOCUMENT_LIST } from '../../../entities/documents/documentList';
 import { DocumentRow } from '../../../entities/documents/DocumentRow';
 import { pickFirstRecords } from '../../../entities/records/listRecords';
-import { selectCacheStatus } from '../../../entities/records/useRecordList';
+import { selectCacheStatus } from '../../../entities/records/selectCacheStatus';
 import { selectRecords } from '../../../sync/overlay';
 
 const ROW_COUNT = 4;

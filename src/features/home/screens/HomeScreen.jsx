@@ -7,7 +7,7 @@ import { DetailSkeleton } from '../../../components/states/DetailSkeleton';
 import { ErrorState } from '../../../components/states/ErrorState';
 import { selectAwaitingClaims } from '../../../entities/claims/claimSelectors';
 import { selectAwaitingProcesses } from '../../../entities/processes/processSelectors';
-import { selectCacheStatus } from '../../../entities/records/useRecordList';
+import { selectCacheStatus } from '../../../entities/records/selectCacheStatus';
 import { useSync } from '../../../session/SessionContext';
 import { AbsenceNotice } from '../components/AbsenceNotice';
 import { ApprovalsCounter } from '../components/ApprovalsCounter';

@@ -9,8 +9,9 @@ import { joinParts } from '../../../components/joinParts';
 import { RowFrame } from '../../../components/list/RowFrame';
 import { RowGroup } from '../../../components/list/RowGroup';
 import { Text } from '../../../components/Text';
-import { useCurrentUser, useOrganisation } from '../../../entities/users/useCurrentUser';
-import { selectSyncBadge } from '../syncBadge';
+import { useOrganisation } from '../../../entities/organisations/useOrganisation';
+import { useCurrentUser } from '../../../entities/users/useCurrentUser';
+import { selectSyncBadge } from '../selectSyncBadge';
 
 /** Opens Settings, which explains the sync badge. */
 export function ProfileCard() {

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { AmountField } from '../../../components/form/AmountField';
 import { FormSection } from '../../../components/form/FormSection';
 import { Text } from '../../../components/Text';
-import { useOrganisation } from '../../../entities/users/useCurrentUser';
+import { useOrganisation } from '../../../entities/organisations/useOrganisation';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { parsePrice } from '../productSaves';
 

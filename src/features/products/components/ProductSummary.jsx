@@ -9,8 +9,8 @@ import { RowGroup } from '../../../components/list/RowGroup';
 import { Notice } from '../../../components/Notice';
 import { PendingBadge } from '../../../components/PendingBadge';
 import { Text } from '../../../components/Text';
+import { useOrganisation } from '../../../entities/organisations/useOrganisation';
 import { PRODUCT_KIND_APPEARANCE } from '../../../entities/products/productAppearance';
-import { useOrganisation } from '../../../entities/users/useCurrentUser';
 import { useFormatters } from '../../../i18n/useFormatters';
 
 export function ProductSummary({ product }) {

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 
+import { selectCacheStatus } from '../../../entities/records/selectCacheStatus';
 import { useNow } from '../../../entities/records/useNow';
-import { selectCacheStatus } from '../../../entities/records/useRecordList';
 import { useSync } from '../../../session/SessionContext';
 import { selectTeamMembers } from '../selectTeamMembers';
 

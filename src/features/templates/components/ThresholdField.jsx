@@ -2,7 +2,7 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AmountField } from '../../../components/form/AmountField';
-import { useOrganisation } from '../../../entities/users/useCurrentUser';
+import { useOrganisation } from '../../../entities/organisations/useOrganisation';
 
 /** A first step has no threshold. One that was moved there keeps the field, so that it can be cleared. */
 export function ThresholdField({ control }) {

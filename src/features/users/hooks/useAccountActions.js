@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../../components/toast/showToast';
+import { useOrganisation } from '../../../entities/organisations/useOrganisation';
 import { useOnlineRequest } from '../../../entities/saves/useOnlineRequest';
-import { useOrganisation } from '../../../entities/users/useCurrentUser';
 import { usePlatform } from '../../../platform/PlatformContext';
 
 /** The actions on an account that need no form. */
