@@ -25,6 +25,10 @@ function formatUsers(ids, context) {
   return ids.map(id => formatUser(id, context)).join(', ');
 }
 
+function formatVehicle(rateId, { t, findRecord }) {
+  return findRecord('mileage_rate', rateId)?.vehicle ?? t('fields.value.unavailable');
+}
+
 function createNameFormatter(entity) {
   return (id, { t, findRecord }) => findRecord(entity, id)?.name ?? t('fields.value.unavailable');
 }
@@ -107,6 +111,7 @@ export const FIELD_FORMATTERS = {
     receiptKey: (_fileKey, { t }) => t('fields.value.attached'),
     route: formatText,
     distanceKm: formatFactor,
+    mileageRateId: formatVehicle,
     totalGross: formatBaseMoney,
     status: createEnumFormatter('expenses.status'),
     approverId: formatUser,

@@ -13,6 +13,9 @@ export function describeProblem(t, problem) {
 }
 
 /** The headline for a failed save. */
-export function describeFailure(t, { label, problem }) {
-  return t(problem.code === 'conflict' ? 'errors.overwritten' : 'errors.notSaved', { label });
+export function describeFailure(t, { label, problem, changes: [{ entity, op }] }) {
+  if (problem.code === 'conflict') return t('errors.overwritten', { label });
+  // A booking's label is the name of its resource, which the user did not change.
+  const isNewBooking = entity === 'booking' && op === 'create';
+  return t(isNewBooking ? 'errors.notBooked' : 'errors.notSaved', { label });
 }

@@ -133,7 +133,7 @@ test('reopens the input of an offline booking that lost its slot', async () => {
   const app = await bookOffline(team);
   await createBooking(team.colleague, team.room);
   await app.setOnline(true);
-  await screen.findByText('Your change to Room A wasn’t saved');
+  await screen.findByText('Your booking of Room A wasn’t saved');
   app.navigateTo('Settings');
   await screen.findByText(/Someone else booked this time first/);
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { IconTile } from '../../../components/IconTile';
+import { joinParts } from '../../../components/joinParts';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { ExpandableList } from '../../../components/list/ExpandableList';
 import { ListRow } from '../../../components/list/ListRow';
@@ -11,6 +12,8 @@ import { UploadProgress } from '../../../entities/attachments/UploadProgress';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { selectPendingSaves } from '../../../sync/queueSelectors';
 import { describeChanges } from '../descriptions/describeChanges';
+import { describePeriod } from '../descriptions/describePeriod';
+import { useDescription } from '../hooks/useDescription';
 import { findPendingSaveRoute } from '../saveRoutes';
 
 const INITIAL_ROW_COUNT = 5;
@@ -20,12 +23,13 @@ function PendingSaveRow({ save }) {
   const { formatRelativeDateTime } = useFormatters();
   const navigation = useNavigation();
   const recordRoute = findPendingSaveRoute(save);
+  const period = useDescription(describePeriod, save.changes);
   return (
     <View>
       <ListRow
         leading={<IconTile icon="cloud-upload-outline" tone="warning" />}
         title={save.label}
-        subtitle={describeChanges(t, save.changes)}
+        subtitle={joinParts([describeChanges(t, save.changes), period])}
         detail={formatRelativeDateTime(save.changes[0].createdAt, { isSentenceStart: true })}
         hasChevron={recordRoute !== null}
         onPress={recordRoute ? () => navigation.navigate(...recordRoute) : undefined}

@@ -2,19 +2,31 @@ import { isBlank } from '@parafa/domain/validation';
 
 import { FIELD_FORMATTERS } from '../../../entities/fields/fieldFormatters';
 
+/** A mileage line's payload has these fields, but its form does not. */
+const COMPUTED_MILEAGE_FIELDS = [
+  'amountGross',
+  'currency',
+  'exchangeRate',
+  'vatAmount',
+  'paymentMethod',
+];
+
 function describeFields({ entity, op, action, payload, localFields }, context) {
   const { t } = context;
   const input = { ...localFields, ...payload };
   // Only in an edit does an empty value say something: the user cleared the field.
   const isEdit = op === 'update' && !action;
+  const hiddenNames = input.kind === 'mileage' ? COMPUTED_MILEAGE_FIELDS : [];
 
   return Object.entries(FIELD_FORMATTERS[entity] ?? {})
+    .filter(([name]) => !hiddenNames.includes(name))
     .filter(([name]) => input[name] !== undefined && (isEdit || !isBlank(input[name])))
     .map(([name, formatValue]) => {
       const value = isBlank(input[name])
         ? t('settings.input.cleared')
         : formatValue(input[name], context);
-      return t('settings.input.field', { label: t(`fields.label.${name}`), value });
+      const label = t(`fields.label.${name}`, { context: entity });
+      return t('settings.input.field', { label, value });
     });
 }
 

@@ -5,12 +5,16 @@ import { createI18n, LANGUAGES } from '../../../i18n/createI18n';
 
 const { t } = createI18n('en');
 
-function describeEdit(payload, records = {}) {
-  return describeInput([{ entity: 'document', op: 'update', payload }], {
+function describeChange(change, records = {}) {
+  return describeInput([change], {
     t,
     formatters: createFormatters({ language: 'en', t }),
     findRecord: (_entity, id) => records[id],
   });
+}
+
+function describeEdit(payload, records) {
+  return describeChange({ entity: 'document', op: 'update', payload }, records);
 }
 
 test('shows names in place of ids and enum values', () => {
@@ -32,6 +36,19 @@ test('says that an edit cleared a field', () => {
 
 test('omits a field that has no formatter', () => {
   expect(describeEdit({ attachmentId: 'attachment-1' })).toEqual([]);
+});
+
+test('uses the label that the form of the entity has', () => {
+  const change = { entity: 'contact', op: 'create', payload: { name: 'Adam Żuk' } };
+
+  expect(describeChange(change)).toEqual(['Full name: Adam Żuk']);
+});
+
+test('lists only the fields that the form of a mileage line has', () => {
+  const payload = { kind: 'mileage', mileageRateId: 'rate-1', vatAmount: '0.00' };
+  const change = { entity: 'expense_claim', op: 'update', action: 'save-line', payload };
+
+  expect(describeChange(change, { 'rate-1': { vehicle: 'Car' } })).toEqual(['Vehicle: Car']);
 });
 
 test.each(LANGUAGES)('has a label for every field in language=%s', language => {
