@@ -147,6 +147,7 @@ schemas:
         canManageFinance,
         active,
         absence,
+        sequence,
         createdAt,
         updatedAt,
       ]
@@ -162,6 +163,9 @@ schemas:
       email: { type: string }
       isActivated: { type: boolean }
       absence: { anyOf: [{ $ref: 'absences.yaml#/schemas/Absence' }, { type: 'null' }] }
+      sequence:
+        type: integer
+        description: Orders users by creation, also those of one import, who share `createdAt`.
       createdAt: { $ref: 'common.yaml#/schemas/Timestamp' }
       updatedAt: { $ref: 'common.yaml#/schemas/Timestamp' }
 

@@ -23,6 +23,16 @@ test('creates a user who is not yet activated', async t => {
   assert.equal(response.body.isActivated, false);
 });
 
+test('orders users with the same createdAt by sequence', async t => {
+  const { admin } = await createTeam(t);
+
+  const first = await postUser(admin, { email: 'first@example.com' }).expect(201);
+  const second = await postUser(admin, { email: 'second@example.com' }).expect(201);
+
+  assert.equal(first.body.createdAt, second.body.createdAt);
+  assert.ok(first.body.sequence < second.body.sequence);
+});
+
 test('stores the e-mail trimmed and in lower case', async t => {
   const { admin } = await createTeam(t);
 

@@ -10,7 +10,7 @@ const USER_JSON = `json_object(
   'displayName', display_name, 'role', role, 'managerId', manager_id,
   'canManageFinance', ${toBooleanSql('can_manage_finance')}, 'active', ${toBooleanSql('active')},
   'absence', json(absence), 'isActivated', ${toBooleanSql('password_hash IS NOT NULL')},
-  'createdAt', created_at, 'updatedAt', updated_at)`;
+  'sequence', sequence, 'createdAt', created_at, 'updatedAt', updated_at)`;
 
 /** Account details are for the user and for admins. It takes the reader's `accessParameters`. */
 const VISIBLE_USER_JSON = `iif(id = @userId OR @adminsId IS NOT NULL, ${USER_JSON},
