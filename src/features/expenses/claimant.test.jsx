@@ -215,12 +215,20 @@ test("saves mileage at the vehicle's rate", async () => {
   await fillField('Distance', '139');
   await pressControl(/^Vehicle/);
   await pressControl(/Car over 900/, 'radio');
-  await pressControl('Travel', 'radio');
   await screen.findByText(/This line adds PLN\s159.85/);
 
   await saveLine();
 
   await expectClaims(employee, [{ totalGross: '159.85', lines: [{ ratePerKm: '1.15' }] }]);
+});
+
+test('chooses Travel for a first mileage line', async () => {
+  await openDraft([]);
+  await pressControl('Add line');
+
+  await pressControl('Mileage', 'tab');
+
+  expect(await screen.findByRole('radio', { name: 'Travel' })).toBeChecked();
 });
 
 test('deletes a line after confirmation', async () => {

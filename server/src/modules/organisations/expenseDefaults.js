@@ -1,7 +1,9 @@
+import { MILEAGE_CATEGORY_NAMES } from '@parafa/domain/mileageCategory';
+
 const CATEGORY_NAMES = [
   { pl: 'Noclegi', en: 'Accommodation' },
   { pl: 'Posiłki', en: 'Meals' },
-  { pl: 'Przejazdy', en: 'Travel' },
+  MILEAGE_CATEGORY_NAMES,
   { pl: 'Paliwo', en: 'Fuel' },
   { pl: 'Parking i opłaty', en: 'Parking and tolls' },
   { pl: 'Materiały biurowe', en: 'Office supplies' },

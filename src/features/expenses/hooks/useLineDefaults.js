@@ -1,3 +1,4 @@
+import { findMileageCategory } from '@parafa/domain/mileageCategory';
 import { useSelector } from 'react-redux';
 
 import { useCategoryList, useRateList } from './useCatalogue';
@@ -17,7 +18,9 @@ export function useLineDefaults(claim) {
 
   function findLastCategoryId(kind) {
     const categoryId = findLastLine(claims, line => line.kind === kind)?.categoryId;
-    return categories.find(category => category.id === categoryId && category.active)?.id ?? null;
+    const lastCategory = categories.find(category => category.id === categoryId && category.active);
+    const fallbackCategory = kind === 'mileage' ? findMileageCategory(categories) : undefined;
+    return (lastCategory ?? fallbackCategory)?.id ?? null;
   }
 
   const lastPurchase = findLastLine(claims, line => line.kind === 'purchase');
