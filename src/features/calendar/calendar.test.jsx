@@ -52,9 +52,10 @@ test('creates an event with an attendee from a free slot', async () => {
   ]);
 });
 
-test("shows the next week's events after moving to it", async () => {
+test("shows the next week's events in a tablet's grid after moving to it", async () => {
   const { employee } = await server.createTeam();
   await createEvent(employee, buildPeriod('10:00', '11:00', 22));
+  Dimensions.set({ window: { ...defaultWindow, width: 800, fontScale: 1 } });
   await openCalendar(employee, 'week');
 
   await pressControl('Next week');
@@ -62,10 +63,10 @@ test("shows the next week's events after moving to it", async () => {
   expect(await screen.findByLabelText('Sales review, 22 Jan, 10:00–11:00')).toBeOnTheScreen();
 });
 
-test("lists a week's events by day on a narrow phone", async () => {
+test("lists a week's events by day on a phone", async () => {
   const { employee } = await server.createTeam();
   await createEvent(employee, buildPeriod('10:00', '11:00', 15));
-  Dimensions.set({ window: { ...defaultWindow, width: 320, fontScale: 1 } });
+  Dimensions.set({ window: { ...defaultWindow, width: 390, fontScale: 1 } });
 
   await openCalendar(employee, 'week');
 

@@ -14,8 +14,8 @@ import { CalendarGrid } from '../components/CalendarGrid';
 import { WeekAgenda } from '../components/WeekAgenda';
 
 const VIEWS = ['tasks', 'day', 'week'];
-/** The narrowest screen, at the default text size, on which a week's column fits a word. */
-const MIN_WEEK_GRID_WIDTH = 375;
+/** The narrowest screen, at the default text size, on which a week's column fits a long word. */
+const MIN_WEEK_GRID_WIDTH = 600;
 
 function EventView({ isWeek, ...viewProps }) {
   const { width, fontScale } = useWindowDimensions();
