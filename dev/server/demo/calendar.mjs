@@ -1,6 +1,6 @@
-import { createBooking } from '../../../server/src/modules/bookings/service.js';
+import { cancelBooking, createBooking } from '../../../server/src/modules/bookings/service.js';
 import { createEvent } from '../../../server/src/modules/events/service.js';
-import { createResource } from '../../../server/src/modules/resources/service.js';
+import { createResource, deleteResource } from '../../../server/src/modules/resources/service.js';
 
 const RESOURCES = {
   roomA: { name: 'Room A', kind: 'room', capacity: 12 },
@@ -10,6 +10,7 @@ const RESOURCES = {
   van: { name: 'Ford Transit', kind: 'vehicle', capacity: 3 },
   projector: { name: 'Projector', kind: 'equipment' },
   rangefinder: { name: 'Laser rangefinder', kind: 'equipment' },
+  oldVan: { name: 'Fiat Doblò', kind: 'vehicle', capacity: 2 },
 };
 
 const SALES_TEAM = ['employee', 'seller', 'designer', 'admin'];
@@ -42,7 +43,10 @@ const BOOKING_ROWS = [
   [1, '09:00', '10:00', 'admin', 'Safety training', 'projector'],
   [1, '14:00', '16:00', 'employee', 'Survey at a customer', 'rangefinder'],
   [5, '08:00', '12:00', 'approver', 'Collecting samples', 'car'],
+  [-1, '09:00', '13:00', 'foreman', 'Delivery to Legnica', 'oldVan'],
+  [4, '11:00', '12:00', 'approver', 'Call with the architect', 'roomB'],
 ];
+const CANCELLED_BOOKING_INDEX = 6;
 
 export function planCalendar({ timeline, users, getId }) {
   const getTimestamp = (dayOffset, time) =>
@@ -83,5 +87,17 @@ export function planCalendar({ timeline, users, getId }) {
       purpose,
     };
     timeline.addAction({ daysAgo: 2, by, runAction: context => createBooking(context, input) });
+  });
+
+  timeline.addAction({
+    daysAgo: 1,
+    by: 'approver',
+    runAction: context => cancelBooking(context, getId('booking', CANCELLED_BOOKING_INDEX), {}),
+  });
+  timeline.addAction({
+    daysAgo: 1,
+    by: 'admin',
+    // Its booking keeps the resource, so this archives it.
+    runAction: context => deleteResource(context, getId('resource', 'oldVan'), {}),
   });
 }

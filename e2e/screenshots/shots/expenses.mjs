@@ -37,6 +37,13 @@ export const shots = {
     steps: [{ fill: 'expenses.form.title', text: LONG_TITLE }, { tap: 'expenses.form.create' }],
   },
   'submit-blocked': { ...draft, steps: [{ tap: 'expenses.command.submit.action' }] },
+  refused: {
+    route: 'ClaimDetail',
+    record: ['expense_claim', 'samples'],
+    user: 'designer',
+    network: 'refusing',
+    steps: [{ tap: 'expenses.command.withdraw.action' }],
+  },
   'reject-sheet': {
     route: 'ClaimDetail',
     record: ['expense_claim', 'hotelVisit'],

@@ -36,6 +36,8 @@ export const shots = {
     steps: [{ tap: 'resources.view.mine' }],
   },
   'booking-read-only': { route: 'BookingDetail', record: ['booking', '0'] },
+  archived: { route: 'ResourceDetail', record: ['resource', 'oldVan'], user: 'admin' },
+  'booking-cancelled': { route: 'BookingDetail', record: ['booking', '6'] },
   'booking-awaiting': {
     route: 'ResourceDetail',
     record: ['resource', 'showroom'],
