@@ -13,7 +13,7 @@ import { ListRow } from '../../components/list/ListRow';
 import { PendingBadge } from '../../components/PendingBadge';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useSubstitutionLabel } from '../absences/useSubstitutionLabel';
-import { selectPendingTargetIds } from '../processes/processSelectors';
+import { useIsTargetPending } from '../processes/useIsTargetPending';
 import { useUserNames } from '../users/useUserNames';
 
 /** When the claim got its status. A substitution adds to the history and leaves the status as it is. */
@@ -30,7 +30,7 @@ export const ClaimRow = memo(function ClaimRow({ claim }) {
   const addSubstitution = useSubstitutionLabel();
   const isOwn = useSelector(state => state.userId === claim.userId);
   const isAwaitingMe = useSelector(state => isClaimAwaitingUser(claim, state.userId));
-  const hasPendingProcess = useSelector(state => selectPendingTargetIds(state).has(claim.id));
+  const isPending = useIsTargetPending(claim);
   const appearance = CLAIM_STATUS_APPEARANCE[claim.status];
   const summary = [
     formatMoney(claim.totalGross, claim.currency),
@@ -46,13 +46,7 @@ export const ClaimRow = memo(function ClaimRow({ claim }) {
       detail={formatRelativeDate(getStatusTime(claim), {
         isSentenceStart: true,
       })}
-      badge={
-        claim.isPending || hasPendingProcess ? (
-          <PendingBadge />
-        ) : (
-          <Badge label={statusLabel} tone={appearance.tone} />
-        )
-      }
+      badge={isPending ? <PendingBadge /> : <Badge label={statusLabel} tone={appearance.tone} />}
       onPress={() => navigation.navigate('ClaimDetail', { id: claim.id })}
     />
   );

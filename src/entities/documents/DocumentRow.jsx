@@ -15,19 +15,17 @@ import { ListRow } from '../../components/list/ListRow';
 import { PendingBadge } from '../../components/PendingBadge';
 import { useFormatters } from '../../i18n/useFormatters';
 import { PaidBadge } from '../invoices/PaidBadge';
-import {
-  selectPendingTargetIds,
-  selectRunningProcessByTargetId,
-} from '../processes/processSelectors';
+import { selectRunningProcessByTargetId } from '../processes/processSelectors';
 import { ProcessStatusBadge } from '../processes/ProcessStatusBadge';
+import { useIsTargetPending } from '../processes/useIsTargetPending';
 
 /** "Paid" implies these, so a row shows it alone. */
 const STATUSES_IMPLIED_BY_PAYMENT = ['registered', 'approved'];
 
 function ProgressBadge({ document, process }) {
-  const hasPendingProcess = useSelector(state => selectPendingTargetIds(state).has(document.id));
+  const isPending = useIsTargetPending(document);
 
-  if (document.isPending || hasPendingProcess) return <PendingBadge />;
+  if (isPending) return <PendingBadge />;
   if (process) return <ProcessStatusBadge process={process} />;
   if (document.paidAt && STATUSES_IMPLIED_BY_PAYMENT.includes(document.status)) return null;
   return <DocumentStatusBadge document={document} />;

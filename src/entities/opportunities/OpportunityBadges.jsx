@@ -7,6 +7,7 @@ import { APPROVAL_TONES, STAGE_TONES } from './opportunityAppearance';
 import { Badge } from '../../components/Badge';
 import { PendingBadge } from '../../components/PendingBadge';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useIsTargetPending } from '../processes/useIsTargetPending';
 import { useNow } from '../records/useNow';
 
 const CLOSING_SOON_DAY_COUNT = 7;
@@ -30,7 +31,8 @@ function CloseBadge({ expectedClose }) {
 
 export function OpportunityBadges({ opportunity, isStageShown = true }) {
   const { t } = useTranslation();
-  const { stage, expectedClose, approvalStatus, isPending } = opportunity;
+  const { stage, expectedClose, approvalStatus } = opportunity;
+  const isPending = useIsTargetPending(opportunity);
   return (
     <>
       {isStageShown && <Badge label={t(`crm.stage.${stage}`)} tone={STAGE_TONES[stage]} />}

@@ -10,10 +10,7 @@ import { RowFrame } from '../../components/list/RowFrame';
 import { TitleWithValue } from '../../components/list/TitleWithValue';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
-import {
-  selectPendingTargetIds,
-  selectRunningProcessByTargetId,
-} from '../processes/processSelectors';
+import { selectRunningProcessByTargetId } from '../processes/processSelectors';
 import { useUserNames } from '../users/useUserNames';
 
 export const OpportunityRow = memo(function OpportunityRow({ opportunity, isStageShown }) {
@@ -22,9 +19,6 @@ export const OpportunityRow = memo(function OpportunityRow({ opportunity, isStag
   const getUserName = useUserNames();
   const { id, title, companyName, value, currency, ownerId } = opportunity;
   const process = useSelector(state => selectRunningProcessByTargetId(state).get(id));
-  const isPending = useSelector(
-    state => opportunity.isPending || selectPendingTargetIds(state).has(id),
-  );
 
   return (
     <RowFrame onPress={() => navigation.navigate('OpportunityDetail', { id })}>
@@ -36,7 +30,7 @@ export const OpportunityRow = memo(function OpportunityRow({ opportunity, isStag
         <View className="mt-1.5 flex-row flex-wrap items-center gap-1.5">
           <Avatar name={getUserName(ownerId)} size="small" />
           <OpportunityBadges
-            opportunity={{ ...applyRunningProcess(opportunity, process), isPending }}
+            opportunity={applyRunningProcess(opportunity, process)}
             isStageShown={isStageShown}
           />
         </View>

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { fillField, openTab, pressControl } from '../../../test/app/interactions';
 import { renderSignedInApp } from '../../../test/app/renderApp';
@@ -128,4 +128,20 @@ test('links a step back to its opportunity', async () => {
   await pressControl('40 hotel rooms');
 
   expect(await screen.findByText('Stage history')).toBeOnTheScreen();
+});
+
+test('marks an opportunity as pending in the list after an offline workflow start', async () => {
+  const { setOnline } = await openOpportunity('employee');
+  await setOnline(false);
+  await pressControl('Start workflow');
+  await screen.findByText('Check the terms');
+  await pressControl('Start');
+  await screen.findByText('In workflow');
+
+  await pressControl('Back');
+  await openTab('CRM');
+  await openTab('Opportunities');
+
+  const row = await screen.findByRole('button', { name: /40 hotel rooms/ });
+  expect(within(row).getByText('Pending')).toBeOnTheScreen();
 });

@@ -12,6 +12,7 @@ import { TextCard } from '../../../components/TextCard';
 import { DOCUMENT_TYPE_APPEARANCE } from '../../../entities/documents/documentAppearance';
 import { DocumentStatusBadge } from '../../../entities/documents/DocumentStatusBadge';
 import { PaidBadge } from '../../../entities/invoices/PaidBadge';
+import { useIsTargetPending } from '../../../entities/processes/useIsTargetPending';
 import { useIsOnline } from '../../../entities/records/useIsOnline';
 import { useToday } from '../../../entities/records/useToday';
 
@@ -20,7 +21,7 @@ export function DocumentSummary({ document, processes }) {
   const isOnline = useIsOnline();
   const today = useToday();
   const { type, status } = document;
-  const isPending = [document, ...processes].some(record => record.isPending);
+  const isPending = useIsTargetPending(document);
   const isNumberPending = status !== 'draft' && document.registerNo === null;
 
   return (

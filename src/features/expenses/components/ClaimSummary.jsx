@@ -8,6 +8,7 @@ import { joinParts } from '../../../components/joinParts';
 import { Notice } from '../../../components/Notice';
 import { PendingBadge } from '../../../components/PendingBadge';
 import { describeClaimStatus } from '../../../entities/claims/describeClaimStatus';
+import { useIsTargetPending } from '../../../entities/processes/useIsTargetPending';
 import { FailedSaveNotice } from '../../../entities/saves/FailedSaveNotice';
 import { useCurrentUser } from '../../../entities/users/useCurrentUser';
 import { useUserNames } from '../../../entities/users/useUserNames';
@@ -51,6 +52,7 @@ function ClaimHero({ claim }) {
 export function ClaimSummary({ claim, lines }) {
   const { t } = useTranslation();
   const getUserName = useUserNames();
+  const isPending = useIsTargetPending(claim);
   const rejection = findOpenRejection(claim);
   const isRejected = claim.status === 'rejected';
   const duplicateCount = lines.filter(line => line.duplicateReason).length;
@@ -58,7 +60,7 @@ export function ClaimSummary({ claim, lines }) {
   return (
     <>
       <ClaimHero claim={claim} />
-      {claim.isPending && (
+      {isPending && (
         <View className="flex-row">
           <PendingBadge />
         </View>
