@@ -43,7 +43,7 @@ const PERSON_HEADINGS = [
   'Osoba',
 ];
 const SURNAME_HEADINGS = ['Nazwisko', 'Surname', 'Last name', 'Family name'];
-const EMAIL_HEADINGS = ['E-mail', 'Email', 'Adres e-mail', 'Email address', 'Mail'];
+const EMAIL_HEADINGS = ['E-mail', 'E-mail', 'Adres e-mail', 'Email address', 'Mail'];
 
 const PHONE_COLUMN = defineColumn('phone', 'phone', [
   'Telefon',
@@ -160,7 +160,7 @@ export const SPREADSHEET_COLUMNS = {
     defineColumn('role', 'choice', ['Rola', 'Role', 'Uprawnienia'], { choices: ROLE_CHOICES }),
     defineColumn('managerEmail', 'email', [
       'E-mail przełożonego',
-      'Manager’s email',
+      'Manager’s e-mail',
       'Manager email',
       'Przełożony',
       'Manager',
