@@ -66,13 +66,13 @@ export function findProcessIdOfStep(database, id) {
   return database.getValue('SELECT process_id FROM steps WHERE id = @id', { id }) ?? null;
 }
 
-/** The processes whose active approval `userId` holds as an approver or admin, rather than by name. */
-export function listProcessIdsAwaitingRole(database, userId) {
+/** The processes whose active approval `userId` holds, or a substitute holds for them. */
+export function listProcessIdsAwaitingApproval(database, { orgId, userId }) {
   return database.getValues(
     `SELECT process_id FROM steps
-     WHERE assignee_id = @userId AND status = 'active' AND kind = 'approval'
-       AND assignee_user_id IS NOT @userId AND assignee_role IS NOT 'employee'`,
-    { userId },
+     WHERE org_id = @orgId AND status = 'active' AND kind = 'approval'
+       AND @userId IN (assignee_id, absent_user_id)`,
+    { orgId, userId },
   );
 }
 
