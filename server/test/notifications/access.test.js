@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { createClaimTeam } from '../support/claims.js';
 import { createTeam } from '../support/createTeam.js';
 import { createRegisteredDocument, postSharing } from '../support/documents.js';
 import { listKinds, listNotifications } from '../support/notifications.js';
@@ -153,4 +154,13 @@ test("syncs a notification again when its target's title changes", async t => {
   );
 
   assert.equal(filterNotificationChanges(changes)[0].record.targetTitle, 'Renamed');
+});
+
+test("leaves a claim's request unread when another user's task has the claim's id", async t => {
+  const { approver, employee, colleague, submitClaim } = await createClaimTeam(t);
+  const claim = await submitClaim(employee);
+
+  await createTask(colleague, { id: claim.id });
+
+  assert.deepEqual(await listKinds(approver, { isUnread: true }), ['claim_assigned']);
 });

@@ -135,13 +135,14 @@ export function markTargetRead(context, targetId) {
 }
 
 /** Marks the target's requests and reminders read, except those of whoever must act on it now. */
-export function markObsoleteRequestsRead(context, { targetId, responsibleUserId }) {
+export function markObsoleteRequestsRead(context, { targetType, targetId, responsibleUserId }) {
   publishNotifications(
     context,
     `UPDATE notifications SET read_at = @now, updated_at = @now
-     WHERE target_id = @targetId AND recipient_id IS NOT @responsibleUserId AND read_at IS NULL
+     WHERE target_id = @targetId AND target_type = @targetType
+       AND recipient_id IS NOT @responsibleUserId AND read_at IS NULL
        AND (kind GLOB '*_assigned' OR kind GLOB '*_due_soon' OR kind GLOB '*_overdue')
      RETURNING id`,
-    { targetId, responsibleUserId, now: context.now },
+    { targetType, targetId, responsibleUserId, now: context.now },
   );
 }

@@ -17,7 +17,7 @@ export function notifyOfClaim(context, { id, action, fields }) {
   const target = { targetType: 'expense_claim', targetId: id };
   const occurrence = { ...target, occurrenceKey: `${status}/${historyLength}` };
   const responsibleUserId = status === 'submitted' ? approverId : null;
-  markObsoleteRequestsRead(context, { targetId: id, responsibleUserId });
+  markObsoleteRequestsRead(context, { ...target, responsibleUserId });
 
   if (status === 'draft') {
     // Otherwise the withdrawn request would show again beside that of the next submission.

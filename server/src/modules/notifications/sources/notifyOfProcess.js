@@ -32,7 +32,7 @@ export function notifyOfProcess(context, { id }) {
   const process = findProcess(context.database, id);
   const target = { targetType: 'process', targetId: id };
   const responsibleUserId = getActiveStep(process)?.assigneeId ?? null;
-  markObsoleteRequestsRead(context, { targetId: id, responsibleUserId });
+  markObsoleteRequestsRead(context, { ...target, responsibleUserId });
   if (process.status === 'running') notifyAssignee(context, process, target);
   else notifyOwner(context, process, target);
 }

@@ -6,7 +6,7 @@ export function notifyOfTask(context, { id, action, fields }) {
   const task = findTask(context.database, id);
   const target = { targetType: 'task', targetId: id };
   const responsibleUserId = task.status === 'open' ? task.assigneeId : null;
-  markObsoleteRequestsRead(context, { targetId: id, responsibleUserId });
+  markObsoleteRequestsRead(context, { ...target, responsibleUserId });
 
   notifyUsers(context, [fields.assigneeId], {
     ...target,
