@@ -124,3 +124,12 @@ test("does not let an admin delete someone's draft", async t => {
 
   assertProblem(await admin.delete(`/documents/${id}`), 404, 'not_found');
 });
+
+test('leaves a document as it is when its sharing does not change', async t => {
+  const { employee } = await createTeam(t);
+  const document = await createRegisteredDocument(employee);
+
+  const response = await postSharing(employee, document, { sharedWithUserIds: [] });
+
+  assert.deepEqual(response.body, document);
+});
