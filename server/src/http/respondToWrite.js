@@ -14,8 +14,7 @@ function attemptOperation(context, operation) {
   }
 }
 
-function runOnce(request, operation) {
-  const { context } = request;
+function runOnce(request, context, operation) {
   const idempotencyKey = request.get('Idempotency-Key');
   if (idempotencyKey === undefined) return attemptOperation(context, operation);
 
@@ -43,11 +42,13 @@ function runOnce(request, operation) {
  * @param {(context: import('../records/createContext.js').Context) => void} operation Synchronous.
  */
 export async function respondToWrite(request, response, { entity, id, status = 200 }, operation) {
-  const { context } = request;
-  const { problem, record } = await context.database.commitInGroup(() => ({
-    problem: runOnce(request, operation),
-    record: findReadableRecord(context, entity, id) ?? null,
-  }));
+  const { problem, record } = await request.context.database.commitInGroup(() => {
+    const context = request.loadContext();
+    return {
+      problem: runOnce(request, context, operation),
+      record: findReadableRecord(context, entity, id) ?? null,
+    };
+  });
 
   if (problem) {
     sendProblem(response, problem.status === 409 ? { ...problem, record } : problem);

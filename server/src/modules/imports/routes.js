@@ -3,7 +3,7 @@ import { Router } from 'express';
 import { createImportParser } from './parser/createImportParser.js';
 import { IMPORT_OPTION_FIELDS, readImportOptions } from './readImportOptions.js';
 import { importRows } from './service.js';
-import { requireAdmin } from '../../http/requireAdmin.js';
+import { assertAdmin, requireAdmin } from '../../http/requireAdmin.js';
 import { receiveUpload } from '../files/receiveUpload.js';
 import { findOrganisation } from '../organisations/repository.js';
 
@@ -22,7 +22,9 @@ export function createImportRoutes({ config: { dataDirectory }, changeEvents }) 
   const importRoutes = Router();
   const parseImportFile = createImportParser();
 
-  async function importUpload({ context, params: { kind }, body, publishChange }, filePath) {
+  async function importUpload(request, filePath) {
+    const { context, body, publishChange } = request;
+    const { kind } = request.params;
     const { isDryRun, ...options } = readImportOptions(kind, body);
     const { currency } = findOrganisation(context.database, context.orgId);
     const file = await parseImportFile({ filePath, kind, currency, ...options });
@@ -30,10 +32,11 @@ export function createImportRoutes({ config: { dataDirectory }, changeEvents }) 
       kind,
       dryRun: isDryRun,
     });
+    const authorizeBatch = () => assertAdmin(request);
     try {
       return {
         ...file.layout,
-        ...(await importRows(context, file, { kind, isDryRun, onProgress })),
+        ...(await importRows(context, file, { kind, isDryRun, authorizeBatch, onProgress })),
       };
     } finally {
       // Once, so that phones do not pull after every batch.

@@ -55,9 +55,14 @@ function addToReport(report, { row, values }, errors) {
  * Imports the rows in short transactions, between which other requests run. An interrupted import
  * keeps its finished batches, and a repeat skips them as duplicates.
  *
- * @param {{ kind: string, isDryRun: boolean, onProgress: (progress: object) => void }} options
+ * @param {object} options
+ * @param {string} options.kind
+ * @param {boolean} options.isDryRun
+ * @param {() => void} options.authorizeBatch Throws once the user may no longer import.
+ * @param {(progress: object) => void} options.onProgress
  */
-export async function importRows(context, { rowChunks, rowCount }, { kind, isDryRun, onProgress }) {
+export async function importRows(context, { rowChunks, rowCount }, options) {
+  const { kind, isDryRun, authorizeBatch, onProgress } = options;
   const state = { importer: IMPORTERS[kind], acceptedRecords: new Map(), isDryRun };
   const report = { previewRows: [], createdCount: 0, skippedCount: 0, errors: [] };
   const rows = unpackRows(rowChunks);
@@ -72,6 +77,7 @@ export async function importRows(context, { rowChunks, rowCount }, { kind, isDry
   }
 
   while (countProcessedRows() < rowCount) {
+    authorizeBatch();
     context.database.runTransaction(importBatch);
     onProgress({ processedCount: countProcessedRows(), rowCount });
     await setImmediate();
