@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createClaim, createClaimTeam, postCategory, runClaimCommand } from '../support/claims.js';
-import { addTeam } from '../support/createTeam.js';
+import { addTeam, addUser } from '../support/createTeam.js';
 import { getReport, listReportRows, pickAmountFigure, sumAmounts } from '../support/reports.js';
+import { updateUser } from '../support/users.js';
 
 const PERIOD = { from: '2026-11-15', to: '2027-01-10' };
 const DATES = ['2026-11-14', '2026-11-15', '2026-11-30', '2027-01-01', '2027-01-10', '2027-01-11'];
@@ -165,4 +166,29 @@ test("reveals nothing of another organisation's claims", async t => {
   const { amount, categories } = await getReport(addTeam(server).admin, 'spending');
 
   assert.deepEqual({ amount, categories }, { amount: '0.00', categories: [] });
+});
+
+test("moves a user's lines to their new manager, who may read the claim", async t => {
+  const { server, orgId, admin, approver, employee, approveClaim } = await createClaimTeam(t);
+  const newManager = addUser(server, { orgId, role: 'approver' });
+  const claim = await approveClaim();
+
+  await updateUser(admin, employee, { managerId: newManager.id });
+
+  assert.deepEqual(
+    {
+      previousLineCount: (await listReportRows(approver, 'spending/lines')).length,
+      newLineCount: (await listReportRows(newManager, 'spending/lines')).length,
+      claimStatus: (await newManager.get(`/expenses/${claim.id}`)).status,
+    },
+    { previousLineCount: 0, newLineCount: 1, claimStatus: 200 },
+  );
+});
+
+test('stops counting an approved claim that is returned to its claimant', async t => {
+  const { admin, approveClaim } = await createClaimTeam(t);
+
+  await runClaimCommand(admin, await approveClaim(), 'return', { reason: 'No receipt' });
+
+  assert.deepEqual(await listReportRows(admin, 'spending/lines'), []);
 });
