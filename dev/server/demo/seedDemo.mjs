@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { planAbsences } from './absences.mjs';
+import { planAccounts } from './accounts.mjs';
 import { planCalendar } from './calendar.mjs';
 import { planClaims } from './claims.mjs';
 import { planComments } from './comments.mjs';
@@ -20,6 +21,7 @@ import { DEMO_WORKSPACE, EMPTY_WORKSPACE, LOGIN_PEOPLE } from '../testLogins.mjs
 
 /** Each module adds its dated actions to `demo.timeline`. */
 const PLANNERS = [
+  planAccounts,
   planCompanies,
   planCrm,
   planDevices,

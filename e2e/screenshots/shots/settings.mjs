@@ -23,6 +23,27 @@ export const shots = {
     network: 'refusing',
     steps: completeThenOpenSettings,
   },
+  'pending-booking': {
+    route: 'BookingForm',
+    record: ['resource', 'showroom'],
+    recordParam: 'resourceId',
+    user: 'receptionist',
+    network: 'offline',
+    steps: [{ tap: 'resources.book' }, { tap: 'more.menu.settings.title' }],
+    endRoute: 'Settings',
+  },
+  overwritten: {
+    route: 'CompanyForm',
+    record: ['company', 'hotel'],
+    user: 'buyer',
+    network: 'conflicting',
+    steps: [
+      { fill: 'companies.fields.phone', text: '58 555 01 20' },
+      { tap: 'common.save' },
+      { tap: 'more.menu.settings.title' },
+    ],
+    endRoute: 'Settings',
+  },
   appearance: { route: 'Settings', steps: [{ tap: 'settings.preferences.appearance' }] },
   'sign-out': { route: 'Settings', steps: [{ tap: 'settings.signOut.action' }] },
   flagged: {

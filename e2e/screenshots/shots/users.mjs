@@ -3,6 +3,13 @@ const account = { route: 'UserDetail', record: ['user', 'approver'], user: 'admi
 export const shots = {
   list: { route: 'Users', user: 'admin' },
   detail: account,
+  invited: {
+    route: 'Users',
+    user: 'admin',
+    steps: [{ tapText: 'Julia Wrona' }],
+    endRoute: 'UserDetail',
+  },
+  deactivated: { ...account, record: ['user', 'leaver'] },
   deactivation: { ...account, steps: [{ tap: 'users.deactivate.action' }] },
   'form-errors': { route: 'UserForm', user: 'admin', steps: [{ tap: 'common.save' }] },
   'no-match': {
