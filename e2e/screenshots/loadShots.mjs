@@ -14,7 +14,7 @@ const SHOTS_DIRECTORY = new URL('shots/', import.meta.url);
  * @property {string} [recordParam] The parameter that receives the record's id. Default `id`.
  * @property {string} [user] A key of `PEOPLE`. Default `approver`.
  * @property {boolean} [isEmpty] Uses the empty workspace.
- * @property {'offline' | 'failing' | 'refusing' | 'crashing' | 'stalled'} [network] `refusing` answers every write with 403, and `crashing` with 500.
+ * @property {'offline' | 'failing' | 'refusing' | 'conflicting' | 'crashing' | 'stalled'} [network] `refusing` answers every write with 403, `conflicting` with 409, and `crashing` with 500.
  * @property {import('./runStep.mjs').Step[]} [steps]
  */
 

@@ -46,7 +46,16 @@ export async function openShotPhone(preview, firstShot, language) {
   await prepareSession(phone, firstShot);
   page.setDefaultTimeout(STEP_TIMEOUT_MS);
   const stalledRoutes = [];
-  const requestHandlers = { ...REQUEST_HANDLERS, stalled: route => stalledRoutes.push(route) };
+  const requestHandlers = {
+    ...REQUEST_HANDLERS,
+    conflicting: route =>
+      failWrite(route, {
+        status: 409,
+        code: 'conflict',
+        changedBy: preview.getRecordId(['user', 'employee']),
+      }),
+    stalled: route => stalledRoutes.push(route),
+  };
   let isRestartRequired = false;
 
   async function restartApp({ route }) {

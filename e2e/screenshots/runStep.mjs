@@ -11,6 +11,7 @@ import { readTranslations } from '../support/readTranslations.mjs';
  * @property {object} [file] With `tap`: the file to give to the picker that it opens.
  * @property {boolean} [isScrolledToEnd]
  * @property {boolean} [isCameraDenied]
+ * @property {boolean} [isPopupBlocked] The sign-in page then fails to open.
  * @property {boolean} [isIdGeneratorFailing] A form for a new record then throws while it renders.
  */
 
@@ -55,11 +56,18 @@ function failIdGeneratorUntilRestart() {
   window.addEventListener('restartapp', () => delete crypto.randomUUID, { once: true });
 }
 
+function blockPopupsUntilRestart() {
+  const { open } = window;
+  window.open = () => null;
+  window.addEventListener('restartapp', () => Object.assign(window, { open }), { once: true });
+}
+
 /** @param {Step} step */
 export async function runStep({ page, language }, step) {
   if (step.isScrolledToEnd) return page.evaluate(scrollToEnd);
   if (step.isIdGeneratorFailing) return page.evaluate(failIdGeneratorUntilRestart);
   if (step.isCameraDenied) return page.evaluate(denyCameraUntilRestart);
+  if (step.isPopupBlocked) return page.evaluate(blockPopupsUntilRestart);
   if (step.tapText) return findControl(page, step.tapText).click();
 
   const label = await translateKey(language, step.tap ?? step.fill);
