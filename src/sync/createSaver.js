@@ -1,4 +1,11 @@
-import { addSave, discardSave, dismissFailedChange, listFileKeys, requeueSave } from './queueRules';
+import {
+  addSave,
+  discardSave,
+  dismissFailedChange,
+  dismissReplacedSave,
+  listFileKeys,
+  requeueSave,
+} from './queueRules';
 
 const RESPONSE_WAIT_MS = 2000;
 
@@ -47,7 +54,7 @@ export function createSaver({ platform, store, queue, files, canSend }, requestS
       createdAt,
     }));
     await writeWithCopies({ queue, files }, uploads, current =>
-      addSave(dismissFailedChange(current, replacesSaveId), save, entries),
+      addSave(dismissReplacedSave(current, replacesSaveId), save, entries),
     );
     requestSync();
     return save.id;

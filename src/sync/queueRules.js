@@ -81,6 +81,19 @@ export function dismissFailedChange(queue, saveId) {
   });
 }
 
+/**
+ * For a failed save whose form is saved again. An edit's form holds all of the record's fields, so it
+ * also replaces the record's failed create, unless that create came with other changes, such as files.
+ */
+export function dismissReplacedSave(queue, saveId) {
+  const replacedChanges = queue.failedChanges.find(item => item.saveId === saveId)?.changes ?? [];
+  const editedId = replacedChanges.find(({ op, action }) => op === 'update' && !action)?.entityId;
+  const failedChanges = queue.failedChanges.filter(
+    ({ changes }) => !changes.every(({ op, entityId }) => op === 'create' && entityId === editedId),
+  );
+  return dismissFailedChange({ ...queue, failedChanges }, saveId);
+}
+
 export function addSave(queue, save, changes) {
   return pruneSaves({
     ...queue,

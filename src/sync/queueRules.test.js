@@ -3,6 +3,7 @@ import {
   countFailedAttempt,
   createEmptyQueue,
   discardSave,
+  dismissReplacedSave,
   EPOCH_TIMESTAMP,
   failSave,
   findNextChange,
@@ -209,5 +210,27 @@ describe('failures', () => {
     const queue = discardSave(buildQueue(...changes), { saveId: 'a', failedAt: LATER });
 
     expect(queue.failedChanges.map(item => item.saveId)).toEqual(['b', 'c']);
+  });
+});
+
+describe('replacing a failed save', () => {
+  function failCreateAndUpdate(update) {
+    const queue = buildQueue(
+      { id: 'a', entityId: 'x', op: 'create' },
+      { id: 'b', entityId: 'x', ...update },
+    );
+    return failSave(queue, { saveId: 'a', problem: { code: 'forbidden' }, failedAt: LATER });
+  }
+
+  test('an edit also replaces the failed create of its record', () => {
+    const queue = dismissReplacedSave(failCreateAndUpdate(), 'b');
+
+    expect(queue.failedChanges).toEqual([]);
+  });
+
+  test('a command leaves the failed create of its record', () => {
+    const queue = dismissReplacedSave(failCreateAndUpdate({ action: 'share' }), 'b');
+
+    expect(queue.failedChanges.map(item => item.saveId)).toEqual(['a']);
   });
 });
