@@ -1,6 +1,8 @@
 import { isTaskOverdue } from '@parafa/domain/tasks';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
+import { groupByKey } from '../../components/list/groupByKey';
+
 const SECTION_KEYS = ['overdue', 'today', 'tomorrow', 'nextDays', 'later', 'undated', 'done'];
 const NEXT_DAYS_COUNT = 7;
 
@@ -17,9 +19,6 @@ function getSectionKey(task, now) {
 
 /** The sections that have tasks, each in the order of `tasks`. */
 export function groupTasks(tasks, now) {
-  const keys = tasks.map(task => getSectionKey(task, now));
-  return SECTION_KEYS.filter(key => keys.includes(key)).map(key => ({
-    key,
-    items: tasks.filter((_task, index) => keys[index] === key),
-  }));
+  const sections = groupByKey(SECTION_KEYS, tasks, task => getSectionKey(task, now));
+  return sections.filter(section => section.items.length > 0);
 }

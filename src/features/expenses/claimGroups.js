@@ -1,6 +1,6 @@
 import { sumAmounts } from '@parafa/domain/money';
 
-import { groupByKey } from './groupByKey';
+import { groupByKey } from '../../components/list/groupByKey';
 
 const OWN_SECTION_KEYS = ['toCorrect', 'draft', 'submitted', 'approved', 'paid'];
 const TEAM_SECTION_KEYS = ['awaiting', 'submitted', 'approved', 'rejected', 'paid'];

@@ -1,6 +1,6 @@
 import { listRatesInForce } from '@parafa/domain/mileageRates';
 
-import { groupByKey } from './groupByKey';
+import { groupByKey } from '../../components/list/groupByKey';
 
 export function groupRates(rates, { date, currency }) {
   const ratesInForce = listRatesInForce(rates, { date, currency });

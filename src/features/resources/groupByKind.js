@@ -1,10 +1,10 @@
 import { RESOURCE_KINDS } from '@parafa/domain/resources';
 
+import { groupByKey } from '../../components/list/groupByKey';
+
 /** The sections of a `GroupedList`. */
 export function groupByKind(t, resources) {
-  return RESOURCE_KINDS.map(kind => ({
-    key: kind,
-    title: t(`resources.group.${kind}`),
-    items: resources.filter(resource => resource.kind === kind),
-  })).filter(section => section.items.length > 0);
+  return groupByKey(RESOURCE_KINDS, resources, resource => resource.kind)
+    .filter(section => section.items.length > 0)
+    .map(section => ({ ...section, title: t(`resources.group.${section.key}`) }));
 }

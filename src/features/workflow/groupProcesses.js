@@ -1,6 +1,7 @@
 import { isStepOverdue } from '@parafa/domain/processes';
 import { isSameDay } from 'date-fns/isSameDay';
 
+import { groupByKey } from '../../components/list/groupByKey';
 import { compareByDueTime } from '../../entities/processes/processList';
 import { getConfirmedStep } from '../../entities/processes/processState';
 
@@ -17,8 +18,9 @@ function getSectionKey(process, now) {
 
 /** Sections with due times list the earliest first. The others keep the order of `processes`. */
 export function groupProcesses(processes, now) {
-  return SECTION_KEYS.map(key => {
-    const items = processes.filter(process => getSectionKey(process, now) === key);
-    return { key, items: DUE_SECTION_KEYS.includes(key) ? items.sort(compareByDueTime) : items };
-  });
+  const sections = groupByKey(SECTION_KEYS, processes, process => getSectionKey(process, now));
+  return sections.map(({ key, items }) => ({
+    key,
+    items: DUE_SECTION_KEYS.includes(key) ? items.sort(compareByDueTime) : items,
+  }));
 }

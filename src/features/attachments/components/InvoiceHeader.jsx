@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Badge } from '../../../components/Badge';
 import { HeroCard } from '../../../components/HeroCard';
+import { DetailHeading } from '../../../components/layout/DetailHeading';
 import { Notice } from '../../../components/Notice';
-import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../i18n/useFormatters';
 
 export function InvoiceHeader({ invoice }) {
@@ -21,18 +20,11 @@ export function InvoiceHeader({ invoice }) {
 
   return (
     <>
-      <View className="gap-2">
-        <View className="flex-row flex-wrap gap-1.5">
-          <Badge label={t(`invoices.kind.${kind}`)} tone="accent" />
-          {invoice.isPaid && <Badge label={t('invoices.view.paid')} tone="success" />}
-          {invoice.isSplitPayment && (
-            <Badge label={t('invoices.view.splitPayment')} tone="warning" />
-          )}
-        </View>
-        <Text variant="title" role="heading" selectable>
-          {invoice.externalNumber}
-        </Text>
-      </View>
+      <DetailHeading title={invoice.externalNumber}>
+        <Badge label={t(`invoices.kind.${kind}`)} tone="accent" />
+        {invoice.isPaid && <Badge label={t('invoices.view.paid')} tone="success" />}
+        {invoice.isSplitPayment && <Badge label={t('invoices.view.splitPayment')} tone="warning" />}
+      </DetailHeading>
       <HeroCard
         overline={invoice.sellerName}
         amount={formatMoney(invoice.amountGross, invoice.currency)}

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { HeroCard } from '../../../components/HeroCard';
-import { Text } from '../../../components/Text';
+import { DetailHeading } from '../../../components/layout/DetailHeading';
 import { OpportunityBadges } from '../../../entities/opportunities/OpportunityBadges';
 import { useUserNames } from '../../../entities/users/useUserNames';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -21,14 +20,9 @@ export function OpportunitySummary({ opportunity }) {
 
   return (
     <>
-      <View className="gap-2">
-        <View className="flex-row flex-wrap gap-1.5">
-          <OpportunityBadges opportunity={opportunity} />
-        </View>
-        <Text variant="title" role="heading" selectable>
-          {title}
-        </Text>
-      </View>
+      <DetailHeading title={title}>
+        <OpportunityBadges opportunity={opportunity} />
+      </DetailHeading>
       <HeroCard
         overline={companyName}
         amount={formatMoney(value, currency)}

@@ -1,13 +1,12 @@
 import { isPaymentOverdue } from '@parafa/domain/invoicePayments';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { DocumentHero } from './DocumentHero';
 import { RejectionNotice } from './RejectionNotice';
 import { Badge } from '../../../components/Badge';
+import { DetailHeading } from '../../../components/layout/DetailHeading';
 import { Notice } from '../../../components/Notice';
 import { PendingBadge } from '../../../components/PendingBadge';
-import { Text } from '../../../components/Text';
 import { TextCard } from '../../../components/TextCard';
 import { DOCUMENT_TYPE_APPEARANCE } from '../../../entities/documents/documentAppearance';
 import { DocumentStatusBadge } from '../../../entities/documents/DocumentStatusBadge';
@@ -26,20 +25,15 @@ export function DocumentSummary({ document, processes }) {
 
   return (
     <>
-      <View className="gap-2">
-        <View className="flex-row flex-wrap gap-1.5">
-          <Badge label={t(`documents.type.${type}`)} tone={DOCUMENT_TYPE_APPEARANCE[type].tone} />
-          <DocumentStatusBadge document={document} />
-          <PaidBadge document={document} />
-          {isPaymentOverdue(document, today) && (
-            <Badge label={t('documents.detail.paymentOverdue')} tone="overdue" />
-          )}
-          {isPending && <PendingBadge />}
-        </View>
-        <Text variant="title" role="heading" selectable>
-          {document.title}
-        </Text>
-      </View>
+      <DetailHeading title={document.title}>
+        <Badge label={t(`documents.type.${type}`)} tone={DOCUMENT_TYPE_APPEARANCE[type].tone} />
+        <DocumentStatusBadge document={document} />
+        <PaidBadge document={document} />
+        {isPaymentOverdue(document, today) && (
+          <Badge label={t('documents.detail.paymentOverdue')} tone="overdue" />
+        )}
+        {isPending && <PendingBadge />}
+      </DetailHeading>
       {isNumberPending && !isOnline && (
         <Notice
           tone="warning"

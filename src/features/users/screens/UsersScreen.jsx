@@ -6,6 +6,7 @@ import { joinParts } from '../../../components/joinParts';
 import { FloatingButton } from '../../../components/layout/FloatingButton';
 import { Screen } from '../../../components/layout/Screen';
 import { StackHeader } from '../../../components/layout/StackHeader';
+import { groupByKey } from '../../../components/list/groupByKey';
 import { GroupedList } from '../../../components/list/GroupedList';
 import { SearchField } from '../../../components/SearchField';
 import { ListPlaceholder } from '../../../entities/records/ListPlaceholder';
@@ -24,10 +25,10 @@ export function UsersScreen({ navigation }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const list = useUserList({ query });
-  const sections = SECTION_STATUSES.map(status => {
-    const items = list.records.filter(user => getAccountStatus(user) === status);
-    return { key: status, title: joinParts([t(`users.section.${status}`), items.length]), items };
-  });
+  const sections = groupByKey(SECTION_STATUSES, list.records, getAccountStatus).map(section => ({
+    ...section,
+    title: joinParts([t(`users.section.${section.key}`), section.items.length]),
+  }));
 
   return (
     <Screen>
