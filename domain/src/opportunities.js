@@ -93,11 +93,11 @@ export function suspendApproval(opportunity) {
   };
 }
 
-/** @param {'approved' | 'rejected' | null} verdict Null restores the status from before the process. */
-export function applyVerdict(opportunity, verdict) {
+/** @param {'approved' | 'rejected' | null} outcome Null restores the status from before the process. */
+export function applyOutcome(opportunity, outcome) {
   return {
     ...opportunity,
-    approvalStatus: verdict ?? opportunity.previousApprovalStatus,
+    approvalStatus: outcome ?? opportunity.previousApprovalStatus,
     previousApprovalStatus: null,
   };
 }

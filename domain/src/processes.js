@@ -184,7 +184,7 @@ export function applyCancellation(process, { reason }, { userId, now }) {
 }
 
 /** What a finished process decided about its target: `approved`, `rejected`, or null for nothing. */
-export function getProcessVerdict(process) {
+export function getProcessOutcome(process) {
   if (process.status === 'rejected') return 'rejected';
   return process.status === 'completed' && hasGivenApproval(process) ? 'approved' : null;
 }

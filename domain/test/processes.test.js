@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import {
   applyCancellation,
   applyDecision,
-  getProcessVerdict,
+  getProcessOutcome,
   isStepOverdue,
 } from '../src/processes.js';
 import { assertProperty } from './support/assertProperty.js';
@@ -47,7 +47,7 @@ test('approves its target on completion only if it had an approval', () => {
     const process = acceptSteps(createProcess(kinds), kinds.length);
 
     assert.equal(process.status, 'completed');
-    assert.equal(getProcessVerdict(process), kinds.includes('approval') ? 'approved' : null);
+    assert.equal(getProcessOutcome(process), kinds.includes('approval') ? 'approved' : null);
   });
 });
 
@@ -55,7 +55,7 @@ test('rejects its target despite earlier approvals', () => {
   const process = acceptSteps(createProcess(['approval', 'approval']), 1);
 
   assert.equal(
-    getProcessVerdict(
+    getProcessOutcome(
       applyDecision(process, { stepId: 'step-2', decision: 'reject', comment: 'No' }, ACTOR),
     ),
     'rejected',

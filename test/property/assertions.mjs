@@ -54,7 +54,7 @@ async function assertInputKept(device, { id, change, request }, failedSave) {
   assert.deepEqual(copyAsJson(failedChange.payload), copyAsJson(change.payload));
   assert.deepEqual(failedSave.form, request.form);
   for (const { fileKey, fileName } of request.uploads ?? []) {
-    const uri = await device.hardware.files.outbox.findUri(`${fileKey}/${fileName}`);
+    const uri = await device.adapters.files.outbox.findUri(`${fileKey}/${fileName}`);
     assert.ok(uri, `the outbox has lost fileKey=${fileKey} of a failed save`);
   }
 }

@@ -24,7 +24,7 @@ function buildRequest(device, { operation, choice, user }) {
   const record = builder.entity && chooseRecord(session, builder, choice);
   if (builder.entity && !record) return undefined;
 
-  const { crypto, files } = device.hardware;
+  const { crypto, files } = device.adapters;
   const id = crypto.generateId();
   const text = `Text ${id}`;
   const input = {
@@ -76,10 +76,10 @@ export function createBackup({ server, model }) {
   return { image: server.database.connection.serialize(), timeline: model.copyTimeline() };
 }
 
-/** Each takes `(world, command)`. `world.device` is the command's device, open and signed in. */
+/** Each takes `(simulation, command)`. `simulation.device` is the command's device, open and signed in. */
 export const DEVICE_COMMANDS = {
-  save(world, command) {
-    saveChanges(world, command).catch(error => world.model.violations.push(error.stack));
+  save(simulation, command) {
+    saveChanges(simulation, command).catch(error => simulation.model.violations.push(error.stack));
   },
   async sync({ device, transport }, { repeatCount }) {
     for (let index = 0; index < repeatCount; index += 1) {
@@ -95,7 +95,7 @@ export const DEVICE_COMMANDS = {
     const record = chooseRecord(session, { entity }, choice);
     if (record) Promise.allSettled([session.sync.fetchRecord(entity, record.id)]);
   },
-  setOnline: ({ device }, { isOnline }) => device.hardware.network.setOnline(isOnline),
+  setOnline: ({ device }, { isOnline }) => device.adapters.network.setOnline(isOnline),
   clearFaults: ({ device }) => device.clearFaults(),
   restart: ({ device }) => device.restartApp(),
   switchUser: ({ device }, { user }) => device.switchUser(USER_IDS[user]),
@@ -103,13 +103,13 @@ export const DEVICE_COMMANDS = {
 
 export const SERVER_COMMANDS = {
   expireTokens: ({ server }, { token }) => server.advanceClock(TOKEN_EXPIRY_MS[token]),
-  changeRole: (world, { user, role }) => changeUser(world, user, { role }),
-  changeManager: (world, { user, manager }) =>
-    changeUser(world, user, { managerId: USER_IDS[manager] ?? null }),
-  changeFinancePermission: (world, { user, canManageFinance }) =>
-    changeUser(world, user, { canManageFinance }),
-  backUp(world) {
-    world.backups.push(createBackup(world));
+  changeRole: (simulation, { user, role }) => changeUser(simulation, user, { role }),
+  changeManager: (simulation, { user, manager }) =>
+    changeUser(simulation, user, { managerId: USER_IDS[manager] ?? null }),
+  changeFinancePermission: (simulation, { user, canManageFinance }) =>
+    changeUser(simulation, user, { canManageFinance }),
+  backUp(simulation) {
+    simulation.backups.push(createBackup(simulation));
   },
   restore({ server, model, backups }) {
     const { image, timeline } = backups.at(-1);

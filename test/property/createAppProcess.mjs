@@ -26,10 +26,10 @@ function splitBatches(storage) {
 }
 
 /**
- * One launch of the app on a device's `hardware`. Once it is killed, none of its platform calls
+ * One launch of the app on a device's `adapters`. Once it is killed, none of its platform calls
  * takes effect or returns, so it writes and sends nothing more and runs no clean-up.
  */
-export function createAppProcess(hardware, sendRequest) {
+export function createAppProcess(adapters, sendRequest) {
   let isKilled = false;
   let remainingStepCount = Infinity;
 
@@ -61,9 +61,9 @@ export function createAppProcess(hardware, sendRequest) {
     ...wrapMethods(store, READ_METHODS, guardCall),
     ...wrapMethods(store, WRITE_METHODS, guardWrite),
   });
-  const { storage, secureStore, files, network } = hardware;
+  const { storage, secureStore, files, network } = adapters;
   const platform = {
-    ...hardware,
+    ...adapters,
     storage: splitBatches(guardStore(storage)),
     secureStore: guardStore(secureStore),
     files: { ...files, outbox: guardStore(files.outbox), downloads: guardStore(files.downloads) },

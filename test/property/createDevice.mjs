@@ -11,7 +11,7 @@ import { createFakeStorage } from '../platform/createFakeStorage.js';
 
 /** A phone whose storage outlives the app's processes. `userId` is the user who holds it. */
 export function createDevice({ server, transport }, name, firstUserId) {
-  const hardware = {
+  const adapters = {
     clock: server.clock,
     crypto: { generateId: createIdGenerator(name) },
     storage: createFakeStorage(),
@@ -19,7 +19,7 @@ export function createDevice({ server, transport }, name, firstUserId) {
     files: createFakeFiles(),
     network: createFakeNetwork(),
   };
-  const faults = createFaultInjector(hardware.network);
+  const faults = createFaultInjector(adapters.network);
   let userId = firstUserId;
   let app;
 
@@ -33,20 +33,20 @@ export function createDevice({ server, transport }, name, firstUserId) {
 
   async function restartApp() {
     app?.kill();
-    app = createAppProcess(hardware, sendRequest);
+    app = createAppProcess(adapters, sendRequest);
     app.manager.restoreSession();
     await transport.waitForIdle();
   }
 
   /** Skips the hosted page, whose password hash would take longer than the rest of the run. */
   async function signIn() {
-    const keys = await hardware.storage.getAllKeys();
+    const keys = await adapters.storage.getAllKeys();
     const cacheKeys = keys.filter(key => key.startsWith('cache-'));
     assert.deepEqual(cacheKeys, [], `${name} has a stored cache while signed out`);
 
     const { accessToken, refreshToken } = startSession(server.database, userId, server.clock.now());
     const tokens = { accessToken, refreshToken };
-    await saveCredentials(hardware, { baseUrl: server.url, workspace: 'test', userId, tokens });
+    await saveCredentials(adapters, { baseUrl: server.url, workspace: 'test', userId, tokens });
     app.manager.restoreSession();
     await transport.waitForIdle();
   }
@@ -79,7 +79,7 @@ export function createDevice({ server, transport }, name, firstUserId) {
 
   return {
     name,
-    hardware,
+    adapters,
     getSession,
     getWriter,
     restartApp,

@@ -7,25 +7,25 @@ import { createModel } from './createModel.mjs';
 import { createTransport } from './createTransport.mjs';
 import { USER_IDS } from './seedOrganisation.mjs';
 
-async function runCommand(world, command) {
+async function runCommand(simulation, command) {
   const { type, deviceIndex, fault, killStepCount } = command;
   if (type in SERVER_COMMANDS) {
-    SERVER_COMMANDS[type](world, command);
+    SERVER_COMMANDS[type](simulation, command);
     return;
   }
 
-  const device = world.devices[deviceIndex];
+  const device = simulation.devices[deviceIndex];
   await device.ensureSession();
   if (fault) device.setFault(fault);
   if (killStepCount !== null) device.killAfterSteps(killStepCount);
-  await DEVICE_COMMANDS[type]({ ...world, device }, command);
-  await world.transport.waitForIdle();
+  await DEVICE_COMMANDS[type]({ ...simulation, device }, command);
+  await simulation.transport.waitForIdle();
 }
 
 async function removeFaults(device) {
   device.killAfterSteps(Infinity);
   await device.clearFaults();
-  device.hardware.network.setOnline(true);
+  device.adapters.network.setOnline(true);
 }
 
 /** The sync can find the session expired. The next sign-in syncs again. */
@@ -36,27 +36,27 @@ async function syncDevice({ transport }, device) {
   await device.ensureSession();
 }
 
-async function assertCacheConverged(world, device) {
-  await syncDevice(world, device);
-  assertCacheEqualsServer(world.server, device);
+async function assertCacheConverged(simulation, device) {
+  await syncDevice(simulation, device);
+  assertCacheEqualsServer(simulation.server, device);
 
-  device.hardware.network.setOnline(false);
+  device.adapters.network.setOnline(false);
   await device.restartApp();
-  assertCacheEqualsServer(world.server, device);
-  device.hardware.network.setOnline(true);
-  await world.transport.waitForIdle();
+  assertCacheEqualsServer(simulation.server, device);
+  device.adapters.network.setOnline(true);
+  await simulation.transport.waitForIdle();
 }
 
 /** Signs in each user who saved on `device`, so that their queue is sent too. */
-async function assertQueuesSettled(world, device) {
-  const authorIds = world.model
+async function assertQueuesSettled(simulation, device) {
+  const authorIds = simulation.model
     .listSavedChanges()
     .filter(saved => saved.writer.startsWith(device.name))
     .map(saved => saved.userId);
   const outcomes = [];
   for (const userId of new Set(authorIds)) {
     if (userId !== device.getSession().userId) await device.switchUser(userId);
-    outcomes.push(...(await assertChangesSettled(world.model, device)));
+    outcomes.push(...(await assertChangesSettled(simulation.model, device)));
   }
   return outcomes;
 }
@@ -69,21 +69,27 @@ export async function runScenario(server, { firstUsers, pageSize, commands }) {
   const devices = firstUsers.map((user, index) =>
     createDevice({ server, transport }, `device-${index}`, USER_IDS[user]),
   );
-  const world = { server, model, transport, devices, backups: [createBackup({ server, model })] };
+  const simulation = {
+    server,
+    model,
+    transport,
+    devices,
+    backups: [createBackup({ server, model })],
+  };
 
   try {
     for (const device of devices) await device.ensureSession();
-    for (const command of commands) await runCommand(world, command);
+    for (const command of commands) await runCommand(simulation, command);
     for (const device of devices) {
       await removeFaults(device);
       await transport.waitForIdle();
-      await syncDevice(world, device);
+      await syncDevice(simulation, device);
     }
 
     // The caches go first, because a user switch would replace them with new snapshots.
-    for (const device of devices) await assertCacheConverged(world, device);
+    for (const device of devices) await assertCacheConverged(simulation, device);
     const outcomes = [];
-    for (const device of devices) outcomes.push(...(await assertQueuesSettled(world, device)));
+    for (const device of devices) outcomes.push(...(await assertQueuesSettled(simulation, device)));
     assert.deepEqual(model.violations, []);
     return outcomes;
   } finally {

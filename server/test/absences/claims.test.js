@@ -38,7 +38,7 @@ test('does not return an admin’s own claim to them once there is another admin
   assert.equal((await getRecord(admin, '/expenses', claim)).approverId, approver.id);
 });
 
-test('notifies the substitute of a claim whose process ends without a verdict', async t => {
+test('notifies the substitute of a claim whose process ends without an outcome', async t => {
   const { admin, approver, colleague, deputy, submitClaim } = await createAbsenceFixture(t);
   const template = await createTemplate(admin, { steps: [buildTaskStep(colleague)] });
   const target = { targetType: 'expense_claim', targetId: (await submitClaim()).id };

@@ -1,4 +1,4 @@
-import { getProcessVerdict } from '@parafa/domain/processes';
+import { getProcessOutcome } from '@parafa/domain/processes';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../components/Badge';
@@ -16,7 +16,7 @@ export function ProcessStatusBadge({ process }) {
   const { t } = useTranslation();
   if (process.isPending) return <PendingBadge />;
 
-  const status = getProcessVerdict(process) ?? process.status;
+  const status = getProcessOutcome(process) ?? process.status;
   const progress = { stepNumber: process.currentStep, stepCount: process.steps.length };
   return <Badge label={t(`workflow.status.${status}`, progress)} tone={STATUS_TONES[status]} />;
 }

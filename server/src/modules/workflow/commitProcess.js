@@ -1,4 +1,4 @@
-import { getProcessVerdict } from '@parafa/domain/processes';
+import { getProcessOutcome } from '@parafa/domain/processes';
 
 import { saveProcess } from './repository.js';
 import { WORKFLOW_TARGETS } from './targets/index.js';
@@ -29,7 +29,7 @@ export function commitProcess(context, { action, process, fields }) {
   refreshReaders(database, { orgId, entity: targetType, id: targetId });
   if (process.status !== 'running') {
     WORKFLOW_TARGETS[targetType].releaseTarget(context, targetId, {
-      verdict: getProcessVerdict(process),
+      outcome: getProcessOutcome(process),
       process,
     });
   }

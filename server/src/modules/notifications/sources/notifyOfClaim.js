@@ -4,7 +4,7 @@ import { deleteNotifications, markObsoleteRequestsRead } from '../repository.js'
 const RESULT_KINDS = { approved: 'claim_approved', rejected: 'claim_rejected', paid: 'claim_paid' };
 
 export function notifyOfClaim(context, { id, action, fields }) {
-  // A process that ends without a verdict changes neither field, but the approver decides again.
+  // A process that ends without an outcome changes neither field, but the approver decides again.
   const isNotifiable = action === 'finish-workflow' || 'status' in fields || 'approverId' in fields;
   if (action === 'create' || !isNotifiable) return;
 

@@ -1,4 +1,4 @@
-import { getActiveStep, getProcessVerdict } from '@parafa/domain/processes';
+import { getActiveStep, getProcessOutcome } from '@parafa/domain/processes';
 
 import { findProcess } from '../../workflow/repository.js';
 import { notifyUsers } from '../notifyUsers.js';
@@ -18,13 +18,13 @@ function notifyAssignee(context, process, target) {
 }
 
 function notifyOwner(context, process, target) {
-  const verdict = getProcessVerdict(process);
+  const outcome = getProcessOutcome(process);
   const isOwnClaim =
     process.targetType === 'expense_claim' && process.ownerId === process.requesterId;
-  // The claim notifies its claimant of the verdict.
-  if (verdict && isOwnClaim) return;
+  // The claim notifies its claimant of the outcome.
+  if (outcome && isOwnClaim) return;
 
-  const kind = `process_${verdict ?? process.status}`;
+  const kind = `process_${outcome ?? process.status}`;
   notifyUsers(context, [process.ownerId], { ...target, kind });
 }
 

@@ -6,13 +6,13 @@ import { assertState } from '../../../records/writeGuards.js';
 import { commitClaim } from '../../claims/commitClaim.js';
 import { findClaim } from '../../claims/repository.js';
 
-const VERDICT_ACTIONS = { approved: 'approve', rejected: 'reject' };
+const OUTCOME_ACTIONS = { approved: 'approve', rejected: 'reject' };
 
 /** The history names whoever gave the last decision, even if task steps followed it. */
-function applyVerdict(claim, { verdict, process }, now) {
-  const step = process.steps.findLast(({ status }) => status === verdict);
+function applyOutcome(claim, { outcome, process }, now) {
+  const step = process.steps.findLast(({ status }) => status === outcome);
   const input = { reason: step.comment, isByProcess: true };
-  return applyClaimCommand(claim, VERDICT_ACTIONS[verdict], input, {
+  return applyClaimCommand(claim, OUTCOME_ACTIONS[outcome], input, {
     userId: step.finishedBy,
     now,
   });
@@ -33,7 +33,7 @@ export const claimTarget = {
   releaseTarget(context, id, result) {
     const previous = findClaim(context.database, id);
     const released = { ...previous, isInProcess: false };
-    const claim = result.verdict ? applyVerdict(released, result, context.now) : released;
+    const claim = result.outcome ? applyOutcome(released, result, context.now) : released;
     commitClaim(context, { action: 'finish-workflow', previous, claim });
   },
 };

@@ -20,10 +20,10 @@ export const documentTarget = {
     return { title: document.title, documentType: document.type, requesterId: context.userId };
   },
 
-  releaseTarget(context, id, { verdict }) {
+  releaseTarget(context, id, { outcome }) {
     const previous = findDocument(context.database, id);
     const restored = restoreStatus(previous);
-    const document = { ...restored, status: verdict ?? restored.status };
+    const document = { ...restored, status: outcome ?? restored.status };
     commitDocument(context, { action: 'finish-workflow', previous, document });
   },
 };

@@ -8,7 +8,7 @@ import { opportunityTarget } from './opportunityTarget.js';
  * @typedef {object} WorkflowTarget
  * @property {(context, id: string) => { title: string, requesterId: string, documentType?: string }} lockTarget
  *   Checks that the user may start a process on the record, and marks it as being in one.
- * @property {(context, id: string, result: { verdict: 'approved' | 'rejected' | null, process: object }) => void} releaseTarget
+ * @property {(context, id: string, result: { outcome: 'approved' | 'rejected' | null, process: object }) => void} releaseTarget
  */
 
 /** @type {Record<string, WorkflowTarget>} */

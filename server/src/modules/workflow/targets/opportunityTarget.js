@@ -1,4 +1,4 @@
-import { applyVerdict, suspendApproval } from '@parafa/domain/opportunities';
+import { applyOutcome, suspendApproval } from '@parafa/domain/opportunities';
 
 import { findOpportunity } from '../../opportunities/repository.js';
 import {
@@ -17,9 +17,9 @@ export const opportunityTarget = {
     return { title: opportunity.title, requesterId: context.userId };
   },
 
-  releaseTarget(context, id, { verdict }) {
+  releaseTarget(context, id, { outcome }) {
     const previous = findOpportunity(context.database, id);
-    const opportunity = applyVerdict(previous, verdict);
+    const opportunity = applyOutcome(previous, outcome);
     commitOpportunity(context, { action: 'finish-workflow', previous, opportunity });
   },
 };
