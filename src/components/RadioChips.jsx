@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import { Chip, ChipRow } from './Chip';
 
-/** Chips of which one is selected, outside a form. `label` names the group for a screen reader. */
-export function RadioChips({ label, options, value, onChange, isWrapping }) {
+/** Chips of which one is selected. `label` names the group for a screen reader. */
+export function RadioChips({ label, options, value, onChange, isWrapping, isDisabled }) {
   return (
     <View role="radiogroup" aria-label={label}>
       <ChipRow isWrapping={isWrapping}>
@@ -14,6 +14,7 @@ export function RadioChips({ label, options, value, onChange, isWrapping }) {
             label={option.label}
             icon={option.icon}
             isSelected={option.value === value}
+            isDisabled={isDisabled}
             onPress={() => onChange(option.value)}
           />
         ))}

@@ -48,6 +48,11 @@ function createDateFormatters({ dateLocale }, t, clock) {
     return isSentenceStart ? t(key) : t(key).toLowerCase();
   }
 
+  function formatDateRange({ from, to }, { isShort = false } = {}) {
+    const formatDay = isShort ? formatShortDate : formatDate;
+    return from === to ? formatDay(from) : `${formatDay(from)} – ${formatDay(to)}`;
+  }
+
   /** A period within one day, its closing midnight included, shows its date only with `hasDate`. */
   function formatPeriod({ start, end }, { hasDate = false } = {}) {
     const formatMoment = value => `${formatShortDate(value)}, ${formatTime(value)}`;
@@ -63,8 +68,7 @@ function createDateFormatters({ dateLocale }, t, clock) {
       formatPattern(value, 'LLLL yyyy').replace(/^./, letter => letter.toUpperCase()),
     formatShortMonth: value => formatPattern(value, 'LLL'),
     formatDate,
-    formatDateRange: ({ from, to }) =>
-      from === to ? formatDate(from) : `${formatDate(from)} – ${formatDate(to)}`,
+    formatDateRange,
     formatShortDate,
     formatTime,
     formatRelativeDate,

@@ -29,6 +29,17 @@ test.each([
   expect(createTestFormatters('en').formatRelativeDateTime(date.toISOString())).toBe(expected);
 });
 
+test.each([
+  ['2027-01-08', '8 Jan'],
+  ['2027-01-15', '8 Jan – 15 Jan'],
+])('formats a short date range from 8 January to %s', (to, expected) => {
+  const { formatDateRange } = createTestFormatters('en');
+
+  const text = formatDateRange({ from: '2027-01-08', to }, { isShort: true });
+
+  expect(replaceNoBreakSpaces(text)).toBe(expected);
+});
+
 test('capitalises a relative day at the start of a sentence', () => {
   const { formatRelativeDateTime } = createTestFormatters('pl');
 

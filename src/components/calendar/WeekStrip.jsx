@@ -58,14 +58,14 @@ export function WeekStrip({
   onPressDay = onChange,
 }) {
   const { t } = useTranslation();
-  const { formatShortDate } = useFormatters();
+  const { formatDateRange } = useFormatters();
   const days = listWeekDays(day);
 
   return (
     <View>
       <View className="-mr-3 -mt-2 flex-row items-center">
         <Text variant="smallStrong" color="muted" className="flex-1">
-          {`${formatShortDate(days[0])} – ${formatShortDate(days.at(-1))}`}
+          {formatDateRange({ from: days[0], to: days.at(-1) }, { isShort: true })}
         </Text>
         {day !== today && <TextLink label={t('common.today')} onPress={() => onChange(today)} />}
         <IconButton

@@ -1,16 +1,11 @@
 import { parseISO } from 'date-fns/parseISO';
-import { set } from 'date-fns/set';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { combineDateAndTime } from './combineDateAndTime';
 import { DateTimeButton } from './DateTimeButton';
 import { Field } from './Field';
-
-export function combineDateAndTime(date, time) {
-  const timeParts = { hours: time.getHours(), minutes: time.getMinutes() };
-  return set(date, { ...timeParts, seconds: 0, milliseconds: 0 }).toISOString();
-}
 
 /** The value is an ISO timestamp or null. With `onChange`, the caller stores a picked value. */
 export function DateTimeField({ control, name, label, hasError = false, onChange }) {

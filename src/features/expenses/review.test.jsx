@@ -1,6 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, openTab, pressControl } from '../../../test/app/interactions';
+import { fillField, openTab, pressControl, pressSheetButton } from '../../../test/app/interactions';
 import { renderSignedInApp } from '../../../test/app/renderApp';
 import { listClaims, runClaimCommand, submitClaim } from '../../../test/server/fixtures/claims';
 import { PDF_BYTES } from '../../../test/server/fixtures/documents';
@@ -30,11 +30,6 @@ async function openStartSheet() {
   await pressControl('More actions');
   await pressControl(/Start workflow/);
   return app;
-}
-
-/** The action bar under the sheet has a button of the same name. */
-async function pressSheetButton(name) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 }
 
 function expectStatuses(user, statuses) {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { fillField, pressControl } from '../../../test/app/interactions';
+import { fillField, pressControl, pressSheetButton } from '../../../test/app/interactions';
 import { renderSignedInApp } from '../../../test/app/renderApp';
 import { fetchProcess, startInvoiceApproval } from '../../../test/server/fixtures/approvals';
 import { attachPdf } from '../../../test/server/fixtures/documents';
@@ -16,11 +16,6 @@ async function openStepAs(role, options) {
   app.navigateTo('ProcessDetail', { id: process.id });
   await screen.findByText('History');
   return { team, app, document, process };
-}
-
-/** The sheet's button has the same name as the one that opened it, and is rendered after it. */
-function pressSheetButton(name) {
-  return act(async () => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)));
 }
 
 function waitForProcess({ team, process }, expectedFields) {

@@ -8,7 +8,7 @@ import { useFormatters } from '../../../i18n/useFormatters';
 /** The user's saved absence, or what setting one does. */
 export function AbsenceSummary({ user }) {
   const { t } = useTranslation();
-  const { formatShortDate } = useFormatters();
+  const { formatDateRange } = useFormatters();
   const getUserName = useUserNames();
   const { displayName: name, absence } = user;
 
@@ -25,7 +25,10 @@ export function AbsenceSummary({ user }) {
         { label: t('absences.field.substitute'), value: getUserName(absence.substituteId) },
         {
           label: t('absences.dates'),
-          value: `${formatShortDate(absence.startDate)} – ${formatShortDate(absence.endDate)}`,
+          value: formatDateRange(
+            { from: absence.startDate, to: absence.endDate },
+            { isShort: true },
+          ),
         },
       ]}
     />

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip, ChipRow } from '../../../components/Chip';
 import { FloatingButton } from '../../../components/layout/FloatingButton';
 import { Screen } from '../../../components/layout/Screen';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { GroupedList } from '../../../components/list/GroupedList';
+import { RemovableChip } from '../../../components/RemovableChip';
 import { SearchField } from '../../../components/SearchField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { EmptyState } from '../../../components/states/EmptyState';
@@ -42,14 +42,7 @@ function ViewSwitch({ viewName, awaitingCount, onChange }) {
         />
       )}
       {viewName === 'drafts' && (
-        <ChipRow isWrapping>
-          <Chip
-            label={t('expenses.list.draftsOnly')}
-            trailingIcon="close"
-            isSelected
-            onPress={() => onChange('mine')}
-          />
-        </ChipRow>
+        <RemovableChip label={t('expenses.list.draftsOnly')} onRemove={() => onChange('mine')} />
       )}
     </>
   );

@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip, ChipRow } from '../../../components/Chip';
+import { combineDateAndTime } from '../../../components/form/combineDateAndTime';
 import { DateTimeButton } from '../../../components/form/DateTimeButton';
-import { combineDateAndTime } from '../../../components/form/DateTimeField';
 import { Field } from '../../../components/form/Field';
 import { useNow } from '../../../entities/records/useNow';
 import { hasDueTime, toEndOfDay } from '../../../entities/tasks/dueTimes';

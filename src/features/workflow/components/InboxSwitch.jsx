@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Chip, ChipRow } from '../../../components/Chip';
+import { RemovableChip } from '../../../components/RemovableChip';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { selectAwaitingClaims } from '../../../entities/claims/claimSelectors';
 import {
@@ -35,14 +36,10 @@ export function InboxSwitch({ viewName, onChange }) {
         onChange={onChange}
       />
       {viewName === 'approvals' && (
-        <ChipRow isWrapping>
-          <Chip
-            label={t('workflow.inbox.approvalsOnly')}
-            trailingIcon="close"
-            isSelected
-            onPress={() => onChange('mine')}
-          />
-        </ChipRow>
+        <RemovableChip
+          label={t('workflow.inbox.approvalsOnly')}
+          onRemove={() => onChange('mine')}
+        />
       )}
       {INBOX_VIEWS[viewName].segment === 'team' && isAdmin(user) && (
         <ChipRow isWrapping>
