@@ -41,7 +41,8 @@ export const shots = {
   },
   invoice,
   'invoice-end': { ...invoice, steps: [...invoice.steps, { isScrolledToEnd: true }] },
-  'viewer-loading': { ...remoteFile, network: 'stalled' },
   'viewer-error': { ...remoteFile, network: 'failing' },
+  // After the error, because the stalled download can finish later and cache the file.
+  'viewer-loading': { ...remoteFile, network: 'stalled' },
   'viewer-offline': { ...remoteFile, network: 'offline' },
 };
