@@ -27,7 +27,12 @@ function PhotoReview({ photo, onRetake, onUsePhoto, onClose }) {
   );
   return (
     <CameraLayout title={t('attachments.camera.reviewHint')} controls={controls} onClose={onClose}>
-      <Image source={{ uri: photo.uri }} contentFit="contain" style={{ flex: 1 }} />
+      <Image
+        source={{ uri: photo.uri }}
+        accessibilityLabel={t('attachments.camera.photo')}
+        contentFit="contain"
+        style={{ flex: 1 }}
+      />
     </CameraLayout>
   );
 }

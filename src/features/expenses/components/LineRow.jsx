@@ -29,7 +29,7 @@ function ReceiptThumbnail({ receipt }) {
 function LineAmount({ line }) {
   const { formatAmount, formatMoney } = useFormatters();
   return (
-    <>
+    <View className="ml-auto items-end">
       <Text variant="bodyStrong" isTabular>
         {formatAmount(line.convertedAmount)}
       </Text>
@@ -38,7 +38,7 @@ function LineAmount({ line }) {
           {formatMoney(line.amountGross, line.currency)}
         </Text>
       )}
-    </>
+    </View>
   );
 }
 

@@ -12,6 +12,7 @@ import { ActionBar } from '../../../components/layout/ActionBar';
 import { Screen } from '../../../components/layout/Screen';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { RowGroup } from '../../../components/list/RowGroup';
+import { Notice } from '../../../components/Notice';
 import { getBookingRoute } from '../../../entities/bookings/getBookingRoute';
 import { useActiveBookings } from '../../../entities/bookings/useActiveBookings';
 import { MissingRecordScreen } from '../../../entities/records/MissingRecordScreen';
@@ -48,6 +49,9 @@ function ResourceDetail({ resource, initialDay, onRefresh }) {
             availability={<AvailabilityBadge resource={resource} bookings={bookings} now={now} />}
           />
         </RowGroup>
+        {!resource.active && (
+          <Notice tone="info" icon="archive-outline" message={t('resources.archivedHint')} />
+        )}
         <WeekStrip
           day={day}
           today={toDay(now)}
