@@ -23,6 +23,13 @@ const REQUEST_HANDLERS = {
   refusing: route => failWrite(route, { status: 403, code: 'forbidden' }),
 };
 
+/** Runs in the page. A retried click can scroll the document or a clipping view, which a phone never does. */
+function resetPageScroll() {
+  for (const element of document.querySelectorAll('html, body, div')) {
+    if (getComputedStyle(element).overflowY !== 'auto') element.scrollTop = 0;
+  }
+}
+
 /** Shots with the same key share a phone. An offline phone never reconnects, so its saves leave the demo data unchanged. */
 export function getPhoneKey({ route, user, isEmpty, network }) {
   return route ? [user, isEmpty, network === 'offline'].join() : 'signed-out';
@@ -84,8 +91,7 @@ export async function openShotPhone(preview, firstShot, language) {
       await runStep(phone, step);
     }
     await waitUntilSettled(page, { isStalled });
-    // A retried click can scroll the document itself, which a phone never does.
-    await page.evaluate(() => window.scrollTo(0, 0));
+    await page.evaluate(resetPageScroll);
     if (shot.endRoute) await assertCurrentRoute(page, shot.endRoute);
   }
 

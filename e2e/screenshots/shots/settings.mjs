@@ -40,7 +40,7 @@ export const shots = {
     steps: [
       { fill: 'companies.fields.phone', text: '58 555 01 20' },
       { tap: 'common.save' },
-      { tap: 'more.menu.settings.title' },
+      { tap: 'errors.review' },
     ],
     endRoute: 'Settings',
   },
