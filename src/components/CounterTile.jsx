@@ -17,7 +17,7 @@ export function CounterTile({ label, count, lateCount = 0, icon, tone, onPress }
       role="button"
       aria-label={[`${label}: ${count}`, lateLabel].filter(Boolean).join(', ')}
       onPress={onPress}
-      className="grow basis-[40%] justify-between gap-1 rounded-card border border-border bg-surface px-3.5 py-3 active:opacity-70"
+      className={`grow basis-[40%] gap-1 rounded-card border border-border bg-surface px-3.5 py-3 active:opacity-70 ${isNarrow ? '' : 'justify-between'}`}
     >
       <View className="flex-row items-start gap-1">
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-0.5">

@@ -45,6 +45,7 @@ export function DayColumn({ day, hours, items, now, isCompact, onPressSlot }) {
       ...block,
       from: Math.max(block.from, firstMinute),
       to: Math.min(block.to, lastMinute),
+      isEndClipped: block.to > lastMinute,
     }))
     .filter(block => block.to > block.from);
 
@@ -53,10 +54,10 @@ export function DayColumn({ day, hours, items, now, isCompact, onPressSlot }) {
       {hours.map(hour => (
         <HourSlot key={hour} start={toTimestamp(day, hour)} onPress={onPressSlot} />
       ))}
-      {blocks.map(({ item, from, to, laneIndex, laneCount }) => (
+      {blocks.map(({ item, from, to, laneIndex, laneCount, isEndClipped }) => (
         <View
           key={item.id}
-          className={`absolute pb-px pt-0.5 ${isCompact ? 'px-px' : 'px-0.5'}`}
+          className={`absolute overflow-hidden pb-px pt-0.5 ${isCompact ? 'px-px' : 'px-0.5'}`}
           style={{
             top: toHeight(from - firstMinute),
             height: toHeight(to - from),
@@ -69,6 +70,7 @@ export function DayColumn({ day, hours, items, now, isCompact, onPressSlot }) {
             height={toHeight(to - from)}
             isCompact={isCompact}
             hasOverlap={laneCount > 1}
+            isEndClipped={isEndClipped}
           />
         </View>
       ))}

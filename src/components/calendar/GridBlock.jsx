@@ -99,8 +99,13 @@ function FullContent({ item, height, color, hasOverlap }) {
   );
 }
 
-/** @param {{ item: GridItem, height: number, isCompact: boolean, hasOverlap?: boolean }} props `isCompact` is for a week's narrow columns. */
-export function GridBlock({ item, height, isCompact, hasOverlap = false }) {
+/**
+ * `isCompact` is for a week's narrow columns. `isEndClipped` moves the bottom edge out of the
+ * parent, so that the block does not seem to end with the grid's last hour.
+ *
+ * @param {{ item: GridItem, height: number, isCompact: boolean, hasOverlap?: boolean, isEndClipped?: boolean }} props
+ */
+export function GridBlock({ item, height, isCompact, hasOverlap = false, isEndClipped = false }) {
   const { formatPeriod } = useFormatters();
   const { fillClass, color } = TONES[item.tone];
   const NarrowContent = hasOverlap ? InitialContent : CompactContent;
@@ -109,6 +114,7 @@ export function GridBlock({ item, height, isCompact, hasOverlap = false }) {
   const shapeClass = isCompact ? 'rounded-md px-0.5' : `rounded-[10px] ${paddingClass}`;
   const pressClass = item.onPress ? 'active:opacity-60' : '';
   const draftClass = item.isDraft ? DRAFT_CLASSES[item.tone] : '';
+  const endClass = isEndClipped ? '-mb-3' : '';
 
   return (
     <Pressable
@@ -117,7 +123,7 @@ export function GridBlock({ item, height, isCompact, hasOverlap = false }) {
         .filter(Boolean)
         .join(', ')}
       onPress={item.onPress}
-      className={`flex-1 overflow-hidden py-1 ${shapeClass} ${fillClass} ${pressClass} ${draftClass}`}
+      className={`flex-1 overflow-hidden py-1 ${shapeClass} ${fillClass} ${pressClass} ${draftClass} ${endClass}`}
     >
       <Content item={item} height={height} color={color} hasOverlap={hasOverlap} />
     </Pressable>

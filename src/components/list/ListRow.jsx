@@ -6,8 +6,8 @@ import { Text } from '../Text';
 import { RowFrame } from './RowFrame';
 
 /**
- * `detail` and `badge` form the third line. `trailing` is passive content. `action` is a control
- * of its own, rendered outside the pressable area so that a screen reader reaches it.
+ * `detail` and `badge` form the third line, and `note` a fourth. `trailing` is passive content.
+ * `action` is a control of its own, outside the pressable area so that a screen reader reaches it.
  */
 export function ListRow({
   leading,
@@ -16,6 +16,7 @@ export function ListRow({
   subtitle,
   detail,
   badge,
+  note,
   trailing,
   action,
   hasChevron = false,
@@ -44,6 +45,11 @@ export function ListRow({
             )}
             {badge}
           </View>
+        )}
+        {Boolean(note) && (
+          <Text variant="small" color="info">
+            {note}
+          </Text>
         )}
       </View>
       {trailing && <View className="max-w-[45%] items-end">{trailing}</View>}

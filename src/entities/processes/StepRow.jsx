@@ -26,7 +26,8 @@ export function StepRow({ process, now }) {
       appearance={appearance}
       title={step.name}
       subtitle={joinParts([process.title, amountText])}
-      detail={[requesterName, substitutionText].filter(Boolean).join('\n')}
+      detail={requesterName}
+      note={substitutionText}
       badge={
         <Text variant="small" color="muted">
           {formatRelativeDateTime(step.dueAt, { isSentenceStart: true })}

@@ -76,7 +76,7 @@ test('reads a file as Windows-1250 with one tap', async () => {
 
 test('lets the user choose a column that was not matched', async () => {
   await pickFile(await openImport(), 'Podmiot;NIP\nAlfa;5260250274');
-  await pressControl(/Choose a column/);
+  await pressControl(/Choose$/);
 
   await pressControl(/Podmiot/, 'radio');
 

@@ -89,7 +89,7 @@ test('sends a change flagged after 5 failed attempts on request', async () => {
 
   await pressControl('Try again');
 
-  expect(await screen.findByText('Everything is up to date')).toBeOnTheScreen();
+  expect(await screen.findByText('All up to date')).toBeOnTheScreen();
 });
 
 test('discards a flagged change after a confirmation', async () => {
@@ -123,7 +123,7 @@ test('keeps a pending change through sign-out', async () => {
   await waitForTabs();
   navigateTo('Settings');
 
-  await screen.findByText('Everything is up to date');
+  await screen.findByText('All up to date');
   expect(await employee.api.get(`/documents/${document.id}`)).toMatchObject({
     title: 'Ash boards',
   });

@@ -30,7 +30,9 @@ function PendingSaveRow({ save }) {
         leading={<IconTile icon="cloud-upload-outline" tone="warning" />}
         title={save.label}
         subtitle={joinParts([describeChanges(t, save.changes), period])}
-        detail={formatRelativeDateTime(save.changes[0].createdAt, { isSentenceStart: true })}
+        detail={t('settings.pending.savedAt', {
+          dateTime: formatRelativeDateTime(save.changes[0].createdAt),
+        })}
         hasChevron={recordRoute !== null}
         onPress={recordRoute ? () => navigation.navigate(...recordRoute) : undefined}
       />
