@@ -99,7 +99,7 @@ test("shares last month's package", async () => {
   const { navigateTo, platform } = await renderSignedInApp(server, accountant);
   navigateTo('MonthEnd');
 
-  await pressControl('Export the package');
+  await pressControl('Export package');
 
   await waitFor(() =>
     expect(platform.sharing.sharedFiles).toMatchObject([

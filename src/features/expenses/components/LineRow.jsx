@@ -26,10 +26,14 @@ function ReceiptThumbnail({ receipt }) {
   return <FileThumbnail uri={useThumbnailUri(receipt)} width={40} />;
 }
 
-function LineAmount({ line }) {
+function LineAmount({ line, isInline }) {
   const { formatAmount, formatMoney } = useFormatters();
   return (
-    <View className="ml-auto items-end">
+    <View
+      className={
+        isInline ? 'ml-auto flex-row-reverse flex-wrap items-baseline gap-x-2' : 'items-end'
+      }
+    >
       <Text variant="bodyStrong" isTabular>
         {formatAmount(line.convertedAmount)}
       </Text>
@@ -76,7 +80,7 @@ export function LineRow({ line, currency, isEditable, onAddReceipt }) {
   const title = category?.name ?? t(`expenses.line.kind.${line.kind}`);
   const texts = useLineTexts(line, isEditable);
   const isNarrow = useIsNarrowScreen();
-  const amount = <LineAmount line={line} />;
+  const amount = <LineAmount line={line} isInline={isNarrow} />;
   const openForm = () =>
     navigation.navigate('ClaimLineForm', { id: line.claimId, lineId: line.id });
   const openReceipt = () =>
