@@ -44,5 +44,5 @@ module.exports = {
   testTimeout: 120_000,
   // The default is one worker on two cores, and a worker's heap grows with each app test file.
   maxWorkers: '100%',
-  workerIdleMemoryLimit: '1200MB',
+  workerIdleMemoryLimit: '800MB',
 };

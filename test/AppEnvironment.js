@@ -5,7 +5,7 @@ const path = require('node:path');
 const ENTRY_PATH = path.join(__dirname, 'server/runFakeServer.mjs');
 
 // Jest kills a worker that is still alive 500 ms after its last file, and a natural exit takes longer
-// than that to free a 1 GB heap. A leaked handle still prevents `beforeExit`, and is reported.
+// than that to free a large heap. A leaked handle still prevents `beforeExit`, and is reported.
 process.once('beforeExit', () => process.exit());
 
 let child;
