@@ -78,7 +78,9 @@ test("a new organisation gets from create-organisation to an employee's approved
   await findText(admin.page, /Saw blades/).click();
   await pressButton(admin.page, 'Approve');
   await findText(employee.page, /Ewa Król · approved/).waitFor();
-  await pressButton(admin.page, 'Approve');
+  // A second press of Approve this soon would count as a double tap.
+  await findText(admin.page, 'Approve with a comment').click();
+  await pressButton(admin.page.getByRole('dialog').last(), 'Approve');
 
   await findText(employee.page, /^Approved$/).waitFor();
   assert.deepEqual([...admin.errors, ...employee.errors], []);
